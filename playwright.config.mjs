@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './scripts/chromium.mjs';
+
+const port = process.env.E2E_PORT ?? 4719;
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '100%',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  webServer: { command: `node scripts/serve.mjs ${port}`, url: `http://localhost:${port}` },
+  use: {
+    baseURL: `http://localhost:${port}`,
+    launchOptions: launchOptions(),
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-GB',
+    serviceWorkers: 'block',
+  },
+});

@@ -1,0 +1,68 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: #f7f3ea;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #b23a1c;
+        outline-offset: 2px;
+      }
+      input[type='range'] {
+        appearance: none;
+        width: 100%;
+        height: 44px;
+        margin: 0;
+        cursor: pointer;
+        touch-action: pan-y;
+        --towards: right;
+        background: linear-gradient(to var(--towards), var(--colour) var(--filled), var(--track) 0) center / 100% 2px
+          no-repeat;
+      }
+      input[type='range']:dir(rtl) {
+        --towards: left;
+      }
+      input[type='range']::-webkit-slider-thumb {
+        appearance: none;
+        width: 22px;
+        height: 22px;
+        border-radius: 50%;
+        background: var(--colour);
+      }
+      input[type='range']::-moz-range-thumb {
+        width: 22px;
+        height: 22px;
+        border: 0;
+        border-radius: 50%;
+        background: var(--colour);
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #161412;
+        }
+        :focus-visible {
+          outline-color: #f2906f;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
