@@ -1,0 +1,22 @@
+import { Dimensions } from 'react-native';
+
+import type { Display } from './displayTypes';
+
+export const display: Display = {
+  nominalPxPerMm: 6.3,
+  textScale: 1,
+
+  screen() {
+    const { width, height, scale } = Dimensions.get('screen');
+    return { shortPx: Math.min(width, height), longPx: Math.max(width, height), ratio: scale };
+  },
+
+  stageSize: (window) => window,
+
+  isPinchZoomed: () => false,
+
+  onChange(listener) {
+    const subscription = Dimensions.addEventListener('change', () => listener({ otherMonitor: false }));
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,17 @@
+import i18next from 'i18next';
+
+import { speaker } from '@/device/speaker';
+import { useSettings } from '@/storage/settings';
+
+import type { Phrase } from './language';
+
+/** The language that cues are spoken in: the chosen one if it has a voice, else English, else none. */
+export function spokenLanguage(): string | undefined {
+  return [i18next.language, 'en'].find((language) => speaker.voiceFor(language));
+}
+
+/** Says a cue, if voice cues are on, and returns at once. */
+export function speak({ key, count }: Phrase): void {
+  const lng = spokenLanguage();
+  if (lng && useSettings.getState().voiceCues) speaker.say(i18next.t(key, { lng, count }), speaker.voiceFor(lng)!);
+}

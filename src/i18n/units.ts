@@ -1,0 +1,24 @@
+import i18next from 'i18next';
+
+import type { english } from './english';
+import { formatNumber } from './numbers';
+
+/** How a stored value is shown and typed. Both conversions must be increasing. */
+export interface Unit {
+  name: keyof typeof english.unit;
+  decimals: number;
+  toShown(value: number): number;
+  fromShown(shown: number): number;
+}
+
+/** A unit that is `factor` times the stored value. */
+export function unit(name: Unit['name'], decimals = 0, factor = 1): Unit {
+  return { name, decimals, toShown: (value) => value * factor, fromShown: (shown) => shown / factor };
+}
+
+/** A value with its unit, as in "20 mm". */
+export function formatIn({ name, decimals, toShown }: Unit, value: number): string {
+  return i18next.t(`unit.${name}`, { value: formatNumber(toShown(value), decimals) });
+}
+
+export const symbolOf = ({ name }: Unit): string => i18next.t(`unit.${name}`, { value: '' }).trim();

@@ -1,0 +1,36 @@
+import { display } from '@/device/display';
+import type { ScreenId } from '@/device/displayTypes';
+
+import { type Settings, settings, useSettings } from './settings';
+
+export function saveCalibration(pxPerMm: number): Promise<boolean> {
+  const calibratedAt = new Date().toISOString();
+  return settings.update({ pxPerMm, calibratedAt, calibratedScreen: display.screen(), calibrationLost: null });
+}
+
+export function clearCalibration(calibrationLost: Settings['calibrationLost'] = null): Promise<boolean> {
+  return settings.update({ pxPerMm: null, calibratedAt: null, calibratedScreen: null, calibrationLost });
+}
+
+/** Android's sides in dp are fractions, and their rounding can differ between orientations. */
+const isSameScreen = (a: ScreenId, b: ScreenId) =>
+  Math.abs(a.shortPx - b.shortPx) < 1 && Math.abs(a.longPx - b.longPx) < 1 && Math.abs(a.ratio - b.ratio) < 0.001;
+
+/** A calibration belongs to one screen. Clears it, now and from now on, when the app is on another. */
+export function watchCalibration(): () => void {
+  const check = ({ otherMonitor }: { otherMonitor: boolean }) => {
+    const { pxPerMm, calibratedScreen } = useSettings.getState();
+    if (pxPerMm === null) return;
+    if (!calibratedScreen || !isSameScreen(calibratedScreen, display.screen())) void clearCalibration('screenChanged');
+    else if (otherMonitor) void clearCalibration('otherMonitor');
+  };
+  check({ otherMonitor: false });
+  return display.onChange(check);
+}
+
+/** The scale to draw at. Unless `calibrated`, it is not the true one, and no mm or degree may be stated. */
+export function useScale(): { pxPerMm: number; calibrated: boolean; projector: boolean } {
+  const pxPerMm = useSettings((state) => state.pxPerMm);
+  const projector = useSettings((state) => state.projector);
+  return { pxPerMm: pxPerMm ?? display.nominalPxPerMm, calibrated: pxPerMm !== null && !projector, projector };
+}
