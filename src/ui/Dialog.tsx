@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+
+import { Direction } from './Direction';
+import { Text } from './Text';
+import { MARGIN_PX, themedStyles } from './theme';
+
+interface Props {
+  title: string;
+  /** Esc, or Android's back. A tap outside does not close it, so typed text is not lost by accident. */
+  onClose: () => void;
+  /** Its buttons, the main one last. */
+  actions: ReactNode;
+  children?: ReactNode;
+}
+
+/** Open for as long as it is mounted. Mount it inside the screen that it belongs to. */
+export function Dialog({ title, onClose, actions, children }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.shade}>
+        <Direction style={styles.dialog}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text role="heading" aria-level={2} variant="title">
+              {title}
+            </Text>
+            {children}
+            <View style={styles.actions}>{actions}</View>
+          </ScrollView>
+        </Direction>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  shade: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: MARGIN_PX,
+    backgroundColor: '#000000A6',
+  },
+  dialog: { width: '100%', maxWidth: 440, maxHeight: '88%', borderRadius: 10, backgroundColor: colours.card },
+  content: { padding: 20, gap: 14 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
+}));

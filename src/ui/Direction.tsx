@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
+
+import { directionProps } from '@/device/look';
+
+/** Lays its children out in the language's direction, or with `ltr` from left to right in every language. */
+export function Direction({ ltr, style, ...rest }: ViewProps & { ltr?: boolean }): ReactNode {
+  const { i18n } = useTranslation();
+  return <View {...rest} {...directionProps(ltr ? 'ltr' : i18n.dir(), style)} />;
+}

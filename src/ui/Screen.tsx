@@ -1,0 +1,89 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SystemBars } from '@/device/SystemBars';
+
+import { IconButton } from './Button';
+import { Direction } from './Direction';
+import { useNavigator } from './navigation';
+import { Problems } from './Problems';
+import { Text } from './Text';
+import { COLUMN_PX, MARGIN_PX, themedStyles, useScheme } from './theme';
+
+/** The page under every screen. It keeps clear of notches, bars and the keyboard, and shows storage problems. */
+export function Screen({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <SystemBars dark={useScheme() === 'dark'} />
+      <Direction
+        role="main"
+        style={[styles.fill, { paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) }]}
+      >
+        <Problems />
+        {children}
+      </Direction>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Back, the screen's title, and up to three icon buttons as children. */
+export function Header({ title, children }: { title: string; children?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigator = useNavigator();
+  return (
+    <View style={styles.header}>
+      <IconButton glyph={ArrowLeft} mirrors label={t('common.back')} onPress={navigator.goBack} />
+      <Text role="heading" aria-level={1} variant="title" maxFontSizeMultiplier={1.4} style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+/** A scrolling column of a readable width. */
+export function Column({ children, maxWidth = COLUMN_PX }: { children: ReactNode; maxWidth?: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.fill}
+      contentContainerStyle={[styles.column, { maxWidth }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Holds the main action at the bottom, where it needs no scrolling. */
+export function Footer({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.footer}>
+      <View style={styles.footerContent}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  screen: { flex: 1, backgroundColor: colours.paper },
+  fill: { flex: 1 },
+  header: { minHeight: 52, paddingHorizontal: 4, flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, marginHorizontal: 4 },
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: MARGIN_PX, paddingTop: 4, paddingBottom: 24 },
+  footer: { borderTopWidth: 1, borderColor: colours.rule },
+  footerContent: {
+    width: '100%',
+    maxWidth: COLUMN_PX,
+    alignSelf: 'center',
+    paddingHorizontal: MARGIN_PX,
+    paddingVertical: 10,
+    gap: 8,
+  },
+}));

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { Text as PlainText, StyleSheet, type TextProps } from 'react-native';
+
+import { display } from '@/device/display';
+import { SANS, SERIF } from '@/device/look';
+
+import { type Colours, useColours } from './theme';
+
+const face = (fontFamily: string | undefined, size: number, leading: number, fontWeight: '400' | '600' = '400') => ({
+  fontFamily,
+  fontWeight,
+  fontSize: size * display.textScale,
+  lineHeight: leading * display.textScale,
+  textAlign: 'start' as const,
+});
+
+export const TYPE = StyleSheet.create({
+  display: face(SERIF, 30, 36),
+  title: face(SERIF, 21, 27),
+  heading: face(SERIF, 18, 24),
+  body: face(SANS, 16, 23),
+  label: face(SANS, 15, 20, '600'),
+  caption: face(SANS, 13, 18),
+});
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE;
+  tone?: keyof Colours;
+  centred?: boolean;
+}
+
+export function Text({ variant = 'body', tone = 'ink', centred, style, ...rest }: Props): ReactNode {
+  const color = useColours()[tone];
+  return (
+    <PlainText
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[TYPE[variant], { color }, centred && styles.centred, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });
