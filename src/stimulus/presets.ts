@@ -1,0 +1,66 @@
+import * as v from 'valibot';
+
+import type { Field } from '@/optics/geometry';
+import type { Schema } from '@/storage/rows';
+import type { LinkParams } from '@/ui/links';
+
+import type { Preset, Spec, Specs } from './specs';
+
+/** A tool's settings, with the rules that tie one to another. */
+export interface PresetRules<P> {
+  specs: Specs<P>;
+  /** Brings dependent settings into line after those in `changed` were set. */
+  settle?(preset: P, changed: Partial<P>, field: Field): P;
+  /** Names the settings of a link that are within their own limits but not within those that the others set. */
+  misfits?(preset: P, given: Partial<P>, field: Field): (keyof P)[];
+  /** Names the settings that a link written on this field leaves out. */
+  unshared?(field: Field): (keyof P)[];
+}
+
+const entriesOf = <P>(specs: Specs<P>) => Object.entries(specs) as [keyof P & string, Spec][];
+
+/** Checks any subset of the settings, so that a preset stored before a setting existed still opens. */
+export function partialSchema<P>({ specs }: PresetRules<P>): Schema<Partial<P>> {
+  const entries = entriesOf(specs).map(([name, spec]) => [name, v.exactOptional(spec.schema)]);
+  return v.object(Object.fromEntries(entries)) as Schema<Partial<P>>;
+}
+
+export function changePreset<P>(rules: PresetRules<P>, preset: P, changed: Partial<P>, field: Field): P {
+  const next = { ...preset, ...changed };
+  return rules.settle?.(next, changed, field) ?? next;
+}
+
+/** The given settings, and this field's defaults for the rest. */
+export function completePreset<P>(rules: PresetRules<P>, given: Partial<P>, field: Field): P {
+  const defaults = Object.fromEntries(entriesOf(rules.specs).map(([name, spec]) => [name, spec.initial(field)]));
+  return changePreset(rules, defaults as P, given, field);
+}
+
+export function presetToLink<P extends Preset>(rules: PresetRules<P>, preset: P, field: Field): LinkParams {
+  const text = (value: Preset[string]) => String(typeof value === 'number' ? Number(value.toFixed(3)) : value);
+  const shared = entriesOf(rules.specs).filter(([name]) => !rules.unshared?.(field).includes(name));
+  return Object.fromEntries(shared.map(([name]) => [name, text(preset[name]).replace('#', '')]));
+}
+
+/** Null when the link names no setting. A bad value gives way to the default, and its setting is in `refused`. */
+export function presetFromLink<P>(
+  rules: PresetRules<P>,
+  params: LinkParams,
+  field: Field,
+): { preset: P; refused: (keyof P)[] } | null {
+  const named = entriesOf(rules.specs).filter(([name]) => name in params);
+  if (named.length === 0) return null;
+
+  const values = named.map(
+    ([name, spec]) => [name, v.safeParse(spec.schema, spec.fromText(String(params[name])))] as const,
+  );
+  const without = (names: (keyof P)[]) =>
+    Object.fromEntries(
+      values.filter(([name]) => !names.includes(name)).map(([name, { output }]) => [name, output]),
+    ) as Partial<P>;
+
+  const invalid = values.flatMap(([name, { success }]) => (success ? [] : [name]));
+  const valid = without(invalid);
+  const refused = [...invalid, ...(rules.misfits?.(completePreset(rules, valid, field), valid, field) ?? [])];
+  return { preset: completePreset(rules, without(refused), field), refused };
+}

@@ -1,0 +1,73 @@
+import type { ComponentType } from 'react';
+
+import type { Drawing } from '@/device/drawing';
+import type { Key, Phrase } from '@/i18n/language';
+import type { Field, Point, Size } from '@/optics/geometry';
+import type { Input } from '@/storage/stageLog';
+
+import type { PresetRules } from './presets';
+import type { Timed } from './sequence';
+import type { Preset } from './specs';
+import type { Units } from './useUnits';
+
+/** Everything that decides what a stimulus draws, apart from the time. */
+export interface Showing<P> {
+  preset: P;
+  field: Field;
+  seed: number;
+  /** How the examiner has steered it so far, in order. */
+  inputs: readonly (Timed & { input: Input })[];
+}
+
+/** A picture that is painted once, and where it stands at each moment since the last input. */
+export interface Scene {
+  background: string;
+  /** The picture for a view of this size. */
+  drawing(view: Size): Drawing;
+  /** A worklet. The picture's centre in px from the view's centre, with y downwards. */
+  positionAt(seconds: number): Point;
+  /** The area that the motion covers, which a smaller view shrinks to fit. Null for a pattern, which is cropped. */
+  extent: Size | null;
+  /** What is said and written, from the last input on. */
+  cues: (Timed & Phrase)[];
+  /** When it is over. Null if it runs until the examiner leaves. */
+  endS: number | null;
+  /** The inputs that it answers to. */
+  steering: 'turn' | 'step' | null;
+  /** A tap steps on, and a long press pauses. */
+  tapSteps: boolean;
+  /** Flicker or saturated red: it must not move until someone asks it to. */
+  harsh: boolean;
+  /** False when the screen has no room for it. */
+  fits: boolean;
+}
+
+/** One measure of what is really delivered. */
+export interface Figure {
+  label: string;
+  value: string;
+  detail?: string;
+  /** It is not what was asked for, or it calls for care. */
+  caution?: boolean;
+}
+
+export interface Form<P> {
+  rules: PresetRules<P>;
+  preset: P;
+  field: Field;
+  units: Units;
+  change(changed: Partial<P>): void;
+}
+
+/** All that a moving-stimulus tool supplies. The set-up, the stage, the replay and the lessons are built on it. */
+export interface Stimulus<P extends Preset = Preset> extends PresetRules<P> {
+  id: string;
+  name: Key;
+  scene(showing: Showing<P>): Scene;
+  /** Changes that make the preview move by itself. */
+  previewAs?: Partial<P>;
+  figures(preset: P, field: Field, units: Units): Figure[];
+  Controls: ComponentType<{ form: Form<P> }>;
+  /** The controls under "More options". */
+  MoreControls?: ComponentType<{ form: Form<P> }>;
+}

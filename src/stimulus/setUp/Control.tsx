@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type Unit, unit as plainUnit } from '@/i18n/units';
+import { Choice } from '@/ui/Choice';
+import { ColourControl } from '@/ui/ColourControl';
+import type { Glyph } from '@/ui/Icon';
+import { NumberControl } from '@/ui/NumberControl';
+import { Toggle } from '@/ui/Toggle';
+
+import type { Form } from '../scene';
+import type { Preset, Spec } from '../specs';
+
+interface Props<P> {
+  form: Pick<Form<P>, 'rules' | 'preset' | 'change'>;
+  name: keyof P & string;
+  /** For a number. */
+  unit?: Unit;
+  /** For a choice of directions, which keeps its order in every language. */
+  glyphs?: Record<string, Glyph>;
+  hideLabel?: boolean;
+  /** For a switch. */
+  detail?: string;
+}
+
+/** The control that a setting's spec calls for. */
+export function Control<P extends Preset>({ form, name, unit, glyphs, hideLabel, detail }: Props<P>): ReactNode {
+  const { t } = useTranslation();
+  const spec: Spec = form.rules.specs[name];
+  const value = form.preset[name];
+  const shared = {
+    label: t(spec.label),
+    onChange: (next: Preset[string]) => form.change({ [name]: next } as Partial<P>),
+  };
+
+  switch (spec.kind) {
+    case 'number': {
+      const { min, max, step, whole } = spec;
+      return (
+        <NumberControl
+          {...shared}
+          {...{ min, max, step, whole }}
+          unit={unit ?? plainUnit('count')}
+          value={value as number}
+        />
+      );
+    }
+    case 'choice': {
+      const options = Object.entries(spec.options).map(([option, key]) => ({
+        value: option,
+        label: t(key),
+        glyph: glyphs?.[option],
+      }));
+      return (
+        <Choice {...shared} options={options} hideLabel={hideLabel} ltr={Boolean(glyphs)} value={value as string} />
+      );
+    }
+    case 'colour':
+      return <ColourControl {...shared} value={value as string} />;
+    case 'toggle':
+      return <Toggle {...shared} detail={detail} value={value as boolean} />;
+  }
+}

@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { IconButton } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+import { RADIUS_PX, themedStyles } from '@/ui/theme';
+import { useMeasured } from '@/ui/useLayout';
+
+import { createClock } from '../clock';
+import type { Scene } from '../scene';
+import { scaleToFit, SceneView } from '../SceneView';
+import { playSequence } from '../sequence';
+import { useFrameSeconds } from '../useFrameSeconds';
+
+/** The scene at its true size and speed, or in miniature when its motion is larger than the view. */
+export function Preview({ scene }: { scene: Scene }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [size, onLayout] = useMeasured();
+  const [clock] = useState(createClock);
+  const seconds = useFrameSeconds(clock);
+
+  // Asking for a gentle preview to move is not asking for a harsh one to.
+  const [wish, setWish] = useState<{ playing: boolean; harsh: boolean } | null>(null);
+  const reducedMotion = useReducedMotion();
+  const playing = wish ? wish.playing && (wish.harsh || !scene.harsh) : !scene.harsh && !reducedMotion;
+
+  const focused = useIsFocused();
+  useEffect(() => clock.set(playing && focused ? 1 : 0), [clock, playing, focused]);
+
+  const { endS } = scene;
+  const [round, setRound] = useState(0);
+  useEffect(() => {
+    if (endS === null) return;
+    return playSequence(clock, [{ atS: endS }], () => {
+      clock.set(clock.rate(), 0);
+      setRound(round + 1);
+    });
+  }, [clock, endS, round]);
+
+  const scale = size ? scaleToFit(scene, size) : 1;
+  return (
+    <View style={styles.preview} onLayout={onLayout}>
+      <View accessible role="img" aria-label={t('setUp.preview')} style={StyleSheet.absoluteFill}>
+        {size && <SceneView scene={scene} seconds={seconds} size={size} scale={scale} />}
+      </View>
+      {scale < 0.995 && (
+        <Text variant="caption" style={styles.tag}>
+          {t('setUp.reduced')}
+        </Text>
+      )}
+      <IconButton
+        kind="outlined"
+        glyph={playing ? Pause : Play}
+        label={t(playing ? 'setUp.pausePreview' : 'setUp.playPreview')}
+        onPress={() => setWish({ playing: !playing, harsh: scene.harsh })}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  preview: { flex: 1, minHeight: 72, overflow: 'hidden' },
+  tag: {
+    position: 'absolute',
+    start: 8,
+    top: 8,
+    paddingHorizontal: 6,
+    borderRadius: RADIUS_PX,
+    backgroundColor: colours.paper,
+  },
+  button: { position: 'absolute', end: 8, bottom: 8, backgroundColor: colours.paper },
+}));

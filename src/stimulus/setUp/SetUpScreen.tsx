@@ -1,0 +1,130 @@
+import Play from 'lucide-react-native/icons/play';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { speaker } from '@/device/speaker';
+import { Button, IconButton } from '@/ui/Button';
+import { linkTo } from '@/ui/links';
+import { useNavigator } from '@/ui/navigation';
+import { Note } from '@/ui/Note';
+import { Column, Footer, Header, Screen } from '@/ui/Screen';
+import { Fold } from '@/ui/Section';
+import { ShareLink } from '@/ui/ShareLink';
+import { Text } from '@/ui/Text';
+import { MARGIN_PX, themedStyles } from '@/ui/theme';
+import { useKeyboardOpen, useLayout } from '@/ui/useLayout';
+
+import { Figures } from '../Figures';
+import { presetToLink } from '../presets';
+import type { Stimulus } from '../scene';
+import type { Preset } from '../specs';
+import { useField } from '../useField';
+import { useUnits } from '../useUnits';
+import { LastRun } from './LastRun';
+import { LeadInChoice } from './LeadInChoice';
+import { Preview } from './Preview';
+import { ScaleNote } from './ScaleNote';
+import { type PresetStore, usePreset } from './usePreset';
+
+interface Props<P extends Preset> {
+  stimulus: Stimulus<P>;
+  store: PresetStore<P>;
+}
+
+/** The set-up of any stimulus: preview, delivered figures, controls and Start. */
+export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigator = useNavigator();
+  const { wide, widthPx, heightPx, textScale } = useLayout();
+  const field = useField('setUp');
+  const units = useUnits(field);
+  const { preset, refused, change, reset } = usePreset(stimulus, store, field);
+  const [sharing, setSharing] = useState(false);
+  useEffect(() => void speaker.loadVoices(), []);
+
+  const scene = useMemo(
+    () => stimulus.scene({ preset: { ...preset, ...stimulus.previewAs }, field, seed: 1, inputs: [] }),
+    [stimulus, preset, field],
+  );
+  const form = { rules: stimulus, preset, field, units, change };
+
+  function start() {
+    change({});
+    navigator.navigate(`${stimulus.id}Stage`, { preset });
+  }
+
+  // Where height is short, the controls keep it and the rest scrolls with them or steps aside.
+  const typing = useKeyboardOpen() && !wide;
+  const largeText = textScale > 1.3 && heightPx < 1000;
+  const low = wide && heightPx < 500;
+  const figures = <Figures figures={stimulus.figures(preset, field, units)} />;
+  const safety = (
+    <Text variant="caption" tone="muted">
+      {t('setUp.safety')}
+    </Text>
+  );
+
+  return (
+    <Screen>
+      <Header title={t(stimulus.name)}>
+        <IconButton glyph={RotateCcw} label={t('setUp.reset')} onPress={reset} />
+        <IconButton glyph={QrCode} label={t('setUp.share')} onPress={() => setSharing(true)} />
+      </Header>
+      <View style={[styles.body, wide && styles.sideBySide]}>
+        <View style={[wide ? styles.body : { height: heightPx * (largeText ? 0.16 : 0.37) }, typing && styles.hidden]}>
+          <Preview scene={scene} />
+          {!largeText && <View style={styles.figures}>{figures}</View>}
+        </View>
+        <View
+          style={
+            wide ? [styles.panel, { width: Math.min(420 * textScale, widthPx * (low ? 0.5 : 0.52)) }] : styles.body
+          }
+        >
+          <Column>
+            {refused.length > 0 && (
+              <Note
+                caution
+                text={t('link.refused', {
+                  names: refused.map((name) => `${t(stimulus.specs[name].label)} (${String(name)})`).join(', '),
+                })}
+              />
+            )}
+            {largeText && safety}
+            {largeText && figures}
+            <ScaleNote />
+            <stimulus.Controls form={form} />
+            <Fold title={t('setUp.more')}>
+              {stimulus.MoreControls && <stimulus.MoreControls form={form} />}
+              <LeadInChoice />
+            </Fold>
+            <LastRun stimulus={stimulus} />
+          </Column>
+          <Footer>
+            {!scene.fits && <Note caution text={t('setUp.noRoom')} />}
+            {!largeText && !typing && safety}
+            <Button kind="primary" glyph={Play} label={t('setUp.start')} disabled={!scene.fits} onPress={start} />
+          </Footer>
+        </View>
+      </View>
+      {sharing && (
+        <ShareLink
+          title={t('setUp.share')}
+          link={linkTo(stimulus.id, presetToLink(stimulus, preset, field))}
+          onClose={() => setSharing(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  body: { flex: 1 },
+  sideBySide: { flexDirection: 'row', borderTopWidth: 1, borderColor: colours.rule },
+  panel: { borderStartWidth: 1, borderColor: colours.rule },
+  hidden: { display: 'none' },
+  figures: { paddingHorizontal: MARGIN_PX, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colours.rule },
+}));

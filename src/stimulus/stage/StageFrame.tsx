@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FullScreen } from '@/device/FullScreen';
+import { KeepAwake } from '@/device/KeepAwake';
+import { useKeys } from '@/device/useKeys';
+import { Direction } from '@/ui/Direction';
+import { FixedScheme } from '@/ui/theme';
+
+/** What every full-screen view needs: no system bars, a display that stays on, dark controls, and Esc to leave. */
+export function StageFrame({ onExit, children }: { onExit: () => void; children: ReactNode }): ReactNode {
+  useKeys({ Escape: onExit });
+  return (
+    <FixedScheme value="dark">
+      <Direction role="main" style={styles.frame} onAccessibilityEscape={onExit}>
+        <FullScreen onLeft={onExit} />
+        <KeepAwake />
+        {children}
+      </Direction>
+    </FixedScheme>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, backgroundColor: '#000000', overflow: 'hidden' } });

@@ -1,0 +1,92 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSettings } from '@/storage/settings';
+import { createStageLog } from '@/storage/stageLog';
+import { Button } from '@/ui/Button';
+import { useNavigator, useParams } from '@/ui/navigation';
+import { Text } from '@/ui/Text';
+
+import { Figures } from '../Figures';
+import type { Stimulus } from '../scene';
+import type { Preset } from '../specs';
+import { useField } from '../useField';
+import { useUnits } from '../useUnits';
+import { FadingPanel } from './FadingPanel';
+import { useLastRuns } from './lastRuns';
+import { RunView } from './RunView';
+import { StageFrame } from './StageFrame';
+import { Steering } from './Steering';
+import { type RunOptions, useRun } from './useRun';
+
+interface RoundProps<P extends Preset> extends RunOptions<P> {
+  onAgain: () => void;
+  onExit: () => void;
+}
+
+function Round<P extends Preset>({ onAgain, onExit, ...options }: RoundProps<P>): ReactNode {
+  const { t } = useTranslation();
+  const { stimulus, preset, field } = options;
+  const run = useRun(options);
+  const units = useUnits(field);
+  const stopped = run.paused || run.phase === 'ended';
+
+  const main =
+    run.phase === 'ended'
+      ? { glyph: Play, label: t('stage.again'), onPress: onAgain }
+      : run.paused
+        ? { glyph: Play, label: t('stage.resume'), onPress: run.resume }
+        : { glyph: Pause, label: t('stage.pause'), onPress: run.pause };
+
+  return (
+    <>
+      <RunView run={run} size={field} onExit={onExit} />
+      <FadingPanel held={stopped}>
+        {stopped ? (
+          <>
+            <Figures figures={stimulus.figures(preset, field, units)} />
+            <Steering run={run} />
+          </>
+        ) : (
+          <Text variant="caption" tone="muted" centred>
+            {t(run.scene.tapSteps ? 'stage.hintStep' : run.scene.steering === 'turn' ? 'stage.hintTurn' : 'stage.hint')}
+          </Text>
+        )}
+        <View style={styles.row}>
+          <Button glyph={X} label={t('stage.exit')} onPress={onExit} style={styles.button} />
+          <Button kind="primary" {...main} style={styles.button} />
+        </View>
+      </FadingPanel>
+    </>
+  );
+}
+
+/** Shows a stimulus on the whole screen, with the settings that its set-up passes. */
+export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus<P> }): ReactNode {
+  const navigator = useNavigator();
+  const { preset } = useParams<{ preset: P }>();
+  const field = useField('stage');
+  const leadInS = useSettings((state) => state.leadInS);
+  const [log] = useState(createStageLog);
+  const [round, setRound] = useState(0);
+  useEffect(() => () => useLastRuns.setState({ [stimulus.id]: log.events }), [log, stimulus]);
+
+  // Esc in a browser can arrive twice, as a key and as the end of full screen.
+  const exit = () => navigator.isFocused() && navigator.goBack();
+  return (
+    <StageFrame onExit={exit}>
+      <Round
+        key={round}
+        {...{ stimulus, preset, field, log, leadInS }}
+        onAgain={() => setRound(round + 1)}
+        onExit={exit}
+      />
+    </StageFrame>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 }, button: { flexGrow: 1 } });

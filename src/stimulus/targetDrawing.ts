@@ -1,0 +1,89 @@
+import { type SkCanvas, Skia } from '@shopify/react-native-skia';
+
+import type { Drawing, Pens } from '@/device/drawing';
+import { contrast } from '@/optics/colour';
+
+import type { TargetLook } from './targetSpecs';
+
+interface Kit {
+  canvas: SkCanvas;
+  pens: Pens;
+  colour: string;
+  /** Black or white, whichever shows on the colour. */
+  ink: string;
+  path(svg: string): ReturnType<typeof Skia.Path.MakeFromSVGString> & object;
+}
+
+const around = (count: number, radius: number, from = 0) =>
+  Array.from({ length: count }, (_, i) => {
+    const angle = (2 * Math.PI * (i + from)) / count;
+    return [radius * Math.sin(angle), -radius * Math.cos(angle)];
+  });
+
+function paintFace({ canvas, pens, ink, path }: Kit, size: number) {
+  canvas.scale(size, size);
+  for (const x of [-34, 34]) canvas.drawCircle(x, -22, 12, pens.fill(ink));
+  canvas.drawPath(path('M-48 22Q0 78 48 22'), pens.stroke(ink, 11));
+}
+
+/** Each fills a circle of radius 100 round the origin, and never leaves it. */
+const SHAPES: Record<TargetLook['shape'], (kit: Kit) => void> = {
+  dot: ({ canvas, pens, colour }) => canvas.drawCircle(0, 0, 100, pens.fill(colour)),
+
+  face(kit) {
+    SHAPES.dot(kit);
+    paintFace(kit, 1);
+  },
+
+  star(kit) {
+    const valleys = around(5, 48, 0.5);
+    const outline = kit.path(
+      `M${around(5, 91)
+        .flatMap((tip, i) => [...tip, ...valleys[i]])
+        .join(' ')}Z`,
+    );
+    kit.canvas.drawPath(outline, kit.pens.fill(kit.colour));
+    kit.canvas.drawPath(outline, kit.pens.stroke(kit.colour, 18));
+    paintFace(kit, 0.48);
+  },
+
+  flower(kit) {
+    const { canvas, pens, colour, ink } = kit;
+    for (const [x, y] of around(6, 64)) canvas.drawCircle(x, y, 36, pens.fill(colour));
+    canvas.drawCircle(0, 0, 48, pens.fill(ink));
+    paintFace({ ...kit, ink: colour }, 0.46);
+  },
+
+  ladybird(kit) {
+    const { canvas, pens, colour, ink, path } = kit;
+    SHAPES.dot(kit);
+    canvas.drawPath(path('M-80-44A91 91 0 0 1 80-44Q0-22-80-44Z'), pens.fill(ink));
+    canvas.drawLine(0, -36, 0, 92, pens.stroke(ink, 6));
+    for (const side of [-1, 1]) {
+      canvas.drawCircle(side * 26, -60, 12, pens.fill(colour));
+      canvas.drawCircle(side * 26, -59, 5, pens.fill(ink));
+      canvas.drawCircle(side * 54, 6, 17, pens.fill(ink));
+      canvas.drawCircle(side * 34, 56, 14, pens.fill(ink));
+    }
+  },
+};
+
+/** A clear border, so that the target's edge is not cut when it stands between pixels. */
+const BORDER_PX = 2;
+
+/** A target whose diameter is its stated size. */
+export function targetDrawing({ shape, sizeMm, color }: TargetLook, pxPerMm: number): Drawing {
+  const diameterPx = sizeMm * pxPerMm;
+  const sidePx = 2 * (Math.ceil(diameterPx / 2) + BORDER_PX);
+  return {
+    key: `${shape} ${diameterPx} ${color}`,
+    widthPx: sidePx,
+    heightPx: sidePx,
+    paint(canvas, pens) {
+      canvas.translate(sidePx / 2, sidePx / 2);
+      canvas.scale(diameterPx / 200, diameterPx / 200);
+      const ink = contrast(color, '#000000') > 3 ? '#000000' : '#FFFFFF';
+      SHAPES[shape]({ canvas, pens, colour: color, ink, path: (svg) => pens.keep(Skia.Path.MakeFromSVGString(svg)!) });
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import { choiceSpec, colourSpec, numberSpec, type PresetOf } from './specs';
+
+/** The settings of a small target, which more than one tool has. */
+export const targetLookSpecs = {
+  sizeMm: numberSpec('setUp.targetSize', { min: 2, max: 20, step: 0.5 }, 6),
+  shape: choiceSpec(
+    'setUp.shape',
+    { dot: 'shape.dot', star: 'shape.star', face: 'shape.face', ladybird: 'shape.ladybird', flower: 'shape.flower' },
+    'dot',
+  ),
+  color: colourSpec('setUp.targetColour', '#FFD23F'),
+  bg: colourSpec('setUp.backgroundColour', '#000000'),
+};
+
+export type TargetLook = PresetOf<typeof targetLookSpecs>;
