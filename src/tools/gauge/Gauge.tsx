@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Drawing } from '@/device/drawing';
+import { Painting } from '@/device/Painting';
+import { formatNumber } from '@/i18n/numbers';
+import type { Size } from '@/optics/geometry';
+import { Direction } from '@/ui/Direction';
+import { Text } from '@/ui/Text';
+import { useColours } from '@/ui/theme';
+
+import { type Disc, layOutGauge } from './layout';
+
+const LABEL_PX = 24;
+
+/** Upright, the half-discs lie on both side edges. Across, they lie on the bottom edge. */
+export function discsFor({ widthPx, heightPx }: Size, upright: boolean, pxPerMm: number, textScale: number): Disc[] {
+  const labelPx = LABEL_PX * textScale;
+  return upright
+    ? layOutGauge(heightPx, (widthPx - 2 * labelPx) / 2, pxPerMm, labelPx * 0.8)
+    : layOutGauge(widthPx, (heightPx - labelPx) / 1.75, pxPerMm, labelPx * 0.8);
+}
+
+interface Props {
+  size: Size;
+  upright: boolean;
+  discs: Disc[];
+  textScale: number;
+}
+
+/** Whole circles down the middle, and half-discs on the screen's edge, which can be held right against an eye. */
+export function Gauge({ size, upright, discs, textScale }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { ink } = useColours();
+  const labelPx = LABEL_PX * textScale;
+  const largestPx = discs.at(-1)?.diameterPx ?? 0;
+  const acrossPx = upright ? size.widthPx : size.heightPx;
+  const linePx = upright ? acrossPx / 2 : (acrossPx - largestPx / 2 - labelPx) / 2;
+  const lines = upright ? [0, linePx, acrossPx] : [linePx, acrossPx];
+  const labelLines = lines.slice(1).map((line, i) => (line + lines[i]) / 2);
+
+  const drawing: Drawing = {
+    ...size,
+    key: JSON.stringify([ink, upright, discs]),
+    paint(canvas, pens) {
+      const paint = pens.fill(ink);
+      for (const { atPx, diameterPx } of discs) {
+        for (const line of lines)
+          canvas.drawCircle(upright ? line : atPx, upright ? atPx : line, diameterPx / 2, paint);
+      }
+    },
+  };
+
+  return (
+    <Direction
+      ltr
+      accessible
+      role="img"
+      aria-label={t('gauge.picture', { largest: formatNumber(discs.length) })}
+      style={StyleSheet.absoluteFill}
+    >
+      <Painting drawing={drawing} />
+      {discs.flatMap(({ mm, atPx }) =>
+        labelLines.map((line) => {
+          const [x, y] = upright ? [line, atPx] : [atPx, line];
+          const box = { left: x - labelPx / 2, top: y - labelPx / 2, width: labelPx, height: labelPx };
+          return (
+            <View key={`${mm} ${line}`} style={[styles.label, box]}>
+              <Text variant="heading" tone="muted" centred>
+                {formatNumber(mm)}
+              </Text>
+            </View>
+          );
+        }),
+      )}
+    </Direction>
+  );
+}
+
+const styles = StyleSheet.create({ label: { position: 'absolute', justifyContent: 'center' } });

@@ -1,0 +1,20 @@
+import { Circle, Path } from 'react-native-svg';
+
+import type { Entry } from '@/ui/navigation';
+import { Plate } from '@/ui/Plate';
+
+export const gauge = {
+  id: 'gauge',
+  Picture: () => (
+    <Plate>
+      {({ ink, accent }) => (
+        <>
+          <Circle cx={7} cy={20} r={2} fill={ink} stroke="none" />
+          <Circle cx={17.5} cy={20} r={4.5} fill={accent} stroke="none" />
+          <Circle cx={35} cy={20} r={8.5} fill={ink} stroke="none" />
+          <Path d="M5 39h38M5 39v-5m9.5 5v-3m9.5 3v-5m9.5 5v-3m9.5 3v-5" />
+        </>
+      )}
+    </Plate>
+  ),
+} as const satisfies Entry;

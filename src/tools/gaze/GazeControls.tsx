@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Form } from '@/stimulus/scene';
+import { Control } from '@/stimulus/setUp/Control';
+import { TargetLookControls } from '@/stimulus/setUp/TargetLookControls';
+import { SECONDS } from '@/stimulus/useUnits';
+import { Choice } from '@/ui/Choice';
+
+import type { GazePreset } from './preset';
+
+export function GazeControls({ form }: { form: Form<GazePreset> }): ReactNode {
+  const { t } = useTranslation();
+  const { preset, field, units, change } = form;
+  const modes = [
+    { value: true, label: t('gaze.auto') },
+    { value: false, label: t('gaze.manual') },
+  ];
+  return (
+    <>
+      <Choice
+        label={t('gaze.advance')}
+        hideLabel
+        options={modes}
+        value={preset.auto}
+        onChange={(auto) => change({ auto })}
+      />
+      {preset.auto && <Control form={form} name="dwellS" unit={SECONDS} />}
+      <Control form={form} name="moveDevice" detail={t('gaze.moveDeviceDetail')} />
+      {field.calibrated && !preset.moveDevice && <Control form={form} name="distanceCm" unit={units.distance} />}
+      <TargetLookControls form={form} />
+    </>
+  );
+}

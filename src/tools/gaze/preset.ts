@@ -1,0 +1,15 @@
+import type { PresetRules } from '@/stimulus/presets';
+import { distanceSpec, numberSpec, type PresetOf, toggleSpec } from '@/stimulus/specs';
+import { targetLookSpecs } from '@/stimulus/targetSpecs';
+
+const specs = {
+  auto: toggleSpec('gaze.auto', true),
+  dwellS: numberSpec('gaze.dwell', { min: 1, max: 10, step: 0.5 }, 3),
+  moveDevice: toggleSpec('gaze.moveDevice', false),
+  distanceCm: distanceSpec,
+  ...targetLookSpecs,
+};
+
+export type GazePreset = PresetOf<typeof specs>;
+
+export const gazeRules = { specs } satisfies PresetRules<GazePreset>;

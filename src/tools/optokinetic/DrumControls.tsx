@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatIn } from '@/i18n/units';
+import { ARROWS } from '@/stimulus/arrows';
+import type { Form } from '@/stimulus/scene';
+import { Control } from '@/stimulus/setUp/Control';
+import { SECONDS } from '@/stimulus/useUnits';
+import { Button } from '@/ui/Button';
+import { Note } from '@/ui/Note';
+
+import { CAUTION_PAIRS_S, planDrum } from './drum';
+import type { OknPreset } from './preset';
+
+export function DrumControls({ form }: { form: Form<OknPreset> }): ReactNode {
+  const { t } = useTranslation();
+  const { preset, field, units, change } = form;
+  const speedUnit = units.drumSpeed(preset.distanceCm);
+  const { held, speedDegS, pairsS } = planDrum(preset, field);
+  const { stripeWidthMm, distanceCm } = held ?? {};
+  // Someone who works in px/s expects that figure to stay when the distance changes.
+  const keepingPx = {
+    ...form,
+    change: (changed: Partial<OknPreset>) => change({ ...changed, speedPxS: preset.speedPxS }),
+  };
+
+  return (
+    <>
+      <Control form={form} name="direction" glyphs={ARROWS} hideLabel />
+      <Control form={form} name="speedDegS" unit={speedUnit} />
+      <Control form={form} name="stripeWidthMm" unit={units.length} />
+      {field.calibrated && (
+        <Control form={units.speedInPx ? keepingPx : form} name="distanceCm" unit={units.distance} />
+      )}
+      {held && (
+        <Note
+          caution
+          text={t('optokinetic.held', {
+            speed: formatIn(speedUnit, speedDegS),
+            asked: formatIn(speedUnit, preset.speedDegS),
+          })}
+        >
+          {stripeWidthMm ? (
+            <Button
+              label={t('optokinetic.useWidth', { width: formatIn(units.length, stripeWidthMm) })}
+              onPress={() => change({ stripeWidthMm })}
+            />
+          ) : null}
+          {distanceCm && !units.speedInPx ? (
+            <Button
+              label={t('setUp.useDistance', { distance: formatIn(units.distance, distanceCm) })}
+              onPress={() => change({ distanceCm })}
+            />
+          ) : null}
+        </Note>
+      )}
+      {pairsS > CAUTION_PAIRS_S && <Note caution text={t('optokinetic.flicker')} />}
+      <Control form={form} name="pattern" />
+      <Control form={form} name="colorA" />
+      <Control form={form} name="colorB" />
+    </>
+  );
+}
+
+export function MoreDrumControls({ form }: { form: Form<OknPreset> }): ReactNode {
+  return (
+    <>
+      <Control form={form} name="reverse" />
+      {form.preset.reverse && <Control form={form} name="reverseEveryS" unit={SECONDS} />}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { Path, Rect } from 'react-native-svg';
+
+import type { Entry } from '@/ui/navigation';
+import { Plate } from '@/ui/Plate';
+
+export const optokinetic = {
+  id: 'optokinetic',
+  routes: { optokineticStage: 'stage' },
+  Picture: () => (
+    <Plate>
+      {({ ink, accent }) => (
+        <>
+          <Rect x={5} y={7} width={38} height={26} rx={2} />
+          <Path d="M10.5 7h5.5v26h-5.5zM21.5 7H27v26h-5.5zM32.5 7H38v26h-5.5z" fill={ink} stroke="none" />
+          <Path d="M35 40H13m4-3.5L13 40l4 3.5" stroke={accent} />
+        </>
+      )}
+    </Plate>
+  ),
+} as const satisfies Entry;

@@ -1,0 +1,31 @@
+import { t } from 'i18next';
+
+import { formatNumber } from '@/i18n/numbers';
+import { formatIn } from '@/i18n/units';
+import type { Field } from '@/optics/geometry';
+import type { Figure } from '@/stimulus/scene';
+import { DEGREES, DEGREES_A_SECOND, PX_A_SECOND, type Units } from '@/stimulus/useUnits';
+
+import { CAUTION_PAIRS_S, planDrum } from './drum';
+import type { OknPreset } from './preset';
+
+export function drumFigures(preset: OknPreset, field: Field, units: Units): Figure[] {
+  const drum = planDrum(preset, field);
+  const inPx = formatIn(PX_A_SECOND, drum.speedPxS);
+  const speed = { label: t('setUp.speed'), value: inPx, caution: drum.held !== null };
+  const stripe = { label: t('optokinetic.stripe'), value: formatIn(units.length, preset.stripeWidthMm) };
+  const pairs = {
+    label: t('optokinetic.pairs'),
+    value: formatNumber(drum.pairsS, 1),
+    caution: drum.pairsS > CAUTION_PAIRS_S,
+  };
+  if (!field.calibrated) return [speed, stripe, pairs];
+
+  const inDegrees = formatIn(DEGREES_A_SECOND, drum.speedDegS);
+  return [
+    units.speedInPx ? { ...speed, detail: inDegrees } : { ...speed, value: inDegrees, detail: inPx },
+    { label: t('optokinetic.atCentre'), value: formatIn(DEGREES_A_SECOND, drum.centreSpeedDegS) },
+    { ...stripe, value: formatIn(DEGREES, drum.stripeDeg), detail: stripe.value },
+    pairs,
+  ];
+}

@@ -1,0 +1,61 @@
+import { offsetDeg, offsetMm } from '@/optics/angles';
+import { clamp, type Field } from '@/optics/geometry';
+import type { PresetRules } from '@/stimulus/presets';
+import { choiceSpec, colourSpec, distanceSpec, numberSpec, type PresetOf, toggleSpec } from '@/stimulus/specs';
+
+const WIDTH_MM = { min: 2, max: 50, step: 1 };
+const SPEED_DEG_S = { min: 1, max: 60, step: 1 };
+
+/** More stripe pairs than this in view is the consensus limit for a pattern that drifts one way. */
+const PAIRS_IN_VIEW = 8;
+
+function defaultWidthMm({ widthPx, heightPx, pxPerMm }: Field): number {
+  return clamp(Math.ceil(Math.max(widthPx, heightPx) / pxPerMm / (2 * PAIRS_IN_VIEW)), 20, WIDTH_MM.max);
+}
+
+const specs = {
+  pattern: choiceSpec(
+    'optokinetic.pattern',
+    { bars: 'optokinetic.bars', checker: 'optokinetic.checker', sine: 'optokinetic.sine' },
+    'bars',
+  ),
+  direction: choiceSpec(
+    'optokinetic.direction',
+    { L: 'direction.L', R: 'direction.R', U: 'direction.U', D: 'direction.D' },
+    'L',
+  ),
+  speedDegS: numberSpec('setUp.speed', SPEED_DEG_S, 15),
+  // The same speed on this screen. Its real limits are those of speedDegS.
+  speedPxS: numberSpec('setUp.speed', { min: 0, max: Number.MAX_SAFE_INTEGER, step: 1 }, 0),
+  stripeWidthMm: numberSpec('optokinetic.stripeWidth', WIDTH_MM, defaultWidthMm),
+  distanceCm: distanceSpec,
+  colorA: colourSpec('optokinetic.colourA', '#000000'),
+  colorB: colourSpec('optokinetic.colourB', '#FFFFFF'),
+  reverse: toggleSpec('optokinetic.reverse', false),
+  reverseEveryS: numberSpec('optokinetic.reverseEvery', { min: 5, max: 60, step: 1 }, 10),
+};
+
+export type OknPreset = PresetOf<typeof specs>;
+
+const degreesFromPx = (speedPxS: number, distanceCm: number, field: Field) =>
+  offsetDeg(speedPxS / field.pxPerMm, distanceCm);
+
+export const oknRules = {
+  specs,
+
+  /** The two speeds are one. Degrees win, unless px alone were set. */
+  settle(preset, changed, field) {
+    const { distanceCm } = preset;
+    const inPx = changed.speedPxS !== undefined && changed.speedDegS === undefined;
+    const asked = inPx ? degreesFromPx(preset.speedPxS, distanceCm, field) : preset.speedDegS;
+    const speedDegS = clamp(asked, SPEED_DEG_S.min, SPEED_DEG_S.max);
+    return { ...preset, speedDegS, speedPxS: offsetMm(speedDegS, distanceCm) * field.pxPerMm };
+  },
+
+  misfits(preset, { speedPxS, speedDegS }) {
+    const wasHeld = speedPxS !== undefined && speedDegS === undefined && Math.abs(speedPxS - preset.speedPxS) > 0.5;
+    return wasHeld ? ['speedPxS'] : [];
+  },
+
+  unshared: (field) => (field.calibrated ? [] : ['speedDegS']),
+} satisfies PresetRules<OknPreset>;

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatIn } from '@/i18n/units';
+import type { Form } from '@/stimulus/scene';
+import { Control } from '@/stimulus/setUp/Control';
+import { TargetLookControls } from '@/stimulus/setUp/TargetLookControls';
+import { Button } from '@/ui/Button';
+import { Note } from '@/ui/Note';
+import { Text } from '@/ui/Text';
+
+import { MILLISECONDS } from './figures';
+import { planMotion } from './motion';
+import type { TargetPreset } from './preset';
+import { planReach } from './reach';
+
+interface Props {
+  form: Form<TargetPreset>;
+}
+
+/** Says what the screen cannot deliver, and what would. */
+function Limits({ form: { preset, field, units, change } }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { amplitudeDeg, limited } = planReach(preset, field);
+  const motion = planMotion(preset, field, 1);
+  if (amplitudeDeg === 0) return null;
+
+  const span = units.span(preset.distanceCm);
+  const amplitudes = { amplitude: formatIn(span, amplitudeDeg), asked: formatIn(span, preset.amplitudeDeg) };
+  const distanceCm = field.calibrated ? limited?.distanceCm : null;
+  const advice = limited?.byRotating ? 'target.limitedRotate' : distanceCm ? 'target.limitedNearer' : 'target.limited';
+  return (
+    <>
+      {limited && (
+        <Note text={t(advice, amplitudes)}>
+          {distanceCm ? (
+            <Button
+              label={t('setUp.useDistance', { distance: formatIn(units.distance, distanceCm) })}
+              onPress={() => change({ distanceCm })}
+            />
+          ) : null}
+        </Note>
+      )}
+      {motion.mode === 'pursuit' && motion.speedDegS < preset.speedDegS && (
+        <Note
+          caution
+          text={t('target.held', { speed: formatIn(units.targetSpeed(preset.distanceCm), motion.speedDegS) })}
+        />
+      )}
+    </>
+  );
+}
+
+export function TargetControls({ form }: Props): ReactNode {
+  const { preset, field, units } = form;
+  return (
+    <>
+      <Control form={form} name="mode" hideLabel />
+      <Control form={form} name="path" hideLabel />
+      {preset.mode === 'pursuit' ? (
+        <Control key="speed" form={form} name="speedDegS" unit={units.targetSpeed(preset.distanceCm)} />
+      ) : (
+        <Control key="interval" form={form} name="intervalMs" unit={MILLISECONDS} />
+      )}
+      <Control form={form} name="amplitudeDeg" unit={units.span(preset.distanceCm)} />
+      {field.calibrated && <Control form={form} name="distanceCm" unit={units.distance} />}
+      <Limits form={form} />
+      <TargetLookControls form={form} />
+    </>
+  );
+}
+
+export function MoreTargetControls({ form }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { mode, path, randomTiming, randomPosition } = form.preset;
+  if (mode === 'pursuit') {
+    return path !== 'circle' && <Control form={form} name="sinusoidal" detail={t('target.sinusoidalDetail')} />;
+  }
+  return (
+    <>
+      <Control form={form} name="randomTiming" />
+      <Control form={form} name="randomPosition" />
+      {(randomTiming || randomPosition) && (
+        <>
+          <Control form={form} name="seed" />
+          <Text variant="caption" tone="muted">
+            {t('target.seedDetail')}
+          </Text>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { Circle, Path } from 'react-native-svg';
+
+import type { Entry } from '@/ui/navigation';
+import { Plate } from '@/ui/Plate';
+
+export const target = {
+  id: 'target',
+  routes: { targetStage: 'stage' },
+  Picture: () => (
+    <Plate>
+      {({ accent }) => (
+        <>
+          <Path d="M5 16c4-10 8-10 13 0s9 10 14 1" />
+          <Circle cx={37} cy={12} r={4.5} fill={accent} stroke="none" />
+          <Path d="M5 42h10V32h12v10h11V32h5" />
+        </>
+      )}
+    </Plate>
+  ),
+} as const satisfies Entry;
