@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/ui/Button';
+import { useNavigator } from '@/ui/navigation';
+import { Column, Footer, Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+/** Takes the place of a screen that failed. The rest of the app carries on. */
+export function ErrorScreen({ error, resetErrorBoundary }: FallbackProps): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  return (
+    <Screen>
+      <Column>
+        <View role="alert" style={{ paddingTop: 48, gap: 12 }}>
+          <Text role="heading" aria-level={1} variant="display">
+            {t('error.title')}
+          </Text>
+          <Text>{t('error.text')}</Text>
+          <Text variant="caption" tone="muted" selectable>
+            {String(error)}
+          </Text>
+        </View>
+      </Column>
+      <Footer>
+        <Button label={t('common.retry')} onPress={resetErrorBoundary} />
+        <Button
+          kind="primary"
+          label={t('error.home')}
+          onPress={() => navigator.reset({ routes: [{ name: 'home' }] })}
+        />
+      </Footer>
+    </Screen>
+  );
+}

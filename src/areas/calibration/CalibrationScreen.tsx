@@ -1,0 +1,145 @@
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { display } from '@/device/display';
+import { formatIn } from '@/i18n/units';
+import { CARD, PX_PER_MM, scaleFromCard } from '@/optics/card';
+import { clamp } from '@/optics/geometry';
+import { clearCalibration, saveCalibration, useScale } from '@/storage/calibration';
+import { Button, IconButton } from '@/ui/Button';
+import { Direction } from '@/ui/Direction';
+import { useNavigator } from '@/ui/navigation';
+import { Note } from '@/ui/Note';
+import { Header, Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { Input } from '@/ui/TextField';
+import { MARGIN_PX } from '@/ui/theme';
+import { useLayout, useMeasured } from '@/ui/useLayout';
+import { useNumberText } from '@/ui/useNumberText';
+
+import { CardOutline, PX } from './CardOutline';
+
+/** What can be drawn and typed. Save applies the stricter rule of what a real card can measure. */
+const LENGTH_PX = { min: 1, max: 9999 };
+
+const lengthAt = (pxPerMm: number) => Math.round(pxPerMm * CARD.lengthMm);
+
+export function CalibrationScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const { widthPx, heightPx, textScale } = useLayout();
+  const [area, onLayout] = useMeasured();
+  const { pxPerMm } = useScale();
+  const [lengthPx, setLengthPx] = useState(lengthAt(pxPerMm));
+  const [refusal, setRefusal] = useState<'mismatch' | 'zoomed' | null>(null);
+
+  function resize(px: number) {
+    setLengthPx(clamp(px, LENGTH_PX.min, LENGTH_PX.max));
+    setRefusal(null);
+  }
+  const typed = useNumberText({ value: lengthPx, ...LENGTH_PX, unit: PX, onChange: resize });
+
+  async function save() {
+    const scale = typed.error ? null : scaleFromCard(lengthPx);
+    if (scale === null) setRefusal('mismatch');
+    else if (display.isPinchZoomed()) setRefusal('zoomed');
+    else if (await saveCalibration(scale)) navigator.goBack();
+  }
+
+  function reset() {
+    void clearCalibration();
+    resize(lengthAt(display.nominalPxPerMm));
+  }
+
+  // A card is longer than a phone is wide, so it lies along the long side. On a phone it needs all of that side but a
+  // strip for the controls, and the words go inside the outline.
+  const screen = display.screen();
+  const small = screen.shortPx < 600;
+  const upright = small ? widthPx <= screen.shortPx + 1 : heightPx >= widthPx;
+  const cropped = area !== null && lengthPx > (upright ? area.heightPx : area.widthPx);
+  const range = {
+    min: formatIn(PX, Math.ceil(PX_PER_MM.min * CARD.lengthMm)),
+    max: formatIn(PX, lengthAt(PX_PER_MM.max)),
+  };
+  const problem = refusal ?? (typed.error ? 'mismatch' : null);
+
+  const words = (
+    <View style={small ? [styles.inside, !upright && styles.insideAcross] : styles.above}>
+      <Header title={t('calibration.name')}>
+        <IconButton glyph={RotateCcw} label={t('calibration.reset')} onPress={reset} />
+      </Header>
+      <View style={styles.words}>
+        {problem ? (
+          <Note caution title={t(`calibration.${problem}`)} text={t(`calibration.${problem}Detail`, range)} />
+        ) : (
+          <Text tone="muted" variant={textScale > 1.3 ? 'caption' : 'body'}>
+            {t(cropped ? 'calibration.matchWidth' : 'calibration.instructions')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+
+  return (
+    <Screen>
+      {!small && words}
+      <Direction ltr style={[styles.body, !upright && styles.across, !small && styles.roomy]}>
+        <View testID="card-area" style={styles.body} onLayout={onLayout}>
+          {area && <CardOutline {...{ area, upright, lengthPx }} onChange={resize} />}
+          {small && <Direction style={styles.overlay}>{words}</Direction>}
+        </View>
+        <View
+          style={[styles.controls, upright ? styles.controlRow : [styles.controlColumn, { width: small ? 74 : 180 }]]}
+        >
+          <IconButton
+            kind="outlined"
+            glyph={Minus}
+            label={t('calibration.shorter')}
+            onPress={() => resize(lengthPx - 1)}
+          />
+          <View style={upright && { width: 48 + 44 * textScale }}>
+            <Text aria-hidden variant="caption" tone="muted" centred>
+              {t('calibration.length')}
+            </Text>
+            <Input label={t('calibration.length')} {...typed} style={styles.input} />
+          </View>
+          <IconButton
+            kind="outlined"
+            glyph={Plus}
+            label={t('calibration.longer')}
+            onPress={() => resize(lengthPx + 1)}
+          />
+          <Button
+            kind="primary"
+            glyph={Check}
+            iconOnly={small && (!upright || textScale > 1.3)}
+            label={t('common.save')}
+            onPress={() => void save()}
+            style={upright && styles.save}
+          />
+        </View>
+      </Direction>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  across: { flexDirection: 'row' },
+  roomy: { width: '100%', maxWidth: 900, maxHeight: 760, alignSelf: 'center', padding: MARGIN_PX },
+  above: { width: '100%', maxWidth: 900, alignSelf: 'center' },
+  overlay: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'box-none' },
+  inside: { alignSelf: 'center', width: 290, paddingTop: 6, pointerEvents: 'box-none' },
+  insideAcross: { alignSelf: 'auto', width: 420, marginTop: 48, marginHorizontal: 12 },
+  words: { paddingHorizontal: MARGIN_PX, pointerEvents: 'none' },
+  controls: { gap: 8, padding: 3, paddingBottom: 6, justifyContent: 'center' },
+  controlRow: { flexDirection: 'row', alignItems: 'flex-end', paddingHorizontal: MARGIN_PX },
+  controlColumn: { flexDirection: 'column' },
+  input: { textAlign: 'center', paddingHorizontal: 2 },
+  save: { flex: 1, maxWidth: 260 },
+});
