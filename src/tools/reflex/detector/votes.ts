@@ -13,7 +13,7 @@ const FAN = 3;
 
 const TURN_STEPS = 8;
 
-const rawWeights = RAY_Y.map((y) => (y < -0.5 ? UPPER_WEIGHT : 1));
+const rawWeights: number[] = RAY_Y.map((y) => (y < -0.5 ? UPPER_WEIGHT : 1));
 const totalWeight = rawWeights.reduce((sum, weight) => sum + weight);
 const RAY_WEIGHT = rawWeights.map((weight) => weight / totalWeight);
 
