@@ -1,0 +1,83 @@
+// What the browser tests share: starting the app in a known state, stepping time, touching, and reading pixels.
+import { test as base, expect } from '@playwright/test';
+import { PNG } from 'pngjs';
+
+export { expect };
+
+/** Fails a test if the page throws, or asks anything of another origin. */
+export const test = base.extend({
+  page: async ({ page, baseURL }, run) => {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.stack));
+    page.on(
+      'request',
+      (request) => /^https?:/.test(request.url()) && !request.url().startsWith(baseURL) && faults.push(request.url()),
+    );
+    await run(page);
+    expect(faults).toEqual([]);
+  },
+});
+
+/** Opens a link with the notice accepted. `pxPerMm` calibrates; other `settings` are stored as they are. A reload keeps changes. */
+export async function open(page, link = '/', { pxPerMm = null, ...settings } = {}) {
+  await page.addInitScript(
+    ([scale, rest]) => {
+      if (window !== top || sessionStorage.getItem('seeded')) return;
+      sessionStorage.setItem('seeded', 'yes');
+      const [shortPx, longPx] = [screen.width, screen.height].sort((a, b) => a - b);
+      const at = '2027-01-01T09:00:00.000Z';
+      const calibration = scale && {
+        pxPerMm: scale,
+        calibratedAt: at,
+        calibratedScreen: { shortPx, longPx, ratio: devicePixelRatio },
+      };
+      const data = { disclaimerAcceptedAt: at, ...calibration, ...rest };
+      if (!localStorage.getItem('eyekit/settings'))
+        localStorage.setItem('eyekit/settings', JSON.stringify({ format: 1, data }));
+    },
+    [pxPerMm, settings],
+  );
+  await page.goto(link);
+}
+
+export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+export const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+export const stored = (page, name) =>
+  page.evaluate((key) => JSON.parse(localStorage.getItem(key))?.data, `eyekit/${name}`);
+
+/** Stops the page's time, which then moves only with `page.clock.runFor`. Needs `page.clock.install()` before `open`. */
+export async function freezeTime(page) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+}
+
+export const pixels = async (target) => PNG.sync.read(await target.screenshot());
+
+/** Gives the browser on-device voices for these languages. Returns a function that resolves to what was said. */
+export async function listen(page, languages = ['en-GB']) {
+  await page.addInitScript((langs) => {
+    window.spoken = [];
+    window.SpeechSynthesisUtterance = class {};
+    speechSynthesis.getVoices = () => langs.map((lang) => ({ lang, voiceURI: lang, name: lang, localService: true }));
+    speechSynthesis.speak = ({ text, lang }) => window.spoken.push({ text, lang, atMs: performance.now() });
+  }, languages);
+  return () => page.evaluate(() => window.spoken);
+}
+
+/** Draws one finger through a list of `[x, y]` with real touch events. */
+export async function drag(page, points) {
+  const session = await page.context().newCDPSession(page);
+  for (const [index, [x, y]] of points.entries()) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x, y }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
+
+/** Evenly spaced points from one place to another, for `drag`. */
+export const line = ([x0, y0], [x1, y1], steps = 8) =>
+  Array.from({ length: steps + 1 }, (_, i) => [x0 + ((x1 - x0) * i) / steps, y0 + ((y1 - y0) * i) / steps]);

@@ -1,0 +1,117 @@
+import { isKeptAwake } from 'expo-keep-awake';
+import { engine } from 'expo-speech';
+
+import { blobs, findTarget, risingEdges, rowOf, stripeShift } from '../measure.mjs';
+import { ACCEPTED, CALIBRATED, launch, press, screen, stored, type, wait } from '../phone';
+import { pixelsOf, stagePixels } from '../phonePixels';
+
+test('check 1, first run: the notice, then Home with the tools', async () => {
+  await launch();
+  expect(screen.getByText(/not a medical device/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Optokinetic' })).toBeNull();
+
+  await press('I understand');
+
+  expect(Date.parse(stored('settings').disclaimerAcceptedAt)).toBe(Date.now());
+  for (const name of ['Optokinetic', 'Pursuit/Saccade', 'Nine Gaze', 'Pupil Gauge']) {
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  }
+  expect(screen.getByText('Calibrate this screen')).toBeOnTheScreen();
+});
+
+test('check 2, calibration: a 428 px card gives 5 px/mm and a 45 px circle', async () => {
+  await launch({ settings: ACCEPTED });
+  await press(/Calibrate this screen/);
+  await type('Card length', '428');
+  await press('Save');
+  expect(stored('settings').pxPerMm).toBe(5);
+
+  await press('Pupil Gauge');
+  const circles = blobs(pixelsOf(screen.getByTestId('gauge'), 390, 644), (red) => red > 120).filter(
+    ({ x }) => Math.abs(x - 195) < 2,
+  );
+  expect(circles).toHaveLength(9);
+  circles.forEach(({ height }, index) => expect(Math.abs(height - 5 * (index + 1))).toBeLessThanOrEqual(1));
+});
+
+test('check 3, degree display: 10°/s at 57 cm and 5 px/mm is 503 px/s', async () => {
+  await launch({ settings: CALIBRATED });
+  await press('Optokinetic');
+  await type('Viewing distance', '57');
+  await type('Speed', '10');
+  expect(screen.getByText('503 px/s')).toBeOnTheScreen();
+});
+
+test('check 4, drum direction: bars move left over the whole screen, which stays awake', async () => {
+  await launch({ settings: CALIBRATED });
+  await press('Optokinetic');
+  await press('Bars', 'radio');
+  await press('Left', 'radio');
+  expect(isKeptAwake()).toBe(false);
+  await press('Start');
+
+  for (const waitMs of [160, 120_000]) {
+    await wait(waitMs);
+    const before = stagePixels();
+    await wait(96);
+    const after = stagePixels();
+    expect(rowOf(after, 0)).toEqual(rowOf(after, after.height - 1));
+    expect(risingEdges(rowOf(after, 0)).length).toBeGreaterThan(0);
+    // 15°/s at 40 cm and 5 px/mm is 535.9 px/s.
+    expect(stripeShift(rowOf(before, 400), rowOf(after, 400), 200)).toBeCloseTo(-535.9 * 0.096, 0);
+    expect(isKeptAwake()).toBe(true);
+  }
+});
+
+test('check 5, saccades: the target changes sides once a second', async () => {
+  await launch({ settings: CALIBRATED });
+  await press('Pursuit/Saccade');
+  await press('Saccade', 'radio');
+  await press('Horizontal', 'radio');
+  await type('Interval', '1000');
+  await press('Start');
+
+  const sides = [];
+  for (let second = 0; second < 4; second++) {
+    for (const ms of [40, 920]) {
+      await wait(ms);
+      const { x, y } = findTarget(stagePixels());
+      sides.push([x, y]);
+    }
+    await wait(40);
+  }
+  const [left, right] = [15, 375].map((x) => [x, 422]);
+  expect(sides).toEqual([left, left, right, right, left, left, right, right]);
+});
+
+test('check 6, nine gaze: nine positions in order within 18 s, each with a spoken cue', async () => {
+  await launch({ settings: CALIBRATED });
+  await press('Nine Gaze');
+  await press('Automatic', 'radio');
+  await type('Dwell', '2');
+  const startMs = performance.now();
+  await press('Start');
+
+  const visited = [];
+  for (let step = 0; step < 9; step++) {
+    await wait(1000);
+    const { x, y } = findTarget(stagePixels());
+    visited.push(`${Math.sign(x - 195)} ${Math.sign(y - 422)}`);
+    expect(screen.getByText(engine.spoken.at(-1).text)).toBeOnTheScreen();
+    await wait(1000);
+  }
+
+  expect(visited).toEqual(['0 0', '0 -1', '1 -1', '1 0', '1 1', '0 1', '-1 1', '-1 0', '-1 -1']);
+  expect(engine.spoken.map(({ text, atMs }) => [atMs - startMs, text])).toEqual([
+    [0, 'Look straight ahead'],
+    [2000, 'Look up'],
+    [4000, 'Look up and right'],
+    [6000, 'Look right'],
+    [8000, 'Look down and right'],
+    [10_000, 'Look down'],
+    [12_000, 'Look down and left'],
+    [14_000, 'Look left'],
+    [16_000, 'Look up and left'],
+    [18_000, 'Finished'],
+  ]);
+});
