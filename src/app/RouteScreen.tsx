@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { learn } from '@/areas/learn/kit';
+import { recordings } from '@/areas/recordings/kit';
 import { KITS } from '@/tools/kits';
 import type { Screens } from '@/ui/navigation';
 
-const kits = [...Object.values(KITS)];
+const kits = [...Object.values(KITS), learn, recordings];
 const screens: Screens = Object.assign({}, ...kits.map((kit) => kit.screens));
 
 export async function loadKits(): Promise<void> {

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { speaker } from '@/device/speaker';
 import { Button, IconButton } from '@/ui/Button';
+import { GuideButton } from '@/ui/GuideButton';
 import { linkTo } from '@/ui/links';
 import { useNavigator } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
@@ -71,6 +72,7 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
   return (
     <Screen>
       <Header title={t(stimulus.name)}>
+        <GuideButton tool={stimulus.id} />
         <IconButton glyph={RotateCcw} label={t('setUp.reset')} onPress={reset} />
         <IconButton glyph={QrCode} label={t('setUp.share')} onPress={() => setSharing(true)} />
       </Header>

@@ -13,6 +13,7 @@ import { formatNumber } from '@/i18n/numbers';
 import { useScale } from '@/storage/calibration';
 import { createRowStore } from '@/storage/rowStore';
 import { Button, IconButton } from '@/ui/Button';
+import { GuideButton } from '@/ui/GuideButton';
 import { useNavigator } from '@/ui/navigation';
 import { Header, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -45,6 +46,7 @@ export function GaugeScreen(): ReactNode {
       <Screen>
         <KeepAwake />
         <Header title={t('gauge.name')}>
+          <GuideButton tool="gauge" />
           <IconButton
             glyph={dark ? Sun : Moon}
             label={t(dark ? 'gauge.light' : 'gauge.dark')}

@@ -1,5 +1,5 @@
 import { isSaturatedRed } from '@/optics/colour';
-import { stimulusKit } from '@/stimulus/kit';
+import { stimulusKit } from '@/stimulus/stimulusKit';
 import { targetDrawing } from '@/stimulus/targetDrawing';
 
 import { gazeFigures } from './figures';

@@ -1,5 +1,5 @@
 import { isSaturatedRed } from '@/optics/colour';
-import { stimulusKit } from '@/stimulus/kit';
+import { stimulusKit } from '@/stimulus/stimulusKit';
 
 import { CAUTION_PAIRS_S, drumPositionAt, planDrift, planDrum } from './drum';
 import { DrumControls, MoreDrumControls } from './DrumControls';

@@ -1,6 +1,6 @@
 import { spanMm } from '@/optics/angles';
 import { isSaturatedRed } from '@/optics/colour';
-import { stimulusKit } from '@/stimulus/kit';
+import { stimulusKit } from '@/stimulus/stimulusKit';
 import { targetDrawing } from '@/stimulus/targetDrawing';
 
 import { targetFigures } from './figures';

@@ -1,0 +1,3 @@
+import type { Kit } from '@/stimulus/kit';
+
+export const learn: Kit = { screens: {} };

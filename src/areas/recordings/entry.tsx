@@ -1,0 +1,20 @@
+import { Circle, Path, Rect } from 'react-native-svg';
+
+import type { Entry } from '@/ui/navigation';
+import { Plate } from '@/ui/Plate';
+
+export const recordings = {
+  id: 'recordings',
+
+  Picture: () => (
+    <Plate>
+      {({ accent }) => (
+        <>
+          <Rect x={4} y={13} width={29} height={22} rx={3} />
+          <Path d="M33 21l11-6v18l-11-6" />
+          <Circle cx={18.5} cy={24} r={4.5} fill={accent} stroke="none" />
+        </>
+      )}
+    </Plate>
+  ),
+} as const satisfies Entry;

@@ -1,0 +1,20 @@
+import { Circle, Path, Rect } from 'react-native-svg';
+
+import type { Entry } from '@/ui/navigation';
+import { Plate } from '@/ui/Plate';
+
+export const amsler = {
+  id: 'amsler',
+
+  Picture: () => (
+    <Plate>
+      {({ accent }) => (
+        <>
+          <Rect x={6} y={6} width={36} height={36} />
+          <Path d="M15 6v36M24 6v36M33 6v36M6 15h36M6 24h36M6 33h36" strokeWidth={1} />
+          <Circle cx={24} cy={24} r={3.5} fill={accent} stroke="none" />
+        </>
+      )}
+    </Plate>
+  ),
+} as const satisfies Entry;
