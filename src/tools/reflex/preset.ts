@@ -1,0 +1,56 @@
+import type { PresetRules } from '@/stimulus/presets';
+import { choiceSpec, numberSpec, type PresetOf } from '@/stimulus/specs';
+
+import { litS, phasesOf } from './sequence';
+
+/** No phase is shorter, so nothing flashes above 1 Hz. */
+export const MIN_PHASE_MS = 500;
+/** The most light in one run. It counts both eyes together, since a screen or a distant torch lights both. */
+export const MAX_LIT_S = 30;
+
+const DEFAULT_PHASE_MS = 3000;
+
+const specs = {
+  type: choiceSpec(
+    'reflex.sequence',
+    {
+      direct: 'reflex.type.direct',
+      consensual: 'reflex.type.consensual',
+      alternating: 'reflex.type.alternating',
+      lightDark: 'reflex.type.lightDark',
+    },
+    'direct',
+  ),
+  onMs: numberSpec('reflex.onTime', { min: MIN_PHASE_MS, max: 10_000, step: 500 }, DEFAULT_PHASE_MS),
+  offMs: numberSpec('reflex.offTime', { min: 0, max: 10_000, step: 500 }, DEFAULT_PHASE_MS),
+  cycles: numberSpec('reflex.cycles', { min: 1, max: 10, step: 1, whole: true }, 3),
+  eye: choiceSpec('reflex.eye', { L: 'direction.L', R: 'direction.R', both: 'reflex.both' }, 'L'),
+};
+
+export type ReflexPreset = PresetOf<typeof specs>;
+
+export function maxCycles(preset: ReflexPreset): number {
+  let cycles = specs.cycles.max;
+  while (cycles > 1 && litS(phasesOf({ ...preset, cycles })) > MAX_LIT_S + 1e-9) cycles--;
+  return cycles;
+}
+
+const allowsOffMs = ({ type }: ReflexPreset, offMs: number) =>
+  offMs >= MIN_PHASE_MS || (offMs === 0 && type === 'alternating');
+
+export const reflexRules = {
+  specs,
+
+  settle(given, changed) {
+    const preset = { ...given };
+    if (changed.type === 'alternating') {
+      preset.onMs = changed.onMs ?? DEFAULT_PHASE_MS;
+      preset.offMs = changed.offMs ?? 0;
+    }
+    if (!allowsOffMs(preset, preset.offMs)) preset.offMs = preset.offMs === 0 ? DEFAULT_PHASE_MS : MIN_PHASE_MS;
+    return { ...preset, cycles: Math.min(preset.cycles, maxCycles(preset)) };
+  },
+
+  misfits: (preset, given) =>
+    (['offMs', 'cycles'] as const).filter((name) => (given[name] ?? preset[name]) !== preset[name]),
+} satisfies PresetRules<ReflexPreset>;
