@@ -1,0 +1,165 @@
+const { createHash } = require('node:crypto');
+const { posix } = require('node:path');
+
+/** A phone's disk in memory. Paths are relative to the app's container: `Documents/private/…` and `Caches/…`. */
+const disk = {
+  /** By path: `{ bytes, createdMs }`. */
+  files: new Map(),
+  folders: new Set(),
+  /** iOS changes it on each update. An address under an old one leads nowhere. */
+  container: '',
+  freeBytes: 0,
+  /** Called with the operation and the path before each step. If it throws, the step fails and changes nothing. */
+  fault: null,
+  /** The paths of the files that were read whole into JavaScript. */
+  reads: [],
+  reset() {
+    disk.files.clear();
+    disk.folders = new Set(['Documents', 'Caches']);
+    Object.assign(disk, { container: 'file:///containers/A/', freeBytes: 8e9, fault: null, reads: [] });
+  },
+  /** Puts a file there, as native code would, and returns its URI. */
+  put(path, content) {
+    addFolder(posix.dirname(path));
+    disk.files.set(path, { bytes: Buffer.from(content), createdMs: disk.files.get(path)?.createdMs ?? Date.now() });
+    return disk.container + encodeURI(path);
+  },
+  text: (path) => disk.files.get(path)?.bytes.toString(),
+  paths: (prefix = '') => [...disk.files.keys()].filter((path) => path.startsWith(prefix)).sort(),
+  pathOf: (uri) => (uri.startsWith(disk.container) ? decodeURI(uri.slice(disk.container.length)) : uri),
+};
+
+function addFolder(path) {
+  for (let folder = path; folder !== '.'; folder = posix.dirname(folder)) disk.folders.add(folder);
+}
+
+function check(holds, message) {
+  if (!holds) throw new Error(message);
+}
+
+class Entry {
+  constructor(...parts) {
+    const [base, ...names] = parts.map((part) => part.uri ?? part);
+    this.uri = [base.replace(/\/$/, ''), ...names.map(encodeURI)].join('/');
+  }
+  get path() {
+    return disk.pathOf(this.uri);
+  }
+  get name() {
+    return posix.basename(this.path);
+  }
+  get parentDirectory() {
+    return new Directory(this.uri.slice(0, this.uri.lastIndexOf('/')));
+  }
+  step(operation, { mustExist = true } = {}) {
+    disk.fault?.(operation, this.path);
+    check(!mustExist || this.exists, `${this.uri} does not exist`);
+  }
+}
+
+class Directory extends Entry {
+  get exists() {
+    return disk.folders.has(this.path);
+  }
+  create({ intermediates, idempotent } = {}) {
+    this.step('mkdir', { mustExist: false });
+    check(idempotent || !this.exists, `${this.uri} already exists`);
+    check(intermediates || this.parentDirectory.exists, `${this.uri} has no parent`);
+    addFolder(this.path);
+  }
+  listAsRecords() {
+    this.step('list');
+    return [...disk.folders, ...disk.files.keys()]
+      .filter((path) => posix.dirname(path) === this.path)
+      .map((path) => ({ isDirectory: disk.folders.has(path), uri: disk.container + encodeURI(path) }));
+  }
+  list() {
+    return this.listAsRecords().map(({ isDirectory, uri }) => new (isDirectory ? Directory : File)(uri));
+  }
+  delete() {
+    this.list().forEach((entry) => entry.delete());
+    disk.folders.delete(this.path);
+  }
+}
+
+class File extends Entry {
+  get exists() {
+    return disk.files.has(this.path);
+  }
+  get size() {
+    return disk.files.get(this.path)?.bytes.length ?? 0;
+  }
+  get lastModified() {
+    return disk.files.get(this.path)?.createdMs ?? null;
+  }
+  get extension() {
+    return posix.extname(this.path);
+  }
+  create({ intermediates, overwrite } = {}) {
+    this.step('create', { mustExist: false });
+    check(overwrite || !this.exists, `${this.uri} already exists`);
+    check(intermediates || this.parentDirectory.exists, `${this.uri} has no parent`);
+    disk.put(this.path, '');
+  }
+  async write(content) {
+    await null;
+    this.step('write', { mustExist: false });
+    check(this.parentDirectory.exists, `${this.uri} has no parent`);
+    check(content.length <= (disk.freeBytes ?? Infinity), 'No space left on device');
+    disk.put(this.path, content);
+  }
+  async bytes() {
+    this.step('read');
+    disk.reads.push(this.path);
+    return new Uint8Array(disk.files.get(this.path).bytes);
+  }
+  async text() {
+    return Buffer.from(await this.bytes()).toString();
+  }
+  async base64() {
+    return Buffer.from(await this.bytes()).toString('base64');
+  }
+  async digest(algorithm) {
+    this.step('digest');
+    return createHash(algorithm.replace('-', '')).update(disk.files.get(this.path).bytes).digest('hex');
+  }
+  async copy(destination, options) {
+    await null;
+    this.place('copy', destination, options);
+  }
+  async move(destination, options) {
+    await null;
+    const target = this.place('move', destination, options);
+    disk.files.delete(this.path);
+    this.uri = target.uri;
+  }
+  place(operation, destination, { overwrite } = {}) {
+    const target = destination instanceof Directory ? new File(destination, this.name) : destination;
+    this.step(operation);
+    check(target.parentDirectory.exists, `${target.uri} has no parent`);
+    check(overwrite || !target.exists, `${target.uri} already exists`);
+    disk.files.set(target.path, { ...disk.files.get(this.path) });
+    return target;
+  }
+  delete() {
+    this.step('delete');
+    disk.files.delete(this.path);
+  }
+}
+
+const Paths = {
+  get document() {
+    return new Directory(`${disk.container}Documents`);
+  },
+  get cache() {
+    return new Directory(`${disk.container}Caches`);
+  },
+  get availableDiskSpace() {
+    return disk.freeBytes;
+  },
+};
+
+disk.reset();
+beforeEach(disk.reset);
+
+module.exports = { disk, Directory, File, Paths };
