@@ -1,0 +1,54 @@
+import { clamp, type Point, type Size } from '@/optics/geometry';
+
+export const CELLS = 20;
+export const CELL_MM = 5;
+
+/** A part of the chart, centred on the dot. Both counts are even. */
+export interface Part {
+  columns: number;
+  rows: number;
+}
+
+export const WHOLE: Part = { columns: CELLS, rows: CELLS };
+
+/** The chart in an area, with its dot at the centre. */
+export interface Layout extends Size, Part {
+  cellPx: number;
+}
+
+/** Kept clear on each side, for the outermost line. */
+const EDGE_PX = 2;
+
+/** As many whole cells of this size as the area holds. */
+export function cropped(area: Size, cellPx: number): Layout {
+  const cellsIn = (px: number) => clamp(2 * Math.floor((px / 2 - EDGE_PX) / cellPx), 2, CELLS);
+  return { ...area, cellPx, columns: cellsIn(area.widthPx), rows: cellsIn(area.heightPx) };
+}
+
+/** All of the chart, as large as the area and `maxCellPx` allow. */
+export function fitted(area: Size, maxCellPx = Infinity): Layout {
+  const sidePx = Math.min(area.widthPx, area.heightPx);
+  return { ...area, ...WHOLE, cellPx: Math.min(maxCellPx, (sidePx - Math.max(2 * EDGE_PX, sidePx * 0.03)) / CELLS) };
+}
+
+/** A projected picture has no true size to keep, so there the chart fills the area. */
+export function layOut(area: Size, whole: boolean, scale: { pxPerMm: number; projector: boolean }): Layout {
+  if (scale.projector) return fitted(area);
+  return (whole ? fitted : cropped)(area, CELL_MM * scale.pxPerMm);
+}
+
+/** From px in the area to cells from the dot. */
+export function toCells({ widthPx, heightPx, cellPx }: Layout, { x, y }: Point): Point {
+  return { x: (x - widthPx / 2) / cellPx, y: (y - heightPx / 2) / cellPx };
+}
+
+export const holds = ({ columns, rows }: Part, { x, y }: Point): boolean =>
+  Math.abs(x) <= columns / 2 && Math.abs(y) <= rows / 2;
+
+export const covers = (outer: Part, inner: Part): boolean => outer.columns >= inner.columns && outer.rows >= inner.rows;
+
+/** Adds a part to those shown so far. After a rotation they form a cross, whose corners were never seen. */
+export function withPart(shown: Part[], { columns, rows }: Part): Part[] {
+  const part = { columns, rows };
+  return shown.some((other) => covers(other, part)) ? shown : [...shown.filter((other) => !covers(part, other)), part];
+}

@@ -1,0 +1,81 @@
+import { BlendMode, ClipOp, type SkCanvas, Skia } from '@shopify/react-native-skia';
+
+import type { Drawing, Pens } from '@/device/drawing';
+import type { Point } from '@/optics/geometry';
+
+import type { Look } from '../preset';
+import { CELLS, fitted, type Layout } from './layout';
+import { coloursOf, linePixels, type Marked, markedShapes, patternShapes, type Shape } from './shapes';
+
+/** Paints shapes round the dot, on a canvas that is in px. With `under` they go beneath what is there. */
+export function paintShapes(canvas: SkCanvas, pens: Pens, shapes: Shape[], place: Place, under = false): void {
+  canvas.save();
+  canvas.translate(place.dot.x, place.dot.y);
+  canvas.scale(place.cellPx, place.cellPx);
+  for (const { path, colour, width } of shapes) {
+    const pen = pens.stroke(colour, width);
+    if (under) pen.setBlendMode(BlendMode.DstOver);
+    canvas.drawPath(pens.keep(Skia.Path.MakeFromSVGString(path)!), pen);
+  }
+  canvas.restore();
+}
+
+export interface Place {
+  dot: Point;
+  cellPx: number;
+  /** One device pixel, in cells. */
+  pixelCells: number;
+}
+
+/** Where a layout's dot goes, moved by under a pixel so that the lines through it cover whole pixels. */
+export function placeOf({ widthPx, heightPx, cellPx }: Layout, ratio: number, shift: Point = { x: 0, y: 0 }): Place {
+  const pixelCells = 1 / (cellPx * ratio);
+  const half = (linePixels(pixelCells) % 2) / 2;
+  const snap = (px: number) => (Math.round(px * ratio - half) + half) / ratio;
+  return { dot: { x: snap(widthPx / 2 + shift.x), y: snap(heightPx / 2 + shift.y) }, cellPx, pixelCells };
+}
+
+export const keyOf = ({ pattern, inverted, vertical }: Look, layout: Layout, ratio: number): string =>
+  [pattern, inverted, vertical, layout.cellPx, layout.columns, layout.rows, ratio].join();
+
+/** The chart's lines and dot, on no ground, so that marks can lie under them. */
+export function patternDrawing(look: Look, layout: Layout, ratio: number): Drawing {
+  const place = placeOf(layout, ratio);
+  return {
+    key: keyOf(look, layout, ratio),
+    widthPx: layout.widthPx,
+    heightPx: layout.heightPx,
+    paint: (canvas, pens) => paintShapes(canvas, pens, patternShapes(look, layout, place.pixelCells), place),
+  };
+}
+
+/** What a viewer looks at: `centre` is in cells from the dot, and a zoom of 1 shows all of the chart. */
+export interface Viewport {
+  zoom: number;
+  centre: Point;
+}
+
+export const ALL: Viewport = { zoom: 1, centre: { x: 0, y: 0 } };
+
+/** A chart with its marks, on its own ground. `id` stands for the marks. */
+export function markedDrawing(
+  chart: Marked & { id: string },
+  size: Pick<Layout, 'widthPx' | 'heightPx'>,
+  ratio: number,
+  { zoom, centre }: Viewport = ALL,
+): Drawing {
+  const cellPx = fitted(size).cellPx * zoom;
+  const layout = { ...size, cellPx, columns: CELLS, rows: CELLS };
+  const place = placeOf(layout, ratio, { x: -centre.x * cellPx, y: -centre.y * cellPx });
+  return {
+    ...size,
+    key: [chart.id, keyOf(chart, layout, ratio), centre.x, centre.y].join(),
+    paint(canvas, pens) {
+      canvas.save();
+      canvas.clipRect(Skia.XYWHRect(0, 0, size.widthPx, size.heightPx), ClipOp.Intersect, false);
+      canvas.drawPaint(pens.fill(coloursOf(chart).ground));
+      paintShapes(canvas, pens, markedShapes(chart, place.pixelCells), place);
+      canvas.restore();
+    },
+  };
+}

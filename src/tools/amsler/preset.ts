@@ -1,0 +1,39 @@
+import type { PresetRules } from '@/stimulus/presets';
+import { createPresetStore } from '@/stimulus/setUp/usePreset';
+import { choiceSpec, type PresetOf, toggleSpec } from '@/stimulus/specs';
+
+const specs = {
+  /** The standard charts, 1 to 7. */
+  pattern: choiceSpec(
+    'amsler.chart',
+    {
+      grid: 'amsler.pattern.grid',
+      diagonals: 'amsler.pattern.diagonals',
+      red: 'amsler.pattern.red',
+      dots: 'amsler.pattern.dots',
+      lines: 'amsler.pattern.lines',
+      reading: 'amsler.pattern.reading',
+      fine: 'amsler.pattern.fine',
+    },
+    'grid',
+  ),
+  eye: choiceSpec('amsler.eye.label', { L: 'amsler.eye.L', R: 'amsler.eye.R' }, 'R'),
+  /** Exchanges the black and white of the standard chart. */
+  inverted: toggleSpec('amsler.inverted', false),
+  /** Turns the parallel lines of chart 5 upright. */
+  vertical: toggleSpec('amsler.vertical', false),
+  whole: toggleSpec('amsler.whole', false),
+};
+
+export type AmslerPreset = PresetOf<typeof specs>;
+export type Eye = AmslerPreset['eye'];
+export type Pattern = AmslerPreset['pattern'];
+
+/** Which chart it is, whoever looks at it and at whatever size. */
+export type Look = Pick<AmslerPreset, 'pattern' | 'inverted' | 'vertical'>;
+
+export const amslerRules = { specs } satisfies PresetRules<AmslerPreset>;
+export const presetStore = createPresetStore<AmslerPreset>('amsler', amslerRules);
+
+export const lookOf = ({ pattern, inverted, vertical }: Look): Look => ({ pattern, inverted, vertical });
+export const otherEye = (eye: Eye): Eye => (eye === 'L' ? 'R' : 'L');
