@@ -70,7 +70,7 @@ export async function launch({ settings, link, display } = {}) {
   await setScreen(display);
   await loadKits();
   await render(<App />);
-  await wait(300);
+  await wait(320);
   await settle();
 }
 

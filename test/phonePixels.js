@@ -3,15 +3,15 @@ import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { Dimensions, StyleSheet } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { paintOn } from '@/device/drawing';
+
 import { screen } from './phone';
 
-/** Rasterises the Skia pictures inside a rendered element, shifted by `offset`. */
-export function pixelsOf(element, width, height, offset = { x: 0, y: 0 }) {
+function rasterise(width, height, paint) {
   const surface = Skia.Surface.Make(width, height);
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color('black'));
-  canvas.translate(offset.x, offset.y);
-  for (const node of element.queryAll((child) => child.props.picture)) canvas.drawPicture(node.props.picture);
+  paint(canvas);
   const data = canvas.readPixels(0, 0, {
     width,
     height,
@@ -20,6 +20,18 @@ export function pixelsOf(element, width, height, offset = { x: 0, y: 0 }) {
   });
   surface.dispose();
   return { width, height, data };
+}
+
+/** A Drawing, on black. */
+export const drawingPixels = (drawing) =>
+  rasterise(drawing.widthPx, drawing.heightPx, (canvas) => paintOn(canvas, drawing));
+
+/** The Skia pictures inside a rendered element, on black and shifted by `offset`. */
+export function pixelsOf(element, width, height, offset = { x: 0, y: 0 }) {
+  return rasterise(width, height, (canvas) => {
+    canvas.translate(offset.x, offset.y);
+    for (const node of element.queryAll((child) => child.props.picture)) canvas.drawPicture(node.props.picture);
+  });
 }
 
 /** Where the stimulus stands, in px from the centre. */

@@ -3,13 +3,34 @@ jest.mock('react-native-worklets', () => ({
   getUIRuntimeHolder: () => ({}),
 }));
 
+jest.mock('react-native-reanimated', () =>
+  require('./worklets').withWorkletCheck(jest.requireActual('react-native-reanimated')),
+);
+
 require('react-native-reanimated').setUpTests();
+
+const FRAME_MS = 16;
+const untilNextFrame = () => FRAME_MS - (performance.now() % FRAME_MS);
 
 // Reanimated's frame loop starts on real timers, and stalls for good if a pending fake timer is thrown away.
 beforeAll(async () => {
   await new Promise((resolve) => setTimeout(resolve, 20));
   jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
+  globalThis.requestAnimationFrame = (callback) => setTimeout(() => callback(performance.now()), untilNextFrame());
+  globalThis.cancelAnimationFrame = (id) => clearTimeout(id);
 });
 
-// Each test starts on a frame boundary: the fake display refreshes every 16 ms.
-beforeEach(() => jest.advanceTimersByTime(16 - (performance.now() % 16)));
+beforeEach(() => jest.advanceTimersByTime(untilNextFrame()));
+
+// CanvasKit lives outside Jest's sandbox, and takes a gradient's colours only in an array of its own.
+const { Shader, Color } = globalThis.CanvasKit;
+const isColourList = (value) => Array.isArray(value) && ArrayBuffer.isView(value[0]);
+for (const name of Object.keys(Shader).filter((key) => /^Make.*Gradient$/.test(key))) {
+  const make = Shader[name];
+  Shader[name] = (...args) =>
+    make(
+      ...args.map((arg) =>
+        isColourList(arg) ? Color(0, 0, 0).constructor.from(arg.flatMap((colour) => [...colour])) : arg,
+      ),
+    );
+}

@@ -9,7 +9,7 @@ export function useKeys(handlers: KeyHandlers): void {
     // Fields and dialogs keep their keys, and Space presses a button that was reached by keyboard.
     const owners = `input, textarea, [aria-modal]${event.key === ' ' ? ', button:focus-visible' : ''}`;
     const owner = event.target instanceof Element ? event.target.closest(owners) : null;
-    if (owner?.checkVisibility()) return;
+    if (owner?.getClientRects().length) return;
     event.preventDefault();
     handler();
   });

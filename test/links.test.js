@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import * as v from 'valibot';
+
+import { completePreset, partialSchema, presetFromLink, presetToLink } from '@/stimulus/presets';
+import { gazeRules } from '@/tools/gaze/preset';
+import { oknRules } from '@/tools/optokinetic/preset';
+import { targetRules } from '@/tools/target/preset';
+import { linkTo, parseLink } from '@/ui/links';
+
+import { anyField, anyPreset, SEEDED } from './arbitraries';
+import { FIELDS } from './screens';
+
+const FIELD = { ...FIELDS[0], pxPerMm: 5 };
+const drumFrom = (query, field = FIELD) =>
+  presetFromLink(oknRules, parseLink(`https://example.org/kit/optokinetic/?${query}`).params, field);
+
+describe.each([
+  ['optokinetic', oknRules],
+  ['target', targetRules],
+  ['gaze', gazeRules],
+])('%s', (id, rules) => {
+  test('a set-up survives its link', () => {
+    fc.assert(
+      fc.property(anyPreset(rules), anyField, (drawn, field) => {
+        const preset = completePreset(rules, drawn, field);
+        const { name, params } = parseLink(linkTo(id, presetToLink(rules, preset, field)));
+        const near = Object.entries(preset).map(([key, value]) => [
+          key,
+          typeof value === 'number' ? expect.closeTo(value, key === 'speedPxS' ? 0 : 2) : value,
+        ]);
+        expect(name).toBe(id);
+        expect(presetFromLink(rules, params, field)).toEqual({ preset: Object.fromEntries(near), refused: [] });
+      }),
+      { ...SEEDED, numRuns: 100 },
+    );
+  });
+
+  test('whatever a link holds, it gives a valid set-up or none', () => {
+    const junk = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.double().map(String),
+      fc.constantFrom('%', '%E0%A4', 'constructor', '#', ''),
+    );
+    const pairs = fc.array(fc.tuple(fc.constantFrom('__proto__', ...Object.keys(rules.specs)), junk));
+    fc.assert(
+      fc.property(pairs, (query) => {
+        const read = presetFromLink(
+          rules,
+          parseLink(`/${id}?${query.map((pair) => pair.join('=')).join('&')}`).params,
+          FIELD,
+        );
+        expect(v.is(partialSchema(rules), read?.preset ?? {})).toBe(true);
+      }),
+      SEEDED,
+    );
+  });
+});
+
+test('a speed in px/s is kept as it is, and degrees win over it', () => {
+  expect(drumFrom('speedPxS=300&stripeWidthMm=12&pattern=bars&direction=L').preset).toMatchObject({
+    speedPxS: expect.closeTo(300),
+    stripeWidthMm: 12,
+  });
+  expect(drumFrom('speedPxS=300&speedDegS=10&distanceCm=57').preset.speedPxS).toBeCloseTo(502.532, 2);
+});
+
+test('only a calibrated screen writes degrees', () => {
+  const written = (calibrated) => presetToLink(oknRules, completePreset(oknRules, {}, FIELD), { ...FIELD, calibrated });
+  expect([written(true).speedDegS, written(false).speedDegS]).toEqual(['15', undefined]);
+});
+
+test('a bad value gives way to the default and is named; values typed by hand are read', () => {
+  expect(drumFrom('speedPxS=99999&stripeWidthMm=1&pattern=Sine&colorA=#f00&distanceCm=57,5')).toMatchObject({
+    preset: { speedDegS: 15, stripeWidthMm: 20, pattern: 'sine', colorA: '#FF0000', distanceCm: 57.5 },
+    refused: ['stripeWidthMm', 'speedPxS'],
+  });
+});
