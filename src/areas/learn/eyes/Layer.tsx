@@ -1,0 +1,31 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { MOVING } from '@/device/look';
+import { Painting } from '@/device/Painting';
+
+import { drawPart, type Part } from './part';
+
+interface Props {
+  part: Part;
+  pxPerMm: number;
+  /** Moves the part, and its children with it, about its origin. */
+  style?: ComponentProps<typeof Animated.View>['style'];
+  children?: ReactNode;
+}
+
+/** A part, painted once, with its origin at the corner of the view that holds it. */
+export function Layer({ part, pxPerMm, style, children }: Props): ReactNode {
+  const { drawing, left, top } = drawPart(part, pxPerMm);
+  return (
+    <Animated.View style={[styles.origin, MOVING, style]}>
+      <View style={{ position: 'absolute', left, top, width: drawing.widthPx, height: drawing.heightPx }}>
+        <Painting drawing={drawing} />
+      </View>
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ origin: { position: 'absolute', left: 0, top: 0, width: 0, height: 0 } });

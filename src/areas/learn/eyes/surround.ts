@@ -1,0 +1,72 @@
+// The parts that belong to the face and the room.
+import { hair, type Part } from './part';
+
+export const FACE_MM = { width: 104, above: 24, below: 19, betweenPupils: 62 };
+
+const HALF = FACE_MM.betweenPupils / 2;
+
+/** Brow, nose and socket, as shading over the skin of half a face. Its origin is the pupil, with the nose to the right. */
+export const RELIEF: Part = {
+  name: 'relief',
+  box: [HALF - FACE_MM.width / 2, -FACE_MM.above, HALF, FACE_MM.below],
+  paint({ fill, glow, along, random }) {
+    glow(17, -4, 9, 13, '#7E483259');
+    glow(21.5, 12, 5.5, 17, '#8A503838');
+    glow(3, -12, 20, 5, '#8A503833');
+    glow(-24, -2, 11, 30, '#7E48324D');
+    glow(8, 11.5, 12, 3.6, '#8A504426');
+    glow(HALF, 6, 6.5, 26, '#FFEBD873');
+    glow(-5, 20, 17, 8, '#FFE0CC59');
+    glow(-9, -13, 9, 2.8, '#FFE8D440');
+
+    const brow = 'M17-16.2C9-18.2-2-20.2-9-19.7C-13-19.3-17-17.5-19.8-14.8';
+    fill('M17-14.5C7-16.5-8-20-19.5-15C-13-22.5 0-22 16.5-18.3Z', '#4A2E1E73', 0.7);
+    for (const colour of ['#5A3A2499', '#2E1C12A6']) {
+      const hairs = along(brow, 170).map(({ x, y, part }) => {
+        const across = random(-1, 1);
+        // They stand up by the nose, lie down towards the temple, and lean in from both edges.
+        const angle = 1.25 * Math.exp(-part * 7) + 0.3 - 0.85 * part ** 2 + 0.28 * across + random(-0.1, 0.1);
+        const length = random(2, 3.8) * (1 - 0.35 * part);
+        const to = (share: number, turn: number) => ({
+          x: -share * length * Math.cos(angle + turn),
+          y: -share * length * Math.sin(angle + turn),
+        });
+        const root = { x: x + 0.8, y: y + 0.6 + across * 1.8 * (1 - 0.8 * part ** 2) };
+        return hair(root, to(0.5, 0.15), to(1, -0.1), 0.15);
+      });
+      fill(hairs.join(''), colour);
+    }
+  },
+};
+
+export const GLOOM = '#0E0A1473';
+
+/** The dim room, with the pool of light that the torch makes in it. It covers the face wherever the torch stands. */
+export const BEAM: Part = {
+  name: 'beam',
+  box: [-FACE_MM.width, -FACE_MM.above - 2, FACE_MM.width, FACE_MM.below + 2],
+  paint({ canvas, rings }) {
+    canvas.drawPaint(
+      rings([
+        [3, '#FFF2C800'],
+        [11, '#FFF2C82E'],
+        [14, '#C8B48C26'],
+        [17, '#2A202659'],
+        [21, GLOOM],
+      ]),
+    );
+  },
+};
+
+/** A pen torch that shines from below. Its origin is level with the pupils. */
+export const TORCH: Part = {
+  name: 'torch',
+  box: [-4, 10, 4, FACE_MM.below],
+  paint({ fill, line }) {
+    fill('M-2.4 12H2.4L3.2 15V20H-3.2V15Z', '#3B3F46');
+    line('M-1.3 13L-1.8 15.2V20', '#FFFFFF59', 0.7, 0.25);
+    fill('M-3.2 15.6H3.2V16.6H-3.2Z', '#B23A1C');
+    fill('M-2.4 12A2.4 .9 0 1 1 2.4 12A2.4 .9 0 1 1-2.4 12Z', '#AEB4BC');
+    fill('M-1.8 12A1.8 .55 0 1 1 1.8 12A1.8 .55 0 1 1-1.8 12Z', '#FFF6D8');
+  },
+};
