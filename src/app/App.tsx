@@ -2,10 +2,14 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FirstRunNotice } from '@/areas/notice/NoticeScreen';
+import { discardExports } from '@/device/sharer';
 import { applyLanguage } from '@/i18n/language';
+import { checkLock } from '@/lock/lock';
 import { watchCalibration } from '@/storage/calibration';
+import { finishErasure, useErasure } from '@/storage/erasure';
 import { settings, useSettings } from '@/storage/settings';
 
+import { ErasureScreen } from './ErasureScreen';
 import { loadLaterScreens } from './laterScreens';
 import { Navigator } from './Navigator';
 
@@ -14,14 +18,21 @@ const PRELOAD_DELAY_MS = 200;
 
 export function App(): ReactNode {
   const [ready, setReady] = useState(false);
+  const [erased, setErased] = useState(false);
+  const erasure = useErasure();
   const accepted = useSettings((state) => state.disclaimerAcceptedAt !== null);
 
   useEffect(() => {
+    async function start() {
+      setErased(await finishErasure());
+      void checkLock();
+      // A copy that will not go now goes with the next export.
+      discardExports().catch(() => {});
+      await settings.load();
+      await applyLanguage();
+    }
     // If a catalogue cannot be fetched, the app starts in English.
-    void settings
-      .load()
-      .then(applyLanguage)
-      .finally(() => setReady(true));
+    void start().finally(() => setReady(true));
   }, []);
 
   useEffect(() => {
@@ -36,7 +47,8 @@ export function App(): ReactNode {
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      {ready && (accepted ? <Navigator /> : <FirstRunNotice />)}
+      {erasure && <ErasureScreen failed={erasure === 'failed'} />}
+      {!erasure && ready && (accepted ? <Navigator atHome={erased} /> : <FirstRunNotice />)}
     </SafeAreaProvider>
   );
 }

@@ -32,13 +32,17 @@ const LATER_ROUTES = [...TOOLS, ...AREAS].flatMap(({ id, routes }: Entry) =>
   Object.entries({ [id]: 'page', ...routes }),
 );
 
-export function Navigator(): ReactNode {
+const HOME = { routes: [{ name: 'home' }] };
+
+/** `atHome` ignores the link that the app was opened with, which a phone remembers across a restart. */
+export function Navigator({ atHome }: { atHome: boolean }): ReactNode {
   const { t, i18n } = useTranslation();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: useColours().paper } };
   return (
     <NavigationContainer
       linking={linking}
+      initialState={atHome ? HOME : undefined}
       direction={i18n.dir()}
       theme={theme}
       documentTitle={{ formatter: () => t('app.name') }}

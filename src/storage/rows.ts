@@ -58,6 +58,8 @@ export async function readRows<T>(names: string[], schema: Schema<T>): Promise<T
   return rows.filter((row) => row !== null);
 }
 
+export const hasRow = async (name: string): Promise<boolean> => (await AsyncStorage.getItem(PREFIX + name)) !== null;
+
 export const removeRows = (names: string[]): Promise<void> =>
   AsyncStorage.multiRemove(names.map((name) => PREFIX + name));
 

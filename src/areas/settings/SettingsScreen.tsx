@@ -12,6 +12,7 @@ import { Section } from '@/ui/Section';
 import { Toggle } from '@/ui/Toggle';
 
 import { About } from './About';
+import { PrivacySettings } from './PrivacySettings';
 import { VoiceSettings } from './VoiceSettings';
 
 export function SettingsScreen(): ReactNode {
@@ -50,6 +51,9 @@ export function SettingsScreen(): ReactNode {
             value={speedUnit}
             onChange={(unit) => void settings.update({ speedUnit: unit })}
           />
+        </Section>
+        <Section title={t('lock.section')}>
+          <PrivacySettings />
         </Section>
         <Section title={t('settings.about')}>
           <Row label={t('notice.name')} detail={t('home.footer')} onPress={() => navigator.navigate('notice')} />

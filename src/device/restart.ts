@@ -1,0 +1,4 @@
+import { reloadAppAsync } from 'expo';
+
+/** Starts the app again with nothing in memory. */
+export const restartApp = (): Promise<void> => reloadAppAsync();

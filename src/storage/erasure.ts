@@ -1,0 +1,61 @@
+import * as v from 'valibot';
+import { create } from 'zustand';
+
+import { files } from '@/device/files';
+import { restartApp } from '@/device/restart';
+
+import { LOCK_MARKER, lockMarker } from './lockMarker';
+import { hasRow, listRows, removeRows, writeRow } from './rows';
+
+/** While this row exists, "Delete all data" has been confirmed and has not finished. */
+const INTENT = 'erasing';
+
+/** Unless it is null, nothing else of the app may run: what it stored would be deleted. */
+export const useErasure = create<'working' | 'failed' | null>(() => null);
+
+const writeIntent = () => writeRow(INTENT, v.literal(true), true);
+
+/** Files go before rows, or a video would be adopted again. What is left stays locked, since the marker goes last. */
+async function wipe(): Promise<void> {
+  await files.wipe([LOCK_MARKER]);
+  await removeRows((await listRows('')).filter((name) => name !== INTENT));
+  await lockMarker.remove();
+}
+
+/** Ends in a restart, which empties every store and draft in memory. `finishErasure` then takes over. */
+export async function deleteAllData(): Promise<void> {
+  useErasure.setState('working', true);
+  try {
+    // A full storage may have no room for the row until it has been emptied.
+    await writeIntent().catch(() => {});
+    await wipe();
+    await writeIntent();
+    await restartApp();
+  } catch {
+    useErasure.setState('failed', true);
+  }
+}
+
+/**
+ * Runs first at every start. Completes a deletion that was cut short, or removes what was still being written during
+ * one that was not. Resolves to whether there was one.
+ */
+export async function finishErasure(): Promise<boolean> {
+  // A storage that cannot be read is reported when the settings are read.
+  if (!(await hasRow(INTENT).catch(() => false))) return false;
+  useErasure.setState('working', true);
+  try {
+    await wipe();
+    await removeRows([INTENT]);
+    useErasure.setState(null, true);
+  } catch {
+    useErasure.setState('failed', true);
+  }
+  return true;
+}
+
+/** The way out when storage keeps refusing. */
+export async function abandonErasure(): Promise<void> {
+  await removeRows([INTENT]);
+  await restartApp();
+}
