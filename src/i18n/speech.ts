@@ -15,3 +15,9 @@ export function speak({ key, count }: Phrase): void {
   const lng = spokenLanguage();
   if (lng && useSettings.getState().voiceCues) speaker.say(i18next.t(key, { lng, count }), speaker.voiceFor(lng)!);
 }
+
+/** Says a user's own words as they stand. Only a voice of their language can read them, so English does not stand in. */
+export function speakText(text: string, language: string): void {
+  const voice = speaker.voiceFor(language);
+  if (voice && text && useSettings.getState().voiceCues) speaker.say(text, voice);
+}

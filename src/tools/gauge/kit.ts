@@ -1,5 +1,10 @@
 import type { Kit } from '@/stimulus/kit';
 
-import { gaugeLook, GaugeScreen } from './GaugeScreen';
+import { gaugeLook, gaugeRules, GaugeScreen, GaugeStep } from './GaugeScreen';
 
-export const gauge: Kit = { screens: { gauge: GaugeScreen }, load: gaugeLook.load };
+export const gauge: Kit = {
+  screens: { gauge: GaugeScreen },
+  load: gaugeLook.load,
+  setUp: { rules: gaugeRules, lastUsed: gaugeLook.use.getState },
+  Step: GaugeStep,
+};

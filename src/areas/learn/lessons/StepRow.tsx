@@ -1,0 +1,80 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatNumber } from '@/i18n/numbers';
+import type { Field } from '@/optics/geometry';
+import { IconButton } from '@/ui/Button';
+import { Note } from '@/ui/Note';
+import { Text } from '@/ui/Text';
+import { themedStyles } from '@/ui/theme';
+
+import { cautionFor, describeStep } from './describeStep';
+import { sceneOn, type Step, textOf } from './lesson';
+
+interface Props {
+  step: Step;
+  index: number;
+  last: boolean;
+  field: Field;
+  /** For a lesson of the teacher's own. */
+  editing?: { move(by: 1 | -1): void; edit(): void };
+}
+
+export function StepRow({ step, index, last, field, editing }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const number = formatNumber(index + 1);
+  const [detail, instruction] = [describeStep(step, field), textOf(step.instruction)];
+  const caution = cautionFor(sceneOn(step, field));
+  return (
+    <View role="listitem" style={styles.row}>
+      <Text variant="heading" tone="accent" style={styles.number}>
+        {number}
+      </Text>
+      <View style={styles.body}>
+        <View style={styles.head}>
+          <View style={styles.title}>
+            <Text variant="heading">{t(`${step.tool}.name`)}</Text>
+            {detail ? (
+              <Text variant="caption" tone="muted">
+                {detail}
+              </Text>
+            ) : null}
+          </View>
+          {editing && (
+            <View style={styles.buttons}>
+              <IconButton
+                glyph={ArrowUp}
+                label={t('lessons.moveUp', { number })}
+                disabled={index === 0}
+                onPress={() => editing.move(-1)}
+              />
+              <IconButton
+                glyph={ArrowDown}
+                label={t('lessons.moveDown', { number })}
+                disabled={last}
+                onPress={() => editing.move(1)}
+              />
+              <IconButton glyph={Pencil} label={t('lessons.editStep', { number })} onPress={editing.edit} />
+            </View>
+          )}
+        </View>
+        {instruction ? <Text>{instruction}</Text> : null}
+        {caution && <Note caution text={caution} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  row: { flexDirection: 'row', gap: 6, paddingVertical: 12, borderBottomWidth: 1, borderColor: colours.rule },
+  number: { minWidth: 24, fontVariant: ['lining-nums'] },
+  body: { flex: 1, gap: 4 },
+  head: { flexDirection: 'row', flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', maxWidth: '100%', width: 150 },
+  buttons: { flexDirection: 'row', alignItems: 'flex-start', marginStart: 'auto' },
+}));

@@ -1,0 +1,84 @@
+import { useIsFocused } from '@react-navigation/native';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Field } from '@/optics/geometry';
+import { Figures } from '@/stimulus/Figures';
+import { Preview } from '@/stimulus/setUp/Preview';
+import type { Preset } from '@/stimulus/specs';
+import { useUnits } from '@/stimulus/useUnits';
+import type { ToolId } from '@/tools/entries';
+import { KITS } from '@/tools/kits';
+import { Button } from '@/ui/Button';
+import { useNavigator } from '@/ui/navigation';
+import { Note } from '@/ui/Note';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { RADIUS_PX, themedStyles } from '@/ui/theme';
+
+import { cautionFor, describeSetUp } from './describeStep';
+import { presetOn, sceneOn } from './lesson';
+
+/** A tool's set-up as it stands now. It is read again on coming back from the tool. */
+export function useCurrentSetUp(tool: ToolId, field: Field): Preset {
+  const focused = useIsFocused();
+  return useMemo(
+    () => presetOn({ tool, preset: KITS[tool].setUp!.lastUsed() }, field),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the tool's own screen may have changed it meanwhile
+    [tool, field, focused],
+  );
+}
+
+interface Props {
+  tool: ToolId;
+  preset: Preset;
+  field: Field;
+  /** Given while the step's set-up is not the tool's current one. */
+  onTakeCurrent?: () => void;
+}
+
+/** What a step will show, and the way to change it. */
+export function StepSetUp({ tool, preset, field, onTakeCurrent }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigator = useNavigator();
+  const units = useUnits(field);
+  const { stimulus } = KITS[tool];
+  const scene = useMemo(
+    () => sceneOn({ tool, preset: { ...preset, ...stimulus?.previewAs } }, field),
+    [tool, preset, stimulus, field],
+  );
+  const caution = cautionFor(scene);
+  return (
+    <Section title={t('lessons.setUp')}>
+      <Text style={styles.summary}>{describeSetUp({ tool, preset }, field).join(' · ') || t(`${tool}.name`)}</Text>
+      {stimulus && scene && (
+        <>
+          <View style={styles.preview}>
+            <Preview key={tool} scene={scene} />
+          </View>
+          <Figures figures={stimulus.figures(preset, field, units)} />
+        </>
+      )}
+      {caution && <Note caution text={caution} />}
+      <View style={styles.buttons}>
+        <Button
+          glyph={SlidersHorizontal}
+          label={t('lessons.changeSetUp')}
+          onPress={() => navigator.navigate(tool)}
+          style={styles.button}
+        />
+        {onTakeCurrent && <Button label={t('lessons.takeCurrent')} onPress={onTakeCurrent} style={styles.button} />}
+      </View>
+    </Section>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  summary: { paddingVertical: 8 },
+  preview: { height: 120, borderRadius: RADIUS_PX, overflow: 'hidden', borderWidth: 1, borderColor: colours.rule },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1 },
+}));

@@ -1,0 +1,28 @@
+import { t } from 'i18next';
+
+import { formatIn } from '@/i18n/units';
+import type { Field } from '@/optics/geometry';
+import type { Scene } from '@/stimulus/scene';
+import { SECONDS } from '@/stimulus/useUnits';
+
+import { presetOn, rulesOf, type Step } from './lesson';
+
+/** What tells a step's set-up from another of its tool: its choices, and the switches that are on. */
+export function describeSetUp(step: Pick<Step, 'tool' | 'preset'>, field: Field): string[] {
+  const preset = presetOn(step, field);
+  return Object.entries(rulesOf(step.tool).specs).flatMap(([name, spec]) => {
+    if (spec.kind === 'choice' && name !== 'shape') return t(spec.options[preset[name] as string]);
+    return spec.kind === 'toggle' && preset[name] ? t(spec.label) : [];
+  });
+}
+
+export function describeStep(step: Step, field: Field): string {
+  const duration = step.durationS === null ? [] : [formatIn(SECONDS, step.durationS)];
+  return [...describeSetUp(step, field), ...duration].join(' · ');
+}
+
+/** Why a step will not begin by itself on this screen. */
+export function cautionFor(scene: Scene | undefined): string | null {
+  if (!scene) return null;
+  return !scene.fits ? t('lessons.noRoom') : scene.harsh ? t('lessons.harsh') : null;
+}
