@@ -35,11 +35,6 @@ const PAGE_ROWS = 100;
 
 const newestFirst = (a: Item, b: Item) => (a.createdAt < b.createdAt ? 1 : a.createdAt > b.createdAt ? -1 : 0);
 
-const forgetters: (() => void)[] = [];
-
-/** Drops what every collection holds in memory, once their rows have been wiped. */
-export const forgetCollections = (): void => forgetters.forEach((forget) => forget());
-
 /** Where `idsSortByDate`, a first page is shown before the rest is read, so the wait does not grow with the list. */
 export function createCollection<T extends Item>(
   kind: string,
@@ -86,18 +81,12 @@ export function createCollection<T extends Item>(
     return items;
   }
 
-  forgetters.push(() => {
-    loads.clear();
-    use.setState({ items: null, partial: false });
-  });
-
   return {
     use,
     get,
     async load() {
       const changes = new Map<string, T | null>();
-      const show = (items: T[], partial: boolean) =>
-        loads.has(changes) && use.setState({ items: withChanges(items, changes), partial });
+      const show = (items: T[], partial: boolean) => use.setState({ items: withChanges(items, changes), partial });
       loads.add(changes);
       try {
         show(await readAll((items) => show(items, true)), false);

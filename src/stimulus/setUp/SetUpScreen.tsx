@@ -5,6 +5,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useArming } from '@/capture/useArming';
 import { speaker } from '@/device/speaker';
 import { Button, IconButton } from '@/ui/Button';
 import { GuideButton } from '@/ui/GuideButton';
@@ -45,6 +46,7 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
   const units = useUnits(field);
   const { preset, refused, change, reset } = usePreset(stimulus, store, field);
   const [sharing, setSharing] = useState(false);
+  const arming = useArming();
   useEffect(() => void speaker.loadVoices(), []);
 
   const scene = useMemo(
@@ -55,7 +57,7 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
 
   function start() {
     change({});
-    navigator.navigate(`${stimulus.id}Stage`, { preset });
+    navigator.navigate(`${stimulus.id}Stage`, { preset, record: arming.armed });
   }
 
   // Where height is short, the controls keep it and the rest scrolls with them or steps aside.
@@ -99,6 +101,7 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
             {largeText && figures}
             <ScaleNote />
             <stimulus.Controls form={form} />
+            {arming.control}
             <Fold title={t('setUp.more')}>
               {stimulus.MoreControls && <stimulus.MoreControls form={form} />}
               <LeadInChoice />

@@ -1,10 +1,15 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RecordButton } from '@/capture/RecordButton';
+import type { Recorder } from '@/capture/recorder';
+import { RecordingCorner } from '@/capture/RecordingCorner';
+import { RecordingNotes, useRecordingCaution } from '@/capture/RecordingNotes';
+import { useRecording } from '@/capture/useRecording';
 import { useSettings } from '@/storage/settings';
 import { createStageLog } from '@/storage/stageLog';
 import { Button } from '@/ui/Button';
@@ -18,22 +23,34 @@ import { useField } from '../useField';
 import { useUnits } from '../useUnits';
 import { FadingPanel } from './FadingPanel';
 import { useLastRuns } from './lastRuns';
+import { CameraStarting, useRecordFirst } from './recordFirst';
 import { RunView } from './RunView';
 import { StageFrame } from './StageFrame';
 import { Steering } from './Steering';
 import { type RunOptions, useRun } from './useRun';
 
 interface RoundProps<P extends Preset> extends RunOptions<P> {
+  recorder: Recorder;
+  /** While nothing moves, the camera's preview can be large enough to aim by. */
+  onAiming: (aiming: boolean) => void;
   onAgain: () => void;
   onExit: () => void;
 }
 
-function Round<P extends Preset>({ onAgain, onExit, ...options }: RoundProps<P>): ReactNode {
+function Round<P extends Preset>({ recorder, onAiming, onAgain, onExit, ...options }: RoundProps<P>): ReactNode {
   const { t } = useTranslation();
   const { stimulus, preset, field } = options;
   const run = useRun(options);
   const units = useUnits(field);
   const stopped = run.paused || run.phase === 'ended';
+  const caution = useRecordingCaution(recorder);
+  const aiming = stopped || run.phase === 'leadIn';
+  useEffect(() => onAiming(aiming), [aiming, onAiming]);
+
+  // The dialog that follows a recording covers the stimulus, which should not run on behind it.
+  const saved = recorder.use((state) => state.askLabel);
+  const pause = useEffectEvent(() => run.pause());
+  useEffect(() => void (saved && pause()), [saved]);
 
   const main =
     run.phase === 'ended'
@@ -45,7 +62,8 @@ function Round<P extends Preset>({ onAgain, onExit, ...options }: RoundProps<P>)
   return (
     <>
       <RunView run={run} size={field} onExit={onExit} />
-      <FadingPanel held={stopped}>
+      <FadingPanel held={stopped || caution}>
+        <RecordingNotes recorder={recorder} />
         {stopped ? (
           <>
             <Figures figures={stimulus.figures(preset, field, units)} />
@@ -58,6 +76,7 @@ function Round<P extends Preset>({ onAgain, onExit, ...options }: RoundProps<P>)
         )}
         <View style={styles.row}>
           <Button glyph={X} label={t('stage.exit')} onPress={onExit} style={styles.button} />
+          <RecordButton recorder={recorder} style={styles.button} />
           <Button kind="primary" {...main} style={styles.button} />
         </View>
       </FadingPanel>
@@ -68,23 +87,36 @@ function Round<P extends Preset>({ onAgain, onExit, ...options }: RoundProps<P>)
 /** Shows a stimulus on the whole screen, with the settings that its set-up passes. */
 export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus<P> }): ReactNode {
   const navigator = useNavigator();
-  const { preset } = useParams<{ preset: P }>();
+  const { preset, record = false } = useParams<{ preset: P; record?: boolean }>();
   const field = useField('stage');
   const leadInS = useSettings((state) => state.leadInS);
   const [log] = useState(createStageLog);
   const [round, setRound] = useState(0);
-  useEffect(() => () => useLastRuns.setState({ [stimulus.id]: log.events }), [log, stimulus]);
+  const recorder = useRecording({ tool: stimulus.id, facing: 'front', log });
+  const waiting = useRecordFirst(recorder, record);
+  const [aiming, setAiming] = useState(true);
+  useEffect(
+    () => () => void (log.events.length > 0 && useLastRuns.setState({ [stimulus.id]: log.events })),
+    [log, stimulus],
+  );
 
   // Esc in a browser can arrive twice, as a key and as the end of full screen.
   const exit = () => navigator.isFocused() && navigator.goBack();
   return (
-    <StageFrame onExit={exit}>
-      <Round
-        key={round}
-        {...{ stimulus, preset, field, log, leadInS }}
-        onAgain={() => setRound(round + 1)}
-        onExit={exit}
-      />
+    // A browser may end full screen to show a permission prompt, which is not the user leaving.
+    <StageFrame onExit={() => recorder.use.getState().phase !== 'asking' && exit()}>
+      {waiting ? (
+        <CameraStarting onExit={exit} />
+      ) : (
+        <Round
+          key={round}
+          {...{ stimulus, preset, field, log, leadInS, recorder }}
+          onAiming={setAiming}
+          onAgain={() => setRound(round + 1)}
+          onExit={exit}
+        />
+      )}
+      <RecordingCorner recorder={recorder} large={aiming} />
     </StageFrame>
   );
 }

@@ -1,0 +1,51 @@
+import MicOff from 'lucide-react-native/icons/mic-off';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatDuration } from '@/i18n/numbers';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { RADIUS_PX, themedStyles } from '@/ui/theme';
+
+import type { Recorder } from './recorder';
+
+function Ticking({ beganMs, silent }: { beganMs: number; silent: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [elapsedMs, setElapsedMs] = useState(() => performance.now() - beganMs);
+  useEffect(() => {
+    const timer = setTimeout(() => setElapsedMs(performance.now() - beganMs), Math.ceil(1000 - (elapsedMs % 1000)));
+    return () => clearTimeout(timer);
+  }, [beganMs, elapsedMs]);
+  const time = formatDuration(elapsedMs / 1000);
+  return (
+    <View accessible role="timer" aria-label={t('capture.elapsed', { time })} style={styles.badge}>
+      <View style={styles.dot} />
+      <Text variant="caption" style={styles.time}>
+        {time}
+      </Text>
+      {silent && <Icon glyph={MicOff} tone="muted" size={13} />}
+    </View>
+  );
+}
+
+/** The time recorded so far. Nothing else renders as it ticks, and its dot does not blink, which would draw the gaze. */
+export function Elapsed({ recorder }: { recorder: Recorder }): ReactNode {
+  const { phase, beganMs, silent } = recorder.use();
+  return phase === 'recording' ? <Ticking beganMs={beganMs} silent={silent} /> : null;
+}
+
+const useStyles = themedStyles((colours) => ({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: RADIUS_PX,
+    backgroundColor: colours.paper,
+  },
+  dot: { width: 7, height: 7, borderRadius: 4, backgroundColor: colours.accent },
+  time: { fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,166 @@
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+
+import { cameraAccess } from '@/device/cameraAccess';
+import type { CameraHandle, Facing, TakeResult } from '@/device/cameraTypes';
+import { withDeadline } from '@/device/deadline';
+import { files } from '@/device/files';
+import { speak } from '@/i18n/speech';
+import { logName, newRecordingId, type Recording, videoStem } from '@/storage/recordings';
+import { addThumbnail, listVideo, whileMaking } from '@/storage/recordingsRecovery';
+import type { StageLog } from '@/storage/stageLog';
+
+import { keepLog } from './keepLog';
+import { checkSpace } from './space';
+
+/** Why there is no recording, or why it ended unasked. */
+export type Trouble = 'denied' | 'unavailable' | 'noSpace' | 'failed' | 'notListed' | 'full' | 'interrupted';
+
+interface RecorderState {
+  /** While `asking`, a permission prompt may be up. */
+  phase: 'idle' | 'asking' | 'starting' | 'recording' | 'saving';
+  camera: CameraHandle | null;
+  /** The microphone was refused, or there is none. */
+  silent: boolean;
+  lowSpace: boolean;
+  trouble: Trouble | null;
+  /** The time of the first frame, by `performance.now`. */
+  beganMs: number;
+  /** The latest that was saved, and whether its label is still to be asked for. */
+  last: Recording | null;
+  askLabel: boolean;
+}
+
+export interface RecorderOptions {
+  tool: string;
+  facing: Facing;
+  log: StageLog;
+}
+
+/** Makes recordings, one after another. It lives outside React, so a save finishes whatever becomes of the screen. */
+export interface Recorder {
+  facing: Facing;
+  use: UseBoundStore<StoreApi<RecorderState>>;
+  /** Resolves to true once video is being written, or to false if it came to nothing or one is under way. */
+  start(): Promise<boolean>;
+  /** Safe at any moment. What has been captured is saved. */
+  stop(): void;
+}
+
+/** How long a camera may take to open, to begin, or to finish its file. */
+const PATIENCE_MS = 15_000;
+
+export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder {
+  const use = create<RecorderState>(() => ({
+    phase: 'idle',
+    camera: null,
+    silent: false,
+    lowSpace: false,
+    trouble: null,
+    beganMs: 0,
+    last: null,
+    askLabel: false,
+  }));
+  let stopAsked = false;
+
+  function until(holds: (state: RecorderState) => unknown): Promise<void> {
+    return new Promise((resolve) => {
+      if (holds(use.getState())) return resolve();
+      const unsubscribe = use.subscribe((state) => {
+        if (!holds(state)) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  /** Rejects if the camera hangs. What it wrote is then found by recovery. */
+  async function film(camera: CameraHandle, id: string, maxBytes: number): Promise<TakeResult> {
+    const kept = keepLog(id, log, { tool, facing });
+    await kept.write();
+    let over = false;
+    const take = camera.record({
+      stem: videoStem(id),
+      maxBytes,
+      onBegan(agoMs) {
+        if (over) return;
+        kept.setVideoBegan(log.nowMs() - agoMs);
+        use.setState({ phase: 'recording', beganMs: performance.now() - agoMs });
+        if (!stopAsked) speak({ key: 'capture.recording' });
+      },
+    });
+    const orEnded = (holds: (state: RecorderState) => unknown) =>
+      Promise.race([take.ended, until((state) => over || holds(state))]);
+    try {
+      // A camera ignores a Stop that comes before it has begun, so that waits until here.
+      await withDeadline(
+        PATIENCE_MS,
+        orEnded(({ phase }) => phase === 'recording'),
+      );
+      await orEnded(() => stopAsked);
+      use.setState({ phase: 'saving' });
+      take.stop();
+      return await withDeadline(PATIENCE_MS, take.ended);
+    } finally {
+      over = true;
+      await kept.close();
+    }
+  }
+
+  async function make(camera: CameraHandle, id: string, maxBytes: number): Promise<void> {
+    const { name, full } = await film(camera, id, maxBytes);
+    const { beganMs } = use.getState();
+    if (!name) {
+      use.setState({ trouble: full ? 'noSpace' : 'failed' });
+      return files.remove(logName(id));
+    }
+    const last = await listVideo(name, beganMs && (performance.now() - beganMs) / 1000);
+    use.setState({ last, askLabel: true, trouble: full ? 'full' : stopAsked ? null : 'interrupted' });
+    void addThumbnail(last);
+  }
+
+  async function run(): Promise<void> {
+    const access = await cameraAccess.ask('camera');
+    if (access !== 'granted') return use.setState({ trouble: access });
+    const silent = (await cameraAccess.ask('microphone')) !== 'granted';
+    const { level, roomBytes } = await checkSpace();
+    if (level === 'none') return use.setState({ trouble: 'noSpace' });
+    if (stopAsked) return;
+
+    use.setState({ phase: 'starting', silent, lowSpace: level === 'low' });
+    await withDeadline(
+      PATIENCE_MS,
+      until(({ camera, trouble }) => camera?.canRecord || trouble || stopAsked),
+    );
+    const { camera } = use.getState();
+    if (stopAsked || !camera?.canRecord) return;
+    const id = newRecordingId(Date.now());
+    await whileMaking(id, () => make(camera, id, roomBytes));
+  }
+
+  return {
+    facing,
+    use,
+    async start() {
+      if (use.getState().phase !== 'idle') return false;
+      stopAsked = false;
+      use.setState({ phase: 'asking', trouble: null, beganMs: 0, askLabel: false });
+      void run()
+        .catch(() => use.setState(({ beganMs }) => ({ trouble: beganMs ? 'notListed' : 'failed' })))
+        .then(() => {
+          // The screen faces away from the examiner, who would otherwise carry on unaware.
+          if (!stopAsked) speak({ key: 'capture.notRecording' });
+          use.setState({ phase: 'idle', lowSpace: false });
+        });
+      await until(({ phase }) => phase === 'recording' || phase === 'idle');
+      return use.getState().phase === 'recording' && !stopAsked;
+    },
+    stop() {
+      stopAsked = true;
+      // Wakes whatever waits in `until`.
+      use.setState({});
+    },
+  };
+}
+
+/** The camera is in use for a video, and must stay as it is. */
+export const isFilming = ({ phase }: RecorderState): boolean => phase !== 'idle' && phase !== 'asking';

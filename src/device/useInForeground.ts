@@ -1,0 +1,10 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribe(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+export const useInForeground = (): boolean =>
+  useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
