@@ -1,1 +1,1 @@
-export const lessonRoutes = { lesson: 'page', lessonStep: 'page', lessonStage: 'stage' } as const;
+export const lessonRoutes = { lesson: 'page', lessonStep: 'page', lessonStage: 'stage', practice: 'page' } as const;

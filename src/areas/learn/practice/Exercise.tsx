@@ -1,0 +1,131 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, type ScrollViewInstance, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { formatNumber } from '@/i18n/numbers';
+import { Button, type ButtonProps } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
+import { Footer, Header, Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { COLUMN_PX, MARGIN_PX, RADIUS_PX, themedStyles } from '@/ui/theme';
+import { useLayout } from '@/ui/useLayout';
+
+export interface Feedback {
+  good: boolean;
+  title: string;
+  /** Why, a sentence or two at a time. */
+  reasons: string[];
+}
+
+interface Props {
+  title: string;
+  picture(widthPx: number): ReactNode;
+  prompt: string;
+  /** The ways to answer. */
+  children: ReactNode;
+  feedback: Feedback | null;
+  score?: { right: number; answered: number };
+  action: ButtonProps;
+}
+
+function FeedbackNote({ good, title, reasons }: Feedback): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={[styles.feedback, !good && styles.wrong]}>
+      <Icon glyph={good ? CircleCheck : CircleX} tone={good ? 'ink' : 'accent'} />
+      <View style={styles.reasons}>
+        <Text variant="heading">{title}</Text>
+        {reasons.map((reason) => (
+          <Text key={reason}>{reason}</Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** The page that every exercise shares: drawn eyes, a question, the ways to answer, and what the answer teaches. */
+export function Exercise({ title, picture, prompt, children, feedback, score, action }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { widthPx, heightPx, textScale } = useLayout();
+  const { left, right } = useSafeAreaInsets();
+  const scroller = useRef<ScrollViewInstance>(null);
+
+  const across = widthPx > heightPx && widthPx >= 640;
+  const roomPx = widthPx - 2 * Math.max(left, right);
+  const picturePx = Math.floor(
+    (across ? Math.min(roomPx / 2, heightPx * 1.2) : Math.min(roomPx, COLUMN_PX)) - 2 * MARGIN_PX,
+  );
+  const figure = (
+    <View style={styles.figure}>
+      {picture(picturePx)}
+      <Text variant="caption" tone="muted" centred style={{ maxWidth: picturePx }}>
+        {t('practice.drawing')}
+      </Text>
+    </View>
+  );
+
+  return (
+    <Screen>
+      <Header title={title}>
+        {score && score.answered > 0 && (
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4} style={styles.score}>
+            {t('practice.score', { right: formatNumber(score.right), total: formatNumber(score.answered) })}
+          </Text>
+        )}
+      </Header>
+      <View style={[styles.fill, across && styles.across]}>
+        {across && (
+          <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.beside}>
+            {figure}
+          </ScrollView>
+        )}
+        <View style={styles.fill}>
+          <ScrollView
+            ref={scroller}
+            tabIndex={0}
+            contentContainerStyle={[styles.column, across && textScale < 1.3 && styles.beside]}
+            // The feedback comes last, and must not arrive out of sight. Nor must the next picture.
+            onContentSizeChange={() =>
+              feedback
+                ? scroller.current?.scrollToEnd({ animated: false })
+                : scroller.current?.scrollTo({ y: 0, animated: false })
+            }
+          >
+            {!across && figure}
+            <Text role="heading" aria-level={2} aria-live="polite" variant="heading">
+              {prompt}
+            </Text>
+            {children}
+            {feedback && <FeedbackNote {...feedback} />}
+          </ScrollView>
+          <Footer>
+            <Button kind="primary" {...action} />
+          </Footer>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  fill: { flex: 1 },
+  across: { flexDirection: 'row' },
+  beside: { flexGrow: 1, justifyContent: 'center' },
+  column: {
+    width: '100%',
+    maxWidth: COLUMN_PX,
+    alignSelf: 'center',
+    paddingHorizontal: MARGIN_PX,
+    paddingBottom: 12,
+    gap: 12,
+  },
+  figure: { alignItems: 'center', gap: 4 },
+  score: { marginEnd: 12, maxWidth: '35%' },
+  feedback: { flexDirection: 'row', gap: 10, padding: 12, borderRadius: RADIUS_PX, backgroundColor: colours.sunken },
+  wrong: { backgroundColor: colours.accentSoft },
+  reasons: { flex: 1, gap: 4 },
+}));
