@@ -15,6 +15,8 @@
       body {
         overflow: hidden;
         overscroll-behavior: none;
+        hyphens: auto;
+        hyphenate-limit-chars: 14 5 5;
         background: #f7f3ea;
       }
       #root {

@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { useNavigator } from './navigation';
 import { Problems } from './Problems';
 import { Text } from './Text';
 import { COLUMN_PX, MARGIN_PX, themedStyles, useScheme } from './theme';
+import { useLayout } from './useLayout';
 
 /** The page under every screen. It keeps clear of notches, bars and the keyboard, and shows storage problems. */
 export function Screen({ children }: { children: ReactNode }): ReactNode {
@@ -36,13 +37,28 @@ export function Header({ title, children }: { title: string; children?: ReactNod
   const { t } = useTranslation();
   const styles = useStyles();
   const navigator = useNavigator();
+  const { wide, textScale } = useLayout();
+  const actions = Children.toArray(children).length;
+  // Beside buttons on a phone, large text has no room: the title then takes a line of its own.
+  const ownLine = !wide && actions > 0 && textScale > 1.3;
+  const heading = (
+    <Text
+      role="heading"
+      aria-level={1}
+      variant={!wide && (actions > 2 || textScale > 1.3) ? 'heading' : 'title'}
+      style={ownLine ? styles.titleLine : styles.title}
+    >
+      {title}
+    </Text>
+  );
   return (
-    <View style={styles.header}>
-      <IconButton glyph={ArrowLeft} mirrors label={t('common.back')} onPress={navigator.goBack} />
-      <Text role="heading" aria-level={1} variant="title" maxFontSizeMultiplier={1.4} style={styles.title}>
-        {title}
-      </Text>
-      {children}
+    <View>
+      <View style={styles.header}>
+        <IconButton glyph={ArrowLeft} mirrors label={t('common.back')} onPress={navigator.goBack} />
+        {ownLine ? <View style={styles.fill} /> : heading}
+        {children}
+      </View>
+      {ownLine && heading}
     </View>
   );
 }
@@ -76,6 +92,7 @@ const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
   header: { minHeight: 52, paddingHorizontal: 4, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, marginHorizontal: 4 },
+  titleLine: { paddingHorizontal: MARGIN_PX },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: MARGIN_PX, paddingTop: 4, paddingBottom: 24 },
   footer: { borderTopWidth: 1, borderColor: colours.rule },
   footerContent: {

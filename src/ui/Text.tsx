@@ -12,6 +12,9 @@ const face = (fontFamily: string | undefined, size: number, leading: number, fon
   fontSize: size * display.textScale,
   lineHeight: leading * display.textScale,
   textAlign: 'start' as const,
+  // A word too long for its place breaks, rather than pushing its neighbours off the screen.
+  minWidth: 0,
+  maxWidth: '100%' as const,
 });
 
 export const TYPE = StyleSheet.create({

@@ -27,6 +27,9 @@ import { CardOutline, PX } from './CardOutline';
 /** What can be drawn and typed. Save applies the stricter rule of what a real card can measure. */
 const LENGTH_PX = { min: 1, max: 9999 };
 
+/** The longest that a card and its handle are on a phone. */
+const SMALL_CARD_PX = 600;
+
 const lengthAt = (pxPerMm: number) => Math.round(pxPerMm * CARD.lengthMm);
 
 export function CalibrationScreen(): ReactNode {
@@ -94,7 +97,12 @@ export function CalibrationScreen(): ReactNode {
           {small && <Direction style={styles.overlay}>{words}</Direction>}
         </View>
         <View
-          style={[styles.controls, upright ? styles.controlRow : [styles.controlColumn, { width: small ? 74 : 180 }]]}
+          style={[
+            styles.controls,
+            upright
+              ? styles.controlRow
+              : [styles.controlColumn, { width: small ? clamp(widthPx - SMALL_CARD_PX, 74, 120) : 180 }],
+          ]}
         >
           <IconButton
             kind="outlined"
@@ -137,7 +145,7 @@ const styles = StyleSheet.create({
   inside: { alignSelf: 'center', width: 290, paddingTop: 6, pointerEvents: 'box-none' },
   insideAcross: { alignSelf: 'auto', width: 420, marginTop: 48, marginHorizontal: 12 },
   words: { paddingHorizontal: MARGIN_PX, pointerEvents: 'none' },
-  controls: { gap: 8, padding: 3, paddingBottom: 6, justifyContent: 'center' },
+  controls: { gap: 8, padding: 4, justifyContent: 'center' },
   controlRow: { flexDirection: 'row', alignItems: 'flex-end', paddingHorizontal: MARGIN_PX },
   controlColumn: { flexDirection: 'column' },
   input: { textAlign: 'center', paddingHorizontal: 2 },
