@@ -1,4 +1,112 @@
-// Writes the static site to dist/.
+// Writes the static site to dist/. It works at any path on any static host, and offline after one visit.
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+
+import { generateSW } from 'workbox-build';
+
 import { expo } from './run.mjs';
 
-expo('export --platform web --output-dir dist');
+const SCRIPTS = 'dist/_expo/static/js/web';
+const read = (file) => readFileSync(file, 'utf8');
+
+/** Metro writes the addresses of lazy chunks from the host's root. */
+function makeChunksRelative() {
+  for (const file of readdirSync(SCRIPTS)) {
+    const code = read(`${SCRIPTS}/${file}`);
+    writeFileSync(`${SCRIPTS}/${file}`, code.replace(/"\/(_expo\/static\/[^"]+)"/g, 'document.baseURI+"$1"'));
+  }
+}
+
+/** Runs in the page. It fixes the app's address before the router changes the page's, then loads the app from there. */
+function boot(route, scripts, links) {
+  const folder = route && new RegExp(`/${route}(/|/index\\.html|\\.html)?$`);
+  const path = folder ? location.pathname.replace(folder, '/') : location.pathname.replace(/[^/]*$/, '');
+  const add = (tag, props) => document.head.append(Object.assign(document.createElement(tag), props));
+  add('base', { href: location.origin + path });
+  for (const src of scripts) add('script', { src, async: false });
+  for (const [rel, href] of links) add('link', { rel, href });
+  // An update waits until every tab of the app has closed, so it never interrupts anything.
+  addEventListener('load', () => navigator.serviceWorker?.register('sw.js').catch(() => {}));
+}
+
+function pageFor(route, exported) {
+  const tags = /<script src="\/([^"]+)" defer><\/script>/g;
+  const scripts = [...exported.matchAll(tags)].map((match) => match[1]);
+  const links = [
+    ['manifest', 'manifest.webmanifest'],
+    ['icon', 'favicon.png'],
+    ['apple-touch-icon', 'icon-192.png'],
+  ];
+  const code = `(${boot})(...${JSON.stringify([route, scripts, links])})`.replaceAll('\r', '');
+  const policy = [
+    "default-src 'self'",
+    `script-src 'self' 'wasm-unsafe-eval' 'sha256-${createHash('sha256').update(code).digest('base64')}'`,
+    "style-src 'self' 'unsafe-inline'",
+    "img-src 'self' blob: data:",
+    "media-src 'self' blob:",
+    "connect-src 'self' blob:",
+    "base-uri 'self'",
+    "object-src 'none'",
+    "form-action 'none'",
+  ];
+  return exported
+    .replace(tags, '')
+    .replace(
+      '<title>',
+      () => `<meta http-equiv="Content-Security-Policy" content="${policy.join('; ')}" />\n    <title>`,
+    )
+    .replace('</body>', () => `<script>${code}</script>\n  </body>`);
+}
+
+/** A page for each link, so that a host needs no rewrite rule. */
+function writePages() {
+  const entries = ['src/tools', 'src/areas'].flatMap((folder) =>
+    readdirSync(folder).filter((name) => existsSync(`${folder}/${name}/entry.tsx`)),
+  );
+  const exported = read('dist/index.html');
+  for (const route of ['', ...entries, 'calibration', 'settings']) {
+    mkdirSync(`dist/${route}`, { recursive: true });
+    writeFileSync(`dist/${route}/index.html`, pageFor(route, exported));
+  }
+}
+
+function writeManifest() {
+  const icons = [192, 512].map((px) => ({
+    src: `icon-${px}.png`,
+    sizes: `${px}x${px}`,
+    type: 'image/png',
+    purpose: 'any maskable',
+  }));
+  const { name } = JSON.parse(read('src/i18n/locales/en.json')).app;
+  const look = { display: 'standalone', background_color: '#F7F3EA', theme_color: '#F7F3EA' };
+  writeFileSync(
+    'dist/manifest.webmanifest',
+    JSON.stringify({ name, short_name: 'Eye Kit', start_url: '.', scope: '.', icons, ...look }),
+  );
+}
+
+expo(`export --platform web --output-dir dist ${process.argv.slice(2).join(' ')}`);
+rmSync('dist/metadata.json');
+makeChunksRelative();
+writePages();
+writeManifest();
+await generateSW({
+  swDest: 'dist/sw.js',
+  globDirectory: 'dist',
+  globPatterns: ['**/*'],
+  maximumFileSizeToCacheInBytes: 20e6,
+  ignoreURLParametersMatching: [/./],
+  navigateFallback: 'index.html',
+  // Only the app's own links: other pages may share its folder.
+  navigateFallbackAllowlist: [
+    new RegExp(
+      `/(${readdirSync('dist')
+        .filter((name) => existsSync(`dist/${name}/index.html`))
+        .join('|')})(\\?|$)`,
+    ),
+  ],
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  cleanupOutdatedCaches: true,
+  clientsClaim: true,
+});
