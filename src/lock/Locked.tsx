@@ -16,7 +16,8 @@ export const usePresent = (): Present => useContext(PresentContext)!;
 
 function Opened({ children }: { children: ReactNode }): ReactNode {
   const present = useState(false);
-  const [presenting] = present;
+  const [presenting, setPresenting] = present;
+  useFocusEffect(useCallback(() => () => setPresenting(false), [setPresenting]));
   // A swipe back would otherwise show the list underneath to the whole room.
   const veiled = useGate((gate) => gate.presenting) && !presenting;
   useEffect(() => {
