@@ -11,12 +11,21 @@ const MARKER = 'Documents/private/lock';
 const INTENT = 'eyekit/erasing';
 const ROWS = ['settings', 'preset/gaze', 'recording/a', 'chart/b', 'legacy/c', 'lesson/d', 'aside/settings@1'];
 const FILES = [
-  ...['videos/a.mp4', 'videos/orphan.mp4', 'thumbnails/a.jpg', 'logs/a.json.part', 'charts/draft.json', 'legacy/c.csv'].map(
-    (name) => `Documents/private/${name}`,
-  ),
-  ...['Camera/1.mov', 'ImageManipulator/2.jpg', 'DocumentPicker/3.csv', 'expo-sharing-tmp/x/4.mp4', 'exports/5.mp4'].map(
-    (name) => `Caches/${name}`,
-  ),
+  ...[
+    'videos/a.mp4',
+    'videos/orphan.mp4',
+    'thumbnails/a.jpg',
+    'logs/a.json.part',
+    'charts/draft.json',
+    'legacy/c.csv',
+  ].map((name) => `Documents/private/${name}`),
+  ...[
+    'Camera/1.mov',
+    'ImageManipulator/2.jpg',
+    'DocumentPicker/3.csv',
+    'expo-sharing-tmp/x/4.mp4',
+    'exports/5.mp4',
+  ].map((name) => `Caches/${name}`),
 ];
 
 const left = () => [...AsyncStorage.rows.keys(), ...disk.paths()];

@@ -15,6 +15,17 @@ export const useErasure = create<'working' | 'failed' | null>(() => null);
 
 const writeIntent = () => writeRow(INTENT, v.literal(true), true);
 
+async function isIntended(): Promise<boolean> {
+  try {
+    return await hasRow(INTENT);
+  } catch {
+    // The app is about to run, so the row must not wait for a later start and delete what is made now. A storage
+    // that fails altogether is reported when the settings are read.
+    await removeRows([INTENT]).catch(() => {});
+    return false;
+  }
+}
+
 /** Files go before rows, or a video would be adopted again. What is left stays locked, since the marker goes last. */
 async function wipe(): Promise<void> {
   await files.wipe([LOCK_MARKER]);
@@ -41,8 +52,7 @@ export async function deleteAllData(): Promise<void> {
  * one that was not. Resolves to whether there was one.
  */
 export async function finishErasure(): Promise<boolean> {
-  // A storage that cannot be read is reported when the settings are read.
-  if (!(await hasRow(INTENT).catch(() => false))) return false;
+  if (!(await isIntended())) return false;
   useErasure.setState('working', true);
   try {
     await wipe();
