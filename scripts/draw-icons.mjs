@@ -1,4 +1,4 @@
-// Draws the icons and the splash in assets/ from the app's own emblem. Run it after `npm run build:web`.
+// Draws the icons and the splash from the app's own emblem. Run it after `npm run build:web`.
 import { writeFile } from 'node:fs/promises';
 
 import { chromium } from '@playwright/test';
@@ -7,14 +7,16 @@ import { PNG } from 'pngjs';
 import { launchOptions } from './chromium.mjs';
 import { serve } from './serve.mjs';
 
-/** `share` is the part of the side that the emblem spans. Android may crop an adaptive icon to a circle of 61%. */
+/** `share` is the part of the side that the emblem spans. An adaptive icon may be cropped to 61%, a web one to 80%. */
 const PICTURES = [
-  { name: 'icon', sidePx: 1024, share: 0.8, opaque: true },
-  { name: 'icon-dark', sidePx: 1024, share: 0.8, opaque: true, colorScheme: 'dark' },
-  { name: 'adaptive-icon', sidePx: 1024, share: 0.56 },
-  { name: 'splash', sidePx: 1024, share: 1 },
-  { name: 'splash-dark', sidePx: 1024, share: 1, colorScheme: 'dark' },
-  { name: 'favicon', sidePx: 96, share: 1, opaque: true },
+  { name: 'assets/icon', sidePx: 1024, share: 0.8, opaque: true },
+  { name: 'assets/icon-dark', sidePx: 1024, share: 0.8, opaque: true, colorScheme: 'dark' },
+  { name: 'assets/adaptive-icon', sidePx: 1024, share: 0.56 },
+  { name: 'assets/splash', sidePx: 1024, share: 1 },
+  { name: 'assets/splash-dark', sidePx: 1024, share: 1, colorScheme: 'dark' },
+  { name: 'public/favicon', sidePx: 96, share: 1, opaque: true },
+  { name: 'public/icon-192', sidePx: 192, share: 0.76, opaque: true },
+  { name: 'public/icon-512', sidePx: 512, share: 0.76, opaque: true },
 ];
 
 const { server, url } = await serve();
@@ -38,7 +40,7 @@ for (const { name, sidePx, share, opaque, colorScheme = 'light' } of PICTURES) {
   );
   const picture = PNG.sync.read(await page.screenshot({ omitBackground: !opaque }));
   // The App Store refuses an icon that has an alpha channel.
-  await writeFile(`assets/${name}.png`, PNG.sync.write(picture, { colorType: opaque ? 2 : 6 }));
+  await writeFile(`${name}.png`, PNG.sync.write(picture, { colorType: opaque ? 2 : 6 }));
   await page.close();
 }
 
