@@ -5,7 +5,7 @@ import { Plate } from '@/ui/Plate';
 
 export const recordings = {
   id: 'recordings',
-
+  routes: { recordingPlayer: 'page', legacyRecord: 'page' },
   Picture: () => (
     <Plate>
       {({ accent }) => (

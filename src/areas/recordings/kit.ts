@@ -1,3 +1,12 @@
 import type { Kit } from '@/stimulus/kit';
+import { rescueRecordings } from '@/storage/recordingsRecovery';
 
-export const recordings: Kit = { screens: {} };
+import { LegacyScreen } from './legacy/LegacyScreen';
+import { RecordingsScreen } from './list/RecordingsScreen';
+import { PlayerScreen } from './player/PlayerScreen';
+
+export const recordings: Kit = {
+  screens: { recordings: RecordingsScreen, recordingPlayer: PlayerScreen, legacyRecord: LegacyScreen },
+  // No screen waits for it.
+  load: async () => void rescueRecordings(),
+};

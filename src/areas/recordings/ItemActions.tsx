@@ -1,0 +1,87 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { LabelledItem } from '@/stimulus/kit';
+import { Button } from '@/ui/Button';
+import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { DetailsDialog } from '@/ui/DetailsDialog';
+import { Note } from '@/ui/Note';
+import { Toggle } from '@/ui/Toggle';
+import { useAttempt } from '@/ui/useAttempt';
+
+import { type ListSection, titleOf } from './sections';
+
+interface Props<T extends LabelledItem> {
+  section: ListSection<T>;
+  item: T;
+  onDeleted?: () => void;
+}
+
+function ExportDialog<T extends LabelledItem>({
+  section,
+  item,
+  onClose,
+}: Props<T> & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [withLabel, setWithLabel] = useState(false);
+  return (
+    <ConfirmDialog
+      title={t('recordings.export')}
+      text={t('recordings.exportText')}
+      confirm={t('recordings.export')}
+      onConfirm={() => section.share(item, { withLabel })}
+      onClose={onClose}
+    >
+      <Toggle label={t('recordings.withLabel')} value={withLabel} onChange={setWithLabel} />
+    </ConfirmDialog>
+  );
+}
+
+/** Rename, Export and Delete for one stored item, with their dialogs. */
+export function ItemActions<T extends LabelledItem>({ section, item, onDeleted }: Props<T>): ReactNode {
+  const { t } = useTranslation();
+  const [asking, ask] = useState<'rename' | 'export' | 'delete' | null>(null);
+  const exporting = useAttempt();
+  const close = () => ask(null);
+  const exportItem = () =>
+    item.label ? ask('export') : exporting.run(() => section.share(item, { withLabel: false }));
+  return (
+    <View>
+      <View style={styles.buttons}>
+        {!section.readOnly && (
+          <Button glyph={Pencil} label={t('recordings.rename')} onPress={() => ask('rename')} style={styles.button} />
+        )}
+        <Button glyph={Share} label={t('recordings.export')} onPress={exportItem} style={styles.button} />
+        <Button glyph={Trash} label={t('common.delete')} onPress={() => ask('delete')} style={styles.button} />
+      </View>
+      {exporting.failed && <Note caution text={t('details.actionFailed')} />}
+      {asking === 'rename' && (
+        <DetailsDialog
+          title={t('recordings.rename')}
+          initial={item}
+          onSave={(details) => section.collection.update(item.id, details as Partial<T>)}
+          onClose={close}
+        />
+      )}
+      {asking === 'export' && <ExportDialog section={section} item={item} onClose={close} />}
+      {asking === 'delete' && (
+        <ConfirmDialog
+          title={t('recordings.deleteTitle', { name: titleOf(section, item) })}
+          text={t('recordings.deleteText')}
+          confirm={t('common.delete')}
+          onConfirm={() => section.remove(item).then(onDeleted)}
+          onClose={close}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  button: { flexGrow: 1, paddingHorizontal: 8, gap: 6 },
+});

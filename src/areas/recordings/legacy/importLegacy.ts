@@ -1,0 +1,103 @@
+import { create } from 'zustand';
+
+import { picker } from '@/device/picker';
+import type { PickedFile } from '@/device/pickerTypes';
+import { contentOf, legacy, type LegacyRecord, newLegacyPlace, withLegacy, writeLegacyRow } from '@/storage/legacy';
+
+import { type Arrival, planImport, type Remark } from './planImport';
+
+export interface Report {
+  added: number;
+  /** Those that were there already. */
+  known: number;
+  remarks: Remark[];
+  /** Storage failed, and the rest was not tried. */
+  stopped: boolean;
+}
+
+/** Outside any screen, since the lock closes behind Android's picker and the import carries on. */
+export const useImport = create<{ progress: { done: number; total: number } | null; report: Report | null }>(() => ({
+  progress: null,
+  report: null,
+}));
+
+const PROGRESS_EVERY_MS = 100;
+
+/** Tells which records are stored already. Two of an index may hold the same bytes, and are still two. */
+function createRegister(records: LegacyRecord[]) {
+  const contents = new Set<string>();
+  const indexed = new Set<string>();
+  const bare = new Map<string, LegacyRecord>();
+  const keyOf = (content: string, { sourceId, label }: Arrival | LegacyRecord) =>
+    JSON.stringify([content, sourceId, label]);
+  function add(record: LegacyRecord) {
+    const content = contentOf(record.id);
+    contents.add(content);
+    if (record.sourceId === null) return void bare.set(content, record);
+    indexed.add(keyOf(content, record));
+    if (bare.get(content)?.id === record.id) bare.delete(content);
+  }
+  records.forEach(add);
+  return {
+    add,
+    has: (content: string, arrival: Arrival) =>
+      arrival.sourceId === null ? contents.has(content) : indexed.has(keyOf(content, arrival)),
+    /** The same file, imported without its index. It takes the index's details, and is not stored twice. */
+    bareCopy: (content: string) => bare.get(content),
+  };
+}
+
+async function store(arrivals: Arrival[], records: LegacyRecord[], report: Report): Promise<void> {
+  const register = createRegister(records);
+  let shownMs = -Infinity;
+  for (const [done, arrival] of arrivals.entries()) {
+    if (performance.now() - shownMs > PROGRESS_EVERY_MS) {
+      shownMs = performance.now();
+      useImport.setState({ progress: { done, total: arrivals.length } });
+    }
+    const { origin, content, ...details } = arrival;
+    const file = typeof content === 'string' ? await picker.fromText('payload.txt', content) : content;
+    const digest = await file.digest().catch(() => null);
+    if (digest === null) {
+      report.remarks.push({ ...origin, fault: 'unreadable' });
+    } else if (register.has(contentOf(digest), arrival)) {
+      report.known++;
+    } else {
+      const copy = register.bareCopy(contentOf(digest));
+      const record = { ...(copy ?? newLegacyPlace(digest, file.name)), ...details, sizeBytes: file.sizeBytes };
+      if (!copy) await file.keepAs(record.fileUri);
+      await writeLegacyRow(record);
+      register.add(record);
+      report.added++;
+    }
+  }
+}
+
+/** Never rejects. After a failure or a crash, importing the same files again finishes the work. */
+export async function importFiles(picked: PickedFile[]): Promise<Report> {
+  const { arrivals, remarks } = await planImport(picked);
+  const report: Report = { added: 0, known: 0, remarks, stopped: false };
+  await withLegacy((records) => store(arrivals, records, report)).catch(() => (report.stopped = true));
+  await legacy.load();
+  return report;
+}
+
+let busy = false;
+
+export async function pickAndImport(): Promise<void> {
+  if (busy) return;
+  busy = true;
+  let report: Report | null = null;
+  try {
+    const picked = await picker.pick();
+    if (picked.length > 0) {
+      useImport.setState({ progress: { done: 0, total: picked.length }, report: null });
+      report = await importFiles(picked);
+    }
+    picker.discard();
+  } catch {
+    report = { added: 0, known: 0, remarks: [], ...report, stopped: true };
+  }
+  useImport.setState({ progress: null, report });
+  busy = false;
+}

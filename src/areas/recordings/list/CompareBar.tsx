@@ -1,0 +1,48 @@
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/ui/Button';
+import { useNavigator } from '@/ui/navigation';
+import { Footer } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+interface Props {
+  route: string;
+  /** The ids picked so far, oldest first. Null until picking begins. */
+  picked: string[] | null;
+  onChange: (picked: string[] | null) => void;
+}
+
+export function CompareBar({ route, picked, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  return (
+    <Footer>
+      <View style={styles.row}>
+        {picked && (
+          <>
+            <Text aria-live="polite" tone="muted" style={styles.hint}>
+              {t('recordings.pickTwo')}
+            </Text>
+            <Button label={t('common.cancel')} onPress={() => onChange(null)} />
+          </>
+        )}
+        <Button
+          kind={picked ? 'primary' : 'outlined'}
+          glyph={picked ? undefined : Columns2}
+          label={t('recordings.compare')}
+          disabled={picked !== null && picked.length < 2}
+          onPress={() => (picked ? navigator.navigate(route, { ids: picked }) : onChange([]))}
+          style={!picked && styles.hint}
+        />
+      </View>
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: 8 },
+  hint: { flexGrow: 1 },
+});

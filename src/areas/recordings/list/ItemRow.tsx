@@ -1,0 +1,81 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { pressOnSpace } from '@/device/look';
+import type { LabelledItem } from '@/stimulus/kit';
+import { IconButton } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { COLUMN_PX, MARGIN_PX, RADIUS_PX, themedStyles, TOUCH_PX } from '@/ui/theme';
+
+import { ItemActions } from '../ItemActions';
+import { factsOf, type ListSection, titleOf } from '../sections';
+
+const THUMBNAIL_PX = 60;
+
+interface Props {
+  section: ListSection;
+  item: LabelledItem;
+  /** Null unless items are being picked. */
+  picked: boolean | null;
+  /** Its actions are showing. */
+  unfolded: boolean;
+  onPress: (id: string) => void;
+  onUnfold: (id: string | null) => void;
+}
+
+export const ItemRow = memo(function ItemRow({ section, item, picked, unfolded, onPress, onUnfold }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const title = titleOf(section, item);
+  const facts = factsOf(section, item);
+  const press = () => onPress(item.id);
+  const picking = picked !== null;
+  return (
+    <View style={styles.item}>
+      <View>
+        <Row
+          {...(picking && { role: 'checkbox', 'aria-checked': picked, ...pressOnSpace(press) })}
+          label={title}
+          detail={facts.join('\n')}
+          aria-label={[title, ...facts].join(', ')}
+          accessibilityHint={undefined}
+          onPress={press}
+          leading={
+            <View aria-hidden style={styles.thumbnail}>
+              <section.Thumbnail item={item} sizePx={THUMBNAIL_PX} />
+            </View>
+          }
+          trailing={<View style={styles.trailing}>{picking && <Icon glyph={picked ? SquareCheck : Square} />}</View>}
+        />
+        {!picking && (
+          <IconButton
+            glyph={unfolded ? ChevronUp : Ellipsis}
+            label={t(unfolded ? 'recordings.hideActions' : 'recordings.actions', { name: title })}
+            onPress={() => onUnfold(unfolded ? null : item.id)}
+            style={styles.more}
+          />
+        )}
+      </View>
+      {unfolded && !picking && (
+        <View style={styles.actions}>
+          <ItemActions key={item.id} section={section} item={item} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colours) => ({
+  item: { width: '100%', maxWidth: COLUMN_PX, alignSelf: 'center', paddingHorizontal: MARGIN_PX },
+  thumbnail: { borderRadius: RADIUS_PX, overflow: 'hidden' },
+  trailing: { width: TOUCH_PX - 12 },
+  // Beside the row's button, not inside it: a screen reader cannot reach a button within a button.
+  more: { position: 'absolute', end: 0, top: 0, bottom: 1 },
+  actions: { paddingVertical: 8, borderBottomWidth: 1, borderColor: colours.rule },
+}));

@@ -1,0 +1,61 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Locked } from '@/lock/Locked';
+import { Choice } from '@/ui/Choice';
+import { useNavigator, useParams } from '@/ui/navigation';
+import { Header, Screen } from '@/ui/Screen';
+import { COLUMN_PX, MARGIN_PX } from '@/ui/theme';
+import { useLayout } from '@/ui/useLayout';
+
+import { ImportButton } from '../legacy/ImportButton';
+import { legacySection, SECTIONS } from '../sections';
+import { ItemList } from './ItemList';
+
+function Lists(): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const { wide, widthPx, heightPx } = useLayout();
+  // In the route, so that it outlasts the lock closing.
+  const params = useParams<{ section?: string; compare?: string }>();
+  const section = SECTIONS.find(({ id }) => id === (params.compare ?? params.section)) ?? SECTIONS[0];
+
+  useEffect(() => {
+    // The others are needed for the space used, but must not hold up the list that is in view.
+    const others = SECTIONS.filter((other) => other !== section && other.collection.use.getState().items === null);
+    void section.load().then(() => others.forEach((other) => other.load()));
+  }, [section]);
+
+  const tabs = (
+    <Choice
+      hideLabel
+      label={t('recordings.show')}
+      options={SECTIONS.map(({ id, title }) => ({ value: id, label: t(title) }))}
+      value={section.id}
+      onChange={(id) => navigator.replaceParams({ section: id })}
+    />
+  );
+  const inHeader = wide && widthPx > heightPx && heightPx < 500;
+  return (
+    <Screen>
+      <Header title={t('recordings.name')}>{inHeader && <View style={styles.besideTitle}>{tabs}</View>}</Header>
+      {!inHeader && <View style={styles.tabs}>{tabs}</View>}
+      <ItemList key={section.id} section={section} startPicking={params.compare === section.id} />
+      {section.id === legacySection.id && <ImportButton />}
+    </Screen>
+  );
+}
+
+export function RecordingsScreen(): ReactNode {
+  return (
+    <Locked>
+      <Lists />
+    </Locked>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { width: '100%', maxWidth: COLUMN_PX, alignSelf: 'center', paddingHorizontal: MARGIN_PX },
+  besideTitle: { flex: 2, marginEnd: 12 },
+});

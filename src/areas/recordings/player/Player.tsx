@@ -1,0 +1,141 @@
+import Presentation from 'lucide-react-native/icons/presentation';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { useFileUri } from '@/device/useFileUri';
+import { Video } from '@/device/Video';
+import { usePresent } from '@/lock/Locked';
+import type { LabelledItem } from '@/stimulus/kit';
+import type { RecordingLog } from '@/storage/recordings';
+import { KITS } from '@/tools/kits';
+import { Button } from '@/ui/Button';
+import { Note } from '@/ui/Note';
+import { Column, Footer, Header } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { MARGIN_PX, themedStyles } from '@/ui/theme';
+import { useLayout } from '@/ui/useLayout';
+
+import { ItemFacts } from '../ItemFacts';
+import { type ListSection, titleOf, toolOf } from '../sections';
+import { Zoomable } from '../Zoomable';
+import { cueOf, litSpans, momentsOf } from './moments';
+import { Pictures } from './Pictures';
+import { Replay } from './Replay';
+import { RunSettings } from './RunSettings';
+import { checkShowing } from './shown';
+import { Timeline } from './Timeline';
+import { Transport } from './Transport';
+import { useMoment } from './useMoment';
+import { usePlayback } from './usePlayback';
+
+interface Props<T extends LabelledItem> {
+  section: ListSection<T>;
+  item: T & { fileUri: string };
+  /** As far as it is known before the video has loaded. */
+  durationS: number;
+  log: RecordingLog | null;
+  /** Further details, which are hidden while presenting. */
+  children?: ReactNode;
+}
+
+/** A video, and beside it what the person was shown at each moment. It measures nothing. */
+export function Player<T extends LabelledItem>({ section, item, durationS, log, children }: Props<T>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { wide, widthPx, heightPx } = useLayout();
+  const [presenting, setPresenting] = usePresent();
+  const uri = useFileUri(item.fileUri);
+  const playback = usePlayback(durationS);
+  const moments = useMemo(() => momentsOf(log), [log]);
+  const moment = useMoment(moments, playback.clock);
+
+  const tool = log && toolOf(log);
+  const kit = tool ? KITS[tool] : null;
+  // Before the first run the layout and the settings are already that run's, so that nothing jumps when it begins.
+  const logged = moment.showing ?? moments.find((later) => later.showing)?.showing ?? null;
+  const showing = useMemo(() => kit && checkShowing(kit, logged), [kit, logged]);
+
+  const title = presenting ? section.describe(item) : titleOf(section, item);
+  const facts = !presenting && (
+    <>
+      <ItemFacts section={section} item={item} />
+      {children}
+    </>
+  );
+  if (playback.status === 'failed' || uri === null) {
+    return (
+      <>
+        <Header title={title} />
+        <Column>
+          <Note caution text={t(uri === null ? 'player.missing' : 'player.failed')} />
+          {facts}
+        </Column>
+      </>
+    );
+  }
+
+  const cue = cueOf(moment);
+  const beside = wide && widthPx > heightPx;
+  return (
+    <>
+      <Header title={title}>
+        <Button
+          kind={presenting ? 'outlined' : 'quiet'}
+          glyph={Presentation}
+          label={t(presenting ? 'lock.stopPresenting' : 'lock.present')}
+          onPress={() => setPresenting(!presenting)}
+          style={styles.present}
+        />
+      </Header>
+      <View style={[styles.fill, beside && styles.row]}>
+        <View style={styles.fill}>
+          <Pictures
+            shape={log && (logged?.field ?? { widthPx, heightPx })}
+            cue={cue ? t(cue.key, { count: cue.count }) : ''}
+            video={<Zoomable label={t('legacy.kind.video')}>{uri && <Video uri={uri} {...playback.video} />}</Zoomable>}
+            replay={
+              showing &&
+              (kit?.stimulus || kit?.still) && (
+                <Replay kit={kit} showing={moment.showing && showing} moment={moment} videoClock={playback.clock} />
+              )
+            }
+          />
+        </View>
+        <View style={beside ? styles.side : styles.below}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={beside ? styles.fill : styles.shrink}
+            contentContainerStyle={styles.details}
+          >
+            {facts}
+            {kit && showing && <RunSettings kit={kit} showing={showing} />}
+            {log && (
+              <Text variant="caption" tone="muted">
+                {t('player.approximate')}
+              </Text>
+            )}
+          </ScrollView>
+          <Footer>
+            <View style={styles.transport}>
+              <Timeline playback={playback} lit={litSpans(moments, playback.durationS)} />
+              <Transport playback={playback} />
+            </View>
+          </Footer>
+        </View>
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  fill: { flex: 1 },
+  shrink: { flexGrow: 0, flexShrink: 1, borderTopWidth: 1, borderColor: colours.rule },
+  row: { flexDirection: 'row' },
+  side: { width: 344 },
+  below: { maxHeight: '48%' },
+  details: { gap: 6, paddingHorizontal: MARGIN_PX, paddingVertical: 8 },
+  transport: { marginTop: -8, marginBottom: -6 },
+  present: { maxWidth: '50%', marginEnd: 4 },
+}));

@@ -1,0 +1,42 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatNumber } from '@/i18n/numbers';
+import { readRecordingLog, type Recording, type RecordingLog } from '@/storage/recordings';
+import { Note } from '@/ui/Note';
+import { Header } from '@/ui/Screen';
+
+import { ItemScreen } from '../ItemScreen';
+import { Loading } from '../Loading';
+import { titleOf, videoSection } from '../sections';
+import { Player } from './Player';
+
+function Viewer({ item }: { item: Recording }): ReactNode {
+  const { t } = useTranslation();
+  const { id, durationS, estimate } = item;
+  const [log, setLog] = useState<RecordingLog | null>();
+  useEffect(() => void readRecordingLog(id).then(setLog, () => setLog(null)), [id]);
+
+  if (log === undefined) {
+    return (
+      <>
+        <Header title={titleOf(videoSection, item)} />
+        <Loading />
+      </>
+    );
+  }
+  return (
+    <Player section={videoSection} item={item} durationS={durationS} log={log}>
+      {estimate && (
+        <Note
+          title={t('player.estimate', { value: formatNumber(estimate.estimateMm, 1, 1) })}
+          text={t('player.estimateText', { iris: formatNumber(estimate.assumedIrisMm, 1) })}
+        />
+      )}
+    </Player>
+  );
+}
+
+export function PlayerScreen(): ReactNode {
+  return <ItemScreen section={videoSection} Viewer={Viewer} />;
+}

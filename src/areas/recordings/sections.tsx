@@ -1,0 +1,107 @@
+import { t } from 'i18next';
+import FileText from 'lucide-react-native/icons/file-text';
+import Film from 'lucide-react-native/icons/film';
+import ImageGlyph from 'lucide-react-native/icons/image';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { share } from '@/device/sharer';
+import { formatDate } from '@/i18n/dates';
+import { formatDuration } from '@/i18n/numbers';
+import { formatBytes } from '@/i18n/sizes';
+import { formatTime } from '@/i18n/times';
+import type { LabelledItem, Shelf } from '@/stimulus/kit';
+import { exportName } from '@/storage/exportName';
+import { extensionOf, legacy, type LegacyRecord, loadLegacy, removeLegacy } from '@/storage/legacy';
+import { type Recording, recordings, removeRecording } from '@/storage/recordings';
+import { loadRecordings } from '@/storage/recordingsRecovery';
+import { type ToolId, TOOLS } from '@/tools/entries';
+import { KITS } from '@/tools/kits';
+
+import { Thumbnail } from './Thumbnail';
+
+/** One of the lists in Recordings. */
+export interface ListSection<T extends LabelledItem = LabelledItem> extends Shelf<T> {
+  id: string;
+  load(): Promise<unknown>;
+  /** Its items are kept as they came, and their time of day may be unknown. */
+  readOnly?: boolean;
+  /** The tool that made an item, where items come from several. */
+  toolOf?(item: T): ToolId | undefined;
+  /** How long an item is, or what is wrong with it. */
+  length?(item: T): string;
+}
+
+const shareFile = (kind: string, item: LabelledItem & { fileUri: string }, withLabel: boolean) =>
+  share(
+    { file: item.fileUri },
+    exportName({
+      kind,
+      createdAt: item.createdAt,
+      label: withLabel ? item.label : null,
+      extension: extensionOf(item.fileUri),
+    }),
+  );
+
+export const toolOf = ({ tool }: { tool: string | null }): ToolId | undefined =>
+  TOOLS.find(({ id }) => id === tool)?.id;
+
+export const videoSection: ListSection<Recording> = {
+  id: 'videos',
+  title: 'recordings.videos',
+  empty: 'recordings.empty',
+  route: 'recordingPlayer',
+  collection: recordings,
+  load: loadRecordings,
+  toolOf,
+  describe(item) {
+    const tool = toolOf(item);
+    return t(tool ? `${tool}.name` : 'recordings.recovered');
+  },
+  length: ({ damaged, durationS }) => (damaged ? t('recordings.damaged') : formatDuration(Math.round(durationS))),
+  sizeBytes: (item) => item.sizeBytes,
+  Thumbnail: ({ item, sizePx }) => (
+    <Thumbnail name={item.thumbUri} glyph={item.damaged ? TriangleAlert : Film} sizePx={sizePx} />
+  ),
+  remove: removeRecording,
+  share: (item, { withLabel }) => shareFile(toolOf(item) ?? 'recording', item, withLabel),
+};
+
+const LEGACY_GLYPHS = { video: Film, photo: ImageGlyph, metrics: FileText };
+
+export const legacySection: ListSection<LegacyRecord> = {
+  id: 'legacy',
+  title: 'legacy.name',
+  empty: 'legacy.empty',
+  route: 'legacyRecord',
+  readOnly: true,
+  collection: legacy,
+  load: loadLegacy,
+  describe: ({ kind }) => t(`legacy.kind.${kind}`),
+  sizeBytes: (item) => item.sizeBytes,
+  Thumbnail: ({ item: { kind, fileUri }, sizePx }) => (
+    <Thumbnail name={kind === 'photo' ? fileUri : null} glyph={LEGACY_GLYPHS[kind]} sizePx={sizePx} />
+  ),
+  remove: removeLegacy,
+  share: (item, { withLabel }) => shareFile(`legacy-${item.kind}`, item, withLabel),
+};
+
+// A section is only ever handed its own items, so their type can be forgotten.
+const general = <T extends LabelledItem>(section: ListSection<T>) => section as unknown as ListSection;
+
+export const SECTIONS: ListSection[] = [
+  general(videoSection),
+  ...Object.entries(KITS).flatMap(([id, { shelf }]) => (shelf ? [{ ...shelf, id, load: shelf.collection.load }] : [])),
+  general(legacySection),
+];
+
+export const titleOf = <T extends LabelledItem>(section: ListSection<T>, item: T): string =>
+  item.label ?? section.describe(item);
+
+/** Two lines: when, then what, how long and how large. */
+export function factsOf<T extends LabelledItem>(section: ListSection<T>, item: T): string[] {
+  const lines = [
+    [formatDate(item.createdAt), !section.readOnly && formatTime(item.createdAt)],
+    [item.label !== null && section.describe(item), section.length?.(item), formatBytes(section.sizeBytes(item))],
+  ];
+  return lines.map((parts) => parts.filter(Boolean).join(' · '));
+}
