@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { discardExports } from '@/device/sharer';
 import type { LabelledItem } from '@/stimulus/kit';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
@@ -49,6 +50,12 @@ export function ItemActions<T extends LabelledItem>({ section, item, onDeleted }
   const close = () => ask(null);
   const exportItem = () =>
     item.label ? ask('export') : exporting.run(() => section.share(item, { withLabel: false }));
+  async function remove() {
+    // A phone may still hold the copy that it last exported.
+    await discardExports();
+    await section.remove(item);
+    onDeleted?.();
+  }
   return (
     <View>
       <View style={styles.buttons}>
@@ -73,7 +80,7 @@ export function ItemActions<T extends LabelledItem>({ section, item, onDeleted }
           title={t('recordings.deleteTitle', { name: titleOf(section, item) })}
           text={t('recordings.deleteText')}
           confirm={t('common.delete')}
-          onConfirm={() => section.remove(item).then(onDeleted)}
+          onConfirm={remove}
           onClose={close}
         />
       )}
