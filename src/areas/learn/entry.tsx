@@ -7,7 +7,7 @@ import { lessonRoutes } from './lessons/routes';
 
 export const learn = {
   id: 'learn',
-  routes: { guide: 'page', ...lessonRoutes },
+  routes: { guide: 'page', model: 'page', modelStage: 'stage', ...lessonRoutes },
   Picture: () => (
     <Plate>
       {({ accent }) => (

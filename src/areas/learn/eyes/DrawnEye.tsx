@@ -5,6 +5,7 @@ import { interpolate, type SharedValue, useAnimatedStyle, useDerivedValue } from
 import { DEGREE } from '@/optics/angles';
 
 import { type Eye, type Pose, REACH_DEG } from '../model/pose';
+import { litEye } from '../model/pupil';
 import { RELIEF } from './surround';
 import {
   COLLARETTE,
@@ -44,7 +45,7 @@ export function DrawnEye({ eye, pose, pxPerMm, left, top }: Props): ReactNode {
   const pupilMm = useDerivedValue(() => pose.get().pupilMm);
   const lit = useDerivedValue(() => {
     const { torch } = pose.get();
-    return torch !== null && torch.on && torch.x !== null && Math.abs(torch.x - mirror) < 0.45;
+    return torch !== null && torch.on && torch.x !== null && litEye(torch.x) === eye;
   });
   const opening = useDerivedValue(() => interpolate(downDeg.get(), UP_LEVEL_DOWN, [1.66, 1, 0.3], 'clamp'));
 

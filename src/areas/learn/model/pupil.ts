@@ -34,15 +34,22 @@ function sizeMm({ eye, fromMm }: Stretch, elapsedS: number): number {
   return toMm + (fromMm - toMm) * Math.exp(-elapsedS / (eye ? CLOSING_S : OPENING_S));
 }
 
-const PLACES = { right: 1, left: -1, both: null };
+export const TORCH_PLACES = { right: 1, left: -1, both: null };
+
+/** The eye that the beam covers when the torch stands at `x`. */
+export function litEye(x: number): Eye | null {
+  'worklet';
+  if (Math.abs(x) < 0.55) return null;
+  return x > 0 ? 'right' : 'left';
+}
 
 /** The changes must be in order, and none before 0. Until the first, it is dark. */
 export function planLight(changes: readonly LightChange[]): Light {
   const first = changes[0]?.eye;
-  const light: Light = [{ atS: -1, eye: null, fromMm: DARK_MM, x: first ? PLACES[first] : 0 }];
+  const light: Light = [{ atS: -1, eye: null, fromMm: DARK_MM, x: first ? TORCH_PLACES[first] : 0 }];
   for (const change of changes) {
     const last = light[light.length - 1];
-    light.push({ ...change, fromMm: sizeMm(last, change.atS - last.atS), x: change.eye ? PLACES[change.eye] : last.x });
+    light.push({ ...change, fromMm: sizeMm(last, change.atS - last.atS), x: change.eye ? TORCH_PLACES[change.eye] : last.x });
   }
   return light;
 }
@@ -59,8 +66,10 @@ export interface PupilResponse extends Pick<Pose, 'pupilMm' | 'torch'> {
   lit: LightChange['eye'];
 }
 
-export function lightAt(light: Light, seconds: number): PupilResponse {
+/** The light starts again every `loopS`. */
+export function lightAt(light: Light, clockS: number, loopS?: number): PupilResponse {
   'worklet';
+  const seconds = loopS ? clockS % loopS : clockS;
   const index = indexAt(light, seconds);
   const now = light[index];
   const felt = light[indexAt(light, seconds - LATENCY_S)];
@@ -74,7 +83,7 @@ export function lightAt(light: Light, seconds: number): PupilResponse {
   const crossed = next ? (1 - Math.cos(Math.PI * clamp((seconds - now.atS) / (next.atS - now.atS), 0, 1))) / 2 : 0;
   const x = now.x === null ? null : now.x + ((next?.x ?? now.x) - now.x) * crossed;
   return {
-    pupilMm: mm + HIPPUS.mm * Math.sin(2 * Math.PI * HIPPUS.hz * seconds),
+    pupilMm: mm + HIPPUS.mm * Math.sin(2 * Math.PI * HIPPUS.hz * clockS),
     torch: { x, on: now.eye !== null || next !== null },
     phase,
     lit: now.eye,
