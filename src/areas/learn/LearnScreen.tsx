@@ -15,6 +15,7 @@ import { useLayout, useMeasured } from '@/ui/useLayout';
 import { Face, FACE_ASPECT } from './eyes/Face';
 import { LessonsSection } from './lessons/LessonsSection';
 import { AT_REST } from './model/pose';
+import { PracticeSection } from './practice/PracticeSection';
 
 export function LearnScreen(): ReactNode {
   const { t } = useTranslation();
@@ -45,12 +46,17 @@ export function LearnScreen(): ReactNode {
           <View style={styles.cards}>
             {TOOLS.map(({ id, Picture }) => (
               <View key={id} style={wide ? styles.half : styles.whole}>
-                <Row label={t(`${id}.name`)} leading={<Picture />} onPress={() => navigator.navigate('guide', { tool: id })} />
+                <Row
+                  label={t(`${id}.name`)}
+                  leading={<Picture />}
+                  onPress={() => navigator.navigate('guide', { tool: id })}
+                />
               </View>
             ))}
           </View>
         </Section>
         <LessonsSection />
+        <PracticeSection />
       </Column>
     </Screen>
   );

@@ -61,7 +61,11 @@ export function CardScreen(): ReactNode {
       </Column>
       <Footer>
         {/* A card that was opened from its tool goes back to it, with its settings as they were. */}
-        <Button kind="primary" label={t('card.try')} onPress={() => navigator.navigate(tool, {}, { pop: true, merge: true })} />
+        <Button
+          kind="primary"
+          label={t('card.try')}
+          onPress={() => navigator.navigate(tool, {}, { pop: true, merge: true })}
+        />
       </Footer>
     </Screen>
   );

@@ -36,7 +36,10 @@ export const CARDS: Record<ToolId, Card> = {
     demo: 'gaze',
     sources: [
       ['GPnotebook, Eye movements', 'gpnotebook.com/simplepage.cfm?ID=-1120600027'],
-      ['Canadian Neuro-ophthalmology Group', 'neuroophthalmology.ca/textbook/the-clinical-examination/ii-eye-movements'],
+      [
+        'Canadian Neuro-ophthalmology Group',
+        'neuroophthalmology.ca/textbook/the-clinical-examination/ii-eye-movements',
+      ],
       PROTOCOL,
     ],
   },
@@ -46,12 +49,18 @@ export const CARDS: Record<ToolId, Card> = {
     sources: [
       ['eOphtha', 'eophtha.com/posts/ten-mistakes-to-avoid-while-testing-for-rapd'],
       ['Evaluating the Pupil', 'aspeneducationgroup.com/eye-diseases/evaluating-the-pupil.html'],
-      ['Bouma, Hippus', 'research.tue.nl/en/publications/hippus-of-the-pupil-periods-of-slow-oscillations-of-unknown-origi'],
+      [
+        'Bouma, Hippus',
+        'research.tue.nl/en/publications/hippus-of-the-pupil-periods-of-slow-oscillations-of-unknown-origi',
+      ],
     ],
   },
   gauge: {
     distanceCm: [],
-    sources: [['StatPearls', 'ncbi.nlm.nih.gov/books/NBK603732'], ['Wachler, Comparison pupillometry', 'metajournal.com/articles/487829']],
+    sources: [
+      ['StatPearls', 'ncbi.nlm.nih.gov/books/NBK603732'],
+      ['Wachler, Comparison pupillometry', 'metajournal.com/articles/487829'],
+    ],
   },
   amsler: {
     distanceCm: [28, 30],

@@ -49,7 +49,11 @@ export function planLight(changes: readonly LightChange[]): Light {
   const light: Light = [{ atS: -1, eye: null, fromMm: DARK_MM, x: first ? TORCH_PLACES[first] : 0 }];
   for (const change of changes) {
     const last = light[light.length - 1];
-    light.push({ ...change, fromMm: sizeMm(last, change.atS - last.atS), x: change.eye ? TORCH_PLACES[change.eye] : last.x });
+    light.push({
+      ...change,
+      fromMm: sizeMm(last, change.atS - last.atS),
+      x: change.eye ? TORCH_PLACES[change.eye] : last.x,
+    });
   }
   return light;
 }

@@ -47,7 +47,10 @@ function glideAt({ glideS, turnS, steadyS }: Following, seconds: number): [start
   return [startS, startS + glideS];
 }
 
-export function followingAt(following: Following, seconds: number): Gaze & { phase: 'latency' | 'pursuit' | 'catchUp' } {
+export function followingAt(
+  following: Following,
+  seconds: number,
+): Gaze & { phase: 'latency' | 'pursuit' | 'catchUp' } {
   'worklet';
   if (seconds < LATENCY_S) return { ...targetAt(following, 0), phase: 'latency' };
 
