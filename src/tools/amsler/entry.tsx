@@ -5,7 +5,7 @@ import { Plate } from '@/ui/Plate';
 
 export const amsler = {
   id: 'amsler',
-
+  routes: { amslerStage: 'stage', amslerChart: 'page', amslerCompare: 'page' },
   Picture: () => (
     <Plate>
       {({ accent }) => (

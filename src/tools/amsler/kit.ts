@@ -1,13 +1,20 @@
-import type { Kit } from '@/stimulus/kit';
+import type { Kit, Shelf } from '@/stimulus/kit';
 
+import { AmslerScreen } from './AmslerScreen';
+import { loadDrafts } from './draw/drafts';
 import { amslerRules, presetStore } from './preset';
+import { SavedScreen } from './saved/SavedScreen';
+import { shelf } from './saved/shelf';
+import { AmslerStage } from './show/AmslerStage';
 import { AmslerStep } from './show/AmslerStep';
 import { still } from './show/still';
 
 export const amsler: Kit = {
-  screens: {},
-  load: presetStore.load,
+  screens: { amsler: AmslerScreen, amslerStage: AmslerStage, amslerChart: SavedScreen, amslerCompare: SavedScreen },
+  load: async () => void (await Promise.all([presetStore.load(), loadDrafts()])),
   setUp: { rules: amslerRules, lastUsed: () => presetStore.use.getState().preset ?? {} },
   Step: AmslerStep,
   still,
+  // Recordings only hands back items from the shelf's own collection, so their type can be forgotten.
+  shelf: shelf as unknown as Shelf,
 };

@@ -1,7 +1,8 @@
 import { BlendMode, ClipOp, type SkCanvas, Skia } from '@shopify/react-native-skia';
 
 import type { Drawing, Pens } from '@/device/drawing';
-import type { Point } from '@/optics/geometry';
+import type { Point, Size } from '@/optics/geometry';
+import { WHOLE as UNZOOMED, type ZoomView } from '@/optics/zoom';
 
 import type { Look } from '../preset';
 import { CELLS, fitted, type Layout } from './layout';
@@ -49,27 +50,22 @@ export function patternDrawing(look: Look, layout: Layout, ratio: number): Drawi
   };
 }
 
-/** What a viewer looks at: `centre` is in cells from the dot, and a zoom of 1 shows all of the chart. */
-export interface Viewport {
-  zoom: number;
-  centre: Point;
-}
-
-export const ALL: Viewport = { zoom: 1, centre: { x: 0, y: 0 } };
+/** The frame in which a chart is zoomed. Its unit is one cell of the unzoomed chart, so a view suits any size. */
+export const ZOOM_FRAME: Size = { widthPx: CELLS, heightPx: CELLS };
 
 /** A chart with its marks, on its own ground. `id` stands for the marks. */
 export function markedDrawing(
   chart: Marked & { id: string },
-  size: Pick<Layout, 'widthPx' | 'heightPx'>,
+  size: Size,
   ratio: number,
-  { zoom, centre }: Viewport = ALL,
+  { scale, x, y }: ZoomView = UNZOOMED,
 ): Drawing {
-  const cellPx = fitted(size).cellPx * zoom;
-  const layout = { ...size, cellPx, columns: CELLS, rows: CELLS };
-  const place = placeOf(layout, ratio, { x: -centre.x * cellPx, y: -centre.y * cellPx });
+  const whole = fitted(size);
+  const layout = { ...whole, cellPx: whole.cellPx * scale };
+  const place = placeOf(layout, ratio, { x: x * whole.cellPx, y: y * whole.cellPx });
   return {
     ...size,
-    key: [chart.id, keyOf(chart, layout, ratio), centre.x, centre.y].join(),
+    key: [chart.id, keyOf(chart, layout, ratio), x, y].join(),
     paint(canvas, pens) {
       canvas.save();
       canvas.clipRect(Skia.XYWHRect(0, 0, size.widthPx, size.heightPx), ClipOp.Intersect, false);

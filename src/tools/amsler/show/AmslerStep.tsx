@@ -1,14 +1,22 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { StepProps } from '@/stimulus/kit';
-import { useField } from '@/stimulus/useField';
+import { useScale } from '@/storage/calibration';
+import { useMeasured } from '@/ui/useLayout';
 
 import { ChartArea } from '../chart/ChartArea';
+import { layOut } from '../chart/layout';
 import type { AmslerPreset } from '../preset';
-import { useFullLayout } from './useFullLayout';
 
-/** A chart as a lesson's step. */
+/** A chart as a lesson's step, in whatever room the lesson gives it. */
 export function AmslerStep(props: StepProps): ReactNode {
   const preset = props.preset as AmslerPreset;
-  return <ChartArea look={preset} layout={useFullLayout(useField('stage'), preset.whole)} />;
+  const scale = useScale();
+  const [area, onLayout] = useMeasured();
+  return (
+    <View style={{ flex: 1 }} onLayout={onLayout}>
+      {area && <ChartArea look={preset} layout={layOut(area, preset.whole, scale)} />}
+    </View>
+  );
 }

@@ -1,0 +1,32 @@
+import type { SkCanvas, SkRect } from '@shopify/react-native-skia';
+import { type ReactNode, useMemo } from 'react';
+
+import type { Size } from '@/optics/geometry';
+
+import type { Pens } from './drawing';
+import { Painting } from './Painting';
+
+/** A picture made of items that come and go, such as strokes. They must give the same picture in any order. */
+export interface Layer<T> extends Size {
+  /** Names everything but the items that `paint` depends on. */
+  key: string;
+  /** Told apart by identity. */
+  items: readonly T[];
+  /** Paints some or all of the items. */
+  paint(canvas: SkCanvas, pens: Pens, items: readonly T[]): void;
+  /** In px. Nothing of the item is painted outside. */
+  boundsOf(item: T): SkRect;
+}
+
+let versions = 0;
+
+/** Shows a layer. A phone's GPU paints all of it again when its items change. */
+export function LayerPainting<T>({ layer }: { layer: Layer<T> }): ReactNode {
+  const { key, items, widthPx, heightPx, paint } = layer;
+  const version = useMemo(() => `${items.length} ${versions++}`, [items]);
+  return (
+    <Painting
+      drawing={{ key: `${key} ${version}`, widthPx, heightPx, paint: (canvas, pens) => paint(canvas, pens, items) }}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { ClipOp, Skia, type SkRect, type SkSurface } from '@shopify/react-native-skia';
+import { type ReactNode, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { copyPixels, type PixelBox } from './copyPixels.web';
+import { paintOn } from './drawing';
+import type { Layer } from './LayerPainting';
+
+/** The device pixels that hold all of these rectangles, or null if they hold none of the surface. */
+function boxAround(rects: SkRect[], scale: number, surface: SkSurface): PixelBox | null {
+  let [left, top, right, bottom] = [Infinity, Infinity, 0, 0];
+  for (const { x, y, width, height } of rects) {
+    [left, top] = [Math.min(left, x), Math.min(top, y)];
+    [right, bottom] = [Math.max(right, x + width), Math.max(bottom, y + height)];
+  }
+  const [x, y] = [left, top].map((px) => Math.max(0, Math.floor(px * scale) - 1));
+  const width = Math.min(surface.width(), Math.ceil(right * scale) + 1) - x;
+  const height = Math.min(surface.height(), Math.ceil(bottom * scale) + 1) - y;
+  return width > 0 && height > 0 ? { x, y, width, height } : null;
+}
+
+/**
+ * Keeps its pixels from one change to the next. A new item is painted alone and only the pixels round it are copied,
+ * so it costs the same however many came before.
+ */
+export function LayerPainting<T>({ layer }: { layer: Layer<T> }): ReactNode {
+  const element = useRef<HTMLCanvasElement>(null);
+  const kept = useRef<{ surface: SkSurface; painted: Set<T> }>(null);
+  const { scale } = useWindowDimensions();
+  const width = Math.max(1, Math.ceil(layer.widthPx * scale));
+  const height = Math.max(1, Math.ceil(layer.heightPx * scale));
+
+  useLayoutEffect(() => {
+    const surface = Skia.Surface.Make(width, height)!;
+    surface.getCanvas().clear(Skia.Color('transparent'));
+    element.current?.getContext('2d')?.clearRect(0, 0, width, height);
+    kept.current = { surface, painted: new Set() };
+    return () => surface.dispose();
+  }, [layer.key, width, height, scale]);
+
+  const catchUp = useEffectEvent(() => {
+    const { surface, painted } = kept.current!;
+    const wanted = new Set(layer.items);
+    const added = layer.items.filter((item) => !painted.has(item));
+    const removed = [...painted].filter((item) => !wanted.has(item));
+    kept.current!.painted = wanted;
+    const box = boxAround([...added, ...removed].map(layer.boundsOf), scale, surface);
+    if (!box) return;
+
+    const canvas = surface.getCanvas();
+    canvas.save();
+    canvas.clipRect(Skia.XYWHRect(box.x, box.y, box.width, box.height), ClipOp.Intersect, false);
+    if (removed.length > 0) canvas.clear(Skia.Color('transparent'));
+    canvas.scale(scale, scale);
+    paintOn(canvas, { paint: (_, pens) => layer.paint(canvas, pens, removed.length > 0 ? layer.items : added) });
+    canvas.restore();
+
+    const context = element.current!.getContext('2d')!;
+    if (wanted.size === 0) context.clearRect(box.x, box.y, box.width, box.height);
+    else copyPixels(canvas, context, box);
+  });
+  useLayoutEffect(() => catchUp(), [layer.items, layer.key, width, height, scale]);
+
+  const style = { display: 'block', width: width / scale, height: height / scale, pointerEvents: 'none' } as const;
+  return <canvas ref={element} aria-hidden width={width} height={height} style={style} />;
+}

@@ -1,0 +1,167 @@
+import Printer from 'lucide-react-native/icons/printer';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LockOffer } from '@/lock/LockOffer';
+import { presetToLink } from '@/stimulus/presets';
+import { Control } from '@/stimulus/setUp/Control';
+import { usePreset } from '@/stimulus/setUp/usePreset';
+import { useField } from '@/stimulus/useField';
+import { useScale } from '@/storage/calibration';
+import { Button, IconButton } from '@/ui/Button';
+import { GuideButton } from '@/ui/GuideButton';
+import { linkTo } from '@/ui/links';
+import { useNavigator } from '@/ui/navigation';
+import { Note } from '@/ui/Note';
+import { Column, Footer, Header, Screen } from '@/ui/Screen';
+import { ShareLink } from '@/ui/ShareLink';
+import { Text } from '@/ui/Text';
+import { themedStyles } from '@/ui/theme';
+import { useLayout, useMeasured } from '@/ui/useLayout';
+
+import { layOut } from './chart/layout';
+import { ChartControls } from './ChartControls';
+import { ChartStatus } from './ChartStatus';
+import { DrawControls } from './draw/DrawControls';
+import { SaveDialog } from './draw/SaveDialog';
+import { SketchArea } from './draw/SketchArea';
+import { useDraftNews } from './draw/useDraftNews';
+import { useSketch } from './draw/useSketch';
+import { WithheldDraft } from './draw/WithheldDraft';
+import { PrintDialog } from './export/PrintDialog';
+import { amslerRules, lookOf, presetStore } from './preset';
+
+const PANEL = { widthPx: 380, heightPx: 276 };
+
+/** The chart at its true size, with its settings, or with the means to draw on it. */
+export function AmslerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigator = useNavigator();
+  const { widthPx, heightPx, textScale } = useLayout();
+  const field = useField('setUp');
+  const { preset, refused, change } = usePreset(amslerRules, presetStore, field);
+  const [area, onLayout] = useMeasured();
+  const layout = layOut(area ?? field, preset.whole, useScale());
+  const sketch = useSketch(preset, layout);
+  const { draft, withheld, history } = sketch;
+
+  const [drawing, setDrawing] = useState(false);
+  const [dialog, setDialog] = useState<'save' | 'print' | 'link' | null>(null);
+  const [savedEye, setSavedEye] = useState<string | null>(null);
+  const close = () => setDialog(null);
+  const justSaved = savedEye === preset.eye && !draft && history.undo.length === 0;
+  const news = [...(justSaved ? [t('amsler.saved')] : []), ...useDraftNews(sketch)];
+  const form = { rules: amslerRules, preset, change };
+
+  function show() {
+    change({});
+    navigator.navigate('amslerStage', { preset });
+  }
+
+  // The panel's size is fixed, so that nothing it says can move the chart under a finger. An upright tablet keeps
+  // its whole width for the chart, which would otherwise be cropped.
+  const across = widthPx > heightPx;
+  const panelSize = across
+    ? { width: Math.min(PANEL.widthPx * textScale, widthPx / 2) }
+    : { height: Math.min(Math.max(PANEL.heightPx * textScale, heightPx * 0.3), heightPx / 2) };
+  const header = (
+    <Header title={t('amsler.name')}>
+      <GuideButton tool="amsler" />
+      <IconButton glyph={Printer} label={t('amsler.print.action')} onPress={() => setDialog('print')} />
+      <IconButton glyph={QrCode} label={t('setUp.share')} onPress={() => setDialog('link')} />
+    </Header>
+  );
+  const main = drawing
+    ? { label: t('common.save'), disabled: !draft, onPress: () => setDialog('save') }
+    : { label: t('amsler.show'), onPress: show };
+
+  return (
+    <Screen>
+      {!across && header}
+      <View style={[styles.fill, across && styles.across]}>
+        <View style={[styles.fill, styles.chart]} onLayout={onLayout}>
+          {area && <SketchArea sketch={sketch} layout={layout} drawing={drawing && !withheld} />}
+        </View>
+        <View style={[panelSize, across ? styles.beside : styles.below]}>
+          {across && header}
+          <Column>
+            {refused.length > 0 && (
+              <Note
+                caution
+                text={t('link.refused', {
+                  names: refused.map((name) => `${t(amslerRules.specs[name].label)} (${name})`).join(', '),
+                })}
+              />
+            )}
+            <ChartStatus {...{ layout, field }} pattern={preset.pattern} brief={drawing && news.length > 0} />
+            <View aria-live="polite">
+              {news.map((sentence) => (
+                <Text key={sentence} variant="caption" tone="accent">
+                  {sentence}
+                </Text>
+              ))}
+            </View>
+            {savedEye && <LockOffer />}
+            <Control form={form} name="eye" hideLabel />
+            {!drawing && <ChartControls form={form} />}
+            {drawing &&
+              (withheld ? <WithheldDraft eye={preset.eye} draft={withheld} /> : <DrawControls sketch={sketch} />)}
+          </Column>
+          <Footer>
+            <View style={styles.actions}>
+              <Button
+                label={t(drawing ? 'common.done' : 'amsler.draw.action')}
+                onPress={() => setDrawing(!drawing)}
+                style={styles.action}
+              />
+              <Button
+                label={t('amsler.compare')}
+                onPress={() => navigator.navigate('recordings', { compare: 'amsler' })}
+                style={styles.action}
+              />
+              <Button kind="primary" {...main} style={styles.action} />
+            </View>
+          </Footer>
+        </View>
+      </View>
+      {dialog === 'save' && draft && (
+        <SaveDialog
+          preset={preset}
+          draft={draft}
+          onClose={close}
+          onSaved={() => {
+            setSavedEye(preset.eye);
+            close();
+          }}
+        />
+      )}
+      {dialog === 'print' && (
+        <PrintDialog
+          blank={lookOf(preset)}
+          drawn={draft && { ...draft, ...lookOf(preset), eye: preset.eye, label: null }}
+          onClose={close}
+        />
+      )}
+      {dialog === 'link' && (
+        <ShareLink
+          title={t('setUp.share')}
+          link={linkTo('amsler', presetToLink(amslerRules, preset, field))}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  fill: { flex: 1 },
+  across: { flexDirection: 'row-reverse' },
+  chart: { overflow: 'hidden' },
+  beside: { borderEndWidth: 1, borderColor: colours.rule },
+  below: { paddingTop: 2, borderTopWidth: 1, borderColor: colours.rule },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1 },
+}));

@@ -1,0 +1,63 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { Control } from '@/stimulus/setUp/Control';
+import { ScaleNote } from '@/stimulus/setUp/ScaleNote';
+import { useScale } from '@/storage/calibration';
+import type { Glyph } from '@/ui/Icon';
+
+import type { AmslerPreset, Pattern } from './preset';
+
+export type AmslerForm = ComponentProps<typeof Control<AmslerPreset>>['form'];
+
+/** A chart in miniature, on the 24 × 24 grid of the other icons. */
+function miniature(inside: string, strokeWidth = 1, colour?: string): Glyph {
+  function Miniature({ color, size }: { color: string; size: number }) {
+    return (
+      <Svg width={size + 4} height={size + 4} viewBox="0 0 24 24" fill="none" strokeLinecap="round">
+        <Path d="M2 2h20v20H2z" stroke={colour ?? color} />
+        <Path d={inside} stroke={colour ?? color} strokeWidth={strokeWidth} />
+      </Svg>
+    );
+  }
+  return Miniature as unknown as Glyph;
+}
+
+const GRID = 'M7 2v20M12 2v20M17 2v20M2 7h20M2 12h20M2 17h20';
+
+const MINIATURES: Record<Pattern, Glyph> = {
+  grid: miniature(GRID),
+  diagonals: miniature('M12 2v20M2 12h20M2 2l20 20M22 2 2 22'),
+  red: miniature(GRID, 1.75, '#E5322D'),
+  dots: miniature('M6 7h.1M12 5.5h.1M18 7.5h.1M7 13h.1M12 12h.1M17.5 13h.1M6 18.5h.1M13 17.5h.1M18 18h.1', 2),
+  lines: miniature('M2 7h20M2 12h20M2 17h20'),
+  reading: miniature('M2 6h20M2 10h20M2 12h20M2 14h20M2 18h20'),
+  fine: miniature('M7 2v20M17 2v20M2 7h20M2 17h20M9.5 7v10M12 7v10M14.5 7v10M7 9.5h10M7 12h10M7 14.5h10'),
+};
+
+/** Which chart, and how it is shown. */
+export function ChartControls({ form }: { form: AmslerForm }): ReactNode {
+  const { projector } = useScale();
+  const toggle = (name: 'vertical' | 'inverted' | 'whole') => (
+    <View style={styles.toggle}>
+      <Control form={form} name={name} />
+    </View>
+  );
+  return (
+    <>
+      <Control form={form} name="pattern" glyphs={MINIATURES} hideLabel />
+      <View style={styles.toggles}>
+        {form.preset.pattern === 'lines' && toggle('vertical')}
+        {toggle('inverted')}
+        {!projector && toggle('whole')}
+      </View>
+      {!projector && <ScaleNote />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
+  toggle: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,72 @@
+import { t as translate } from 'i18next';
+import { type ReactNode, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { display } from '@/device/display';
+import { formatNumber } from '@/i18n/numbers';
+import { formatIn } from '@/i18n/units';
+import { distanceForSpanCm } from '@/optics/angles';
+import type { Field } from '@/optics/geometry';
+import { useUnits } from '@/stimulus/useUnits';
+import { useScale } from '@/storage/calibration';
+import { Text } from '@/ui/Text';
+
+import { covers, type Layout, type Part, WHOLE } from './chart/layout';
+import type { Pattern } from './preset';
+
+function describePart(part: Part): string {
+  if (covers(part, WHOLE)) return translate('amsler.allShown');
+  return translate('amsler.partShown', { columns: formatNumber(part.columns), rows: formatNumber(part.rows) });
+}
+
+interface Props {
+  pattern: Pattern;
+  layout: Layout;
+  field: Field;
+  /** Leaves out the size of the cells, to make room for something else. */
+  brief?: boolean;
+}
+
+/** Which chart it is, how much of it is shown, and from how far a cell is 1°. */
+export function ChartStatus({ pattern, layout, field, brief }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { calibrated, projector, pxPerMm } = useScale();
+  const zoomed = useSyncExternalStore(display.onChange, display.isPinchZoomed);
+  const { length, distance } = useUnits(field);
+
+  const cellMm = layout.cellPx / pxPerMm;
+  const trueSize = calibrated && !zoomed;
+  const size = trueSize
+    ? t('amsler.cellSize', {
+        size: formatIn(length, cellMm),
+        distance: formatIn({ ...distance, decimals: 0 }, distanceForSpanCm(cellMm, 1)),
+      })
+    : t(projector ? 'gauge.notToScale' : calibrated ? 'gauge.zoomed' : 'gauge.notCalibrated');
+
+  return (
+    <View>
+      <View style={styles.line}>
+        <Text variant="label">{t(`amsler.pattern.${pattern}`)}</Text>
+        <Text variant="caption" tone="muted">
+          {describePart(layout)}
+        </Text>
+      </View>
+      {!brief && (
+        <Text variant="caption" tone={trueSize ? 'muted' : 'accent'}>
+          {size}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+});

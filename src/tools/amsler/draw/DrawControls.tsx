@@ -1,0 +1,62 @@
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, IconButton } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+
+import { CellControls } from './CellCursor';
+import { redo, undo } from './drafts';
+import type { Sketch } from './useSketch';
+
+const NIBS = ['distorted', 'missing', 'erase'] as const;
+const FIRST_CELL = { x: 0.5, y: -0.5 };
+
+export function DrawControls({ sketch }: { sketch: Sketch }): ReactNode {
+  const { t } = useTranslation();
+  const { sitting, history, draft, nib, cell } = sketch;
+  return (
+    <>
+      <Choice
+        hideLabel
+        label={t('amsler.draw.nib')}
+        options={NIBS.map((value) => ({ value, label: t(`amsler.draw.${value}`) }))}
+        value={nib}
+        onChange={sketch.setNib}
+      />
+      <View style={styles.row}>
+        <IconButton
+          glyph={Undo2}
+          mirrors
+          label={t('amsler.draw.undo')}
+          disabled={history.undo.length === 0}
+          onPress={() => undo(sitting.eye)}
+        />
+        <IconButton
+          glyph={Redo2}
+          mirrors
+          label={t('amsler.draw.redo')}
+          disabled={history.redo.length === 0}
+          onPress={() => redo(sitting.eye)}
+        />
+        <Button kind="quiet" label={t('amsler.draw.clear')} disabled={!draft} onPress={sketch.clear} />
+        <IconButton
+          kind={cell ? 'outlined' : 'quiet'}
+          glyph={Crosshair}
+          label={t(cell ? 'amsler.draw.hideButtons' : 'amsler.draw.withButtons')}
+          onPress={() => sketch.setCell(cell ? null : FIRST_CELL)}
+          style={styles.last}
+        />
+      </View>
+      {cell && <CellControls cell={cell} nib={nib} onMove={sketch.setCell} begin={sketch.begin} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
+  last: { marginStart: 'auto' },
+});

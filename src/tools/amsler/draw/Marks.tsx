@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { type Layer, LayerPainting } from '@/device/LayerPainting';
+
+import type { Layout } from '../chart/layout';
+import { keyOf, paintShapes, placeOf } from '../chart/paint';
+import { strokeShape } from '../chart/shapes';
+import { type Stroke, widthCells } from '../chart/strokes';
+import type { Look } from '../preset';
+
+interface Props {
+  look: Look;
+  layout: Layout;
+  strokes: readonly Stroke[];
+  /** The strokes are the steps of one that is still being drawn. */
+  live?: boolean;
+}
+
+/** Room for a tap, which is drawn wider than its line. */
+const SLACK_CELLS = 0.2;
+
+const joined = (steps: readonly Stroke[]): Stroke[] =>
+  steps.slice(0, 1).map((first) => ({ ...first, points: [first.points[0], ...steps.map(({ points }) => points[1])] }));
+
+/** Strokes on a see-through sheet over the chart's ground. */
+export function Marks({ look, layout, strokes, live }: Props): ReactNode {
+  const { scale } = useWindowDimensions();
+  const place = placeOf(layout, scale);
+  const layer: Layer<Stroke> = {
+    key: keyOf(look, layout, scale),
+    widthPx: layout.widthPx,
+    heightPx: layout.heightPx,
+    items: strokes,
+    paint(canvas, pens, items) {
+      for (const stroke of live ? joined(items) : items) {
+        const shape = strokeShape(look, stroke);
+        // A short step is no tap. Shading always goes under the lines, so the order of strokes does not matter.
+        const width = live ? widthCells(stroke) : shape.width;
+        paintShapes(canvas, pens, [{ ...shape, width }], place, stroke.kind === 'missing');
+      }
+    },
+    boundsOf(stroke) {
+      const reach = widthCells(stroke) / 2 + SLACK_CELLS;
+      const span = (axis: 'x' | 'y') => {
+        const values = stroke.points.map((point) => point[axis]);
+        const [min, max] = [Math.min(...values) - reach, Math.max(...values) + reach];
+        return [place.dot[axis] + min * place.cellPx, (max - min) * place.cellPx];
+      };
+      const [[x, width], [y, height]] = [span('x'), span('y')];
+      return { x, y, width, height };
+    },
+  };
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <LayerPainting layer={layer} />
+    </View>
+  );
+}

@@ -1,0 +1,129 @@
+import * as v from 'valibot';
+import { create } from 'zustand';
+
+import { files } from '@/device/files';
+import { clearProblems, reportProblem } from '@/storage/problems';
+import { decode, encode } from '@/storage/rows';
+
+import { type Part, withPart } from '../chart/layout';
+import { type Stroke, StrokeSchema } from '../chart/strokes';
+import { type Eye, type Look, lookOf } from '../preset';
+import { SHEET_ENTRIES } from '../saved/charts';
+
+const DraftSchema = v.object({ ...SHEET_ENTRIES, strokes: v.array(StrokeSchema) });
+
+/** An eye's unsaved drawing. It has at least one stroke. */
+export type Draft = v.InferOutput<typeof DraftSchema>;
+
+export interface History {
+  draft: Draft | null;
+  undo: (Draft | null)[];
+  redo: (Draft | null)[];
+  /** It is left from an earlier visit, perhaps with another person. */
+  earlier: boolean;
+}
+
+const EYES: Eye[] = ['L', 'R'];
+const fresh = (draft: Draft | null): History => ({ draft, undo: [], redo: [], earlier: draft !== null });
+const fileOf = (eye: Eye) => `charts/draft-${eye}.json`;
+
+export const useDrafts = create<Record<Eye, History>>(() => ({ L: fresh(null), R: fresh(null) }));
+
+async function readDraft(eye: Eye): Promise<Draft | null> {
+  const name = fileOf(eye);
+  try {
+    const text = await files.readText(name);
+    if (text === null) return null;
+    const file = decode(DraftSchema, text);
+    if ('data' in file) return file.data;
+    reportProblem({ kind: file.problem, name });
+    await files.write(`charts/aside-${Date.now()}-${eye}.json`, text);
+    await files.remove(name);
+  } catch {
+    reportProblem({ kind: 'unreadable', name });
+  }
+  return null;
+}
+
+export async function loadDrafts(): Promise<void> {
+  useDrafts.setState({ L: fresh(await readDraft('L')), R: fresh(await readDraft('R')) });
+}
+
+const waiting = new Set<Eye>();
+let writes = Promise.resolve();
+
+async function write(eye: Eye): Promise<void> {
+  waiting.delete(eye);
+  const name = fileOf(eye);
+  const { draft } = useDrafts.getState()[eye];
+  try {
+    // Checking every point again after each stroke would hold up the next one.
+    await (draft ? files.write(name, encode(v.unknown(), draft)) : files.remove(name));
+    clearProblems((problem) => problem.name === name && problem.kind === 'writeFailed');
+  } catch {
+    reportProblem({ kind: 'writeFailed', name, retry: () => keep(eye) });
+  }
+}
+
+/** Writes at once, since an app can be ended without notice. Changes made during a write share the next one. */
+function keep(eye: Eye): void {
+  if (waiting.has(eye)) return;
+  waiting.add(eye);
+  writes = writes.then(() => write(eye));
+}
+
+function change(eye: Eye, next: (history: History) => Omit<History, 'earlier'>): void {
+  useDrafts.setState((drafts) => ({ [eye]: { ...next(drafts[eye]), earlier: false } }));
+  keep(eye);
+}
+
+/** The eye that is being drawn for, and what it is being shown. */
+export interface Sitting {
+  eye: Eye;
+  look: Look;
+  part: Part;
+}
+
+/** Changes an eye's strokes. With `merge`, the change is undone together with the one before. Says if there was one. */
+export function editStrokes(
+  { eye, look, part }: Sitting,
+  edit: (strokes: Stroke[]) => Stroke[],
+  merge = false,
+): boolean {
+  const before = useDrafts.getState()[eye].draft;
+  const strokes = edit(before?.strokes ?? []);
+  if (strokes.length === (before?.strokes.length ?? 0)) return false;
+  const createdAt = before?.createdAt ?? new Date().toISOString();
+  const draft = { ...lookOf(look), strokes, shown: withPart(before?.shown ?? [], part), createdAt };
+  change(eye, (history) => ({
+    draft: strokes.length > 0 ? draft : null,
+    undo: merge ? history.undo : [...history.undo, before],
+    redo: [],
+  }));
+  return true;
+}
+
+export const undo = (eye: Eye): void =>
+  change(eye, (now) =>
+    now.undo.length === 0
+      ? now
+      : { draft: now.undo.at(-1)!, undo: now.undo.slice(0, -1), redo: [...now.redo, now.draft] },
+  );
+
+export const redo = (eye: Eye): void =>
+  change(eye, (now) =>
+    now.redo.length === 0
+      ? now
+      : { draft: now.redo.at(-1)!, undo: [...now.undo, now.draft], redo: now.redo.slice(0, -1) },
+  );
+
+/** Once it is saved. Undo must not bring it back, since saved charts are behind the lock. */
+export const dropDraft = (eye: Eye): void => change(eye, () => fresh(null));
+
+/** Takes up a draft from an earlier visit. */
+export const resumeDraft = (eye: Eye): void => change(eye, (history) => history);
+
+/** On leaving the tool. The drafts stay, but whoever comes next cannot undo their way to what was cleared. */
+export function leaveDrafts(): void {
+  for (const eye of EYES) useDrafts.setState((drafts) => ({ [eye]: fresh(drafts[eye].draft) }));
+}

@@ -1,0 +1,33 @@
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+import { Image, View } from 'react-native';
+
+import { useFileUri } from '@/device/useFileUri';
+import type { Shelf } from '@/stimulus/kit';
+
+import { coloursOf } from '../chart/shapes';
+import { shareCharts } from '../export/picture';
+import { type ChartRow, charts, readChart, removeChart, thumbnailFile } from './charts';
+
+function Thumbnail({ item, sizePx }: { item: ChartRow; sizePx: number }): ReactNode {
+  const uri = useFileUri(thumbnailFile(item.id));
+  const square = { width: sizePx, height: sizePx };
+  return (
+    <View aria-hidden style={[square, { backgroundColor: coloursOf(item).ground }]}>
+      {uri ? <Image source={{ uri }} fadeDuration={0} style={square} /> : null}
+    </View>
+  );
+}
+
+export const shelf: Shelf<ChartRow> = {
+  title: 'amsler.shelf.title',
+  empty: 'amsler.shelf.empty',
+  collection: charts,
+  describe: ({ eye }) => t(`amsler.eye.${eye}`),
+  sizeBytes: ({ sizeBytes }) => sizeBytes,
+  Thumbnail,
+  route: 'amslerChart',
+  compareRoute: 'amslerCompare',
+  remove: removeChart,
+  share: async (row, { withLabel }) => shareCharts([await readChart(row)], withLabel),
+};

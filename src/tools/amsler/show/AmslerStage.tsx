@@ -1,0 +1,111 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RecordButton } from '@/capture/RecordButton';
+import { RecordingCorner } from '@/capture/RecordingCorner';
+import { RecordingNotes, useRecordingCaution } from '@/capture/RecordingNotes';
+import { useRecording } from '@/capture/useRecording';
+import { speaker } from '@/device/speaker';
+import { useKeys } from '@/device/useKeys';
+import { useOnBackground } from '@/device/useOnBackground';
+import { FadingPanel } from '@/stimulus/stage/FadingPanel';
+import { StageFrame } from '@/stimulus/stage/StageFrame';
+import { StageSurface } from '@/stimulus/stage/StageSurface';
+import { useField } from '@/stimulus/useField';
+import { useScale } from '@/storage/calibration';
+import { createStageLog } from '@/storage/stageLog';
+import { Button, IconButton } from '@/ui/Button';
+import { useNavigator, useParams } from '@/ui/navigation';
+import { Text } from '@/ui/Text';
+
+import { ChartArea } from '../chart/ChartArea';
+import { layOut } from '../chart/layout';
+import { ChartStatus } from '../ChartStatus';
+import type { AmslerPreset } from '../preset';
+import { QuestionBand } from './QuestionBand';
+import { useQuestions } from './useQuestions';
+
+/** Nothing but the chart, clear of notches and with its dot at the centre of the screen. */
+export function AmslerStage(): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const { preset } = useParams<{ preset: AmslerPreset }>();
+  const field = useField('stage');
+  const { widthPx, heightPx } = field;
+  const safeArea = { widthPx: widthPx - 2 * field.insetXPx, heightPx: heightPx - 2 * field.insetYPx };
+  const layout = { ...layOut(safeArea, preset.whole, useScale()), widthPx, heightPx };
+  const { columns, rows } = layout;
+
+  const [log] = useState(createStageLog);
+  const recorder = useRecording({ tool: 'amsler', facing: 'front', log });
+  const caution = useRecordingCaution(recorder);
+  const logStart = useEffectEvent(() =>
+    log.add({ type: 'start', atS: log.nowMs() / 1000, preset: { ...preset, columns, rows }, field, seed: 0 }),
+  );
+  useEffect(() => logStart(), [columns, rows]);
+
+  const { question, step, stop } = useQuestions(preset.eye, log);
+  const [held, setHeld] = useState(false);
+  useOnBackground(speaker.hush);
+  const ask = (by: 1 | -1) => () => {
+    setHeld(false);
+    step(by);
+  };
+  const toggleControls = () => setHeld(!held);
+  const [next, previous] = [ask(1), ask(-1)];
+  useKeys({ ' ': toggleControls, ArrowRight: next, PageDown: next, ArrowLeft: previous, PageUp: previous });
+
+  // Esc in a browser can arrive twice, as a key and as the end of full screen.
+  const exit = () => navigator.isFocused() && navigator.goBack();
+  const tapAsks = question !== null && !held;
+  return (
+    // A browser may end full screen to show a permission prompt, which is not the user leaving.
+    <StageFrame onExit={() => recorder.use.getState().phase !== 'asking' && exit()}>
+      <ChartArea look={preset} layout={layout} />
+      <QuestionBand text={question && t(question)} layout={layout} field={field} />
+      <StageSurface
+        label={t(tapAsks ? 'amsler.ask.next' : 'amsler.ask.controls')}
+        onTap={tapAsks ? next : toggleControls}
+        onLongPress={() => setHeld(true)}
+        onSwipe={(direction) => direction === 'D' && exit()}
+      />
+      <FadingPanel held={held || caution}>
+        <RecordingNotes recorder={recorder} />
+        {held && <ChartStatus pattern={preset.pattern} layout={layout} field={field} />}
+        <Text variant="caption" tone="muted" centred={!held}>
+          {t(held ? 'amsler.ask.hintAsking' : 'amsler.ask.hint')}
+        </Text>
+        <View style={styles.row}>
+          <Button glyph={X} label={t('stage.exit')} onPress={exit} style={styles.button} />
+          <RecordButton recorder={recorder} style={styles.button} />
+        </View>
+        <View style={styles.row}>
+          {question && (
+            <>
+              <IconButton
+                kind="outlined"
+                glyph={ChevronLeft}
+                mirrors
+                label={t('amsler.ask.previous')}
+                onPress={previous}
+              />
+              <Button label={t('amsler.ask.stop')} onPress={stop} style={styles.button} />
+            </>
+          )}
+          <Button
+            kind="primary"
+            label={t(question ? 'amsler.ask.next' : 'amsler.ask.action')}
+            onPress={next}
+            style={styles.button}
+          />
+        </View>
+      </FadingPanel>
+      <RecordingCorner recorder={recorder} large={held} />
+    </StageFrame>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 }, button: { flexGrow: 1 } });
