@@ -5,6 +5,7 @@ import { Plate } from '@/ui/Plate';
 
 export const reflex = {
   id: 'reflex',
+  routes: { reflexEstimate: 'page' },
 
   Picture: () => (
     <Plate>

@@ -4,11 +4,12 @@ import { choiceSpec, numberSpec, type PresetOf } from '@/stimulus/specs';
 import { litS, phasesOf } from './sequence';
 
 /** No phase is shorter, so nothing flashes above 1 Hz. */
-export const MIN_PHASE_MS = 500;
+const MIN_PHASE_MS = 500;
 /** The most light in one run. It counts both eyes together, since a screen or a distant torch lights both. */
 export const MAX_LIT_S = 30;
 
 const DEFAULT_PHASE_MS = 3000;
+const SIDES = { L: 'direction.L', R: 'direction.R' } as const;
 
 const specs = {
   type: choiceSpec(
@@ -24,12 +25,12 @@ const specs = {
   onMs: numberSpec('reflex.onTime', { min: MIN_PHASE_MS, max: 10_000, step: 500 }, DEFAULT_PHASE_MS),
   offMs: numberSpec('reflex.offTime', { min: 0, max: 10_000, step: 500 }, DEFAULT_PHASE_MS),
   cycles: numberSpec('reflex.cycles', { min: 1, max: 10, step: 1, whole: true }, 3),
-  eye: choiceSpec('reflex.eye', { L: 'direction.L', R: 'direction.R', both: 'reflex.both' }, 'L'),
+  eye: choiceSpec('reflex.eye', { ...SIDES, both: 'reflex.both' }, 'L'),
 };
 
 export type ReflexPreset = PresetOf<typeof specs>;
 
-export function maxCycles(preset: ReflexPreset): number {
+function maxCycles(preset: ReflexPreset): number {
   let cycles = specs.cycles.max;
   while (cycles > 1 && litS(phasesOf({ ...preset, cycles })) > MAX_LIT_S + 1e-9) cycles--;
   return cycles;
@@ -47,6 +48,7 @@ export const reflexRules = {
       preset.onMs = changed.onMs ?? DEFAULT_PHASE_MS;
       preset.offMs = changed.offMs ?? 0;
     }
+    if (preset.type === 'alternating' && preset.eye === 'both') preset.eye = 'L';
     if (!allowsOffMs(preset, preset.offMs)) preset.offMs = preset.offMs === 0 ? DEFAULT_PHASE_MS : MIN_PHASE_MS;
     return { ...preset, cycles: Math.min(preset.cycles, maxCycles(preset)) };
   },
@@ -54,3 +56,12 @@ export const reflexRules = {
   misfits: (preset, given) =>
     (['offMs', 'cycles'] as const).filter((name) => (given[name] ?? preset[name]) !== preset[name]),
 } satisfies PresetRules<ReflexPreset>;
+
+/** The specs narrowed to what this preset allows, so that a control offers nothing that `settle` would take back. */
+export function rulesFor(preset: ReflexPreset): PresetRules<ReflexPreset> {
+  const cycles = { ...specs.cycles, max: maxCycles(preset) };
+  if (preset.type !== 'alternating') {
+    return { specs: { ...specs, cycles, offMs: { ...specs.offMs, min: MIN_PHASE_MS } } };
+  }
+  return { specs: { ...specs, cycles, eye: choiceSpec('reflex.firstEye', SIDES, 'L') } };
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Footer } from '@/ui/Screen';
+import { COLUMN_PX, MARGIN_PX } from '@/ui/theme';
+import { useLayout } from '@/ui/useLayout';
+
+interface Props {
+  picture: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** A picture with its controls under the thumb. The picture gives way first, so they scroll only as a last resort. */
+export function Panes({ picture, footer, children }: Props): ReactNode {
+  const { widthPx, heightPx, textScale, wide } = useLayout();
+  const beside = wide && widthPx > heightPx;
+  return (
+    <View style={[styles.panes, beside && styles.beside]}>
+      <View style={styles.picture}>{picture}</View>
+      <View style={beside ? { width: Math.min(420 * textScale, widthPx * 0.55) } : styles.below}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.controls}>
+          {children}
+        </ScrollView>
+        <Footer>{footer}</Footer>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1 },
+  beside: { flexDirection: 'row' },
+  picture: { flex: 1, overflow: 'hidden', backgroundColor: '#000000' },
+  below: { maxHeight: '72%' },
+  controls: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    width: '100%',
+    maxWidth: COLUMN_PX,
+    alignSelf: 'center',
+    paddingHorizontal: MARGIN_PX,
+    paddingBottom: 6,
+  },
+});

@@ -1,0 +1,68 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CameraPreview } from '@/capture/CameraPreview';
+import { useCameraAccess } from '@/capture/useCameraAccess';
+import { useRecording } from '@/capture/useRecording';
+import type { StepProps } from '@/stimulus/kit';
+import { useField } from '@/stimulus/useField';
+import { createStageLog } from '@/storage/stageLog';
+import { Footer } from '@/ui/Screen';
+
+import { Cue } from './light/Cue';
+import { Flash } from './light/Flash';
+import { sourceStore, useLamp } from './light/source';
+import { Timeline } from './light/Timeline';
+import { type Light, useLight } from './light/useLight';
+import type { ReflexPreset } from './preset';
+
+/** Half a sequence shows nothing, so after a pause it starts again from its countdown. */
+function useSequence({ preset, paused, onEnd }: StepProps, ready: boolean): Light {
+  const [log] = useState(createStageLog);
+  const light = useLight(log, useField('stage'), onEnd);
+  const follow = useEffectEvent((running: boolean) => (running ? light.run(preset as ReflexPreset) : light.stop()));
+  useEffect(() => follow(ready && !paused), [ready, paused]);
+  return { ...light, on: light.on && !paused };
+}
+
+function ScreenStep(step: StepProps): ReactNode {
+  return <Flash light={useSequence(step, true)} />;
+}
+
+function TorchStep(step: StepProps): ReactNode {
+  const [log] = useState(createStageLog);
+  const recorder = useRecording({ tool: 'reflex', log, facing: 'back' });
+  const access = useCameraAccess().state;
+  const { source, ready } = useLamp(recorder, access);
+  const light = useSequence(step, ready);
+  return (
+    <>
+      <View style={styles.picture}>
+        {access === 'granted' && (
+          <CameraPreview recorder={recorder} torch={light.on && source === 'torch'} style={StyleSheet.absoluteFill} />
+        )}
+        {source === 'torch' && <Cue cue={light.cue} />}
+      </View>
+      {source === 'screen' ? (
+        <Flash light={light} />
+      ) : (
+        light.programme && (
+          <Footer>
+            <Timeline phases={light.programme.phases} clock={light.programme.clock} />
+          </Footer>
+        )
+      )}
+    </>
+  );
+}
+
+/** A sequence as a lesson's step. With the screen as the light, it never asks for the camera. */
+export function ReflexStep(step: StepProps): ReactNode {
+  const source = sourceStore.use((state) => state.source);
+  return <View style={styles.step}>{source === 'torch' ? <TorchStep {...step} /> : <ScreenStep {...step} />}</View>;
+}
+
+const styles = StyleSheet.create({
+  step: { flex: 1 },
+  picture: { flex: 1, justifyContent: 'flex-end', paddingBottom: 16 },
+});

@@ -1,0 +1,70 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import { type Circle, detectPupil, type Picture } from '../detector/detectPupil';
+import { onPicture, pupilMm, viewFor, wholeView } from './circles';
+
+export type Part = 'iris' | 'pupil';
+
+export interface Result {
+  iris: Circle;
+  pupil: Circle;
+  mm: number;
+}
+
+export interface Fit {
+  /** The circle that gestures and buttons move. */
+  part: Part;
+  choose(part: Part): void;
+  iris: Circle;
+  /** The outline to draw, if there is one. */
+  pupil: Circle | null;
+  /** The part of the picture that is in sight. */
+  view: Circle;
+  /** The user has moved a circle. Until then the iris circle is a guess, and gives no figure. */
+  fitted: boolean;
+  byHand: boolean;
+  result: Result | null;
+  /** Moves the chosen circle. The view stays still for as long as it is `held`. */
+  move(circle: Circle, held?: boolean): void;
+  /** Drops the correction by hand. */
+  propose(): void;
+}
+
+/** The two circles on a frozen frame, in its pixels, and the figure that follows from them. */
+export function useFit(picture: Picture): Fit {
+  const [part, choose] = useState<Part>('iris');
+  const [view, setView] = useState(() => wholeView(picture));
+  const [guess] = useState({ ...view, r: Math.round(view.r / 3) });
+  const [placed, setPlaced] = useState<Circle | null>(null);
+  const [corrected, setCorrected] = useState<Circle | null>(null);
+  const iris = placed ?? guess;
+
+  // The circle moves first. Detection catches up with its latest place and skips those between.
+  const searched = useDeferredValue(placed);
+  const proposed = useMemo(
+    () => (searched && !corrected ? detectPupil(picture, searched) : null),
+    [picture, searched, corrected],
+  );
+  const pupil = corrected ?? proposed;
+  const ruler = corrected ? iris : (searched ?? iris);
+  const mm = pupilMm(pupil, ruler);
+  const result = pupil && mm !== null ? { iris: ruler, pupil, mm } : null;
+  const toCorrect = useMemo(() => ({ ...iris, r: iris.r / 3 }), [iris]);
+
+  function move(circle: Circle, held = false) {
+    const moved = onPicture(circle, picture);
+    (part === 'iris' ? setPlaced : setCorrected)(moved);
+    if (!held) setView(viewFor(part === 'iris' ? moved : iris, view));
+  }
+
+  return {
+    ...{ part, choose, iris, view, result, move },
+    pupil: corrected ?? result?.pupil ?? (part === 'pupil' ? toCorrect : null),
+    fitted: placed !== null || corrected !== null,
+    byHand: corrected !== null,
+    propose() {
+      setCorrected(null);
+      setPlaced(iris);
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Phrase } from '@/i18n/language';
+import { Text } from '@/ui/Text';
+import { MARGIN_PX, RADIUS_PX, themedStyles } from '@/ui/theme';
+
+/** The written cue, on a ground of its own so that it reads over a picture or a flash. */
+export function Cue({ cue }: { cue: Phrase | null }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View aria-live="polite" style={styles.band}>
+      {cue && (
+        <Text variant="title" centred style={[styles.cue, cue.key === 'stage.countdown' && styles.count]}>
+          {t(cue.key, { count: cue.count })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  band: { paddingHorizontal: MARGIN_PX, alignItems: 'center', pointerEvents: 'none' },
+  cue: {
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: RADIUS_PX,
+    overflow: 'hidden',
+    backgroundColor: colours.paper,
+  },
+  count: { paddingHorizontal: 28, fontSize: 64, lineHeight: 76, fontVariant: ['lining-nums', 'tabular-nums'] },
+}));

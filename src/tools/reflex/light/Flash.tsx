@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FullBrightness } from '@/device/FullBrightness';
+import { Direction } from '@/ui/Direction';
+import { Footer } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { themedStyles } from '@/ui/theme';
+
+import { Cue } from './Cue';
+import { Timeline } from './Timeline';
+import type { Light } from './useLight';
+
+interface Props {
+  light: Light;
+  bottomInsetPx?: number;
+  /** Go in the footer, under the timeline. */
+  children?: ReactNode;
+}
+
+/** The screen as the light: it covers its parent in white or black. */
+export function Flash({ light, bottomInsetPx = 0, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { programme, on, cue } = light;
+  return (
+    <Direction testID="flash" style={[StyleSheet.absoluteFill, { backgroundColor: on ? '#FFFFFF' : '#000000' }]}>
+      {programme && <FullBrightness />}
+      <View style={styles.words}>
+        {cue?.key === 'stage.countdown' && (
+          <Text centred style={styles.notice}>
+            {t('reflex.screenNotice')}
+          </Text>
+        )}
+        <Cue cue={cue} />
+      </View>
+      {programme && (
+        <View style={[styles.footer, { paddingBottom: bottomInsetPx }]}>
+          <Footer>
+            <Timeline phases={programme.phases} clock={programme.clock} />
+            {children}
+          </Footer>
+        </View>
+      )}
+    </Direction>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  words: { flex: 1, justifyContent: 'flex-end', gap: 24, paddingBottom: 16 },
+  notice: { paddingHorizontal: 32 },
+  footer: { backgroundColor: colours.paper },
+}));

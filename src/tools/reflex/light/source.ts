@@ -1,0 +1,32 @@
+import * as v from 'valibot';
+
+import type { Recorder } from '@/capture/recorder';
+import type { Permission } from '@/device/cameraTypes';
+import { createRowStore } from '@/storage/rowStore';
+
+const SourceSchema = v.picklist(['torch', 'screen']);
+
+type Source = v.InferOutput<typeof SourceSchema>;
+
+/** The light that the user chose. It suits one device, so it is no part of a preset, a link or a lesson. */
+export const sourceStore = createRowStore<{ source: Source }>('reflexLight', v.object({ source: SourceSchema }), {
+  source: 'torch',
+});
+
+export interface Lamp {
+  source: Source;
+  /** The torch is known to be out of reach, whatever was chosen. */
+  screenOnly: boolean;
+  /** It would light if asked. A camera loses its torch while a recording starts or ends. */
+  ready: boolean;
+}
+
+export function useLamp(recorder: Recorder, access: Permission | 'asking'): Lamp {
+  const chosen = sourceStore.use((state) => state.source);
+  const { camera, phase, trouble } = recorder.use();
+  const screenOnly =
+    access === 'denied' || access === 'unavailable' || trouble === 'unavailable' || camera?.hasTorch === false;
+  const source = screenOnly ? 'screen' : chosen;
+  const settled = phase === 'idle' || phase === 'recording';
+  return { source, screenOnly, ready: settled && (source === 'screen' || camera !== null) };
+}

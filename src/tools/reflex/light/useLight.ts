@@ -1,0 +1,118 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { speaker } from '@/device/speaker';
+import { useOnBackground } from '@/device/useOnBackground';
+import type { Phrase } from '@/i18n/language';
+import { speak } from '@/i18n/speech';
+import type { Field } from '@/optics/geometry';
+import { type Clock, createClock } from '@/stimulus/clock';
+import { playSequence, type Timed } from '@/stimulus/sequence';
+import { countdown } from '@/stimulus/stage/useRun';
+import type { StageLog } from '@/storage/stageLog';
+
+import type { ReflexPreset } from '../preset';
+import { type Phase, phasesOf } from '../sequence';
+
+const COUNTDOWN_S = 3;
+
+/** What the light is playing. A steady light has one phase, and no countdown or cue. */
+export interface Programme {
+  kind: 'sequence' | 'steady';
+  phases: Phase[];
+  clock: Clock;
+}
+
+interface State {
+  programme: Programme | null;
+  on: boolean;
+  /** The latest cue. "Finished" outlasts its sequence. */
+  cue: Phrase | null;
+}
+
+export interface Light extends State {
+  run(preset: ReflexPreset): void;
+  shine(seconds: number): void;
+  stop(): void;
+}
+
+type Switch = Timed & { on: boolean; cue: Phrase | null; last?: true };
+
+const IDLE: State = { programme: null, on: false, cue: null };
+
+/**
+ * Decides when the light is on, whether it is a torch or a screen. Only a programme turns it on, and each ends dark:
+ * by itself, on `stop`, when another begins, in the background and on unmounting.
+ */
+export function useLight(log: StageLog, field: Field, onFinished?: () => void): Light {
+  const [state, setState] = useState(IDLE);
+  const halt = useRef<(() => void) | null>(null);
+
+  function stop() {
+    if (!halt.current) return;
+    halt.current();
+    setState(IDLE);
+    speaker.hush();
+  }
+
+  function play(programme: Programme, switches: Switch[]) {
+    const { kind, clock } = programme;
+    let lit = false;
+    const logLight = (on: boolean) => {
+      if (on !== lit) log.add({ type: 'light', atS: clock.now(), on });
+      lit = on;
+    };
+    clock.set(1);
+    const cancel = playSequence(clock, switches, ({ atS, on, cue, last }) => {
+      logLight(on);
+      if (cue) log.add({ type: 'cue', atS, cue });
+      if (last) halt.current?.();
+      setState((before) => ({ programme: last ? null : programme, on, cue: cue ?? (last ? null : before.cue) }));
+    });
+    halt.current = () => {
+      halt.current = null;
+      cancel();
+      clock.set(0);
+      logLight(false);
+      if (kind === 'sequence') log.add({ type: 'end', atS: clock.now() });
+    };
+  }
+
+  function run(preset: ReflexPreset) {
+    stop();
+    const phases = phasesOf(preset);
+    log.add({ type: 'start', atS: -COUNTDOWN_S, preset, field, seed: 0 });
+    play({ kind: 'sequence', phases, clock: createClock(-COUNTDOWN_S) }, [
+      ...countdown(COUNTDOWN_S).map(({ atS, ...cue }) => ({ atS, on: false, cue })),
+      ...phases,
+      { atS: phases.at(-1)!.endS, on: false, cue: { key: 'stage.finished' }, last: true },
+    ]);
+  }
+
+  function shine(seconds: number) {
+    stop();
+    setState(IDLE);
+    const phase = { atS: 0, endS: seconds, on: true, eye: 'both' as const, cue: null };
+    play({ kind: 'steady', phases: [phase], clock: createClock() }, [
+      phase,
+      { atS: seconds, on: false, cue: null, last: true },
+    ]);
+  }
+
+  // The torch is a prop, so a cue is spoken only after the render that switches it. A slow engine then delays nothing.
+  const announce = useEffectEvent((cue: Phrase) => {
+    speak(cue);
+    if (cue.key === 'stage.finished') onFinished?.();
+  });
+  useEffect(() => {
+    if (state.cue) announce(state.cue);
+  }, [state.cue]);
+
+  useOnBackground(stop);
+  const stopOnLeaving = useEffectEvent(stop);
+  useEffect(() => {
+    void speaker.loadVoices();
+    return () => stopOnLeaving();
+  }, []);
+
+  return { ...state, run, shine, stop };
+}
