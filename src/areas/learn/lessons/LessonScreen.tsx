@@ -8,6 +8,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { cameraAccess } from '@/device/cameraAccess';
 import { speaker } from '@/device/speaker';
 import { formatNumber } from '@/i18n/numbers';
 import { ScaleNote } from '@/stimulus/setUp/ScaleNote';
@@ -44,6 +45,13 @@ function Page({ lesson, actions, failed, children }: PageProps): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   useEffect(() => void speaker.loadVoices(), []);
+
+  async function start() {
+    // The torch needs the camera. A prompt in mid-lesson would face the examined person, and end full screen.
+    if (lesson.steps.some(({ tool }) => tool === 'reflex')) await cameraAccess.ask('camera');
+    if (navigator.isFocused()) navigator.navigate('lessonStage', { lesson });
+  }
+
   return (
     <Screen>
       <Header title={t('lessons.lesson')}>{actions}</Header>
@@ -67,7 +75,7 @@ function Page({ lesson, actions, failed, children }: PageProps): ReactNode {
           glyph={Play}
           label={t('setUp.start')}
           disabled={lesson.steps.length === 0}
-          onPress={() => navigator.navigate('lessonStage', { lesson })}
+          onPress={() => void start()}
         />
       </Footer>
     </Screen>
