@@ -108,7 +108,7 @@ test("a teacher's lesson survives a restart and a trip through its link, and a c
 
   await button(page, 'Add a step').click();
   await field(page, 'Instruction, shown and spoken').fill('<img src=x> عُدّ الخطوط');
-  await button(page, 'Open the tool').click();
+  await button(page, 'Change the set-up').click();
   await radio(page, 'Checker').click();
   await button(page, 'Back').click();
   await field(page, 'Duration').fill('45');

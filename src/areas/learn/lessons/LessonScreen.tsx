@@ -91,12 +91,12 @@ function GivenLesson({ lesson }: { lesson: Lesson }): ReactNode {
   const keep = () => run(async () => navigator.replaceParams({ id: await keepLesson(lesson) }));
   return (
     <Page lesson={lesson} failed={failed}>
+      <Button glyph={CopyPlus} label={t('lessons.keepCopy')} onPress={keep} style={styles.above} />
       <View role="list">
         {lesson.steps.map((step, index) => (
           <StepRow key={index} {...{ step, index, field }} last={index === lesson.steps.length - 1} />
         ))}
       </View>
-      <Button glyph={CopyPlus} label={t('lessons.keepCopy')} onPress={keep} style={styles.below} />
     </Page>
   );
 }
@@ -190,4 +190,8 @@ export function LessonScreen(): ReactNode {
   return given ? <GivenLesson lesson={given} /> : <Screen>{null}</Screen>;
 }
 
-const styles = StyleSheet.create({ about: { marginTop: 4, marginBottom: 8 }, below: { marginTop: 16 } });
+const styles = StyleSheet.create({
+  about: { marginTop: 4, marginBottom: 8 },
+  above: { alignSelf: 'flex-start', marginVertical: 4 },
+  below: { marginTop: 16 },
+});

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import type { Field } from '@/optics/geometry';
 import { Figures } from '@/stimulus/Figures';
+import { presetToLink } from '@/stimulus/presets';
 import { Preview } from '@/stimulus/setUp/Preview';
 import type { Preset } from '@/stimulus/specs';
 import { useUnits } from '@/stimulus/useUnits';
@@ -51,6 +52,18 @@ export function StepSetUp({ tool, preset, field, onTakeCurrent }: Props): ReactN
     [tool, preset, stimulus, field],
   );
   const caution = cautionFor(scene);
+
+  /** Opens the tool on this step's settings, and takes whatever is changed there. */
+  function changeInTool() {
+    const { rules, lastUsed } = KITS[tool].setUp!;
+    const before = JSON.stringify(lastUsed());
+    const stop = navigator.addListener('focus', () => {
+      stop();
+      if (JSON.stringify(lastUsed()) !== before) onTakeCurrent?.();
+    });
+    navigator.navigate(tool, onTakeCurrent && presetToLink(rules, preset, field));
+  }
+
   return (
     <Section title={t('lessons.setUp')}>
       <Text style={styles.summary}>{describeSetUp({ tool, preset }, field).join(' · ') || t(`${tool}.name`)}</Text>
@@ -67,7 +80,7 @@ export function StepSetUp({ tool, preset, field, onTakeCurrent }: Props): ReactN
         <Button
           glyph={SlidersHorizontal}
           label={t('lessons.changeSetUp')}
-          onPress={() => navigator.navigate(tool)}
+          onPress={changeInTool}
           style={styles.button}
         />
         {onTakeCurrent && <Button label={t('lessons.takeCurrent')} onPress={onTakeCurrent} style={styles.button} />}

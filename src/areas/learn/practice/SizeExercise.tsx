@@ -23,7 +23,7 @@ const CARD = COLOURS.light;
 /** The width of the card that is held beside the eye. */
 const HELD_MM = 12;
 /** Without a calibration nothing is true to size, so the drawing is simply made easy to see. */
-const EASY_PX_PER_MM = 6.5;
+const EASY_PX_PER_MM = 10;
 
 function Circle({ diameterPx }: { diameterPx: number }): ReactNode {
   return <View style={[styles.circle, { width: diameterPx, height: diameterPx, borderRadius: diameterPx / 2 }]} />;
@@ -115,6 +115,11 @@ export function SizeExercise(): ReactNode {
       }
     >
       <GaugeCard pxPerMm={pxPerMm} chosen={chosen} onChoose={setChosen} />
+      {!(calibrated && pxPerMm === truePxPerMm) && (
+        <Text variant="caption" tone="muted">
+          {t('practice.size.scale')}
+        </Text>
+      )}
     </Exercise>
   );
 }
