@@ -23,7 +23,7 @@ async function expectCorrect(page) {
 
 /** The middle of the blue of both irises, which is nowhere else in the picture. */
 async function irisCentre(page) {
-  const { width, data } = await pixels(page.getByTestId('face'));
+  const { width, data } = await pixels(page.getByTestId('face').last());
   const blue = Array.from({ length: data.length / 4 }, (_, i) => i).filter((i) => data[4 * i + 2] > data[4 * i] + 25);
   const mean = (valueOf) => blue.reduce((sum, i) => sum + valueOf(i), 0) / blue.length;
   return { x: mean((i) => i % width) - width / 2, y: mean((i) => Math.floor(i / width)) };
@@ -91,7 +91,7 @@ test('a long stay is put down to the eye that was lit, and the right eye is on t
   for (let i = 0; i < 6; i++) {
     await page.clock.fastForward(i === 0 ? 2450 : 2950);
     await page.clock.runFor(50);
-    const { width, height, data } = await pixels(page.getByTestId('face'));
+    const { width, height, data } = await pixels(page.getByTestId('face').last());
     const cheek = (part) => data[4 * (Math.floor(height * 0.75) * width + Math.floor(width * part))];
     await page.clock.fastForward(cheek(0.13) > cheek(0.87) ? 2000 : 500);
     await button(page, /Swing to the|Light off/).click();

@@ -40,7 +40,11 @@ function unseal(code: string): { data: unknown } | Refusal {
     return { reason: 'damaged' };
   }
   try {
-    const bytes = Uint8Array.from(atob(body.replaceAll('-', '+').replaceAll('_', '/')), (char) => char.charCodeAt(0));
+    const base64 = body
+      .replaceAll('-', '+')
+      .replaceAll('_', '/')
+      .padEnd(4 * Math.ceil(body.length / 4), '=');
+    const bytes = Uint8Array.from(atob(base64), (char) => char.charCodeAt(0));
     return { data: JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes)) };
   } catch {
     return { reason: 'damaged' };
