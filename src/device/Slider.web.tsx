@@ -15,7 +15,11 @@ export function Slider({
   onChange,
 }: SliderProps): ReactNode {
   // public/index.html draws the track and the thumb from these.
-  const look = { '--colour': colour, '--track': trackColour, '--filled': `${(100 * (value - min)) / (max - min)}%` };
+  const look = {
+    '--colour': colour,
+    '--track': trackColour,
+    '--filled': `${(100 * (value - min)) / (max - min || 1)}%`,
+  };
   return (
     <input
       type="range"

@@ -21,13 +21,15 @@ interface Props<T> {
   hideLabel?: boolean;
   /** Keeps the options in order in every language, for those that mean left and right. */
   ltr?: boolean;
+  /** Sets the options out in even rows of this many. */
+  columns?: number;
   options: readonly Option<T>[];
   value: T;
   onChange: (value: T) => void;
 }
 
 /** One of a few options, all in view. They wrap onto more lines when the words need it. */
-export function Choice<T>({ label, hideLabel, ltr, options, value, onChange }: Props<T>): ReactNode {
+export function Choice<T>({ label, hideLabel, ltr, columns, options, value, onChange }: Props<T>): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.choice}>
@@ -45,7 +47,12 @@ export function Choice<T>({ label, hideLabel, ltr, options, value, onChange }: P
               aria-checked={chosen}
               onPress={choose}
               {...pressOnSpace(choose)}
-              style={({ pressed }) => [styles.option, pressed && styles.pressed, chosen && styles.chosen]}
+              style={({ pressed }) => [
+                styles.option,
+                columns ? { flexBasis: `${100 / columns}%` } : null,
+                pressed && styles.pressed,
+                chosen && styles.chosen,
+              ]}
             >
               {option.glyph ? (
                 <Icon glyph={option.glyph} tone={tone} />

@@ -19,12 +19,21 @@ interface Props<P> {
   /** For a choice of directions, which keeps its order in every language. */
   glyphs?: Record<string, Glyph>;
   hideLabel?: boolean;
+  columns?: number;
   /** For a switch. */
   detail?: string;
 }
 
 /** The control that a setting's spec calls for. */
-export function Control<P extends Preset>({ form, name, unit, glyphs, hideLabel, detail }: Props<P>): ReactNode {
+export function Control<P extends Preset>({
+  form,
+  name,
+  unit,
+  glyphs,
+  hideLabel,
+  columns,
+  detail,
+}: Props<P>): ReactNode {
   const { t } = useTranslation();
   const spec: Spec = form.rules.specs[name];
   const value = form.preset[name];
@@ -52,7 +61,14 @@ export function Control<P extends Preset>({ form, name, unit, glyphs, hideLabel,
         glyph: glyphs?.[option],
       }));
       return (
-        <Choice {...shared} options={options} hideLabel={hideLabel} ltr={Boolean(glyphs)} value={value as string} />
+        <Choice
+          {...shared}
+          options={options}
+          hideLabel={hideLabel}
+          columns={columns}
+          ltr={Boolean(glyphs)}
+          value={value as string}
+        />
       );
     }
     case 'colour':
