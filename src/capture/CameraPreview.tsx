@@ -20,14 +20,15 @@ export function CameraPreview({ recorder, torch = false, zoom = 0, style }: Prop
   const { facing, use: useRecorder } = recorder;
   const filming = useRecorder(isFilming);
   const silent = useRecorder((state) => state.silent);
+  const failed = useRecorder((state) => state.cameraFailed);
   const chosen = useChosenCameras((ids) => ids[facing]);
   const focused = useIsFocused();
-  if (!focused && !filming) return null;
+  if ((!focused || failed) && !filming) return null;
 
   function fail() {
     // The chosen one may have been unplugged.
     if (chosen) useChosenCameras.setState({ [facing]: undefined });
-    else useRecorder.setState({ trouble: 'unavailable' });
+    else useRecorder.setState({ cameraFailed: true });
   }
 
   return (

@@ -15,7 +15,7 @@ const LABELS = {
   saving: 'capture.saving',
 } as const;
 
-/** Record, then Stop. It takes no press in between, so the second half of a double tap does nothing. */
+/** Record, then Stop. It takes no press just after either, so the second half of a double tap does nothing. */
 export function RecordButton({
   recorder,
   disabled,
@@ -23,13 +23,14 @@ export function RecordButton({
 }: { recorder: Recorder } & Pick<ButtonProps, 'style' | 'disabled' | 'iconOnly'>): ReactNode {
   const { t } = useTranslation();
   const phase = recorder.use((state) => state.phase);
+  const askLabel = recorder.use((state) => state.askLabel);
   const recording = phase === 'recording';
   return (
     <Button
       glyph={recording || phase === 'saving' ? Square : CircleDot}
       label={t(LABELS[phase])}
-      disabled={!recording && (disabled || phase !== 'idle')}
-      onPress={recording ? recorder.stop : recorder.start}
+      disabled={!recording && (disabled || askLabel || phase !== 'idle')}
+      onPress={recording ? recorder.stop : () => void recorder.start()}
       {...look}
     />
   );

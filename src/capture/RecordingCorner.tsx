@@ -12,11 +12,18 @@ import { RecordingKeeper } from './RecordingKeeper';
 
 const SHORT_SIDE_PX = { small: 42, large: 120 };
 
+interface Props {
+  recorder: Recorder;
+  large: boolean;
+  /** For a target that can stand in the corner: the small preview moves a quarter of the way along the long side. */
+  freeCorner?: boolean;
+}
+
 /**
  * All that a full-screen view needs besides its Record button and notes. The preview is `large` for aiming, and
  * otherwise too small to draw the gaze. It is never hidden, since Android may then stop recording.
  */
-export function RecordingCorner({ recorder, large }: { recorder: Recorder; large: boolean }): ReactNode {
+export function RecordingCorner({ recorder, large, freeCorner }: Props): ReactNode {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const { widthPx, heightPx } = useLayout();
@@ -24,10 +31,15 @@ export function RecordingCorner({ recorder, large }: { recorder: Recorder; large
   const short = SHORT_SIDE_PX[large ? 'large' : 'small'];
   const size =
     widthPx > heightPx ? { width: (short * 4) / 3, height: short } : { width: short, height: (short * 4) / 3 };
+  const place = { top: top + 8, end: Math.max(left, right) + 8 };
+  if (freeCorner && !large) {
+    if (widthPx > heightPx) place.end = widthPx / 4;
+    else place.top = heightPx / 4;
+  }
   return (
     <>
       {filming && (
-        <View style={[styles.corner, { top: top + 8, end: Math.max(left, right) + 8 }]}>
+        <View style={[styles.corner, place]}>
           <View style={[styles.frame, size]}>
             <CameraPreview recorder={recorder} style={styles.fill} />
           </View>

@@ -27,13 +27,13 @@ export const useRecordingCaution = (recorder: Recorder): boolean =>
 export function RecordingNotes({ recorder }: { recorder: Recorder }): ReactNode {
   const { t } = useTranslation();
   const state = recorder.use();
-  const { trouble, lowSpace, silent, askLabel } = state;
-  const clear = () => recorder.use.setState({ trouble: null, lowSpace: false });
+  const { trouble, lowSpace, silent, askLabel, cameraFailed } = state;
+  const clear = () => recorder.use.setState({ trouble: null, lowSpace: false, cameraFailed: false });
   const dismiss = <Button kind="quiet" label={t('common.dismiss')} onPress={clear} />;
 
   if (trouble === 'denied' || trouble === 'unavailable') {
     return (
-      <CameraRefused state={trouble} onRetry={recorder.start}>
+      <CameraRefused state={trouble} onRetry={() => void recorder.start()}>
         {dismiss}
       </CameraRefused>
     );
@@ -48,6 +48,7 @@ export function RecordingNotes({ recorder }: { recorder: Recorder }): ReactNode 
       </Note>
     );
   }
+  if (cameraFailed) return <CameraRefused state="unavailable" onRetry={clear} />;
   return (
     <>
       {lowSpace && <LowSpaceNote>{dismiss}</LowSpaceNote>}

@@ -19,6 +19,8 @@ interface RecorderState {
   /** While `asking`, a permission prompt may be up. */
   phase: 'idle' | 'asking' | 'starting' | 'recording' | 'saving';
   camera: CameraHandle | null;
+  /** It would not open, or was lost. Clearing this opens it again. */
+  cameraFailed: boolean;
   /** The microphone was refused, or there is none. */
   silent: boolean;
   lowSpace: boolean;
@@ -53,6 +55,7 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
   const use = create<RecorderState>(() => ({
     phase: 'idle',
     camera: null,
+    cameraFailed: false,
     silent: false,
     lowSpace: false,
     trouble: null,
@@ -126,13 +129,14 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
     if (level === 'none') return use.setState({ trouble: 'noSpace' });
     if (stopAsked) return;
 
-    use.setState({ phase: 'starting', silent, lowSpace: level === 'low' });
+    use.setState({ phase: 'starting', cameraFailed: false, silent, lowSpace: level === 'low' });
     await withDeadline(
       PATIENCE_MS,
-      until(({ camera, trouble }) => camera?.canRecord || trouble || stopAsked),
+      until(({ camera, cameraFailed }) => camera?.canRecord || cameraFailed || stopAsked),
     );
     const { camera } = use.getState();
-    if (stopAsked || !camera?.canRecord) return;
+    if (stopAsked) return;
+    if (!camera?.canRecord) return use.setState({ trouble: 'unavailable' });
     const id = newRecordingId(Date.now());
     await whileMaking(id, () => make(camera, id, roomBytes));
   }

@@ -103,9 +103,14 @@ async function reconcile(rows: Recording[]): Promise<void> {
 let mending = Promise.resolve();
 let picturing = Promise.resolve();
 
+/** Each is tried once while the app is open, since one that failed may only have failed in the background. */
+const tried = new Set<string>();
+
 async function addMissingThumbnails(): Promise<void> {
   for (const recording of recordings.use.getState().items ?? []) {
-    if (!recording.thumbUri && !recording.damaged) await claims.during(recording.id, () => addThumbnail(recording));
+    if (recording.thumbUri || tried.has(recording.id)) continue;
+    tried.add(recording.id);
+    await claims.during(recording.id, () => addThumbnail(recording));
   }
 }
 

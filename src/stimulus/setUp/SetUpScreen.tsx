@@ -1,3 +1,4 @@
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Play from 'lucide-react-native/icons/play';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -111,7 +112,13 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
           <Footer>
             {!scene.fits && <Note caution text={t('setUp.noRoom')} />}
             {!largeText && !typing && safety}
-            <Button kind="primary" glyph={Play} label={t('setUp.start')} disabled={!scene.fits} onPress={start} />
+            <Button
+              kind="primary"
+              glyph={arming.armed ? CircleDot : Play}
+              label={t('setUp.start')}
+              disabled={!scene.fits}
+              onPress={start}
+            />
           </Footer>
         </View>
       </View>

@@ -74,11 +74,12 @@ function Round<P extends Preset>({ recorder, onAiming, onAgain, onExit, ...optio
             {t(run.scene.tapSteps ? 'stage.hintStep' : run.scene.steering === 'turn' ? 'stage.hintTurn' : 'stage.hint')}
           </Text>
         )}
+        {/* Record keeps its place as its words change, or the second half of a double tap would land elsewhere. */}
         <View style={styles.row}>
-          <Button glyph={X} label={t('stage.exit')} onPress={onExit} style={styles.button} />
-          <RecordButton recorder={recorder} style={styles.button} />
-          <Button kind="primary" {...main} style={styles.button} />
+          <Button glyph={X} label={t('stage.exit')} onPress={onExit} style={styles.exit} />
+          <RecordButton recorder={recorder} style={styles.record} />
         </View>
+        <Button kind="primary" {...main} />
       </FadingPanel>
     </>
   );
@@ -93,7 +94,8 @@ export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus
   const [log] = useState(createStageLog);
   const [round, setRound] = useState(0);
   const recorder = useRecording({ tool: stimulus.id, facing: 'front', log });
-  const waiting = useRecordFirst(recorder, record);
+  const { waiting, cancelled } = useRecordFirst(recorder, record);
+  const [roams] = useState(() => stimulus.scene({ preset, field, seed: 1, inputs: [] }).extent !== null);
   const [aiming, setAiming] = useState(true);
   useEffect(
     () => () => void (log.events.length > 0 && useLastRuns.setState({ [stimulus.id]: log.events })),
@@ -111,14 +113,15 @@ export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus
         <Round
           key={round}
           {...{ stimulus, preset, field, log, leadInS, recorder }}
+          startPaused={cancelled && round === 0}
           onAiming={setAiming}
           onAgain={() => setRound(round + 1)}
           onExit={exit}
         />
       )}
-      <RecordingCorner recorder={recorder} large={aiming} />
+      <RecordingCorner recorder={recorder} large={aiming} freeCorner={roams} />
     </StageFrame>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 }, button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 8 }, exit: { flex: 2 }, record: { flex: 3 } });

@@ -11,18 +11,25 @@ import { FadingPanel } from './FadingPanel';
 /** Time for "Recording" to be said before the first cue cuts it off. */
 const ANNOUNCE_MS = 800;
 
-/** Starts a recording, and says when a stimulus may follow: once the camera runs, or is known not to. */
-export function useRecordFirst(recorder: Recorder, armed: boolean): boolean {
-  const [waiting, setWaiting] = useState(armed);
+/**
+ * Starts a recording, with the stimulus `waiting` until the camera runs or is known not to. It is `cancelled` if the
+ * examiner left meanwhile.
+ */
+export function useRecordFirst(recorder: Recorder, armed: boolean): { waiting: boolean; cancelled: boolean } {
+  const [state, setState] = useState({ waiting: armed, cancelled: false });
   useEffect(() => {
     if (!armed) return;
     void recorder.start().then((began) => {
       // The set-up has already warned of it.
       recorder.use.setState({ lowSpace: false });
-      setTimeout(() => setWaiting(false), began ? ANNOUNCE_MS : 0);
+      const proceed = () => {
+        const { phase, trouble } = recorder.use.getState();
+        setState({ waiting: false, cancelled: phase !== 'recording' && trouble === null });
+      };
+      setTimeout(proceed, began ? ANNOUNCE_MS : 0);
     });
   }, [armed, recorder]);
-  return waiting;
+  return state;
 }
 
 /** Stands in for the stimulus while the camera starts. */
