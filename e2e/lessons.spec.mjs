@@ -97,6 +97,23 @@ test('with Reduce Motion on, a step waits to be asked', async ({ page }) => {
   await expect(button(page, 'Stimulus, running')).toBeVisible();
 });
 
+test('a step is changed from its own set-up, and Back asks before it drops the change', async ({ page }) => {
+  await open(page, '/learn', { pxPerMm: 5 });
+  await button(page, 'Eye movements in three minutes').click();
+  await button(page, 'Keep a copy').click();
+  for (const [ending, setUp] of [
+    [['Back', 'Discard'], 'Bars · Up'],
+    [['Save'], 'Checker · Up'],
+  ]) {
+    await button(page, 'Edit step 8').click();
+    await button(page, 'Change the set-up').click();
+    await radio(page, ending.includes('Save') ? 'Checker' : 'Sine').click();
+    await button(page, 'Back').click();
+    for (const name of ending) await button(page, name).click();
+    await expect(page.getByRole('listitem').last()).toContainText(setUp);
+  }
+});
+
 test("a teacher's lesson survives a restart and a trip through its link, and a cut link is refused", async ({
   page,
 }) => {

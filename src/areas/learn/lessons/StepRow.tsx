@@ -11,6 +11,7 @@ import { IconButton } from '@/ui/Button';
 import { Note } from '@/ui/Note';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
+import { useLayout } from '@/ui/useLayout';
 
 import { cautionFor, describeStep } from './describeStep';
 import { sceneOn, type Step, textOf } from './lesson';
@@ -27,6 +28,7 @@ interface Props {
 export function StepRow({ step, index, last, field, editing }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { textScale } = useLayout();
   const number = formatNumber(index + 1);
   const [detail, instruction] = [describeStep(step, field), textOf(step.instruction)];
   const caution = cautionFor(sceneOn(step, field));
@@ -37,7 +39,7 @@ export function StepRow({ step, index, last, field, editing }: Props): ReactNode
       </Text>
       <View style={styles.body}>
         <View style={styles.head}>
-          <View style={styles.title}>
+          <View style={[styles.title, { width: 150 * textScale }]}>
             <Text variant="heading">{t(`${step.tool}.name`)}</Text>
             {detail ? (
               <Text variant="caption" tone="muted">
@@ -75,6 +77,6 @@ const useStyles = themedStyles((colours) => ({
   number: { minWidth: 24, fontVariant: ['lining-nums'] },
   body: { flex: 1, gap: 4 },
   head: { flexDirection: 'row', flexWrap: 'wrap' },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', maxWidth: '100%', width: 150 },
+  title: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   buttons: { flexDirection: 'row', alignItems: 'flex-start', marginStart: 'auto' },
 }));

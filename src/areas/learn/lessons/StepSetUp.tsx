@@ -19,7 +19,7 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { RADIUS_PX, themedStyles } from '@/ui/theme';
 
-import { cautionFor, describeSetUp } from './describeStep';
+import { cautionFor, describeSetUp, plainFigures } from './describeStep';
 import { presetOn, sceneOn } from './lesson';
 
 /** A tool's set-up as it stands now. It is read again on coming back from the tool. */
@@ -67,14 +67,12 @@ export function StepSetUp({ tool, preset, field, onTakeCurrent }: Props): ReactN
   return (
     <Section title={t('lessons.setUp')}>
       <Text style={styles.summary}>{describeSetUp({ tool, preset }, field).join(' · ') || t(`${tool}.name`)}</Text>
-      {stimulus && scene && (
-        <>
-          <View style={styles.preview}>
-            <Preview key={tool} scene={scene} />
-          </View>
-          <Figures figures={stimulus.figures(preset, field, units)} />
-        </>
+      {scene && (
+        <View style={styles.preview}>
+          <Preview key={tool} scene={scene} />
+        </View>
       )}
+      <Figures figures={stimulus?.figures(preset, field, units) ?? plainFigures({ tool, preset }, field)} />
       {caution && <Note caution text={caution} />}
       <View style={styles.buttons}>
         <Button

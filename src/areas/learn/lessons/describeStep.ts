@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 
-import { formatIn } from '@/i18n/units';
+import { formatIn, unit } from '@/i18n/units';
 import type { Field } from '@/optics/geometry';
-import type { Scene } from '@/stimulus/scene';
+import type { Figure, Scene } from '@/stimulus/scene';
 import { SECONDS } from '@/stimulus/useUnits';
 
 import { presetOn, rulesOf, type Step } from './lesson';
@@ -13,6 +13,15 @@ export function describeSetUp(step: Pick<Step, 'tool' | 'preset'>, field: Field)
   return Object.entries(rulesOf(step.tool).specs).flatMap(([name, spec]) => {
     if (spec.kind === 'choice' && name !== 'shape') return t(spec.options[preset[name] as string]);
     return spec.kind === 'toggle' && preset[name] ? t(spec.label) : [];
+  });
+}
+
+/** The numbers of a set-up, for a tool that states no figures of its own. A setting's name ends in its unit. */
+export function plainFigures(step: Pick<Step, 'tool' | 'preset'>, field: Field): Figure[] {
+  const preset = presetOn(step, field);
+  return Object.entries(rulesOf(step.tool).specs).flatMap(([name, { kind, label }]) => {
+    const shownIn = name.endsWith('Ms') ? unit('s', 1, 0.001) : unit('count');
+    return kind === 'number' ? { label: t(label), value: formatIn(shownIn, preset[name] as number) } : [];
   });
 }
 

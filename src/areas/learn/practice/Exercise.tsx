@@ -124,7 +124,7 @@ const useStyles = themedStyles((colours) => ({
     gap: 12,
   },
   figure: { alignItems: 'center', gap: 4 },
-  score: { marginEnd: 12, maxWidth: '35%' },
+  score: { marginEnd: 12, maxWidth: '60%' },
   feedback: { flexDirection: 'row', gap: 10, padding: 12, borderRadius: RADIUS_PX, backgroundColor: colours.sunken },
   wrong: { backgroundColor: colours.accentSoft },
   reasons: { flex: 1, gap: 4 },

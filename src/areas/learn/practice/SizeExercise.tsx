@@ -139,7 +139,9 @@ const styles = StyleSheet.create({
   },
   slot: {
     flexGrow: 1,
-    minWidth: TOUCH_PX + 14,
+    // Five small circles on one line, and four large on the next.
+    flexBasis: '18%',
+    minWidth: TOUCH_PX,
     padding: 4,
     gap: 2,
     borderRadius: RADIUS_PX,

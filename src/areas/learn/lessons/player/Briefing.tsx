@@ -58,7 +58,7 @@ export function Briefing({ place, language, scene, startPaused, onBegin }: Props
   const { Picture } = STEP_TOOLS.find(({ id }) => id === tool)!;
   const caution = cautionFor(scene);
   // Large enough for the back of a lecture hall, where the screen has the room.
-  const fontSize = Math.max(22 * textScale, Math.min(widthPx, heightPx) / 18);
+  const fontSize = Math.max(22, 16 * textScale, Math.min(widthPx, heightPx) / 18);
   return (
     <View style={styles.briefing}>
       <Progress place={place} />

@@ -47,6 +47,6 @@ const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
   across: { flexDirection: 'row' },
   bar: { padding: 12, gap: 8, borderColor: colours.rule },
-  below: { maxHeight: '40%', borderTopWidth: 1 },
+  below: { maxHeight: '28%', borderTopWidth: 1 },
   beside: { width: 300, borderStartWidth: 1 },
 }));
