@@ -26,12 +26,9 @@ import { useAttempt } from '@/ui/useAttempt';
 import { BUILT_IN } from './builtIn';
 import { changeLesson, keepLesson, type KeptLesson, keptLessons, useKeptLesson, withStepMoved } from './keptLessons';
 import { type Lesson, MAX_STEPS, textOf } from './lesson';
-import { lessonToCode } from './lessonLink';
+import { lessonToCode, SERVER_LIMIT_CHARS } from './lessonLink';
 import { NameDialog } from './NameDialog';
 import { StepRow } from './StepRow';
-
-/** Web servers commonly refuse a longer address. */
-const SERVER_LIMIT_CHARS = 8000;
 
 interface PageProps {
   lesson: Lesson;
@@ -112,14 +109,17 @@ function OwnLesson({ lesson }: { lesson: KeptLesson }): ReactNode {
   const { id, name, steps } = lesson;
   const close = () => setDialog(null);
 
-  const editing = (stepId: string) => ({
-    edit: () => navigator.navigate('lessonStep', { id, stepId }),
-    move: (by: 1 | -1) =>
-      void changeLesson(id, (now) => ({ steps: withStepMoved(now.steps, stepId, by) })).then(
-        () => setFailed(false),
-        () => setFailed(true),
-      ),
-  });
+  const editing = useMemo(
+    () => ({
+      edit: (stepId: string) => navigator.navigate('lessonStep', { id, stepId }),
+      move: (stepId: string, by: 1 | -1) =>
+        void changeLesson(id, (now) => ({ steps: withStepMoved(now.steps, stepId, by) })).then(
+          () => setFailed(false),
+          () => setFailed(true),
+        ),
+    }),
+    [id, navigator],
+  );
 
   const actions = (
     <>
@@ -140,12 +140,7 @@ function OwnLesson({ lesson }: { lesson: KeptLesson }): ReactNode {
       ) : (
         <View role="list">
           {steps.map((step, index) => (
-            <StepRow
-              key={step.id}
-              {...{ step, index, field }}
-              last={index === steps.length - 1}
-              editing={editing(step.id)}
-            />
+            <StepRow key={step.id} {...{ step, index, field }} last={index === steps.length - 1} editing={editing} />
           ))}
         </View>
       )}

@@ -15,7 +15,7 @@ import { Text } from '@/ui/Text';
 import { BUILT_IN } from './builtIn';
 import { keepLesson, keptLessons } from './keptLessons';
 import { MAX_STEPS, textOf } from './lesson';
-import { lessonFromCode, type Refusal } from './lessonLink';
+import { lessonFromCode, type Refusal, SERVER_LIMIT_CHARS } from './lessonLink';
 import { NameDialog } from './NameDialog';
 
 function Refused({ refusal, onClose }: { refusal: Refusal; onClose: () => void }): ReactNode {
@@ -41,8 +41,13 @@ function Linked({ code }: { code: string }): ReactNode {
   const [field] = useState(useField('setUp'));
   const lesson = useMemo(() => lessonFromCode(code, field), [code, field]);
   const open = () => navigator.navigate('lesson', { linked: lesson });
-  const arrive = useEffectEvent(() => !('reason' in lesson) && open());
-  useEffect(() => void arrive(), [code]);
+  const arrive = useEffectEvent(() => {
+    if ('reason' in lesson) return;
+    open();
+    // Left in a browser's address bar, it would make a reload fail.
+    if (code.length > SERVER_LIMIT_CHARS) navigator.replaceParams({});
+  });
+  useEffect(() => arrive(), [code]);
 
   if ('reason' in lesson) return <Refused refusal={lesson} onClose={() => navigator.replaceParams({})} />;
   return <Row prominent label={lesson.name} detail={t('lessons.fromLink')} onPress={open} />;

@@ -1,7 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,18 +17,20 @@ import { cautionFor, describeStep } from './describeStep';
 import { sceneOn, type Step, textOf } from './lesson';
 
 interface Props {
-  step: Step;
+  step: Step & { id?: string };
   index: number;
   last: boolean;
   field: Field;
   /** For a lesson of the teacher's own. */
-  editing?: { move(by: 1 | -1): void; edit(): void };
+  editing?: { move(stepId: string, by: 1 | -1): void; edit(stepId: string): void };
 }
 
-export function StepRow({ step, index, last, field, editing }: Props): ReactNode {
+/** Moving a step renders only the two rows that swap. */
+export const StepRow = memo(function StepRow({ step, index, last, field, editing }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { textScale } = useLayout();
+  const stepId = step.id;
   const number = formatNumber(index + 1);
   const [detail, instruction] = [describeStep(step, field), textOf(step.instruction)];
   const caution = cautionFor(sceneOn(step, field));
@@ -47,21 +49,25 @@ export function StepRow({ step, index, last, field, editing }: Props): ReactNode
               </Text>
             ) : null}
           </View>
-          {editing && (
+          {editing && stepId && (
             <View style={styles.buttons}>
               <IconButton
                 glyph={ArrowUp}
                 label={t('lessons.moveUp', { number })}
                 disabled={index === 0}
-                onPress={() => editing.move(-1)}
+                onPress={() => editing.move(stepId, -1)}
               />
               <IconButton
                 glyph={ArrowDown}
                 label={t('lessons.moveDown', { number })}
                 disabled={last}
-                onPress={() => editing.move(1)}
+                onPress={() => editing.move(stepId, 1)}
               />
-              <IconButton glyph={Pencil} label={t('lessons.editStep', { number })} onPress={editing.edit} />
+              <IconButton
+                glyph={Pencil}
+                label={t('lessons.editStep', { number })}
+                onPress={() => editing.edit(stepId)}
+              />
             </View>
           )}
         </View>
@@ -70,7 +76,7 @@ export function StepRow({ step, index, last, field, editing }: Props): ReactNode
       </View>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colours) => ({
   row: { flexDirection: 'row', gap: 6, paddingVertical: 12, borderBottomWidth: 1, borderColor: colours.rule },

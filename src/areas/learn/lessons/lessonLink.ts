@@ -9,6 +9,8 @@ const VERSION = 1;
 
 /** Every lesson within the limits fits, in any script. */
 export const MAX_CODE_CHARS = 64_000;
+/** Web servers commonly refuse a longer address. */
+export const SERVER_LIMIT_CHARS = 8000;
 
 export type Refusal =
   | { reason: 'tooLong' | 'cutShort' | 'damaged' | 'newer' | 'noSteps' | 'tooManySteps' | 'name' }
