@@ -8,6 +8,8 @@ jest.mock('react-native-reanimated', () =>
 );
 
 require('react-native-reanimated').setUpTests();
+// Jest loads the browser's version of it. The phone's is a worklet.
+require('react-native-worklets').scheduleOnRN.__workletHash = 1;
 
 const FRAME_MS = 16;
 const untilNextFrame = () => FRAME_MS - (performance.now() % FRAME_MS);
