@@ -31,7 +31,8 @@ const Padlock = (): ReactNode => (
 export function LockScreen(): ReactNode {
   const { t } = useTranslation();
   const refusal = useGate((gate) => gate.refusal);
-  const tall = useLayout().heightPx > 560;
+  const { heightPx, textScale } = useLayout();
+  const tall = heightPx / textScale > 560;
   if (!useLockOn()) return <Screen>{null}</Screen>;
   return (
     <Screen>

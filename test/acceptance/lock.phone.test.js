@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render } from '@testing-library/react-native';
+import { act, render, userEvent } from '@testing-library/react-native';
 import { disk } from 'expo-file-system';
 import { device, SecurityLevel } from 'expo-local-authentication';
 import { shield } from 'expo-screen-capture';
@@ -10,6 +10,8 @@ import { Linking, Platform } from 'react-native';
 
 import { RouteScreen } from '@/app/RouteScreen';
 import { recordings as area } from '@/areas/recordings/entry';
+import { files } from '@/device/files';
+import { LockOffer } from '@/lock/LockOffer';
 import { KITS } from '@/tools/kits';
 
 import { ACCEPTED, launch, press, restart, screen, setAppState, store, stored, type, wait } from '../phone';
@@ -60,6 +62,9 @@ function holdPrompt() {
     await wait(0);
   };
 }
+
+/** Presses the topmost button of this name, without waiting for what it starts. */
+const begin = (name) => userEvent.press(screen.getAllByRole('button', { name }).at(-1));
 
 async function leaveAndReturn() {
   await setAppState('background');
@@ -133,7 +138,7 @@ describe('every way to a stored item', () => {
     await press('Recordings');
     await screen.unmount();
 
-    const answer = holdPrompt();
+    device.answers.push(CANCEL);
     const Stack = createNativeStackNavigator();
     await render(
       <NavigationContainer initialState={{ routes: [{ name, params: PARAMS[name] }] }}>
@@ -144,7 +149,7 @@ describe('every way to a stored item', () => {
     );
     await wait(0);
     expectClosed();
-    await answer();
+    await press('Unlock');
     expect(rendered()).not.toEqual([]);
   });
 
@@ -214,7 +219,7 @@ describe('opening and closing', () => {
     await press('Export');
     let close;
     sheet.closed = new Promise((resolve) => (close = resolve));
-    await press('Export');
+    await begin('Export');
     await leaveAndReturn();
     await act(async () => close());
 
@@ -345,20 +350,30 @@ describe('it fails closed', () => {
     await wait(300);
     expectClosed();
   });
+
+  test('when the marker cannot be looked for', async () => {
+    const looking = jest.spyOn(files, 'sizeBytes').mockRejectedValue(new Error('Disk I/O error'));
+    device.answers.push(CANCEL);
+    await launch({ settings: ACCEPTED, link: 'recordings' });
+    looking.mockRestore();
+    expectClosed();
+  });
 });
 
-test('recording needs no unlock and shows no older one; the lock is offered once', async () => {
+test('recording needs no unlock and shows no older one, and the first save offers the lock', async () => {
   async function record() {
-    await press('Record');
+    await begin('Record');
+    await wait(100);
     await wait(2000);
-    await press('Stop recording');
+    await begin('Stop recording');
     await wait(1000);
     expect(screen.getByText('Recording saved')).toBeOnTheScreen();
   }
   await launch({ settings: ACCEPTED, link: 'gaze' });
   await press('Start');
+  await press('Pause');
   await record();
-  await press('Turn on the lock');
+  await press('Turn on');
   expect(disk.paths()).toContain(MARKER);
   await type('Name or ID (optional)', 'Case E');
   await press('Save');
@@ -368,6 +383,21 @@ test('recording needs no unlock and shows no older one; the lock is offered once
   expect(screen.queryByDisplayValue('Case E')).toBeNull();
   expect(rendered()).toEqual([]);
   expect(device.prompts).toHaveLength(1);
+});
+
+test('the offer waits for a device that can be locked, and is then made once', async () => {
+  async function isOffered() {
+    await restart();
+    await screen.rerender(<LockOffer />);
+    await wait(0);
+    return screen.queryByText('Lock your recordings?') !== null;
+  }
+  await launch({ settings: ACCEPTED });
+  device.level = SecurityLevel.NONE;
+  expect(await isOffered()).toBe(false);
+  device.level = SecurityLevel.SECRET;
+  expect(await isOffered()).toBe(true);
+  expect(await isOffered()).toBe(false);
 });
 
 describe('Delete all data', () => {
