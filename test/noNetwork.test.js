@@ -8,7 +8,7 @@ import { dependencies } from '../package.json';
 /** Add a package only if it makes no request by itself, and add any call of its that does to `NETWORK_NAMES`. */
 const OFFLINE_PACKAGES = `
   @react-native-async-storage/async-storage @react-native-community/datetimepicker @react-native-community/slider
-  @react-navigation/native @react-navigation/native-stack @shopify/flash-list @shopify/react-native-skia
+  @noble/hashes canvaskit-wasm @react-navigation/native @react-navigation/native-stack @shopify/flash-list @shopify/react-native-skia
   expo expo-brightness expo-camera expo-clipboard expo-crypto expo-document-picker expo-file-system
   expo-image-manipulator expo-keep-awake expo-local-authentication expo-localization expo-navigation-bar expo-print
   expo-screen-capture expo-sharing expo-speech expo-splash-screen expo-status-bar expo-system-ui expo-video
@@ -55,7 +55,7 @@ function waysToTheNetwork(source, name = 'sample.tsx') {
 
 test('the phone code has no way to the network', () => {
   const paths = readdirSync('src', { recursive: true })
-    .filter((path) => /(?<!\.web|\.test)\.[jt]sx?$/.test(path))
+    .filter((path) => /(?<!\.web|\.test|\.d)\.[jt]sx?$/.test(path))
     .map((path) => `src/${path}`);
   expect(paths.length).toBeGreaterThan(100);
   const found = ['index.ts', ...paths].flatMap((path) =>
