@@ -33,7 +33,7 @@ import { WithheldDraft } from './draw/WithheldDraft';
 import { PrintDialog } from './export/PrintDialog';
 import { amslerRules, lookOf, presetStore } from './preset';
 
-const PANEL = { widthPx: 380, heightPx: 276 };
+const PANEL = { widthPx: 380, heightPx: 276, calibrateRowPx: 52 };
 
 /** The chart at its true size, with its settings, or with the means to draw on it. */
 export function AmslerScreen(): ReactNode {
@@ -44,7 +44,8 @@ export function AmslerScreen(): ReactNode {
   const field = useField('setUp');
   const { preset, refused, change } = usePreset(amslerRules, presetStore, field);
   const [area, onLayout] = useMeasured();
-  const layout = layOut(area ?? field, preset.whole, useScale());
+  const scale = useScale();
+  const layout = layOut(area ?? field, preset.whole, scale);
   const sketch = useSketch(preset, layout);
   const { draft, withheld, history } = sketch;
 
@@ -64,9 +65,10 @@ export function AmslerScreen(): ReactNode {
   // The panel's size is fixed, so that nothing it says can move the chart under a finger. An upright tablet keeps
   // its whole width for the chart, which would otherwise be cropped.
   const across = widthPx > heightPx;
+  const wantedPx = PANEL.heightPx + (scale.calibrated || scale.projector ? 0 : PANEL.calibrateRowPx);
   const panelSize = across
     ? { width: Math.min(PANEL.widthPx * textScale, widthPx / 2) }
-    : { height: Math.min(Math.max(PANEL.heightPx * textScale, heightPx * 0.3), heightPx / 2) };
+    : { height: Math.min(Math.max(wantedPx * textScale, heightPx * 0.3), heightPx / 2) };
   const header = (
     <Header title={t('amsler.name')}>
       <GuideButton tool="amsler" />

@@ -42,19 +42,22 @@ export function CellControls({ cell, nib, onMove, begin }: Props): ReactNode {
       touch.moveTo({ x: cell.x + x, y: cell.y + y });
     touch.lift();
   }
-  const [column, row] = [cell.x, cell.y].map((middle) => formatNumber(middle + CELLS / 2 + 0.5));
   return (
-    <View style={styles.controls}>
+    <>
       <ArrowButtons onStep={({ x, y }) => onMove({ x: cell.x + x, y: cell.y + y })} />
       <Button label={t(nib === 'erase' ? 'amsler.draw.eraseCell' : 'amsler.draw.markCell')} onPress={apply} />
-      <Text aria-live="polite" variant="caption" tone="muted">
-        {t('amsler.draw.cell', { column, row })}
-      </Text>
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  outline: { position: 'absolute', borderWidth: 3 },
-  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, paddingVertical: 6 },
-});
+export function CellName({ cell }: { cell: Point }): ReactNode {
+  const { t } = useTranslation();
+  const [column, row] = [cell.x, cell.y].map((middle) => formatNumber(middle + CELLS / 2 + 0.5));
+  return (
+    <Text aria-live="polite" variant="caption" tone="muted">
+      {t('amsler.draw.cell', { column, row })}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ outline: { position: 'absolute', borderWidth: 3 } });

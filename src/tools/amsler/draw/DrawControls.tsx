@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 
-import { CellControls } from './CellCursor';
+import { CellControls, CellName } from './CellCursor';
 import { redo, undo } from './drafts';
 import type { Sketch } from './useSketch';
 
@@ -18,6 +18,26 @@ const FIRST_CELL = { x: 0.5, y: -0.5 };
 export function DrawControls({ sketch }: { sketch: Sketch }): ReactNode {
   const { t } = useTranslation();
   const { sitting, history, draft, nib, cell } = sketch;
+  const edits = (
+    <>
+      {' '}
+      <IconButton
+        glyph={Undo2}
+        mirrors
+        label={t('amsler.draw.undo')}
+        disabled={history.undo.length === 0}
+        onPress={() => undo(sitting.eye)}
+      />
+      <IconButton
+        glyph={Redo2}
+        mirrors
+        label={t('amsler.draw.redo')}
+        disabled={history.redo.length === 0}
+        onPress={() => redo(sitting.eye)}
+      />
+      <Button kind="quiet" label={t('amsler.draw.clear')} disabled={!draft} onPress={sketch.clear} />
+    </>
+  );
   return (
     <>
       <Choice
@@ -27,22 +47,9 @@ export function DrawControls({ sketch }: { sketch: Sketch }): ReactNode {
         value={nib}
         onChange={sketch.setNib}
       />
+      {/* The cell's buttons take the row that is in view, and the rest move down. */}
       <View style={styles.row}>
-        <IconButton
-          glyph={Undo2}
-          mirrors
-          label={t('amsler.draw.undo')}
-          disabled={history.undo.length === 0}
-          onPress={() => undo(sitting.eye)}
-        />
-        <IconButton
-          glyph={Redo2}
-          mirrors
-          label={t('amsler.draw.redo')}
-          disabled={history.redo.length === 0}
-          onPress={() => redo(sitting.eye)}
-        />
-        <Button kind="quiet" label={t('amsler.draw.clear')} disabled={!draft} onPress={sketch.clear} />
+        {cell ? <CellControls cell={cell} nib={nib} onMove={sketch.setCell} begin={sketch.begin} /> : edits}
         <IconButton
           kind={cell ? 'outlined' : 'quiet'}
           glyph={Crosshair}
@@ -51,7 +58,8 @@ export function DrawControls({ sketch }: { sketch: Sketch }): ReactNode {
           style={styles.last}
         />
       </View>
-      {cell && <CellControls cell={cell} nib={nib} onMove={sketch.setCell} begin={sketch.begin} />}
+      {cell && <CellName cell={cell} />}
+      {cell && <View style={styles.row}>{edits}</View>}
     </>
   );
 }

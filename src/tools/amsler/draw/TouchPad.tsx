@@ -44,7 +44,7 @@ export function TouchPad({ layout, begin }: { layout: Layout; begin: () => Touch
     };
   }, [navigator]);
 
-  /** Only the finger that landed first draws, so the hand that holds the device leaves no mark. */
+  /** Only the finger that landed first draws, so a hand that brushes the screen leaves no mark. */
   const ownOf = ({ nativeEvent }: GestureResponderEvent) =>
     nativeEvent.changedTouches.find(({ identifier }) => identifier === down.current?.identifier);
 
