@@ -24,9 +24,11 @@ let versions = 0;
 export function LayerPainting<T>({ layer }: { layer: Layer<T> }): ReactNode {
   const { key, items, widthPx, heightPx, paint } = layer;
   const version = useMemo(() => `${items.length} ${versions++}`, [items]);
-  return (
-    <Painting
-      drawing={{ key: `${key} ${version}`, widthPx, heightPx, paint: (canvas, pens) => paint(canvas, pens, items) }}
-    />
-  );
+  // Items blend with each other, and never with what lies under the layer.
+  const paintApart = (canvas: SkCanvas, pens: Pens) => {
+    canvas.saveLayer();
+    paint(canvas, pens, items);
+    canvas.restore();
+  };
+  return <Painting drawing={{ key: `${key} ${version}`, widthPx, heightPx, paint: paintApart }} />;
 }

@@ -9,7 +9,6 @@ export const printer: typeof PhonePrinter = {
   async print(makePage) {
     frame?.remove();
     const sheet = (frame = document.createElement('iframe'));
-    sheet.sandbox.add('allow-same-origin', 'allow-modals');
     Object.assign(sheet, { srcdoc: makePage((mm) => `${mm}mm`), inert: true });
     sheet.style.cssText = 'position:fixed;width:0;height:0;border:0';
     await new Promise((resolve) => {

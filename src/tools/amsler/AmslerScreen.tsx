@@ -120,7 +120,7 @@ export function AmslerScreen(): ReactNode {
                 style={styles.action}
               />
               <Button
-                label={t('amsler.compare')}
+                label={t('recordings.compare')}
                 onPress={() => navigator.navigate('recordings', { compare: 'amsler' })}
                 style={styles.action}
               />

@@ -20,7 +20,6 @@ export function DrawControls({ sketch }: { sketch: Sketch }): ReactNode {
   const { sitting, history, draft, nib, cell } = sketch;
   const edits = (
     <>
-      {' '}
       <IconButton
         glyph={Undo2}
         mirrors

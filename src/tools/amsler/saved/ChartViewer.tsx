@@ -59,7 +59,7 @@ export function ChartViewer({ charts }: { charts: AmslerChart[] }): ReactNode {
   const sidePx = roomPx && Math.floor(Math.min(roomPx.x / charts.length - GAP_PX, Math.max(MIN_SIDE_PX, roomPx.y)));
 
   return (
-    <View style={styles.fill} onLayout={onLayout}>
+    <View testID="amsler-viewer" style={styles.fill} onLayout={onLayout}>
       <ScrollView contentContainerStyle={[styles.content, across && styles.across]}>
         <View style={styles.panes}>
           {sidePx !== null &&
@@ -74,13 +74,13 @@ export function ChartViewer({ charts }: { charts: AmslerChart[] }): ReactNode {
           <View style={styles.buttons}>
             <IconButton
               glyph={ZoomOut}
-              label={t('amsler.zoomOut')}
+              label={t('player.zoomOut')}
               disabled={viewing.scale === 1}
               onPress={() => zoomBy(1 / ZOOM_STEP)}
             />
             <IconButton
               glyph={ZoomIn}
-              label={t('amsler.zoomIn')}
+              label={t('player.zoomIn')}
               disabled={viewing.scale === MAX_SCALE}
               onPress={() => zoomBy(ZOOM_STEP)}
             />

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -10,12 +10,13 @@ import { Locked } from '@/lock/Locked';
 import { Button, IconButton } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { type Details, DetailsDialog } from '@/ui/DetailsDialog';
+import { ExportDialog } from '@/ui/ExportDialog';
 import { useNavigator, useParams } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 import { Column, Header, Screen } from '@/ui/Screen';
 import { useColours } from '@/ui/theme';
 
-import { ExportDialog } from '../export/ExportDialog';
+import { shareCharts } from '../export/picture';
 import { PrintDialog } from '../export/PrintDialog';
 import { lookOf } from '../preset';
 import { type AmslerChart, charts, readChart, removeChart } from './charts';
@@ -44,7 +45,7 @@ function Saved({ ids }: { ids: string[] }): ReactNode {
     if (state === 'loading') readCharts(ids).then(setState, () => setState('failed'));
   }, [ids, state]);
 
-  const title = t(ids.length > 1 ? 'amsler.compare' : 'amsler.chart');
+  const title = t(ids.length > 1 ? 'recordings.compare' : 'amsler.chart');
   if (typeof state === 'string') {
     return (
       <Screen>
@@ -72,23 +73,29 @@ function Saved({ ids }: { ids: string[] }): ReactNode {
       <Header title={title}>
         {state.length === 1 && (
           <>
-            <IconButton glyph={Pencil} label={t('amsler.rename')} onPress={() => setDialog('rename')} />
-            <IconButton glyph={Trash2} label={t('common.delete')} onPress={() => setDialog('delete')} />
+            <IconButton glyph={Pencil} label={t('recordings.rename')} onPress={() => setDialog('rename')} />
+            <IconButton glyph={Trash} label={t('common.delete')} onPress={() => setDialog('delete')} />
             <IconButton glyph={Printer} label={t('amsler.print.action')} onPress={() => setDialog('print')} />
           </>
         )}
-        <IconButton glyph={Share} label={t('amsler.export')} onPress={() => setDialog('export')} />
+        <IconButton glyph={Share} label={t('recordings.export')} onPress={() => setDialog('export')} />
       </Header>
       <ChartViewer charts={state} />
-      {dialog === 'export' && <ExportDialog charts={state} onClose={close} />}
+      {dialog === 'export' && (
+        <ExportDialog
+          hasLabel={state.some(({ label }) => label !== null)}
+          onExport={(withLabel) => shareCharts(state, withLabel)}
+          onClose={close}
+        />
+      )}
       {dialog === 'print' && <PrintDialog blank={lookOf(chart)} drawn={chart} onClose={close} />}
       {dialog === 'rename' && (
-        <DetailsDialog title={t('amsler.rename')} initial={chart} onSave={rename} onClose={close} />
+        <DetailsDialog title={t('recordings.rename')} initial={chart} onSave={rename} onClose={close} />
       )}
       {dialog === 'delete' && (
         <ConfirmDialog
-          title={t('amsler.deleteTitle')}
-          text={t('amsler.deleteText')}
+          title={t('recordings.deleteTitle', { name: chart.label ?? t(`amsler.eye.${chart.eye}`) })}
+          text={t('recordings.deleteText')}
           confirm={t('common.delete')}
           onConfirm={() => removeChart(chart).then(() => navigator.goBack())}
           onClose={close}

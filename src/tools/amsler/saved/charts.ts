@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { files } from '@/device/files';
 import { newId } from '@/device/ids';
+import { requestPersistence } from '@/device/persistence';
 import { encodePng } from '@/device/png';
 import { discardExports } from '@/device/sharer';
 import { createCollection } from '@/storage/collection';
@@ -60,6 +61,7 @@ export async function saveChart(forEye: Eye, marked: Marked, details: Details): 
     await files.remove(strokesFile(id), thumbnailFile(id));
     throw error;
   }
+  void requestPersistence();
 }
 
 /** Rejects if the strokes are missing or cannot be read: a blank chart in their place would say something false. */

@@ -79,8 +79,8 @@ export function AmslerStage(): ReactNode {
           {t(held ? 'amsler.ask.hintAsking' : 'amsler.ask.hint')}
         </Text>
         <View style={styles.row}>
-          <Button glyph={X} label={t('stage.exit')} onPress={exit} style={styles.button} />
-          <RecordButton recorder={recorder} style={styles.button} />
+          <Button glyph={X} label={t('stage.exit')} onPress={exit} style={styles.half} />
+          <RecordButton recorder={recorder} style={styles.half} />
         </View>
         <View style={styles.row}>
           {question && (
@@ -108,4 +108,8 @@ export function AmslerStage(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 }, button: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1 },
+  half: { flex: 1 },
+});

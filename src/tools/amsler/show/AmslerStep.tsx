@@ -1,22 +1,33 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { StepProps } from '@/stimulus/kit';
+import { useField } from '@/stimulus/useField';
 import { useScale } from '@/storage/calibration';
+import { MARGIN_PX } from '@/ui/theme';
 import { useMeasured } from '@/ui/useLayout';
 
 import { ChartArea } from '../chart/ChartArea';
 import { layOut } from '../chart/layout';
+import { ChartStatus } from '../ChartStatus';
 import type { AmslerPreset } from '../preset';
 
 /** A chart as a lesson's step, in whatever room the lesson gives it. */
 export function AmslerStep(props: StepProps): ReactNode {
   const preset = props.preset as AmslerPreset;
-  const scale = useScale();
+  const field = useField('stage');
   const [area, onLayout] = useMeasured();
+  const layout = layOut(area ?? field, preset.whole, useScale());
   return (
-    <View style={{ flex: 1 }} onLayout={onLayout}>
-      {area && <ChartArea look={preset} layout={layOut(area, preset.whole, scale)} />}
-    </View>
+    <>
+      <View style={styles.chart} onLayout={onLayout}>
+        {area && <ChartArea look={preset} layout={layout} />}
+      </View>
+      <View style={styles.status}>
+        <ChartStatus pattern={preset.pattern} layout={layout} field={field} />
+      </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ chart: { flex: 1 }, status: { paddingHorizontal: MARGIN_PX, paddingVertical: 4 } });

@@ -1,0 +1,294 @@
+import { Skia } from '@shopify/react-native-skia';
+import { act, fireEvent, within } from '@testing-library/react-native';
+import { camera } from 'expo-camera';
+import { disk } from 'expo-file-system';
+import { isKeptAwake } from 'expo-keep-awake';
+import { device } from 'expo-local-authentication';
+import { printWindow } from 'expo-print';
+import { sheet } from 'expo-sharing';
+import { engine } from 'expo-speech';
+import { PNG } from 'pngjs';
+import { Dimensions, Platform, StyleSheet } from 'react-native';
+
+import { charts } from '@/tools/amsler/saved/charts';
+
+import { FIRST, markedCells, SECOND } from '../amslerCells.mjs';
+import { CALIBRATED, gesture, launch, press, restart, rotate, screen, setAppState, type, wait } from '../phone';
+import { pixelsOf } from '../phonePixels';
+
+const SETTINGS = { ...CALIBRATED, lockOffered: true };
+const CELL_PX = 25;
+
+/** Sends one of the pad's touch events, at a place in cells from the dot. */
+async function touch(name, [x, y] = [0, 0], identifier = 0) {
+  const { width, height } = Dimensions.get('window');
+  const [locationX, locationY] = [width / 2 + x * CELL_PX, (height - 200) / 2 + y * CELL_PX];
+  const changedTouches = [{ identifier, locationX, locationY, pageX: locationX, pageY: locationY + 52 }];
+  await act(async () =>
+    screen.getByTestId('amsler-pad').props[`onResponder${name}`]({ nativeEvent: { changedTouches } }),
+  );
+}
+
+async function stroke([first, ...rest]) {
+  await touch('Grant', first);
+  for (const point of rest) await touch('Move', point);
+  await touch('Release');
+  await wait(0);
+}
+
+async function draw({ strokes }) {
+  for (const [nib, path] of strokes) {
+    await press(nib, 'radio');
+    await stroke(path);
+  }
+}
+
+async function pressInDialog(name) {
+  await fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await wait(1000);
+}
+
+async function save(label) {
+  await press('Save');
+  await type('Name or ID (optional)', label);
+  await pressInDialog('Save');
+}
+
+async function startDrawing(settings = SETTINGS) {
+  await launch({ settings, link: 'amsler' });
+  await press('Left eye', 'radio');
+  await press('Draw');
+}
+
+/** The marks on the chart that is being drawn on. */
+function cellsOnScreen() {
+  const { width, height } = Dimensions.get('window');
+  const side = Math.round((20 * CELL_PX) / 0.97);
+  const offset = { x: (side - width) / 2, y: (side - (height - 200)) / 2 };
+  return markedCells(pixelsOf(screen.getByTestId('amsler-chart'), side, side, offset));
+}
+
+async function savedPanes() {
+  await wait(0);
+  const viewer = screen.getByTestId('amsler-viewer');
+  await fireEvent(viewer, 'layout', { nativeEvent: { layout: { ...Dimensions.get('window') } } });
+  return within(viewer)
+    .getAllByRole('img')
+    .map((pane) => {
+      const { width } = StyleSheet.flatten(pane.props.style);
+      return { width, cells: markedCells(pixelsOf(pane, width, width)) };
+    });
+}
+
+test('check 12, Amsler compare: two left-eye charts stand side by side after a restart, strokes intact', async () => {
+  await startDrawing();
+  await draw(FIRST);
+  await save('Before');
+  expect(cellsOnScreen()).toEqual([]);
+  await draw(SECOND);
+  await save('After');
+
+  await restart({ link: 'amsler' });
+  await press('Compare');
+  await press(/^After/, 'checkbox');
+  await press(/^Before/, 'checkbox');
+  await press('Compare');
+
+  const [first, second] = await savedPanes();
+  expect([first.cells, second.cells]).toEqual([FIRST.cells, SECOND.cells]);
+  expect(first.width).toBe(second.width);
+  expect(2 * first.width).toBeLessThan(390);
+  expect(screen.getAllByText('Left eye')).toHaveLength(2);
+  for (const label of ['Before', 'After']) expect(screen.getByText(label)).toBeOnTheScreen();
+});
+
+test('a drawing stays with its eye through a change of eye, a rotation, the background and a restart', async () => {
+  await startDrawing();
+  await draw(SECOND);
+  await press('Distorted', 'radio');
+  await touch('Grant', [0.5, 4.5]);
+  await touch('Move', [1.5, 4.5]);
+  await touch('Move', [-5.5, -5.5], 1);
+  await press('Right eye', 'radio');
+  expect(cellsOnScreen()).toEqual([]);
+  expect(screen.getByText('The left eye has an unsaved drawing.')).toBeOnTheScreen();
+
+  await touch('Grant', [0.5, 9.5]);
+  await touch('Move', [1.5, 9.5]);
+  await rotate();
+  expect(screen.getByText('Some marks lie outside the part shown.')).toBeOnTheScreen();
+  await touch('Grant', [8.5, 0.5]);
+  await touch('Move', [9.5, 0.5]);
+  await setAppState('background');
+  await wait(0);
+
+  await restart({ link: 'amsler' });
+  expect(cellsOnScreen()).toEqual(['8.5,0.5', '9.5,0.5', '0.5,9.5', '1.5,9.5'].map((cell) => `distorted ${cell}`));
+  const draft = JSON.parse(disk.text('Documents/private/charts/draft-R.json')).data;
+  expect(draft.strokes).toHaveLength(2);
+  expect(draft.shown).toEqual([
+    { columns: 14, rows: 20 },
+    { columns: 20, rows: 6 },
+  ]);
+  await press('Left eye', 'radio');
+  expect(cellsOnScreen()).toEqual([...SECOND.cells, 'distorted 0.5,4.5', 'distorted 1.5,4.5']);
+});
+
+test('erase, clear, undo and redo each take one step, and buttons can draw', async () => {
+  await startDrawing();
+  await draw(FIRST);
+  await press('Erase', 'radio');
+  await stroke([
+    [3.5, 1.5],
+    [1.5, 3.5],
+  ]);
+  expect(cellsOnScreen()).toEqual(FIRST.cells.slice(0, 3));
+  await press('Clear');
+  expect(cellsOnScreen()).toEqual([]);
+  await press('Undo');
+  await press('Undo');
+  expect(cellsOnScreen()).toEqual(FIRST.cells);
+  await press('Redo');
+  await press('Redo');
+
+  await press('Missing', 'radio');
+  await press('Mark with buttons');
+  await press('Move right');
+  await press('Mark cell');
+  expect(cellsOnScreen()).toEqual(['missing 1.5,-0.5']);
+  expect(screen.getByText('Column 12, row 10')).toBeOnTheScreen();
+});
+
+test('a stroke that the system takes for "back" does not leave the screen', async () => {
+  await startDrawing();
+  await touch('Grant', [-6.5, 0.5]);
+  await touch('Terminate');
+  await press('Back');
+  expect(cellsOnScreen()).toEqual([]);
+  await press('Back');
+  expect(screen.queryByTestId('amsler-chart')).toBeNull();
+});
+
+test('a failed save is shown, lists nothing and keeps the drawing', async () => {
+  await startDrawing();
+  await draw(FIRST);
+  disk.fault = (_, path) => {
+    if (path.includes('.png')) throw new Error('No space left on device');
+  };
+  await save('Full');
+  expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+  expect(await charts.load()).toEqual([]);
+  expect(disk.paths('Documents/private/charts')).toEqual(['Documents/private/charts/draft-L.json']);
+
+  disk.fault = null;
+  await pressInDialog('Save');
+  expect(await charts.load()).toMatchObject([{ label: 'Full', eye: 'L' }]);
+});
+
+test('the lock hides a draft from an earlier visit, yet a new chart needs no unlock', async () => {
+  await startDrawing({ ...SETTINGS, lockEnabled: true });
+  await draw(FIRST);
+  await press('Right eye', 'radio');
+  await draw(SECOND);
+  await press('Back');
+  await press('Amsler');
+  await press('Draw');
+  expect(cellsOnScreen()).toEqual([]);
+
+  await press('Save it and start again');
+  await wait(0);
+  expect(await charts.load()).toMatchObject([{ eye: 'R' }]);
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  expect(device.prompts).toHaveLength(0);
+
+  await press('Left eye', 'radio');
+  device.answers.push({ success: false, error: 'user_cancel' });
+  await press('Unlock it');
+  expect(cellsOnScreen()).toEqual([]);
+  await press('Unlock it');
+  expect(cellsOnScreen()).toEqual(FIRST.cells);
+});
+
+test('a saved chart is exported, printed and deleted, and its label stays text', async () => {
+  // CanvasKit has no system fonts to lay captions out in.
+  const captions = [];
+  const line = { layout() {}, paint() {}, getMaxIntrinsicWidth: () => 100 };
+  const builder = { pushStyle: () => builder, addText: (text) => captions.push(text) && builder, build: () => line };
+  jest.spyOn(Skia.ParagraphBuilder, 'Make').mockReturnValue(builder);
+
+  await startDrawing();
+  await draw(FIRST);
+  await save('<b>&"../');
+  await press('Compare');
+  await press(/^<b>/);
+  await savedPanes();
+
+  await press('Export');
+  await pressInDialog('Export');
+  expect(captions.join()).toMatch(/Left eye.*not a medical device/);
+  expect(captions).not.toContain('<b>&"../');
+  await press('Export');
+  await press('Include the name or ID', 'switch');
+  await pressInDialog('Export');
+  expect(captions).toContain('<b>&"../');
+  expect(sheet.shared.map(({ name }) => name.replace(/\d[\d-]{14}/, 'DATE'))).toEqual([
+    'amsler-DATE.png',
+    'amsler-DATE-b.png',
+  ]);
+  expect(markedCells(PNG.sync.read(sheet.shared[0].bytes), { x: 48, y: 48, side: 1200 })).toEqual(FIRST.cells);
+
+  printWindow.cancel = true;
+  await press('Print');
+  if (Platform.OS === 'ios') await press('Letter', 'radio');
+  await pressInDialog('Print');
+  expect(screen.queryByText('Print or save as PDF')).toBeNull();
+  const [{ html, width }] = printWindow.jobs;
+  expect(html).toContain('&#60;b&#62;&#38;&#34;../');
+  const [, sheetWidth, unit] = /main { width: ([\d.]+)(mm|%)/.exec(html);
+  expect(unit === 'mm' ? Number(sheetWidth) : ((sheetWidth / 100) * width * 25.4) / 72).toBeCloseTo(150);
+
+  await press('Delete');
+  await pressInDialog('Delete');
+  expect([...disk.paths('Documents/private/charts'), ...disk.paths('Caches')]).toEqual([]);
+  expect(screen.getByText(/^No charts yet/)).toBeOnTheScreen();
+});
+
+test('a chart whose strokes are damaged says so, and is not shown blank', async () => {
+  await startDrawing();
+  await draw(SECOND);
+  await save('Torn');
+  const [{ id }] = await charts.load();
+  disk.put(`Documents/private/charts/${id}.json`, '{"format":1,"data":{"strokes":[{"poi');
+  await press('Compare');
+  await press(/^Torn/);
+  expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
+  expect(screen.queryByTestId('amsler-viewer')).toBeNull();
+});
+
+test('the chart alone stays awake, asks its questions one by one, and can be recorded', async () => {
+  await launch({ settings: SETTINGS, link: 'amsler?eye=L' });
+  await press('Show chart');
+  expect(isKeptAwake()).toBe(true);
+  await press('Ask the questions');
+  for (let asked = 0; asked < 7; asked++) {
+    expect(screen.getByText(engine.spoken.at(-1).text)).toBeOnTheScreen();
+    await gesture('stage-tap');
+  }
+  expect(engine.spoken.map(({ text }) => text.split(' ', 3).join(' '))).toEqual([
+    'Cover your right',
+    'Can you see',
+    'Looking at the',
+    'Is any part',
+    'Are all the',
+    'Does anything shimmer,',
+    'If anything looks',
+  ]);
+
+  await gesture('stage-tap');
+  await press('Record');
+  for (let second = 0; second < 4; second++) await wait(1000);
+  expect(camera.props.facing).toBe('front');
+  await press(/^Stop/);
+  await wait(1000);
+  expect(disk.paths('Documents/private/videos')).toHaveLength(1);
+});
