@@ -10,15 +10,18 @@ import { RADIUS_PX, themedStyles } from '@/ui/theme';
 
 import type { Recorder } from './recorder';
 
+const LOOK_EVERY_MS = 100;
+const secondsSince = (ms: number) => Math.floor((performance.now() - ms) / 1000);
+
 function Ticking({ beganMs, silent }: { beganMs: number; silent: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [elapsedMs, setElapsedMs] = useState(() => performance.now() - beganMs);
+  const [seconds, setSeconds] = useState(() => secondsSince(beganMs));
   useEffect(() => {
-    const timer = setTimeout(() => setElapsedMs(performance.now() - beganMs), Math.ceil(1000 - (elapsedMs % 1000)));
-    return () => clearTimeout(timer);
-  }, [beganMs, elapsedMs]);
-  const time = formatDuration(elapsedMs / 1000);
+    const timer = setInterval(() => setSeconds(secondsSince(beganMs)), LOOK_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [beganMs]);
+  const time = formatDuration(seconds);
   return (
     <View accessible role="timer" aria-label={t('capture.elapsed', { time })} style={styles.badge}>
       <View style={styles.dot} />

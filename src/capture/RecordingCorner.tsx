@@ -10,7 +10,7 @@ import { Elapsed } from './Elapsed';
 import { isFilming, type Recorder } from './recorder';
 import { RecordingKeeper } from './RecordingKeeper';
 
-const SHORT_SIDE_PX = { small: 42, large: 120 };
+const SHORT_SIDE_PX = { small: 42, large: 105 };
 
 interface Props {
   recorder: Recorder;

@@ -4,6 +4,7 @@ import { cameraAccess } from '@/device/cameraAccess';
 import type { CameraHandle, Facing, TakeResult } from '@/device/cameraTypes';
 import { withDeadline } from '@/device/deadline';
 import { files } from '@/device/files';
+import { requestPersistence } from '@/device/persistence';
 import { speak } from '@/i18n/speech';
 import { logName, newRecordingId, type Recording, videoStem } from '@/storage/recordings';
 import { addThumbnail, listVideo, whileMaking } from '@/storage/recordingsRecovery';
@@ -119,6 +120,7 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
     const last = await listVideo(name, beganMs && (performance.now() - beganMs) / 1000);
     use.setState({ last, askLabel: true, trouble: full ? 'full' : stopAsked ? null : 'interrupted' });
     void addThumbnail(last);
+    void requestPersistence();
   }
 
   async function run(): Promise<void> {

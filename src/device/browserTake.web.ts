@@ -54,8 +54,6 @@ export function startBrowserTake(video: MediaStreamTrack, sound: boolean, option
   }
 
   async function withMicrophone(): Promise<TakeResult> {
-    // Asks the browser not to clear this site's storage when the disk runs low.
-    void navigator.storage.persist();
     const microphone = sound ? await navigator.mediaDevices.getUserMedia({ audio: true }).catch(() => null) : null;
     const audio = microphone?.getTracks() ?? [];
     return record(audio)

@@ -24,8 +24,13 @@ export const files: Files = {
   async write(name, content) {
     const part = fileAt(name + PART);
     part.create({ intermediates: true, overwrite: true });
-    await part.write(content);
-    await moveIn(part, name);
+    try {
+      await part.write(content);
+      await moveIn(part, name);
+    } catch (error) {
+      if (part.exists) part.delete();
+      throw error;
+    }
   },
 
   async readText(name) {

@@ -65,10 +65,14 @@ async function takeInStrays(): Promise<void> {
   const strays = making > 0 ? [] : strayVideos();
   if (strays.length === 0) return;
   const taken = new Set((await files.list(FOLDERS.videos)).map(idOf));
-  const logs = (await files.list(FOLDERS.logs)).map(idOf).sort();
+  const waiting: string[] = [];
+  for (const id of (await files.list(FOLDERS.logs)).map(idOf).sort()) {
+    // One with a row is half deleted, and its label belongs to somebody else.
+    if (!taken.has(id) && !(await recordings.get(id))) waiting.push(id);
+  }
   for (const { uri, extension, modifiedMs } of strays) {
     // Some file systems round times down to the second.
-    const latest = logs.findLast((id) => !taken.has(id) && (timeOfId(id) ?? Infinity) <= modifiedMs + 1000);
+    const latest = waiting.findLast((id) => !taken.has(id) && (timeOfId(id) ?? Infinity) <= modifiedMs + 1000);
     const id = latest ?? newRecordingId(modifiedMs);
     await files.adopt(uri, videoStem(id) + extension);
     taken.add(id);

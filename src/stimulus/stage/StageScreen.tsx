@@ -1,18 +1,14 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { RecordButton } from '@/capture/RecordButton';
 import type { Recorder } from '@/capture/recorder';
 import { RecordingCorner } from '@/capture/RecordingCorner';
 import { RecordingNotes, useRecordingCaution } from '@/capture/RecordingNotes';
 import { useRecording } from '@/capture/useRecording';
 import { useSettings } from '@/storage/settings';
 import { createStageLog } from '@/storage/stageLog';
-import { Button } from '@/ui/Button';
 import { useNavigator, useParams } from '@/ui/navigation';
 import { Text } from '@/ui/Text';
 
@@ -25,6 +21,7 @@ import { FadingPanel } from './FadingPanel';
 import { useLastRuns } from './lastRuns';
 import { CameraStarting, useRecordFirst } from './recordFirst';
 import { RunView } from './RunView';
+import { StageButtons } from './StageButtons';
 import { StageFrame } from './StageFrame';
 import { Steering } from './Steering';
 import { type RunOptions, useRun } from './useRun';
@@ -74,12 +71,7 @@ function Round<P extends Preset>({ recorder, onAiming, onAgain, onExit, ...optio
             {t(run.scene.tapSteps ? 'stage.hintStep' : run.scene.steering === 'turn' ? 'stage.hintTurn' : 'stage.hint')}
           </Text>
         )}
-        {/* Record keeps its place as its words change, or the second half of a double tap would land elsewhere. */}
-        <View style={styles.row}>
-          <Button glyph={X} label={t('stage.exit')} onPress={onExit} style={styles.exit} />
-          <RecordButton recorder={recorder} style={styles.record} />
-        </View>
-        <Button kind="primary" {...main} />
+        <StageButtons recorder={recorder} main={main} onExit={onExit} />
       </FadingPanel>
     </>
   );
@@ -123,5 +115,3 @@ export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus
     </StageFrame>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 8 }, exit: { flex: 2 }, record: { flex: 3 } });
