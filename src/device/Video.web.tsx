@@ -16,8 +16,14 @@ export function Video({ uri, ref, onReady, onProgress, onError }: VideoProps): R
     seek: (atS) => void (element.current!.currentTime = atS),
   }));
 
-  const ready = ({ currentTarget: { duration } }: SyntheticEvent<HTMLVideoElement>) =>
-    onReady({ durationS: Number.isFinite(duration) ? duration : null, framesS: null });
+  const findingEnd = useRef(false);
+  function ready({ currentTarget: video }: SyntheticEvent<HTMLVideoElement>) {
+    // A WebM that was written as it was filmed tells its duration only once it has been sent to its end.
+    const unknown = video.duration === Infinity;
+    if (unknown !== findingEnd.current) video.currentTime = unknown ? Number.MAX_SAFE_INTEGER : 0;
+    findingEnd.current = unknown;
+    onReady({ durationS: Number.isFinite(video.duration) ? video.duration : null, framesS: null });
+  }
   const report = ({ currentTarget: video }: SyntheticEvent<HTMLVideoElement>) =>
     onProgress(video.currentTime, !video.paused);
   return (

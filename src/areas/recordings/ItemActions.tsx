@@ -10,6 +10,7 @@ import type { LabelledItem } from '@/stimulus/kit';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { DetailsDialog } from '@/ui/DetailsDialog';
+import { useNavigator } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 import { Toggle } from '@/ui/Toggle';
 import { useAttempt } from '@/ui/useAttempt';
@@ -19,7 +20,8 @@ import { type ListSection, titleOf } from './sections';
 interface Props<T extends LabelledItem> {
   section: ListSection<T>;
   item: T;
-  onDeleted?: () => void;
+  /** The screen shows this item alone, and is left when it is deleted. */
+  opened?: boolean;
 }
 
 function ExportDialog<T extends LabelledItem>({
@@ -43,8 +45,9 @@ function ExportDialog<T extends LabelledItem>({
 }
 
 /** Rename, Export and Delete for one stored item, with their dialogs. */
-export function ItemActions<T extends LabelledItem>({ section, item, onDeleted }: Props<T>): ReactNode {
+export function ItemActions<T extends LabelledItem>({ section, item, opened }: Props<T>): ReactNode {
   const { t } = useTranslation();
+  const navigator = useNavigator();
   const [asking, ask] = useState<'rename' | 'export' | 'delete' | null>(null);
   const exporting = useAttempt();
   const close = () => ask(null);
@@ -54,7 +57,7 @@ export function ItemActions<T extends LabelledItem>({ section, item, onDeleted }
     // A phone may still hold the copy that it last exported.
     await discardExports();
     await section.remove(item);
-    onDeleted?.();
+    if (opened) navigator.goBack();
   }
   return (
     <View>

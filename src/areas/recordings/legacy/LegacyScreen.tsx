@@ -8,6 +8,7 @@ import { Note } from '@/ui/Note';
 import { Footer, Header } from '@/ui/Screen';
 import { MARGIN_PX } from '@/ui/theme';
 
+import { ItemActions } from '../ItemActions';
 import { ItemFacts } from '../ItemFacts';
 import { ItemScreen } from '../ItemScreen';
 import { Player } from '../player/Player';
@@ -41,6 +42,7 @@ function Viewer({ item }: { item: LegacyRecord }): ReactNode {
       {item.kind === 'photo' ? <Photo fileUri={item.fileUri} /> : <MetricsText fileUri={item.fileUri} />}
       <Footer>
         <ItemFacts section={legacySection} item={item} />
+        <ItemActions opened section={legacySection} item={item} />
       </Footer>
     </>
   );

@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect, useState, useSyncExternalStore } from 'react';
+import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
 
 import { requestPersistence } from '@/device/persistence';
 import { formatBytes } from '@/i18n/sizes';
@@ -34,10 +35,13 @@ export function SpaceUsed(): ReactNode {
   );
 }
 
+/** The last answer, so that the rows do not jump each time that a list opens. */
+const useKept = create(() => true);
+
 /** Asks a browser to keep what is stored, and says so if it will not. */
 export function PersistenceNote(): ReactNode {
   const { t } = useTranslation();
-  const [kept, setKept] = useState(true);
-  useEffect(() => void requestPersistence().then(setKept), []);
+  const kept = useKept();
+  useEffect(() => void requestPersistence().then((kept) => useKept.setState(kept)), []);
   return kept ? null : <Note text={t('recordings.notPersistent')} />;
 }

@@ -16,6 +16,7 @@ import { Text } from '@/ui/Text';
 import { MARGIN_PX, themedStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
+import { ItemActions } from '../ItemActions';
 import { ItemFacts } from '../ItemFacts';
 import { type ListSection, titleOf, toolOf } from '../sections';
 import { Zoomable } from '../Zoomable';
@@ -63,13 +64,17 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
       {children}
     </>
   );
-  if (playback.status === 'failed' || uri === null) {
+  const actions = !presenting && <ItemActions opened section={section} item={item} />;
+  if (playback.failed || uri === null) {
     return (
       <>
         <Header title={title} />
         <Column>
-          <Note caution text={t(uri === null ? 'player.missing' : 'player.failed')} />
-          {facts}
+          <View style={styles.failed}>
+            <Note caution text={t(uri === null ? 'player.missing' : 'player.failed')} />
+            {facts}
+            {actions}
+          </View>
         </Column>
       </>
     );
@@ -116,6 +121,7 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
                 {t('player.approximate')}
               </Text>
             )}
+            {actions}
           </ScrollView>
           <Footer>
             <View style={styles.transport}>
@@ -134,8 +140,9 @@ const useStyles = themedStyles((colours) => ({
   shrink: { flexGrow: 0, flexShrink: 1, borderTopWidth: 1, borderColor: colours.rule },
   row: { flexDirection: 'row' },
   side: { width: 344 },
-  below: { maxHeight: '48%' },
+  below: { maxHeight: '45%' },
   details: { gap: 6, paddingHorizontal: MARGIN_PX, paddingVertical: 8 },
+  failed: { gap: 8 },
   transport: { marginTop: -8, marginBottom: -6 },
   present: { maxWidth: '50%', marginEnd: 4 },
 }));

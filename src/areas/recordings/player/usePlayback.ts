@@ -13,7 +13,7 @@ const DRIFT_S = 0.06;
 export interface Playback {
   /** Runs with the video, between the video's own reports. */
   clock: Clock;
-  status: 'loading' | 'ready' | 'failed';
+  failed: boolean;
   playing: boolean;
   rate: number;
   durationS: number;
@@ -30,7 +30,7 @@ export interface Playback {
 export function usePlayback(knownDurationS: number): Playback {
   const control = useRef<VideoControl>(null);
   const [clock] = useState(createClock);
-  const [status, setStatus] = useState<Playback['status']>('loading');
+  const [failed, setFailed] = useState(false);
   const [{ durationS, frameS }, setFacts] = useState({ durationS: knownDurationS, frameS: 1 / USUAL_FRAMES_S });
   const [playing, setPlaying] = useState(false);
   const [rate, setRate] = useState(1);
@@ -59,7 +59,7 @@ export function usePlayback(knownDurationS: number): Playback {
   }
 
   return {
-    ...{ clock, status, playing, rate, durationS, frameS, seek },
+    ...{ clock, failed, playing, rate, durationS, frameS, seek },
     toggle: playing ? pause : play,
     setRate(next) {
       setRate(next);
@@ -68,11 +68,10 @@ export function usePlayback(knownDurationS: number): Playback {
       clock.set(next);
     },
     // The middle of a frame, since its edge may round to the frame before.
-    step: (frames) => seek((Math.floor(clock.now() / frameS) + frames + 0.5) * frameS),
+    step: (frames) => seek((Math.floor(clock.now() / frameS + 0.01) + frames + 0.5) * frameS),
     video: {
       ref: control,
       onReady(video) {
-        setStatus('ready');
         setFacts({ durationS: video.durationS ?? knownDurationS, frameS: 1 / (video.framesS ?? USUAL_FRAMES_S) });
       },
       onProgress(atS, moving) {
@@ -83,7 +82,7 @@ export function usePlayback(knownDurationS: number): Playback {
       },
       onError() {
         clock.set(0);
-        setStatus('failed');
+        setFailed(true);
       },
     },
   };

@@ -1,0 +1,293 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { SEEDED } from '@test/arbitraries';
+import { documents } from 'expo-document-picker';
+import { disk } from 'expo-file-system';
+import fc from 'fast-check';
+
+import { legacy, loadLegacy, removeLegacy } from '@/storage/legacy';
+
+import { pickAndImport, useImport } from './importLegacy';
+import { readIndex } from './readIndex';
+import { textBlocks } from './textBlocks';
+
+const VIDEO = Buffer.from([0, 0, 0, 24, 0x66, 0x74, 0x79, 0x70, 255, 254, 0, 13, 10]);
+const PHOTO = Buffer.from([255, 216, 255, 224, 0, 1]);
+const TABLE = Buffer.from('\uFEFFt;mm\r\n0;3,5\r\n');
+const WINDOWS_TEXT = Buffer.from('Größe;4', 'latin1');
+
+const entry = (changes) => ({
+  id: 'm1',
+  kind: 'metrics',
+  label: 'Müller',
+  fileUri: null,
+  payload: '{"latencyMs":240}',
+  createdAt: '2023-05-04T10:20:30.000Z',
+  ...changes,
+});
+const videoEntry = (changes) =>
+  entry({ id: 'v1', kind: 'video', payload: null, fileUri: 'file:///old/Documents/Eye%201.MP4', ...changes });
+const index = (...entries) => ({ name: 'index.json', content: JSON.stringify(entries) });
+const video = { name: 'eye 1.mp4', content: VIDEO };
+
+async function importing(...chosen) {
+  documents.chosen = chosen;
+  await pickAndImport();
+  return useImport.getState().report;
+}
+
+const bytesOf = ({ fileUri }) => disk.files.get(`Documents/private/${fileUri}`)?.bytes;
+const records = () => legacy.use.getState().items;
+const contents = () =>
+  records()
+    .map((record) => `${record.sourceId} ${record.kind} ${record.label} ${bytesOf(record).toString('hex')}`)
+    .sort();
+
+async function restart() {
+  disk.fault = AsyncStorage.fault = null;
+  await loadLegacy();
+}
+
+test('keeps videos, photos and texts byte for byte, leaves no copy, and never reads a video', async () => {
+  const chosen = [
+    video,
+    { name: 'eye.JPG', content: PHOTO },
+    { name: 'table.csv', content: TABLE },
+    { name: 'notes.txt', content: WINDOWS_TEXT },
+    { name: 'sizes.json', content: Buffer.from('[{"kind":"pupil","mm":3}]') },
+  ];
+  expect(await importing(...chosen)).toEqual({ added: 5, known: 0, remarks: [], stopped: false });
+
+  const kinds = ['video', 'photo', 'metrics', 'metrics', 'metrics'];
+  chosen.forEach(({ name, content }, at) => {
+    const record = records().find(({ label }) => name.startsWith(`${label}.`));
+    expect(record).toMatchObject({ kind: kinds[at], sizeBytes: content.length, createdAt: '2024-03-05T12:00:00.000Z' });
+    expect(bytesOf(record)).toEqual(content);
+  });
+  expect(disk.paths('Caches')).toEqual([]);
+  expect(disk.reads).toHaveLength(1);
+});
+
+test('an index gives its files and payloads their labels and dates', async () => {
+  await importing(index(videoEntry(), entry()), video);
+  expect(records()).toHaveLength(2);
+  for (const [sourceId, bytes] of [
+    ['v1', VIDEO],
+    ['m1', Buffer.from('{"latencyMs":240}')],
+  ]) {
+    const record = records().find((candidate) => candidate.sourceId === sourceId);
+    expect(record).toMatchObject({ label: 'Müller', createdAt: '2023-05-04T10:20:30.000Z' });
+    expect(bytesOf(record)).toEqual(bytes);
+  }
+});
+
+test('importing twice adds nothing, even under another name or without the index', async () => {
+  const chosen = [index(videoEntry(), entry()), video, { name: 'table.csv', content: TABLE }];
+  await importing(...chosen);
+  const before = [contents(), disk.paths()];
+  expect(await importing(...chosen)).toMatchObject({ added: 0, known: 3 });
+  expect(await importing(video, { name: 'copy.csv', content: TABLE })).toMatchObject({ added: 0, known: 2 });
+  expect([contents(), disk.paths()]).toEqual(before);
+});
+
+test('a file that came alone takes its details from an index that comes later', async () => {
+  await importing(video);
+  await importing(index(videoEntry()), video);
+  expect(records()).toMatchObject([{ sourceId: 'v1', label: 'Müller' }]);
+  expect(disk.paths()).toHaveLength(1);
+});
+
+test('records that share bytes or an id stay apart, and deleting one leaves the rest whole', async () => {
+  const entries = [videoEntry(), videoEntry({ id: 'v2' }), entry(), entry({ id: 'm2' }), entry({ payload: 'other' })];
+  expect(await importing(index(...entries), video)).toMatchObject({ added: 5, remarks: [] });
+  await removeLegacy(records().find(({ sourceId }) => sourceId === 'v1'));
+  await restart();
+  expect(records()).toHaveLength(4);
+  expect(bytesOf(records().find(({ sourceId }) => sourceId === 'v2'))).toEqual(VIDEO);
+});
+
+test.each([
+  [{ kind: 'audio' }, { fault: 'badField', field: 'kind', value: 'audio' }],
+  [{ id: undefined }, { fault: 'badField', field: 'id', value: '' }],
+  [{ payload: { mm: 3 } }, { fault: 'badField', field: 'payload', value: '{…}' }],
+  [{ createdAt: '01/02/2024' }, { fault: 'badField', field: 'createdAt', value: '01/02/2024' }],
+  [{ createdAt: '2024-02-30' }, { fault: 'badField', field: 'createdAt', value: '2024-02-30' }],
+  [{ payload: null }, { fault: 'noContent' }],
+  [{ label: 'M\uFFFDller' }, { fault: 'notUtf8' }],
+  [
+    { payload: null, fileUri: '../../lock' },
+    { fault: 'missingFile', value: '../../lock' },
+  ],
+])('a bad entry is named and does not stop the others: %j', async (changes, remark) => {
+  const report = await importing(index(entry(), entry({ id: 'bad', ...changes }), entry({ id: 'm3' })));
+  expect(report).toMatchObject({ added: 2, remarks: [{ file: 'index.json', entry: 2, ...remark }] });
+});
+
+test("a file is never put under a name that may be another person's", async () => {
+  const entries = [videoEntry({ fileUri: 'a/eye 1.mp4' }), videoEntry({ id: 'v2', fileUri: 'b\\eye 1.mp4' })];
+  const { remarks } = await importing(index(...entries), video);
+  expect(remarks.map(({ fault }) => fault)).toEqual(['ambiguousFile', 'ambiguousFile']);
+  expect(records()).toMatchObject([{ sourceId: null, label: 'eye 1' }]);
+});
+
+test('files that cannot be taken are named, and a broken index is kept as text', async () => {
+  const broken = { name: 'cut.json', content: index(entry()).content.slice(0, -9) };
+  const report = await importing({ name: 'a.exe', content: 'x' }, { name: 'b.mp4', content: '' }, broken);
+  expect(report.remarks).toEqual([
+    { file: 'cut.json', fault: 'notJson' },
+    { file: 'a.exe', fault: 'unsupported' },
+    { file: 'b.mp4', fault: 'empty' },
+  ]);
+  expect(bytesOf(records()[0]).toString()).toBe(broken.content);
+});
+
+test('a text over 20 MB is refused without being read, and one of 20 MB is taken', async () => {
+  const text = (name, bytes) => ({ name, content: Buffer.alloc(bytes, 'a') });
+  const report = await importing(text('big.json', 20_000_001), text('full.csv', 20_000_000));
+  expect(report).toMatchObject({ added: 1, remarks: [{ file: 'big.json', fault: 'tooLarge' }] });
+  expect(disk.reads).toEqual([]);
+});
+
+test('an index of 10,001 records is refused whole, and one of 10,000 is taken', async () => {
+  const entries = Array.from({ length: 10_001 }, (_, id) => entry({ id }));
+  expect(await importing(index(...entries))).toMatchObject({ added: 0, remarks: [{ fault: 'tooMany' }] });
+  expect(await importing(index(...entries.slice(1)))).toMatchObject({ added: 10_000, remarks: [] });
+  expect(records()).toHaveLength(10_000);
+});
+
+test.each([
+  ['2023-05-04T12:20:30+02:00', '2023-05-04T10:20:30.000Z'],
+  ['2023-05-04 12:20:30.123456+0200', '2023-05-04T10:20:30.123Z'],
+  [' 2023-05-04t05:20-05 ', '2023-05-04T10:20:00.000Z'],
+  ['2023-05-04', new Date(2023, 4, 4, 12).toISOString()],
+  ['2023-05-04T23:30:00', new Date(2023, 4, 4, 23, 30).toISOString()],
+])('reads the date %s', (createdAt, expected) => {
+  expect(readIndex(`\uFEFF${JSON.stringify([entry({ createdAt })])}`)[0].entry.createdAt).toBe(expected);
+});
+
+describe.each([
+  ['fails once', (step, at) => step === at],
+  ['is killed', (step, at) => step >= at],
+])('when storage %s at each step', (_, fails) => {
+  const chosen = [index(videoEntry(), videoEntry({ id: 'v2' }), entry()), video, { name: 'a.jpg', content: PHOTO }];
+
+  /** Runs `attempt` with the fault at one step after another, until it passes without reaching the fault. */
+  async function atEachStep(prepare, attempt, check) {
+    for (let at = 0; ; at++) {
+      disk.reset();
+      AsyncStorage.reset();
+      await prepare();
+      let steps = 0;
+      disk.fault = AsyncStorage.fault = () => {
+        if (fails(steps++, at)) throw new Error('No space left on device');
+      };
+      const result = await attempt();
+      const reached = steps > at;
+      await restart();
+      const stored = records().map(({ fileUri }) => `Documents/private/${fileUri}`);
+      expect(stored.sort()).toEqual(disk.paths('Documents').filter((path) => !path.endsWith('.part')));
+      await check(result);
+      if (!reached) return at;
+    }
+  }
+
+  test('an import tells of any loss, leaves no row without its file, and is finished by a second one', async () => {
+    await importing(...chosen);
+    const whole = contents();
+    const steps = await atEachStep(
+      restart,
+      () => importing(...chosen),
+      async ({ stopped, remarks }) => {
+        if (!stopped && remarks.length === 0) expect(contents()).toEqual(whole);
+        await importing(...chosen);
+        // An index that could not be read is also kept as text, and says so.
+        const kept = contents().filter((record) => !record.startsWith('null metrics index'));
+        expect(kept.map((record) => record.replace('photo null', 'photo a'))).toEqual(whole);
+      },
+    );
+    expect(steps).toBeGreaterThan(15);
+  });
+
+  test('a delete either happens or is refused, and touches no other record', async () => {
+    const doomed = () => records().find(({ sourceId }) => sourceId === 'v1');
+    const steps = await atEachStep(
+      () => importing(...chosen),
+      () =>
+        removeLegacy(doomed()).then(
+          () => 'deleted',
+          () => 'refused',
+        ),
+      (result) => {
+        if (result === 'deleted') expect(doomed()).toBeUndefined();
+        expect(records()).toHaveLength(doomed() ? 4 : 3);
+      },
+    );
+    expect(steps).toBeGreaterThanOrEqual(2);
+  });
+});
+
+test('files whose rows were lost are listed again, and get their labels back from the index', async () => {
+  await importing(index(videoEntry()), video);
+  AsyncStorage.rows.clear();
+  await restart();
+  expect(records()).toMatchObject([{ kind: 'video', label: null, sizeBytes: VIDEO.length }]);
+  await importing(index(videoEntry()), video);
+  expect(records()).toMatchObject([{ label: 'Müller' }]);
+});
+
+describe('fuzz', () => {
+  const often = (good) => fc.oneof({ weight: 4, arbitrary: good }, fc.jsonValue({ maxDepth: 2 }), fc.string());
+  const digits = (max) => fc.nat(max).map((n) => String(n).padStart(2, '0'));
+  const anyEntry = fc.record(
+    {
+      id: often(fc.nat(5)),
+      kind: often(fc.constantFrom('video', 'photo', ' Metrics')),
+      label: often(fc.string({ unit: 'grapheme' })),
+      fileUri: often(fc.constantFrom(null, 'eye 1.mp4', '/a/../eye%201.mp4', '%E0%A4%A', '../../x', 'index.json')),
+      payload: often(fc.option(fc.string({ unit: 'grapheme' }))),
+      createdAt: often(
+        fc
+          .tuple(fc.integer({ min: 1800, max: 3100 }), digits(13), digits(32), digits(25), digits(26))
+          .map(([year, month, day, hour, zone]) => `${year}-${month}-${day}T${hour}:00+${zone}`),
+      ),
+    },
+    { requiredKeys: ['kind'] },
+  );
+
+  test('every entry of any index is stored or named, inside the legacy folder', () =>
+    fc.assert(
+      fc.asyncProperty(fc.array(often(anyEntry), { maxLength: 8 }), async (entries) => {
+        disk.reset();
+        AsyncStorage.reset();
+        const { added, known, remarks, stopped } = await importing(index(entry(), ...entries), video);
+        expect(stopped).toBe(false);
+        expect(added + known + remarks.length).toBeGreaterThan(entries.length);
+        expect(records()).toHaveLength(added);
+        for (const path of disk.paths()) expect(path).toMatch(/^Documents\/private\/legacy\/[\da-f-]+\.\w+$/);
+      }),
+      SEEDED,
+    ));
+
+  test('a damaged index never throws, and never gives an entry that cannot be stored', () => {
+    const text = index(entry(), videoEntry()).content;
+    fc.assert(
+      fc.property(fc.nat(text.length), fc.nat(6), fc.string({ unit: 'binary-ascii', maxLength: 3 }), (at, cut, put) => {
+        const read = readIndex(text.slice(0, at) + put + text.slice(at + cut));
+        if (!Array.isArray(read)) return read === 'notJson';
+        return read.every((one) => one.fault || new Date(one.entry.createdAt).toISOString() === one.entry.createdAt);
+      }),
+      { ...SEEDED, numRuns: 3000 },
+    );
+  });
+
+  test('a text is shown whole, in blocks that split no character', () => {
+    const pieces = fc.array(fc.tuple(fc.constantFrom('a', '\n', '\r\n', '👁'), fc.nat(1500)), { maxLength: 6 });
+    fc.assert(
+      fc.property(pieces, (runs) => {
+        const text = runs.map(([piece, count]) => piece.repeat(count)).join('');
+        const blocks = textBlocks(text);
+        return blocks.join('') === text && blocks.every((block) => block.length <= 2000 && block.isWellFormed());
+      }),
+      SEEDED,
+    );
+  });
+});
