@@ -226,10 +226,14 @@ test('a pupil recording shows its light and its estimate, and Present hides whos
 test('legacy records are imported behind a closing lock, shown as text, exported and deleted, never edited', async () => {
   const record = { id: 1, kind: 'metrics', label: 'Old case', payload: '<b>t;mm</b>', createdAt: '2021-02-03' };
   documents.chosen = [{ name: 'old.json', content: JSON.stringify([record, { ...record, kind: 'sound' }]) }];
-  documents.whileOpen = () => setAppState('background');
+  let closePicker;
+  documents.whileOpen = () => new Promise((resolve) => (closePicker = resolve));
   await launch({ settings: { ...settings, lockEnabled: true }, link: 'recordings' });
   await press('Legacy records', 'radio');
   await press('Import');
+  await setAppState('background');
+  closePicker();
+  await wait(0);
   expect(screen.queryByText(/Old case|old\.json/)).toBeNull();
   await setAppState('active');
   await press('Unlock');

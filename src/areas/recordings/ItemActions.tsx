@@ -10,10 +10,8 @@ import type { LabelledItem } from '@/stimulus/kit';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { DetailsDialog } from '@/ui/DetailsDialog';
+import { ExportDialog } from '@/ui/ExportDialog';
 import { useNavigator } from '@/ui/navigation';
-import { Note } from '@/ui/Note';
-import { Toggle } from '@/ui/Toggle';
-import { useAttempt } from '@/ui/useAttempt';
 
 import { type ListSection, titleOf } from './sections';
 
@@ -24,35 +22,12 @@ interface Props<T extends LabelledItem> {
   opened?: boolean;
 }
 
-function ExportDialog<T extends LabelledItem>({
-  section,
-  item,
-  onClose,
-}: Props<T> & { onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const [withLabel, setWithLabel] = useState(false);
-  return (
-    <ConfirmDialog
-      title={t('recordings.export')}
-      text={t('recordings.exportText')}
-      confirm={t('recordings.export')}
-      onConfirm={() => section.share(item, { withLabel })}
-      onClose={onClose}
-    >
-      <Toggle label={t('recordings.withLabel')} value={withLabel} onChange={setWithLabel} />
-    </ConfirmDialog>
-  );
-}
-
 /** Rename, Export and Delete for one stored item, with their dialogs. */
 export function ItemActions<T extends LabelledItem>({ section, item, opened }: Props<T>): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const [asking, ask] = useState<'rename' | 'export' | 'delete' | null>(null);
-  const exporting = useAttempt();
   const close = () => ask(null);
-  const exportItem = () =>
-    item.label ? ask('export') : exporting.run(() => section.share(item, { withLabel: false }));
   async function remove() {
     // A phone may still hold the copy that it last exported.
     await discardExports();
@@ -65,10 +40,9 @@ export function ItemActions<T extends LabelledItem>({ section, item, opened }: P
         {!section.readOnly && (
           <Button glyph={Pencil} label={t('recordings.rename')} onPress={() => ask('rename')} style={styles.button} />
         )}
-        <Button glyph={Share} label={t('recordings.export')} onPress={exportItem} style={styles.button} />
+        <Button glyph={Share} label={t('recordings.export')} onPress={() => ask('export')} style={styles.button} />
         <Button glyph={Trash} label={t('common.delete')} onPress={() => ask('delete')} style={styles.button} />
       </View>
-      {exporting.failed && <Note caution text={t('details.actionFailed')} />}
       {asking === 'rename' && (
         <DetailsDialog
           title={t('recordings.rename')}
@@ -77,7 +51,13 @@ export function ItemActions<T extends LabelledItem>({ section, item, opened }: P
           onClose={close}
         />
       )}
-      {asking === 'export' && <ExportDialog section={section} item={item} onClose={close} />}
+      {asking === 'export' && (
+        <ExportDialog
+          hasLabel={item.label !== null}
+          onExport={(withLabel) => section.share(item, { withLabel })}
+          onClose={close}
+        />
+      )}
       {asking === 'delete' && (
         <ConfirmDialog
           title={t('recordings.deleteTitle', { name: titleOf(section, item) })}

@@ -12,12 +12,11 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DRAGGABLE, MOVING } from '@/device/look';
+import { MAX_SCALE, panned, WHOLE, zoomed } from '@/optics/zoom';
 import { IconButton } from '@/ui/Button';
 import { Direction } from '@/ui/Direction';
 import { FixedScheme, TOUCH_PX } from '@/ui/theme';
 import { useMeasured } from '@/ui/useLayout';
-
-import { MAX_SCALE, panned, WHOLE, zoomed } from './zoom';
 
 const ZOOM_STEP = 2;
 const PAN_STEP_PX = 60;

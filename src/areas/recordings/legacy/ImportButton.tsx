@@ -16,7 +16,13 @@ export function ImportButton(): ReactNode {
     : t('legacy.import');
   return (
     <Footer>
-      <Button kind="primary" glyph={Import} label={label} disabled={progress !== null} onPress={pickAndImport} />
+      <Button
+        kind="primary"
+        glyph={Import}
+        label={label}
+        disabled={progress !== null}
+        onPress={() => void pickAndImport()}
+      />
     </Footer>
   );
 }
