@@ -11,10 +11,14 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { useImport } from '@/areas/recordings/legacy/importLegacy';
 import { SECTIONS } from '@/areas/recordings/sections';
+import { useProblems } from '@/storage/problems';
 import { newRecordingId } from '@/storage/recordings';
+import { useSettings } from '@/storage/settings';
+import { KITS } from '@/tools/kits';
 
 import { CALIBRATED, gesture, launch, press, screen, setAppState, store, stored, type, wait } from '../phone';
 import { stimulusOffset } from '../phonePixels';
+import * as sample from '../sample';
 
 const settings = { ...CALIBRATED, lockOffered: true };
 const MARCH_5 = new Date(2026, 2, 5, 9, 30);
@@ -44,6 +48,12 @@ function seed(label, changes = {}) {
   return id;
 }
 
+/** Takes a second, in steps, since React draws nothing within one wait. */
+async function record() {
+  await press('Record');
+  for (let step = 0; step < 10; step++) await wait(100);
+}
+
 async function stopAndLabel(label) {
   await gesture('stage-hold');
   await press('Stop recording');
@@ -68,8 +78,8 @@ test('check 10, recordings: 10 s of the drum as "Case A" is listed, plays, and i
 
   await press('Optokinetic');
   await press('Start');
-  await press('Record');
-  await wait(10_500);
+  await record();
+  await wait(10_000);
   await stopAndLabel('Case A');
   const [path] = disk.paths('Documents/private/videos/');
   expect(JSON.parse(disk.text(path)).durationS).toBeGreaterThanOrEqual(10);
@@ -95,8 +105,8 @@ test("the replay shows what was on the stage at each moment, from the examiner's
   await launch({ settings, link: 'gaze?auto=true&dwellS=2' });
   await press('Start');
   await wait(1000);
-  await press('Record');
-  await wait(6000);
+  await record();
+  await wait(5000);
   const lookingRight = stimulusOffset();
   expect(lookingRight.x).toBeGreaterThan(100);
   await wait(2000);
@@ -252,4 +262,51 @@ test('legacy records are imported behind a closing lock, shown as text, exported
   await confirm('Delete');
   expect(screen.getByText(/No legacy records/)).toBeOnTheScreen();
   expect(disk.paths('Documents/private/legacy')).toEqual([]);
+});
+
+test('the stored-data sample of format 1 opens whole, and nothing in it is changed', async () => {
+  const rows = Object.entries(sample.rows).map(([key, value]) => [key, JSON.stringify(value)]);
+  rows.forEach(([key, text]) => AsyncStorage.rows.set(key, text));
+  Object.entries(sample.files).forEach(([name, bytes]) => disk.put(`Documents/private/${name}`, bytes));
+  const paths = disk.paths();
+  await launch({ link: 'recordings', display: { width: 360, height: 780, scale: 1 } });
+
+  expect(useSettings.getState()).toMatchObject(sample.rows['eyekit/settings'].data);
+  for (const tool of ['optokinetic', 'target', 'gaze', 'reflex', 'amsler']) {
+    expect(KITS[tool].setUp.lastUsed()).toMatchObject(sample.rows[`eyekit/preset/${tool}`].data.preset);
+  }
+
+  await press(/^Case A, .*Nine Gaze/);
+  await scrubTo(1);
+  expect(cue()).toHaveTextContent('Look up');
+  expect(stimulusOffset().y).toBeLessThan(0);
+  await press('Back');
+  await press(/^Case B, .*Pupil Reflex/);
+  expect(screen.getByText('≈ 4.1 mm, educational estimate')).toBeOnTheScreen();
+  expect(screen.getByText(/Sequence: Light\/dark · On time: 3 s/)).toBeOnTheScreen();
+  expect(screen.getAllByTestId('lit')).toHaveLength(1);
+  await press('Back');
+
+  await press('Amsler charts', 'radio');
+  await press('Compare');
+  await press(/^Later, /, 'checkbox');
+  expect(row('Compare')).toBeDisabled();
+  await press(/^Case A, /, 'checkbox');
+  await press('Compare');
+  expect(disk.reads).toEqual(expect.arrayContaining(paths.filter((path) => /charts.*json/.test(path))));
+  expect(screen.getAllByText(/Case A|Later/).length).toBeGreaterThanOrEqual(2);
+  await press('Back');
+
+  await press('Legacy records', 'radio');
+  await press(/^Old case, /);
+  expect(screen.getByText('t,mm 0,3.5')).toBeOnTheScreen();
+  await press('Back');
+  await press('Back');
+
+  await press('Learn');
+  await press(/Morning class/);
+  expect(screen.getByText(/Count the stripes/)).toBeOnTheScreen();
+
+  expect(useProblems.getState()).toEqual([]);
+  expect([[...AsyncStorage.rows], disk.paths()]).toEqual([rows, paths]);
 });

@@ -159,6 +159,7 @@ test.each([
   ['2023-05-04 12:20:30.123456+0200', '2023-05-04T10:20:30.123Z'],
   [' 2023-05-04t05:20-05 ', '2023-05-04T10:20:00.000Z'],
   ['2023-05-04', new Date(2023, 4, 4, 12).toISOString()],
+  ['2023/05/04', new Date(2023, 4, 4, 12).toISOString()],
   ['2023-05-04T23:30:00', new Date(2023, 4, 4, 23, 30).toISOString()],
 ])('reads the date %s', (createdAt, expected) => {
   expect(readIndex(`\uFEFF${JSON.stringify([entry({ createdAt })])}`)[0].entry.createdAt).toBe(expected);

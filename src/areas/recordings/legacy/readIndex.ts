@@ -8,9 +8,10 @@ export const MAX_WORD_LENGTH = 500;
 
 const ISO_DATE = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(:\d\d(?:\.\d+)?)? ?(Z|[+-]\d\d(?::?\d\d)?)?)?$/;
 
-/** Only ISO 8601, since 01/02/2024 is two different days. Without a zone it is local time, and without a time, noon. */
+/** Only with the year first, since 01/02/2024 is two different days. Without a zone it is local time, and without a time, noon. */
 function toTimestamp(text: string): string | null {
-  const [, day, time = '12:00', seconds = ':00', zone = ''] = ISO_DATE.exec(text.trim().toUpperCase()) ?? [];
+  const [, day, time = '12:00', seconds = ':00', zone = ''] =
+    ISO_DATE.exec(text.trim().toUpperCase().replaceAll('/', '-')) ?? [];
   // `Date` would turn 30 February into a day in March.
   if (!day || day < '1900' || day > '3000' || new Date(day).toJSON()?.slice(0, 10) !== day) return null;
   const offset = zone.replace(/^([+-]\d\d):?(\d\d)?$/, (_, hours, minutes = '00') => `${hours}:${minutes}`);

@@ -56,17 +56,19 @@ export function Timeline({ playback: { clock, durationS, frameS, seek }, lit }: 
             <View key={fromS} testID="lit" style={[styles.lit, { start: share(fromS), width: share(toS - fromS) }]} />
           ))}
         </View>
-        <Slider
-          label={t('player.position')}
-          valueText={place}
-          value={atS}
-          min={0}
-          max={Math.max(frameS, durationS)}
-          step={frameS}
-          colour={ink}
-          trackColour={edge}
-          onChange={seek}
-        />
+        <View>
+          <Slider
+            label={t('player.position')}
+            valueText={place}
+            value={atS}
+            min={0}
+            max={Math.max(frameS, durationS)}
+            step={frameS}
+            colour={ink}
+            trackColour={edge}
+            onChange={seek}
+          />
+        </View>
       </Direction>
       <View aria-hidden style={styles.legend}>
         <Text variant="caption" tone="muted" style={styles.place}>
