@@ -47,7 +47,7 @@ export function DrawnEye({ eye, pose, pxPerMm, left, top }: Props): ReactNode {
     const { torch } = pose.get();
     return torch !== null && torch.on && torch.x !== null && litEye(torch.x) === eye;
   });
-  const opening = useDerivedValue(() => interpolate(downDeg.get(), UP_LEVEL_DOWN, [1.66, 1, 0.3], 'clamp'));
+  const opening = useDerivedValue(() => interpolate(downDeg.get(), UP_LEVEL_DOWN, [1.55, 1, LOWERED], 'clamp'));
 
   const iris = useAnimatedStyle(() => {
     // Towards a corner the eye turns as far as its two angles say: tan θ on a flat field.
@@ -73,21 +73,21 @@ export function DrawnEye({ eye, pose, pxPerMm, left, top }: Props): ReactNode {
     return {
       transform: [
         { translateX: (mirror * lamp.x + HIGHLIGHT_ARM_MM * Math.sin(nasalRad.get())) * pxPerMm },
-        { translateY: (lamp.y + HIGHLIGHT_ARM_MM * Math.sin(downDeg.get() * DEGREE) * 1.4) * pxPerMm },
+        { translateY: (lamp.y + HIGHLIGHT_ARM_MM * Math.sin(downDeg.get() * DEGREE)) * pxPerMm },
       ],
     };
   });
   const lowerLid = useAnimatedStyle(() => ({
-    transform: [{ scaleY: interpolate(downDeg.get(), UP_LEVEL_DOWN, [0.72, 1, 1.6], 'clamp') }],
+    transform: [{ scaleY: interpolate(downDeg.get(), UP_LEVEL_DOWN, [0.64, 1, 1.6], 'clamp') }],
   }));
   const upperLid = useAnimatedStyle(() => ({ transform: [{ scaleY: opening.get() }] }));
   const loweredLashes = useAnimatedStyle(() => ({
-    opacity: interpolate(opening.get(), [0.4, 0.7], [1, 0], 'clamp'),
+    opacity: interpolate(opening.get(), [0.45, 0.75], [1, 0], 'clamp'),
     transform: [{ scaleY: opening.get() / LOWERED }],
   }));
   const crease = useAnimatedStyle(() => ({
     opacity: interpolate(downDeg.get(), UP_LEVEL_DOWN, [1, 1, 0.45], 'clamp'),
-    transform: [{ scaleY: interpolate(downDeg.get(), UP_LEVEL_DOWN, [1.32, 1, 0.8], 'clamp') }],
+    transform: [{ scaleY: interpolate(downDeg.get(), UP_LEVEL_DOWN, [1.25, 1, 0.84], 'clamp') }],
   }));
 
   const corners = { top: Math.round(CORNERS_MM * pxPerMm) };

@@ -9,7 +9,7 @@ import type { Pose } from '../model/pose';
 import { DrawnEye } from './DrawnEye';
 import { Layer } from './Layer';
 import { SKIN } from './lids';
-import { BEAM, FACE_MM, GLOOM, TORCH } from './surround';
+import { BEAM, FACE_MM, GLOOM, NOSE, TORCH } from './surround';
 
 export const FACE_ASPECT = FACE_MM.width / (FACE_MM.above + FACE_MM.below);
 
@@ -68,6 +68,7 @@ export function Face({ pose, widthPx }: FaceProps): ReactNode {
       <View style={styles.parts}>
         <DrawnEye eye="right" left={middlePx - eyeOffsetPx(widthPx)} {...shared} />
         <DrawnEye eye="left" left={middlePx + eyeOffsetPx(widthPx)} {...shared} />
+        <Layer part={NOSE} pxPerMm={pxPerMm} style={{ left: middlePx, top: shared.top }} />
         <Torchlight pose={pose} widthPx={widthPx} />
       </View>
     </Direction>

@@ -67,7 +67,7 @@ export const IRIS: Part = {
 
 export const COLLARETTE: Part = {
   name: 'collarette',
-  box: [-4.2, -4.2, 4.2, 4.2],
+  box: [-4.6, -4.6, 4.6, 4.6],
   paint(brush) {
     const { fill, line, random } = brush;
     const scallops = Array.from({ length: 21 }, (_, i) => {
@@ -75,11 +75,11 @@ export const COLLARETTE: Part = {
       return `Q${at(0.5, random(-0.5, -0.15))} ${at(1, i === 20 ? 0 : random(-0.1, 0.3))}`;
     });
     const outline = `M${polar(PAINTED_COLLARETTE_MM, 0)}${scallops.join('')}Z`;
-    fill(outline, '#B08A45CC', 0.28);
-    fill(outline, '#96702FB3', 0.05);
+    fill(outline, '#9C8450CC', 0.4);
+    fill(outline, '#87693699', 0.05);
     fibres(brush, 90, [0.9, 3.1], ['#5A3C1873', '#4A331A55'], 0.07);
     fibres(brush, 110, [1, 3.7], ['#E6C98566', '#D2A85A66'], 0.05);
-    line(outline, '#E2CD9373', 0.11, 0.04);
+    line(outline, '#D9CB9C59', 0.11, 0.04);
   },
 };
 

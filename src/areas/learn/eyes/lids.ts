@@ -22,10 +22,10 @@ const lowerEdge = (k = 1) =>
 
 export const SCLERA: Part = {
   name: 'sclera',
-  box: [-15, -10.5, 15.5, 8.5],
+  box: [-15, -9.5, 15.5, 7.5],
   paint({ canvas, path, fill, line, glow, random }) {
     // As far as the lids ever open.
-    const opening = `${upperEdge(1.8)}Z${lowerEdge(1.85)}Z`;
+    const opening = `${upperEdge(1.6)}Z${lowerEdge(1.65)}Z`;
     canvas.clipPath(path(opening), ClipOp.Intersect, true);
     fill('M-15-11H16V9H-15Z', '#F6F2EE');
     glow(-15, 0, 10, 13, '#9C8583CC');
@@ -57,8 +57,8 @@ export const LOWER_LID: Part = {
     canvas.save();
     canvas.clipPath(path(`M-16.5-1H-14V0${lowerEdge().slice(6)}V-1H16.5V14H-16.5Z`), ClipOp.Intersect, true);
     line(lowerEdge(1.3), '#A56A5473', 1, 0.45);
-    glow(-1.5, 7, 9, 1.3, '#F3D2B873');
-    line('M-11 5.6Q-2 11.5 10 5.4', '#9A624A38', 0.5, 0.4);
+    line('M-9 5.2Q-1.5 8.6 7 5.2', '#F3D2B866', 1, 0.6);
+    line('M-11.5 5.6Q-2 11.5 10.5 4.8', '#9A624A30', 0.7, 0.6);
     canvas.restore();
     // The wet margin, between the eyeball and the lashes.
     fill(`${lowerEdge()}C14.3 1.5 13 1.4 11.7 1.9C8.5 3.4 4 5.1-1.5 5.1C-7 5.1-11.8 3.1-14 0Z`, '#E7AFA2', 0.05);
@@ -95,28 +95,33 @@ function paintLashes({ fill, line, along, random }: Brush, stretch: number, rise
 export const UPPER_LID: Part = {
   name: 'upperLid',
   // Tall enough to cover the eyeball when it is pressed flat in downgaze.
-  box: [-17, -34, 17, 1],
+  box: [-17, -29, 17, 3],
   paint(brush) {
-    const { canvas, path, fill, line, glow } = brush;
+    const { canvas, path, fill, line } = brush;
     canvas.save();
-    canvas.clipPath(path(`${upperEdge()}Z`), ClipOp.Intersect, true);
+    canvas.clipPath(path(`${upperEdge()}L12 3H-11Z`), ClipOp.Intersect, true);
     line(upperEdge(), '#33201C8C', 2, 0.65);
     canvas.restore();
-    const lid = `${upperEdge()}H17V-34H-17V0Z`;
+    const lid = `${upperEdge()}H17V-29H-17V0Z`;
     fill(lid, SKIN);
     canvas.save();
     canvas.clipPath(path(lid), ClipOp.Intersect, true);
     line(upperEdge(1.08), '#A5675080', 1.3, 0.5);
     canvas.restore();
     paintLashes(brush, 1, 1);
-    glow(0.5, -13, 8, 6, '#F6D9C259');
   },
 };
 
 export const LOWERED_LASHES: Part = {
   name: 'loweredLashes',
-  box: [-17, -3.2, 15.5, 2.5],
-  paint: (brush) => paintLashes(brush, LOWERED, -1),
+  box: [-17, -8, 16.5, 2.5],
+  paint(brush) {
+    // The lowered lid shows the roundness of the eyeball under it.
+    brush.glow(0, -4.8, 7.5, 2.4, '#FBE2CE80');
+    for (const x of [-11, 11]) brush.glow(x, -2.4, 5.5, 2.6, '#9A60484D');
+    brush.line('M-12 0Q0-2.4 10.5-.4', '#33201C4D', 1.3, 0.5);
+    paintLashes(brush, LOWERED, -1);
+  },
 };
 
 export const CREASE: Part = {

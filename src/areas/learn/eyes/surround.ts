@@ -5,24 +5,23 @@ export const FACE_MM = { width: 104, above: 24, below: 19, betweenPupils: 62 };
 
 const HALF = FACE_MM.betweenPupils / 2;
 
-/** Brow, nose and socket, as shading over the skin of half a face. Its origin is the pupil, with the nose to the right. */
+/** Brow, socket and cheek, as shading over the skin of half a face. Its origin is the pupil, with the nose to the right. */
 export const RELIEF: Part = {
   name: 'relief',
-  box: [HALF - FACE_MM.width / 2, -FACE_MM.above, HALF, FACE_MM.below],
+  box: [HALF - FACE_MM.width / 2 - 1, -FACE_MM.above - 1, HALF, FACE_MM.below + 1],
   paint({ fill, glow, along, random }) {
     glow(17, -4, 9, 13, '#7E483259');
     glow(21.5, 12, 5.5, 17, '#8A503838');
     glow(3, -12, 20, 5, '#8A503833');
     glow(-24, -2, 11, 30, '#7E48324D');
-    glow(8, 11.5, 12, 3.6, '#8A504426');
-    glow(HALF, 6, 6.5, 26, '#FFEBD873');
+    glow(9, 10, 12, 4.5, '#8A504424');
     glow(-5, 20, 17, 8, '#FFE0CC59');
     glow(-9, -13, 9, 2.8, '#FFE8D440');
 
     const brow = 'M17-16.2C9-18.2-2-20.2-9-19.7C-13-19.3-17-17.5-19.8-14.8';
-    fill('M17-14.5C7-16.5-8-20-19.5-15C-13-22.5 0-22 16.5-18.3Z', '#4A2E1E73', 0.7);
+    fill('M17-14.8C7-16.8-8-20-18.5-15.5C-12-21.8 0-21.6 16.5-18.3Z', '#4A2E1E80', 0.7);
     for (const colour of ['#5A3A2499', '#2E1C12A6']) {
-      const hairs = along(brow, 170).map(({ x, y, part }) => {
+      const hairs = along(brow, 230).map(({ x, y, part }) => {
         const across = random(-1, 1);
         // They stand up by the nose, lie down towards the temple, and lean in from both edges.
         const angle = 1.25 * Math.exp(-part * 7) + 0.3 - 0.85 * part ** 2 + 0.28 * across + random(-0.1, 0.1);
@@ -31,15 +30,22 @@ export const RELIEF: Part = {
           x: -share * length * Math.cos(angle + turn),
           y: -share * length * Math.sin(angle + turn),
         });
-        const root = { x: x + 0.8, y: y + 0.6 + across * 1.8 * (1 - 0.8 * part ** 2) };
-        return hair(root, to(0.5, 0.15), to(1, -0.1), 0.15);
+        const root = { x: x + 0.8 + random(-0.9, 0.9), y: y + 0.6 + across * 1.8 * (1 - 0.8 * part ** 2) };
+        return hair(root, to(0.5, 0.15), to(1, -0.1), 0.11);
       });
       fill(hairs.join(''), colour);
     }
   },
 };
 
-export const GLOOM = '#0E0A1473';
+/** The light on the bridge of the nose. Its origin is midway between the pupils. */
+export const NOSE: Part = {
+  name: 'nose',
+  box: [-7, -21, 7, FACE_MM.below + 1],
+  paint: ({ glow }) => glow(0, 6, 6.5, 26, '#FFEBD873'),
+};
+
+export const GLOOM = '#140A0A61';
 
 /** The dim room, with the pool of light that the torch makes in it. It covers the face wherever the torch stands. */
 export const BEAM: Part = {
@@ -51,7 +57,7 @@ export const BEAM: Part = {
         [3, '#FFF2C800'],
         [11, '#FFF2C82E'],
         [14, '#C8B48C26'],
-        [17, '#2A202659'],
+        [17, '#2A1C184D'],
         [21, GLOOM],
       ]),
     );
