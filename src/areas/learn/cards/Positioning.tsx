@@ -103,7 +103,6 @@ const SCENES: Record<ToolId, (colours: Colours) => ReactNode> = {
   amsler: (colours) => (
     <>
       {person}
-      <Path d="M60 61l33-5M94 52q4 8 0 17" />
       <Path d="M104 60h88" {...SIGHT} />
       {device(198, 18, 60, 84, colours)}
       <Path
