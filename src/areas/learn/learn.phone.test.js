@@ -2,11 +2,15 @@ import { Skia } from '@shopify/react-native-skia';
 import { act, within } from '@testing-library/react-native';
 import i18next from 'i18next';
 import { StyleSheet } from 'react-native';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { findTarget, rowOf, stripeShift } from '@test/measure.mjs';
 import { findPupils, litSide, TOUR, wayFrom } from '@test/modelEyes.mjs';
 import { CALIBRATED, gesture, launch, press, screen, setAppState, store, type, wait } from '@test/phone';
 import { composedPixels } from '@test/composedPixels';
+
+// Jest loads the browser's version of it. The phone's is a worklet.
+scheduleOnRN.__workletHash = 1;
 
 const FACE = { width: 390, pxPerMm: 390 / 104 };
 
