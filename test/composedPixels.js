@@ -1,11 +1,11 @@
 // A picture that is built from layers, put together as a phone's compositor would.
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { StyleSheet } from 'react-native';
-import { getAnimatedStyle } from 'react-native-reanimated';
 
+// Reanimated's getAnimatedStyle loses what a nested list of styles says.
 const styleOf = ({ props }) => ({
   ...StyleSheet.flatten(props.style),
-  ...(props.jestAnimatedStyle && getAnimatedStyle({ props })),
+  ...props.jestAnimatedStyle?.value,
 });
 
 const TRANSFORMS = {

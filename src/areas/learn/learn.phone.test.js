@@ -2,15 +2,13 @@ import { Skia } from '@shopify/react-native-skia';
 import { act, within } from '@testing-library/react-native';
 import i18next from 'i18next';
 import { StyleSheet } from 'react-native';
-import { scheduleOnRN } from 'react-native-worklets';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { english } from '@/i18n/english';
 import { findTarget, rowOf, stripeShift } from '@test/measure.mjs';
 import { findPupils, litSide, TOUR, wayFrom } from '@test/modelEyes.mjs';
-import { CALIBRATED, gesture, launch, press, screen, setAppState, store, type, wait } from '@test/phone';
+import { CALIBRATED, launch, press, screen, setAppState, store, type, wait } from '@test/phone';
 import { composedPixels } from '@test/composedPixels';
-
-// Jest loads the browser's version of it. The phone's is a worklet.
-scheduleOnRN.__workletHash = 1;
 
 const FACE = { width: 390, pxPerMm: 390 / 104 };
 
@@ -32,6 +30,8 @@ async function openModel(examination, options) {
 /** The direction that a view inherits. */
 const directionOf = (view) => StyleSheet.flatten(view.props.style)?.direction ?? directionOf(view.parent);
 
+// i18next takes its direction from the language whose words it finds.
+beforeAll(() => i18next.addResourceBundle('ar', 'translation', english));
 afterEach(() => act(() => i18next.changeLanguage('en')));
 
 describe.each(['en', 'ar'])('left and right in %s', (language) => {
@@ -97,7 +97,8 @@ describe.each(['en', 'ar'])('left and right in %s', (language) => {
       [0.2, 'left', 'right', 'left'],
       [0.8, 'right', 'left', 'right'],
     ]) {
-      await gesture('torch', { x: part * FACE.width });
+      const path = [0.5, 0.5, part, part].map((at) => ({ x: at * FACE.width }));
+      await act(async () => fireGestureHandler(getByGestureTestId('torch'), path));
       await wait(2000);
       expect(litSide(face())).toBe(side);
       expect(notes(lit)[1]).toBe(i18next.t('model.direct'));

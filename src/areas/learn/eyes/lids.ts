@@ -99,7 +99,7 @@ export const UPPER_LID: Part = {
   paint(brush) {
     const { canvas, path, fill, line } = brush;
     canvas.save();
-    canvas.clipPath(path(`${upperEdge()}L12 3H-11Z`), ClipOp.Intersect, true);
+    canvas.clipPath(path(`${upperEdge()}Q11 .3 5 1.8H-7Z`), ClipOp.Intersect, true);
     line(upperEdge(), '#33201C8C', 2, 0.65);
     canvas.restore();
     const lid = `${upperEdge()}H17V-29H-17V0Z`;
