@@ -156,6 +156,26 @@ test('with the microphone denied and little space, it warns, records in silence 
   expect((await probe(page, (await rows(page))[0])).kinds).toEqual(['video']);
 });
 
+test('a permission prompt that ends full screen cancels neither the stage nor Record', async ({ page }) => {
+  await page.addInitScript(() => {
+    const { mediaDevices, permissions } = navigator;
+    const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+    permissions.query = async () => ({ state: 'prompt' });
+    mediaDevices.getUserMedia = async (constraints) => {
+      if (document.fullscreenElement) {
+        await document.exitFullscreen();
+        await new Promise((resolve) => setTimeout(resolve, 200));
+      }
+      return getUserMedia(constraints);
+    };
+  });
+  await openDrum(page);
+  await page.waitForFunction(() => document.fullscreenElement);
+  await button(page, 'Record').click();
+  await button(page, 'Stop recording').click();
+  await saved(page);
+});
+
 test('with the camera denied, it explains and the stimulus runs', async ({ page, context }) => {
   await context.clearPermissions();
   await openDrum(page);

@@ -73,8 +73,11 @@ describe('on the stage', () => {
     expect(camera.props.mirror).toBeFalsy();
     expect(said()).toContain('Recording');
     await press('Resume');
+    const { props } = screen.getByTestId('stimulus');
     await wait(3000);
     expect(screen.getByLabelText('Recording, 0:04')).toBeOnTheScreen();
+    // The time has ticked without rendering the stimulus again.
+    expect(screen.getByTestId('stimulus').props.children).toBe(props.children);
     await gesture('stage-tap');
     await stop();
 

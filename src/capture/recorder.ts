@@ -106,6 +106,7 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
       return await withDeadline(PATIENCE_MS, take.ended);
     } finally {
       over = true;
+      take.stop();
       await kept.close();
     }
   }
@@ -113,7 +114,8 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
   async function make(camera: CameraHandle, id: string, maxBytes: number): Promise<void> {
     const { name, full } = await film(camera, id, maxBytes);
     const { beganMs } = use.getState();
-    if (!name) {
+    // Another tab may have deleted all data meanwhile.
+    if (!name || (await files.sizeBytes(name)) === null) {
       use.setState({ trouble: full ? 'noSpace' : 'failed' });
       return files.remove(logName(id));
     }

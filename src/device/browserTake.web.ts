@@ -4,6 +4,7 @@ import { appendBlob, putBlob } from './fileDatabase.web';
 /** Each piece starts on a key frame and is stored at once, so a reload loses one or two and the rest plays and seeks. */
 const PIECE_MS = 500;
 const BITS_PER_S = 4_000_000;
+const NOTHING: TakeResult = { name: null, full: false };
 
 /** MP4 comes first, because a WebM written in pieces has no duration. */
 const typesFor = (sound: boolean) => [
@@ -14,9 +15,15 @@ const typesFor = (sound: boolean) => [
 
 export function startBrowserTake(video: MediaStreamTrack, sound: boolean, options: TakeOptions): Take {
   let recorder: MediaRecorder | undefined;
-  const stop = () => recorder?.stop();
+  let stopped = false;
+  function stop() {
+    stopped = true;
+    recorder?.stop();
+  }
 
   async function record(audio: MediaStreamTrack[]): Promise<TakeResult> {
+    // The microphone may answer only after the recording has been given up.
+    if (stopped) return NOTHING;
     const mimeType = typesFor(audio.length > 0).find((type) => MediaRecorder.isTypeSupported(type))!;
     const [type] = mimeType.split(';');
     const name = `${options.stem}.${type.split('/')[1]}`;
@@ -57,7 +64,7 @@ export function startBrowserTake(video: MediaStreamTrack, sound: boolean, option
     const microphone = sound ? await navigator.mediaDevices.getUserMedia({ audio: true }).catch(() => null) : null;
     const audio = microphone?.getTracks() ?? [];
     return record(audio)
-      .catch(() => ({ name: null, full: false }))
+      .catch(() => NOTHING)
       .finally(() => audio.forEach((track) => track.stop()));
   }
 

@@ -27,7 +27,7 @@ export interface TakeResult {
 
 /** One video in the making. */
 export interface Take {
-  /** Has no effect before `onBegan`. */
+  /** A phone ignores it before `onBegan`. */
   stop(): void;
   /** Settles however it ends. Rejects if a video was made but could not be moved among the private files. */
   ended: Promise<TakeResult>;
