@@ -47,6 +47,7 @@ export function LearnScreen(): ReactNode {
             {TOOLS.map(({ id, Picture }) => (
               <View key={id} style={wide ? styles.half : styles.whole}>
                 <Row
+                  prominent
                   label={t(`${id}.name`)}
                   leading={<Picture />}
                   onPress={() => navigator.navigate('guide', { tool: id })}

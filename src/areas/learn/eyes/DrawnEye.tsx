@@ -6,7 +6,7 @@ import { DEGREE } from '@/optics/angles';
 
 import { type Eye, type Pose, REACH_DEG } from '../model/pose';
 import { litEye } from '../model/pupil';
-import { RELIEF } from './surround';
+import { BROW, RELIEF } from './surround';
 import {
   COLLARETTE,
   collaretteRadiusMm,
@@ -104,6 +104,7 @@ export function DrawnEye({ eye, pose, pxPerMm, left, top }: Props): ReactNode {
       <Layer part={LOWERED_LASHES} pxPerMm={pxPerMm} style={[corners, loweredLashes]} />
       <Layer part={CREASE} pxPerMm={pxPerMm} style={[corners, crease]} />
       <Layer part={RELIEF} pxPerMm={pxPerMm} />
+      <Layer part={BROW} pxPerMm={pxPerMm} />
     </View>
   );
 }

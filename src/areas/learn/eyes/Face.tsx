@@ -13,9 +13,6 @@ import { BEAM, FACE_MM, GLOOM, NOSE, TORCH } from './surround';
 
 export const FACE_ASPECT = FACE_MM.width / (FACE_MM.above + FACE_MM.below);
 
-/** The beam has no detail, so it is painted small and enlarged. */
-const BEAM_PX_PER_MM = 2;
-
 export interface FaceProps {
   pose: SharedValue<Pose>;
   widthPx: number;
@@ -34,7 +31,7 @@ function Torchlight({ pose, widthPx }: FaceProps): ReactNode {
   const gloom = useAnimatedStyle(() => ({ opacity: on.get() === false ? 1 : 0 }));
   const beam = useAnimatedStyle(() => ({
     opacity: on.get() && held.get() ? 1 : 0,
-    transform: [{ translateX: xPx.get() }, { scale: pxPerMm / BEAM_PX_PER_MM }],
+    transform: [{ translateX: xPx.get() }],
   }));
   const torch = useAnimatedStyle(() => ({
     opacity: held.get() ? 1 : 0,
@@ -43,7 +40,7 @@ function Torchlight({ pose, widthPx }: FaceProps): ReactNode {
   const middle = { left: Math.round(widthPx / 2), top: Math.round(FACE_MM.above * pxPerMm) };
   return (
     <>
-      <Layer part={BEAM} pxPerMm={BEAM_PX_PER_MM} style={[middle, beam]} />
+      <Layer part={BEAM} pxPerMm={pxPerMm} style={[middle, beam]} />
       <Layer part={TORCH} pxPerMm={pxPerMm} style={[middle, torch]} />
       <Animated.View style={[StyleSheet.absoluteFill, styles.gloom, gloom]} />
     </>

@@ -7,6 +7,8 @@ import { Painting } from '@/device/Painting';
 
 import { drawPart, type Part } from './part';
 
+const SOFT_PX_PER_MM = 1.5;
+
 interface Props {
   part: Part;
   pxPerMm: number;
@@ -17,11 +19,14 @@ interface Props {
 
 /** A part, painted once, with its origin at the corner of the view that holds it. */
 export function Layer({ part, pxPerMm, style, children }: Props): ReactNode {
-  const { drawing, left, top } = drawPart(part, pxPerMm);
+  const paintedPxPerMm = part.soft ? SOFT_PX_PER_MM : pxPerMm;
+  const { drawing, left, top } = drawPart(part, paintedPxPerMm);
   return (
     <Animated.View style={[styles.origin, MOVING, style]}>
-      <View style={{ position: 'absolute', left, top, width: drawing.widthPx, height: drawing.heightPx }}>
-        <Painting drawing={drawing} />
+      <View style={[styles.origin, part.soft && { transform: [{ scale: pxPerMm / paintedPxPerMm }] }]}>
+        <View style={{ position: 'absolute', left, top, width: drawing.widthPx, height: drawing.heightPx }}>
+          <Painting drawing={drawing} />
+        </View>
       </View>
       {children}
     </Animated.View>

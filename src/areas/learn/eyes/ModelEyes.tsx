@@ -9,8 +9,6 @@ import { Text } from '@/ui/Text';
 import { EYES, type Pose } from '../model/pose';
 import { Face, type FaceProps } from './Face';
 
-export { FACE_ASPECT } from './Face';
-
 /** The pair, with each eye named under it. */
 export function ModelEyes({ pose, widthPx }: FaceProps): ReactNode {
   const { t } = useTranslation();

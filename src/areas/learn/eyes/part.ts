@@ -25,6 +25,8 @@ export interface Brush {
 export interface Part {
   name: string;
   box: [left: number, top: number, right: number, bottom: number];
+  /** It has no detail, so it is painted small and enlarged, which is far quicker. */
+  soft?: boolean;
   paint(brush: Brush): void;
 }
 

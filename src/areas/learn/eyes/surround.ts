@@ -5,11 +5,12 @@ export const FACE_MM = { width: 104, above: 24, below: 19, betweenPupils: 62 };
 
 const HALF = FACE_MM.betweenPupils / 2;
 
-/** Brow, socket and cheek, as shading over the skin of half a face. Its origin is the pupil, with the nose to the right. */
+/** Socket and cheek, as shading over the skin of half a face. Its origin is the pupil, with the nose to the right. */
 export const RELIEF: Part = {
   name: 'relief',
   box: [HALF - FACE_MM.width / 2 - 1, -FACE_MM.above - 1, HALF, FACE_MM.below + 1],
-  paint({ fill, glow, along, random }) {
+  soft: true,
+  paint({ glow }) {
     glow(17, -4, 9, 13, '#7E483259');
     glow(21.5, 12, 5.5, 17, '#8A503838');
     glow(3, -12, 20, 5, '#8A503833');
@@ -17,7 +18,14 @@ export const RELIEF: Part = {
     glow(9, 10, 12, 4.5, '#8A504424');
     glow(-5, 20, 17, 8, '#FFE0CC59');
     glow(-9, -13, 9, 2.8, '#FFE8D440');
+  },
+};
 
+/** Its origin is the pupil too. */
+export const BROW: Part = {
+  name: 'brow',
+  box: [-22, -FACE_MM.above, 20, -12],
+  paint({ fill, along, random }) {
     const brow = 'M17-16.2C9-18.2-2-20.2-9-19.7C-13-19.3-17-17.5-19.8-14.8';
     fill('M17-14.8C7-16.8-8-20-18.5-15.5C-12-21.8 0-21.6 16.5-18.3Z', '#4A2E1E80', 0.7);
     for (const colour of ['#5A3A2499', '#2E1C12A6']) {
@@ -42,6 +50,7 @@ export const RELIEF: Part = {
 export const NOSE: Part = {
   name: 'nose',
   box: [-7, -21, 7, FACE_MM.below + 1],
+  soft: true,
   paint: ({ glow }) => glow(0, 6, 6.5, 26, '#FFEBD873'),
 };
 
@@ -51,6 +60,7 @@ export const GLOOM = '#140A0A61';
 export const BEAM: Part = {
   name: 'beam',
   box: [-FACE_MM.width, -FACE_MM.above - 2, FACE_MM.width, FACE_MM.below + 2],
+  soft: true,
   paint({ canvas, rings }) {
     canvas.drawPaint(
       rings([
