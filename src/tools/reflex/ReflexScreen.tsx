@@ -69,7 +69,7 @@ export function ReflexScreen(): ReactNode {
 
   /** The controls describe the sequence that is playing, so touching them ends it. */
   function stopped(action: () => void) {
-    if (running) stop();
+    if (programme?.kind !== 'steady') stop();
     action();
   }
   function run() {
@@ -95,7 +95,6 @@ export function ReflexScreen(): ReactNode {
   );
   const footer = (
     <>
-      <Timeline phases={programme?.phases ?? planned} clock={programme?.clock} />
       {!largeText && safety}
       {main}
     </>
@@ -128,6 +127,7 @@ export function ReflexScreen(): ReactNode {
         <View aria-hidden={flashing} style={styles.fill}>
           <Panes
             picture={<Viewfinder {...{ access, recorder, lamp, light }} type={preset.type} />}
+            caption={!flashing && <Timeline phases={programme?.phases ?? planned} clock={programme?.clock} />}
             footer={!flashing && footer}
           >
             {!flashing && controls}

@@ -7,6 +7,7 @@ import { formatIn } from '@/i18n/units';
 import { Control } from '@/stimulus/setUp/Control';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
+import { useLayout } from '@/ui/useLayout';
 
 import { type ReflexPreset, reflexRules } from './preset';
 import { MS_AS_SECONDS } from './SettingsDialog';
@@ -20,6 +21,7 @@ interface Props {
 /** The four sequences, and one line that states the chosen one's settings and opens them. */
 export function SequencePicker({ preset, change, onAdjust }: Props): ReactNode {
   const { t } = useTranslation();
+  const { wide } = useLayout();
   const { type, onMs, offMs, cycles, eye } = preset;
   const timing = t('reflex.timing', {
     on: formatIn(MS_AS_SECONDS, onMs),
@@ -29,7 +31,7 @@ export function SequencePicker({ preset, change, onAdjust }: Props): ReactNode {
   const oneSided = type === 'direct' || type === 'consensual';
   return (
     <>
-      <Control form={{ rules: reflexRules, preset, change }} name="type" hideLabel />
+      <Control form={{ rules: reflexRules, preset, change }} name="type" hideLabel columns={wide ? undefined : 2} />
       <Row
         label={t('reflex.settings')}
         detail={oneSided ? `${timing} · ${t(`reflex.lit.${eye}`)}` : timing}

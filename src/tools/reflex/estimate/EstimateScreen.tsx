@@ -33,7 +33,7 @@ function Reading({ fit: { fitted, result } }: { fit: Fit }): ReactNode {
       : [t('estimate.fit'), t('estimate.fitHint')];
   return (
     // The height is kept for the longest words, or the picture would jump under a finger as they change.
-    <View style={[styles.reading, { minHeight: 76 * textScale }]}>
+    <View style={[styles.reading, { minHeight: 72 * textScale }]}>
       <Text aria-live="polite" variant="heading" centred style={styles.digits}>
         {title}
       </Text>
@@ -61,6 +61,7 @@ function Editor({ frozen: { frame, recorder } }: { frozen: Frozen }): ReactNode 
             {size && <FrameView frame={frame} fit={fit} size={size} />}
           </Direction>
         }
+        caption={<Reading fit={fit} />}
         footer={
           <>
             {recordingId && <Attach recordingId={recordingId} result={fit.result} />}
@@ -68,7 +69,6 @@ function Editor({ frozen: { frame, recorder } }: { frozen: Frozen }): ReactNode 
           </>
         }
       >
-        <Reading fit={fit} />
         <FitControls fit={fit} extent={frame} />
       </Panes>
     </Screen>

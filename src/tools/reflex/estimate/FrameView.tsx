@@ -28,10 +28,10 @@ export function FrameView({ frame, fit, size }: { frame: FrozenFrame; fit: Fit; 
   useEffect(() => view.set(withTiming(fit.view, { duration: 200 })), [view, fit.view]);
   useLayoutEffect(() => {
     // A circle under a finger is ahead of the state.
-    const held = holds.get() > 0 ? fit.part : null;
+    const held = fit.held || holds.get() > 0 ? fit.part : null;
     if (held !== 'iris') iris.set(fit.iris);
     if (held !== 'pupil' && fit.pupil) pupil.set(fit.pupil);
-  }, [fit.part, fit.iris, fit.pupil, holds, iris, pupil]);
+  }, [fit.held, fit.part, fit.iris, fit.pupil, holds, iris, pupil]);
 
   const gesture = useCircleGestures({
     ...{ view, holds, size },
@@ -62,7 +62,7 @@ export function FrameView({ frame, fit, size }: { frame: FrozenFrame; fit: Fit; 
       <View accessible role="img" aria-label={t('estimate.frame')} collapsable={false} style={[styles.fill, DRAGGABLE]}>
         <View style={styles.centre}>
           <Animated.View style={[styles.picture, box, MOVING, enlarged]}>{picture}</Animated.View>
-          <Ring testID="iris" {...ring} circle={iris} share={fit.iris.r / fit.view.r} colour={colours.ink} />
+          <Ring testID="iris" {...ring} circle={iris} share={fit.iris.r / fit.view.r} colour={colours.ink} dashed />
           {fit.pupil && (
             <Ring testID="pupil" {...ring} circle={pupil} share={fit.pupil.r / fit.view.r} colour={colours.accent} />
           )}

@@ -1,3 +1,4 @@
+import { Skia } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
@@ -10,19 +11,23 @@ import { clamp } from '@/optics/geometry';
 import type { Circle } from '../detector/detectPupil';
 
 const LINE_PX = 2;
+const DASHES = 24;
 /** A ring is painted at radii this far apart and scaled between them, so a pinch seldom repaints it. */
 const SIZE_STEP = 1.3;
 
-function ringDrawing(radiusPx: number, colour: string): Drawing {
+function ringDrawing(radiusPx: number, colour: string, dashed: boolean): Drawing {
   const halfPx = Math.ceil(radiusPx) + 2 * LINE_PX;
   return {
-    key: `${radiusPx} ${colour}`,
+    key: `${radiusPx} ${colour} ${dashed}`,
     widthPx: 2 * halfPx,
     heightPx: 2 * halfPx,
     paint(canvas, pens) {
+      const dashPx = (Math.PI * radiusPx) / DASHES;
       // The dark edge keeps it visible on the white of the eye.
-      canvas.drawCircle(halfPx, halfPx, radiusPx, pens.stroke('#00000066', 2 * LINE_PX));
-      canvas.drawCircle(halfPx, halfPx, radiusPx, pens.stroke(colour, LINE_PX));
+      for (const pen of [pens.stroke('#00000099', 2 * LINE_PX), pens.stroke(colour, LINE_PX)]) {
+        if (dashed) pen.setPathEffect(pens.keep(Skia.PathEffect.MakeDash([dashPx, dashPx])));
+        canvas.drawCircle(halfPx, halfPx, radiusPx, pen);
+      }
     },
   };
 }
@@ -36,12 +41,14 @@ interface Props {
   /** The circle's radius as a share of the view's, roughly. */
   share: number;
   colour: string;
+  /** Lets the edge that it is being fitted to show through. */
+  dashed?: boolean;
 }
 
 /** A circle of the picture, drawn over it. Its parent is a point at the centre of the view. */
-export function Ring({ testID, circle, view, viewPx, share, colour }: Props): ReactNode {
+export function Ring({ testID, circle, view, viewPx, share, colour, dashed = false }: Props): ReactNode {
   const paintedPx = SIZE_STEP ** Math.round(Math.log(clamp(share, 0.02, 1) * viewPx) / Math.log(SIZE_STEP));
-  const drawing = ringDrawing(paintedPx, colour);
+  const drawing = ringDrawing(paintedPx, colour, dashed);
   const moved = useAnimatedStyle(() => {
     const { cx, cy, r } = circle.get();
     const seen = view.get();

@@ -13,7 +13,7 @@ const SHARE = { least: 0.45, framed: 0.62, most: 0.8 };
 
 export function maxDiameterPx({ width, height }: Extent): number {
   'worklet';
-  return Math.max(width, height);
+  return Math.min(width, height);
 }
 
 /** Keeps a circle's centre on the picture, and its size within reason. */

@@ -23,9 +23,11 @@ export interface Fit {
   /** The user has moved a circle. Until then the iris circle is a guess, and gives no figure. */
   fitted: boolean;
   byHand: boolean;
+  /** A gesture had hold of the chosen circle when it last moved. */
+  held: boolean;
   result: Result | null;
-  /** Moves the chosen circle. The view stays still for as long as it is `held`. */
-  move(circle: Circle, held?: boolean): void;
+  /** Moves the chosen circle. The view stays still for as long as a gesture is `holding` it. */
+  move(circle: Circle, holding?: boolean): void;
   /** Drops the correction by hand. */
   propose(): void;
 }
@@ -37,6 +39,7 @@ export function useFit(picture: Picture): Fit {
   const [guess] = useState({ ...view, r: Math.round(view.r / 3) });
   const [placed, setPlaced] = useState<Circle | null>(null);
   const [corrected, setCorrected] = useState<Circle | null>(null);
+  const [held, setHeld] = useState(false);
   const iris = placed ?? guess;
 
   // The circle moves first. Detection catches up with its latest place and skips those between.
@@ -51,14 +54,15 @@ export function useFit(picture: Picture): Fit {
   const result = pupil && mm !== null ? { iris: ruler, pupil, mm } : null;
   const toCorrect = useMemo(() => ({ ...iris, r: iris.r / 3 }), [iris]);
 
-  function move(circle: Circle, held = false) {
+  function move(circle: Circle, holding = false) {
     const moved = onPicture(circle, picture);
     (part === 'iris' ? setPlaced : setCorrected)(moved);
-    if (!held) setView(viewFor(part === 'iris' ? moved : iris, view));
+    setHeld(holding);
+    if (!holding) setView(viewFor(part === 'iris' ? moved : iris, view));
   }
 
   return {
-    ...{ part, choose, iris, view, result, move },
+    ...{ part, choose, iris, view, held, result, move },
     pupil: corrected ?? result?.pupil ?? (part === 'pupil' ? toCorrect : null),
     fitted: placed !== null || corrected !== null,
     byHand: corrected !== null,

@@ -23,9 +23,8 @@ export interface Lamp {
 
 export function useLamp(recorder: Recorder, access: Permission | 'asking'): Lamp {
   const chosen = sourceStore.use((state) => state.source);
-  const { camera, phase, trouble } = recorder.use();
-  const screenOnly =
-    access === 'denied' || access === 'unavailable' || trouble === 'unavailable' || camera?.hasTorch === false;
+  const { camera, phase, cameraFailed } = recorder.use();
+  const screenOnly = access === 'denied' || access === 'unavailable' || cameraFailed || camera?.hasTorch === false;
   const source = screenOnly ? 'screen' : chosen;
   const settled = phase === 'idle' || phase === 'recording';
   return { source, screenOnly, ready: settled && (source === 'screen' || camera !== null) };

@@ -48,10 +48,9 @@ export function useLight(log: StageLog, field: Field, onFinished?: () => void): 
   const halt = useRef<(() => void) | null>(null);
 
   function stop() {
-    if (!halt.current) return;
-    halt.current();
+    if (halt.current) speaker.hush();
+    halt.current?.();
     setState(IDLE);
-    speaker.hush();
   }
 
   function play(programme: Programme, switches: Switch[]) {
@@ -90,7 +89,6 @@ export function useLight(log: StageLog, field: Field, onFinished?: () => void): 
 
   function shine(seconds: number) {
     stop();
-    setState(IDLE);
     const phase = { atS: 0, endS: seconds, on: true, eye: 'both' as const, cue: null };
     play({ kind: 'steady', phases: [phase], clock: createClock() }, [
       phase,
