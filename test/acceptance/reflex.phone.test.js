@@ -1,0 +1,344 @@
+import { act } from '@testing-library/react-native';
+import { backlight } from 'expo-brightness';
+import { camera } from 'expo-camera';
+import { disk } from 'expo-file-system';
+import { isKeptAwake } from 'expo-keep-awake';
+import { engine } from 'expo-speech';
+import fc from 'fast-check';
+import { AppState, Linking, StyleSheet } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
+
+import { readRecordingLog, recordings } from '@/storage/recordings';
+
+import { SEEDED } from '../arbitraries';
+import { eyeStill } from '../eyeStill';
+import { ACCEPTED, launch, press, screen, setAppState, store, stored, type, wait } from '../phone';
+import { pixelsOf } from '../phonePixels';
+import { missingWorklets } from '../worklets';
+
+const BLINKS = 'reflex?type=lightDark&onMs=1000&offMs=1000&cycles=3';
+const FOUND = '≈ 4.1 mm, educational estimate';
+const NOT_FOUND = 'Outline not found, adjust the circle';
+
+const isLit = () => camera.torch.at(-1)?.on ?? false;
+const flashColour = () => StyleSheet.flatten(screen.getByTestId('flash').props.style).backgroundColor;
+const switchesSince = (startMs) => camera.torch.map(({ on, atMs }) => [atMs - startMs, on]);
+
+async function open(link = 'reflex') {
+  await launch({ settings: ACCEPTED, link });
+  await wait(200);
+}
+
+/** React renders at the end of each wait, so time passes in slices. */
+async function pass(ms, sliceMs = 500) {
+  for (let left = ms; left > 0; left -= sliceMs) await wait(Math.min(left, sliceMs));
+}
+
+describe('light', () => {
+  test('check 7, reflex without camera: it explains, offers the settings, and flashes the screen instead', async () => {
+    camera.permission.camera = 'denied';
+    Linking.openSettings = jest.fn(async () => {});
+    await open(BLINKS);
+    expect(screen.getByText('The camera is not allowed')).toBeOnTheScreen();
+    await press(/settings/i);
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+
+    await press('Run');
+    expect(screen.getByText('Turn the screen to the person. It lights both eyes.')).toBeOnTheScreen();
+    const colours = [flashColour()];
+    await wait(2500);
+    for (let phase = 0; phase < 6; phase++) {
+      await wait(1000);
+      colours.push(flashColour());
+    }
+    expect(colours).toEqual(['#000000', ...Array(3).fill(['#FFFFFF', '#000000']).flat()]);
+    expect(backlight.level()).toBe(1);
+
+    await wait(500);
+    expect(screen.queryByTestId('flash')).toBeNull();
+    expect(backlight).toMatchObject({ system: 0.3, override: null });
+  });
+
+  test('check 8, light/dark sequence: the torch toggles six times after the countdown', async () => {
+    await open();
+    await press('Light/dark', 'radio');
+    await press('Timing and light');
+    await type('On time', '1');
+    await type('Off time', '1');
+    await type('Cycles', '3');
+    await press('Done');
+
+    const startMs = performance.now();
+    await press('Run');
+    for (let second = 0; second < 9; second++) {
+      expect(screen.getByText(engine.spoken.at(-1).text)).toBeOnTheScreen();
+      expect(isKeptAwake()).toBe(true);
+      await pass(1000, 100);
+    }
+    await pass(5000);
+
+    expect(switchesSince(startMs)).toEqual([3000, 4000, 5000, 6000, 7000, 8000].map((ms, i) => [ms, i % 2 === 0]));
+    expect(engine.spoken.map(({ text }) => text).join(', ')).toBe(
+      `3, 2, 1, ${'Light on, Light off, '.repeat(3)}Finished`,
+    );
+    expect(isKeptAwake()).toBe(false);
+  });
+
+  test('over the longest sequence each switch is within a frame, though each cue blocks for 400 ms', async () => {
+    await open('reflex?type=consensual&eye=both&onMs=1500&offMs=10000&cycles=10');
+    const said = jest.spyOn(engine.spoken, 'push').mockImplementation(() => jest.advanceTimersByTime(400));
+    const deadlines = Array.from({ length: 20 }, (_, i) => [3000 + 11_500 * i, 4500 + 11_500 * i]).flat();
+
+    const startMs = performance.now();
+    await press('Run');
+    for (const atMs of [1000, 2000, ...deadlines]) {
+      await wait(startMs + atMs - 17 - performance.now());
+      await wait(17);
+    }
+
+    expect(switchesSince(startMs)).toEqual(deadlines.map((ms, i) => [ms, i % 2 === 0]));
+    expect(said).toHaveBeenCalledTimes(43);
+    const [{ translateX }] = getAnimatedStyle(screen.getByTestId('playhead')).transform;
+    expect(translateX / 390).toBeCloseTo(220.4 / 230, 3);
+  });
+
+  test('the steady light ends by itself after 30 s, and before a countdown', async () => {
+    await open();
+    const startMs = performance.now();
+    await press('Steady light');
+    await pass(31_000, 1000);
+    await press('Steady light');
+    await wait(1000);
+    await press('Run');
+    await wait(2900);
+    expect(switchesSince(startMs)).toEqual([0, 30_000, 31_000, 32_000].map((ms, i) => [ms, i % 2 === 0]));
+  });
+
+  test('Test light tries the chosen light, and the choice is kept', async () => {
+    await open();
+    await press('Timing and light');
+    await press('Test light');
+    await wait(1000);
+    await press('Screen', 'radio');
+    await press('Test light');
+    expect(flashColour()).toBe('#FFFFFF');
+    await wait(1000);
+    expect(screen.getByRole('radio', { name: 'Screen' })).toBeChecked();
+    expect(camera.torch.map(({ on }) => on)).toEqual([true, false]);
+    expect(stored('reflexLight')).toEqual({ source: 'screen' });
+  });
+
+  test('a camera that fails to open leaves the screen as the light', async () => {
+    camera.fault = 'mount';
+    await open();
+    await press('Run');
+    await wait(3000);
+    expect(flashColour()).toBe('#FFFFFF');
+  });
+
+  test('the torch is off after every exit, and stays off until it is asked for again', async () => {
+    const pressIfThere = async (name) => {
+      const there =
+        AppState.currentState === 'active' && screen.queryByRole('button', { name, disabled: false }) !== null;
+      if (there) await press(name);
+      return there;
+    };
+    // Each resolves to whether it took place.
+    const starts = { run: () => pressIfThere('Run'), steady: () => pressIfThere('Steady light') };
+    const exits = {
+      stop: async () => (await pressIfThere('Stop')) || pressIfThere('Light off'),
+      record: () => pressIfThere(/^(Record|Stop recording)$/),
+      background: () => setAppState('background').then(() => true),
+      leave: () => pressIfThere('Back'),
+      guide: () => pressIfThere('How to do it'),
+    };
+    async function comeBack() {
+      await setAppState('active');
+      await pressIfThere('Skip');
+      if (!screen.queryByRole('button', { name: 'Timing and light' })) {
+        if (!(await pressIfThere('Pupil Reflex'))) await pressIfThere('Back');
+      }
+      await wait(200);
+    }
+
+    const exitsWhileLit = new Set();
+    const pause = fc.constantFrom(0, 50, 600, 3100, 3100);
+    const round = fc.tuple(
+      fc.constantFrom('run', 'steady', 'record'),
+      pause,
+      fc.constantFrom(...Object.keys(exits), 'run'),
+      pause,
+      fc.constantFrom('back', 'back', 'back', 'background'),
+      pause,
+    );
+    const property = fc.asyncProperty(fc.array(round, { minLength: 3, maxLength: 5 }), async (rounds) => {
+      await open('reflex?type=alternating');
+      let darkSince = camera.torch.length;
+      try {
+        for (const step of [...rounds.flat(), 'background', 'back', 5000]) {
+          const wasLit = isLit();
+          if (typeof step === 'number') await pass(step, 1000);
+          else if (step === 'back') await comeBack();
+          else if (await starts[step]?.()) darkSince = null;
+          else if (await exits[step]?.()) {
+            if (wasLit) exitsWhileLit.add(step);
+            darkSince ??= camera.torch.length;
+          }
+          if (darkSince !== null) expect([step, isLit(), camera.torch.length]).toEqual([step, false, darkSince]);
+        }
+      } finally {
+        await screen.unmount();
+        await pass(2000);
+      }
+    });
+    await fc.assert(property, { ...SEEDED, numRuns: 12, endOnFailure: true });
+    expect([...exitsWhileLit].sort()).toEqual(Object.keys(exits).sort());
+  });
+
+  test("a lesson's step is dark while paused, and after it is left", async () => {
+    const step = { id: 's', tool: 'reflex', preset: { type: 'alternating' }, durationS: null, instruction: '' };
+    const createdAt = ACCEPTED.disclaimerAcceptedAt;
+    store('lesson/l', { id: 'l', createdAt, name: 'Swing', language: 'en', steps: [step] });
+    await open('learn');
+    await press(/^Swing$/);
+    await press('Start');
+    await press('Begin now');
+    await pass(4500);
+    expect(isLit()).toBe(true);
+    await press('Pause');
+    await pass(5000);
+    expect(isLit()).toBe(false);
+    await press('Resume');
+    await pass(3500);
+    await press('Exit');
+    await pass(5000);
+    expect(camera.torch.map(({ on }) => on)).toEqual([true, false, true, false]);
+  });
+});
+
+describe('estimate', () => {
+  const move = (testId, events) => act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+
+  /** Jest lays the picture out at 390 × 644, and at first it shows the frame's shorter side. */
+  async function tapOn({ cx, cy }, { width, height }) {
+    const scale = 390 / Math.min(width, height);
+    const at = { x: 195 + (cx - width / 2) * scale, y: 322 + (cy - height / 2) * scale };
+    await move('circle-tap', [at, at]);
+    await wait(0);
+  }
+
+  async function freeze(eye) {
+    const drawn = { width: 600, height: 800, iris: { cx: 300, cy: 400, r: 100 }, pupilMm: 11.7 * 0.35, ...eye };
+    camera.still = eyeStill({ glints: [{ x: 0.15, y: -0.1, r: 0.06 }], ...drawn });
+    await press('Estimate');
+    await press('Iris', 'radio');
+    await tapOn(drawn.iris, drawn);
+  }
+
+  test.each([
+    ['an upright still', {}, '200'],
+    ['a still stored on its side', { onItsSide: true, iris: { cx: 220, cy: 250, r: 100 } }, '200'],
+    ['a 12 MP still', { width: 3000, height: 4000, iris: { cx: 1700, cy: 1800, r: 100 } }, '102.4'],
+  ])('check 9, pupil estimate: a 70 px pupil in a 200 px iris reads 4.1 mm, from %s', async (_, eye, diameter) => {
+    await open();
+    await press('Steady light');
+    await freeze(eye);
+    await type('Diameter', diameter);
+    await wait(300);
+
+    expect(screen.getByText(FOUND)).toBeOnTheScreen();
+    expect(isLit()).toBe(false);
+    expect(disk.paths('')).toEqual([]);
+
+    // The outline that Skia drew, as it is shown, against the iris circle.
+    const [iris, pupil] = ['iris', 'pupil'].map((id) => {
+      const ring = screen.getByTestId(id);
+      const { width } = StyleSheet.flatten(ring.props.style);
+      const { data } = pixelsOf(ring, width, width);
+      const radii = [];
+      for (let i = 0; i < width * width; i++) {
+        if (data[4 * i] > 200)
+          radii.push(Math.hypot((i % width) + 0.5 - width / 2, Math.floor(i / width) + 0.5 - width / 2));
+      }
+      return (radii.reduce((a, b) => a + b) / radii.length) * getAnimatedStyle(ring).transform[2].scale;
+    });
+    expect(pupil / iris).toBeCloseTo(0.35, 2);
+    expect(iris).toBeGreaterThan(85);
+  });
+
+  test('the result follows a pinch and a drag, on the UI thread', async () => {
+    await open();
+    await freeze();
+    await wait(300);
+    await move('circle-pinch', [{ scale: 1 }, { scale: 1 }, { scale: 1.1 }]);
+    await wait(300);
+    expect(screen.getByText('≈ 3.7 mm, educational estimate')).toBeOnTheScreen();
+    await move('circle-drag', [{ translationY: 0 }, { translationY: 0 }, { translationY: 320 }]);
+    await wait(300);
+    expect(screen.getByText(NOT_FOUND)).toBeOnTheScreen();
+
+    const callbacks = ['circle-drag', 'circle-pinch', 'circle-tap'].flatMap((id) =>
+      Object.entries(getByGestureTestId(id).config).filter(([name, value]) => /^on/.test(name) && value),
+    );
+    expect(callbacks).toHaveLength(7);
+    expect(callbacks.flatMap(([name, callback]) => missingWorklets(callback, name))).toEqual([]);
+  });
+
+  test('a closed eye gives no figure; an outline placed by hand does, within 0.1 to 0.8', async () => {
+    await open();
+    await freeze({ lid: 1 });
+    await press('Pupil', 'radio');
+    expect(screen.getByText(NOT_FOUND)).toBeOnTheScreen();
+    for (const [diameter, text] of [
+      ['20', NOT_FOUND],
+      ['160', NOT_FOUND],
+      ['70', FOUND],
+    ]) {
+      await type('Diameter', diameter);
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+    await press('Larger');
+    expect(screen.getByText('≈ 4.2 mm, educational estimate')).toBeOnTheScreen();
+    await press('Undo my correction');
+    expect(screen.getByText(NOT_FOUND)).toBeOnTheScreen();
+  });
+
+  test('a still that cannot be read says so, and is deleted', async () => {
+    await open();
+    await press('Estimate');
+    expect(screen.getByText('The frame could not be frozen. Try again.')).toBeOnTheScreen();
+    expect(disk.paths('')).toEqual([]);
+  });
+
+  test("a recording keeps the light's phases, and an estimate only once it is attached", async () => {
+    await open(BLINKS);
+    await press('Record');
+    await pass(1500);
+    expect(screen.getByRole('button', { name: 'Estimate' })).toBeDisabled();
+    expect(screen.getByText(/Stop recording to use Estimate/)).toBeOnTheScreen();
+    await press('Run');
+    await pass(10_000);
+    await press('Stop recording');
+    await pass(1000);
+    await press('Skip');
+    await freeze();
+    await recordings.load();
+    const [{ id, estimate }] = recordings.use.getState().items;
+    expect(estimate).toBeNull();
+
+    await press('Attach to recording');
+    expect(screen.getByRole('button', { name: 'Attached' })).toBeDisabled();
+    const attached = stored(`recording/${id}`).estimate;
+    expect(attached).toMatchObject({ recordingId: id, irisPx: 200, assumedIrisMm: 11.7 });
+    expect(attached.pupilPx).toBeCloseTo(70, 0);
+    for (const { x, y } of attached.outline) expect(Math.abs(Math.hypot(x - 300, y - 400) - 35)).toBeLessThan(1);
+
+    const { events } = await readRecordingLog(id);
+    expect(events.flatMap(({ type, atS }) => (type === 'cue' ? [] : `${type} ${atS}`))).toEqual([
+      'start -3',
+      ...[0, 1, 2, 3, 4, 5].map((atS) => `light ${atS}`),
+      'end 6',
+    ]);
+  });
+});
