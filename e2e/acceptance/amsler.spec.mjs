@@ -111,6 +111,19 @@ test.describe('on a phone', () => {
     expect(name).toMatch(/^amsler-comparison-[\d-]+\.png$/);
     expect([48, 1296].map((x) => markedCells(picture, { x, y: 48, side: 1200 }))).toEqual([FIRST.cells, SECOND.cells]);
 
+    // A pinch on one enlarges both: their marks leave their places.
+    const { x, y, width } = await panes(page).first().boundingBox();
+    const session = await page.context().newCDPSession(page);
+    for (const gap of [15, 25, 35, 45, 60, 75]) {
+      const touchPoints = [-1, 1].map((side, id) => ({ id, x: x + width / 2 + side * gap, y: y + width / 2 }));
+      await session.send('Input.dispatchTouchEvent', { type: gap === 15 ? 'touchStart' : 'touchMove', touchPoints });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect(button(page, 'Zoom out')).toBeEnabled();
+    expect(await cellsOf(panes(page).first())).not.toContain('distorted 3.5,1.5');
+    expect(await cellsOf(panes(page).last())).not.toContain('distorted 2.5,-3.5');
+    while (await button(page, 'Zoom out').isEnabled()) await button(page, 'Zoom out').click();
+
     // Twice the size and moved by five cells each way, both show their upper left quarter.
     for (const step of ['Zoom in', 'Move left', 'Move left', 'Move up', 'Move up']) await button(page, step).click();
     const quarter = async (pane) => {

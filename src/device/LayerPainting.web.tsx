@@ -19,13 +19,19 @@ function boxAround(rects: SkRect[], scale: number, surface: SkSurface): PixelBox
   return width > 0 && height > 0 ? { x, y, width, height } : null;
 }
 
+const meets = ({ x, y, width, height }: SkRect, scale: number, box: PixelBox) =>
+  x * scale < box.x + box.width &&
+  (x + width) * scale > box.x &&
+  y * scale < box.y + box.height &&
+  (y + height) * scale > box.y;
+
 /**
  * Keeps its pixels from one change to the next. A new item is painted alone and only the pixels round it are copied,
  * so it costs the same however many came before.
  */
 export function LayerPainting<T>({ layer }: { layer: Layer<T> }): ReactNode {
   const element = useRef<HTMLCanvasElement>(null);
-  const kept = useRef<{ surface: SkSurface; painted: Set<T> }>(null);
+  const kept = useRef<{ surface: SkSurface; painted: Map<T, SkRect> }>(null);
   const { scale } = useWindowDimensions();
   const width = Math.max(1, Math.ceil(layer.widthPx * scale));
   const height = Math.max(1, Math.ceil(layer.heightPx * scale));
@@ -34,25 +40,28 @@ export function LayerPainting<T>({ layer }: { layer: Layer<T> }): ReactNode {
     const surface = Skia.Surface.Make(width, height)!;
     surface.getCanvas().clear(Skia.Color('transparent'));
     element.current?.getContext('2d')?.clearRect(0, 0, width, height);
-    kept.current = { surface, painted: new Set() };
+    kept.current = { surface, painted: new Map() };
     return () => surface.dispose();
   }, [layer.key, width, height, scale]);
 
   const catchUp = useEffectEvent(() => {
     const { surface, painted } = kept.current!;
-    const wanted = new Set(layer.items);
+    const wanted = new Map(layer.items.map((item) => [item, painted.get(item) ?? layer.boundsOf(item)]));
     const added = layer.items.filter((item) => !painted.has(item));
-    const removed = [...painted].filter((item) => !wanted.has(item));
+    const removed = [...painted.keys()].filter((item) => !wanted.has(item));
     kept.current!.painted = wanted;
-    const box = boxAround([...added, ...removed].map(layer.boundsOf), scale, surface);
+    const boundsOf = (item: T) => wanted.get(item) ?? painted.get(item)!;
+    const box = boxAround([...added, ...removed].map(boundsOf), scale, surface);
     if (!box) return;
+    // What lay under a removed item has to be painted again.
+    const items = removed.length > 0 ? layer.items.filter((item) => meets(boundsOf(item), scale, box)) : added;
 
     const canvas = surface.getCanvas();
     canvas.save();
     canvas.clipRect(Skia.XYWHRect(box.x, box.y, box.width, box.height), ClipOp.Intersect, false);
     if (removed.length > 0) canvas.clear(Skia.Color('transparent'));
     canvas.scale(scale, scale);
-    paintOn(canvas, { paint: (_, pens) => layer.paint(canvas, pens, removed.length > 0 ? layer.items : added) });
+    paintOn(canvas, { paint: (_, pens) => layer.paint(canvas, pens, items) });
     canvas.restore();
 
     const context = element.current!.getContext('2d')!;

@@ -21,6 +21,6 @@ export const encodePng: typeof encodeOnPhone = async (drawing, captions = []) =>
     context.fillText(text, x, y);
   }
 
-  const blob = await new Promise<Blob | null>((resolve) => element.toBlob(resolve));
-  return new Uint8Array(await blob!.arrayBuffer());
+  // `toBlob` waits for the page to be idle, for as long as a second.
+  return Uint8Array.from(atob(element.toDataURL().split(',')[1]), (byte) => byte.charCodeAt(0));
 };

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 
 import { LockOffer } from '@/lock/LockOffer';
 import { presetToLink } from '@/stimulus/presets';
-import { Control } from '@/stimulus/setUp/Control';
 import { usePreset } from '@/stimulus/setUp/usePreset';
 import { useField } from '@/stimulus/useField';
 import { useScale } from '@/storage/calibration';
@@ -22,7 +21,7 @@ import { themedStyles } from '@/ui/theme';
 import { useLayout, useMeasured } from '@/ui/useLayout';
 
 import { layOut } from './chart/layout';
-import { ChartControls } from './ChartControls';
+import { ChartControls, EyeChoice } from './ChartControls';
 import { ChartStatus } from './ChartStatus';
 import { DrawControls } from './draw/DrawControls';
 import { SaveDialog } from './draw/SaveDialog';
@@ -107,7 +106,7 @@ export function AmslerScreen(): ReactNode {
               ))}
             </View>
             {savedEye && <LockOffer />}
-            <Control form={form} name="eye" hideLabel />
+            <EyeChoice form={form} />
             {!drawing && <ChartControls form={form} />}
             {drawing &&
               (withheld ? <WithheldDraft eye={preset.eye} draft={withheld} /> : <DrawControls sketch={sketch} />)}

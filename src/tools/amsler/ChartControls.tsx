@@ -1,15 +1,17 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Control } from '@/stimulus/setUp/Control';
 import { ScaleNote } from '@/stimulus/setUp/ScaleNote';
 import { useScale } from '@/storage/calibration';
+import { Choice } from '@/ui/Choice';
 import type { Glyph } from '@/ui/Icon';
 
-import type { AmslerPreset, Pattern } from './preset';
+import { type AmslerPreset, EYES, type Pattern } from './preset';
 
-export type AmslerForm = ComponentProps<typeof Control<AmslerPreset>>['form'];
+type AmslerForm = ComponentProps<typeof Control<AmslerPreset>>['form'];
 
 /** A chart in miniature, on the 24 × 24 grid of the other icons. */
 function miniature(inside: string, strokeWidth = 1, colour?: string): Glyph {
@@ -35,6 +37,22 @@ const MINIATURES: Record<Pattern, Glyph> = {
   reading: miniature('M2 6h20M2 10h20M2 12h20M2 14h20M2 18h20'),
   fine: miniature('M7 2v20M17 2v20M2 7h20M2 17h20M9.5 7v10M12 7v10M14.5 7v10M7 9.5h10M7 12h10M7 14.5h10'),
 };
+
+/** Left is on the left in every language. */
+export function EyeChoice({ form: { preset, change } }: { form: AmslerForm }): ReactNode {
+  const { t } = useTranslation();
+  const options = EYES.map((value) => ({ value, label: t(`amsler.eye.${value}`) }));
+  return (
+    <Choice
+      ltr
+      hideLabel
+      label={t('amsler.eye.label')}
+      options={options}
+      value={preset.eye}
+      onChange={(eye) => change({ eye })}
+    />
+  );
+}
 
 /** Which chart, and how it is shown. */
 export function ChartControls({ form }: { form: AmslerForm }): ReactNode {

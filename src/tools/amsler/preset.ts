@@ -36,4 +36,5 @@ export const amslerRules = { specs } satisfies PresetRules<AmslerPreset>;
 export const presetStore = createPresetStore<AmslerPreset>('amsler', amslerRules);
 
 export const lookOf = ({ pattern, inverted, vertical }: Look): Look => ({ pattern, inverted, vertical });
+export const EYES: Eye[] = ['L', 'R'];
 export const otherEye = (eye: Eye): Eye => (eye === 'L' ? 'R' : 'L');

@@ -7,7 +7,7 @@ import { decode, encode } from '@/storage/rows';
 
 import { type Part, withPart } from '../chart/layout';
 import { type Stroke, StrokeSchema } from '../chart/strokes';
-import { type Eye, type Look, lookOf } from '../preset';
+import { type Eye, EYES, type Look, lookOf } from '../preset';
 import { SHEET_ENTRIES } from '../saved/charts';
 
 const DraftSchema = v.object({ ...SHEET_ENTRIES, strokes: v.array(StrokeSchema) });
@@ -23,7 +23,6 @@ export interface History {
   earlier: boolean;
 }
 
-const EYES: Eye[] = ['L', 'R'];
 const fresh = (draft: Draft | null): History => ({ draft, undo: [], redo: [], earlier: draft !== null });
 const fileOf = (eye: Eye) => `charts/draft-${eye}.json`;
 

@@ -43,7 +43,6 @@ export function ChartPane({ chart, sidePx, viewing, onChange }: Props): ReactNod
   });
   const pan = usePanGesture({
     disableReanimated: true,
-    enabled: zoom > 1,
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) =>
       move((now) => panned(now, { x: changeX / cellPx, y: changeY / cellPx }, ZOOM_FRAME)),
