@@ -6,6 +6,7 @@ import { ARROWS } from '@/stimulus/arrows';
 import { IconButton } from '@/ui/Button';
 import { Direction } from '@/ui/Direction';
 
+const WAYS = ['L', 'U', 'D', 'R'] as const;
 const STEPS = { L: { x: -1, y: 0 }, U: { x: 0, y: -1 }, D: { x: 0, y: 1 }, R: { x: 1, y: 0 } };
 
 /** Moves something over a chart, in the screen's directions whatever the language. */
@@ -13,7 +14,7 @@ export function ArrowButtons({ onStep, disabled }: { onStep: (step: Point) => vo
   const { t } = useTranslation();
   return (
     <Direction ltr style={{ flexDirection: 'row' }}>
-      {(['L', 'U', 'D', 'R'] as const).map((way) => (
+      {WAYS.map((way) => (
         <IconButton
           key={way}
           glyph={ARROWS[way]}

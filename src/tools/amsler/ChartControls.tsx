@@ -26,6 +26,8 @@ function miniature(inside: string, strokeWidth = 1, colour?: string): Glyph {
   return Miniature as unknown as Glyph;
 }
 
+const TOGGLES = ['vertical', 'inverted', 'whole'] as const;
+
 const GRID = 'M7 2v20M12 2v20M17 2v20M2 7h20M2 12h20M2 17h20';
 
 const MINIATURES: Record<Pattern, Glyph> = {
@@ -57,18 +59,16 @@ export function EyeChoice({ form: { preset, change } }: { form: AmslerForm }): R
 /** Which chart, and how it is shown. */
 export function ChartControls({ form }: { form: AmslerForm }): ReactNode {
   const { projector } = useScale();
-  const toggle = (name: 'vertical' | 'inverted' | 'whole') => (
-    <View style={styles.toggle}>
-      <Control form={form} name={name} />
-    </View>
-  );
+  const applies = { vertical: form.preset.pattern === 'lines', inverted: true, whole: !projector };
   return (
     <>
       <Control form={form} name="pattern" glyphs={MINIATURES} hideLabel />
       <View style={styles.toggles}>
-        {form.preset.pattern === 'lines' && toggle('vertical')}
-        {toggle('inverted')}
-        {!projector && toggle('whole')}
+        {TOGGLES.filter((name) => applies[name]).map((name) => (
+          <View key={name} style={styles.toggle}>
+            <Control form={form} name={name} />
+          </View>
+        ))}
       </View>
       {!projector && <ScaleNote />}
     </>

@@ -5,7 +5,7 @@ import { choiceSpec, type PresetOf, toggleSpec } from '@/stimulus/specs';
 const specs = {
   /** The standard charts, 1 to 7. */
   pattern: choiceSpec(
-    'amsler.chart',
+    'amsler.pattern.label',
     {
       grid: 'amsler.pattern.grid',
       diagonals: 'amsler.pattern.diagonals',

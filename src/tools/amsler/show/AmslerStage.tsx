@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,15 +37,14 @@ export function AmslerStage(): ReactNode {
   const { widthPx, heightPx } = field;
   const safeArea = { widthPx: widthPx - 2 * field.insetXPx, heightPx: heightPx - 2 * field.insetYPx };
   const layout = { ...layOut(safeArea, preset.whole, useScale()), widthPx, heightPx };
-  const { columns, rows } = layout;
 
   const [log] = useState(createStageLog);
   const recorder = useRecording({ tool: 'amsler', facing: 'front', log });
   const caution = useRecordingCaution(recorder);
-  const logStart = useEffectEvent(() =>
-    log.add({ type: 'start', atS: log.nowMs() / 1000, preset: { ...preset, columns, rows }, field, seed: 0 }),
-  );
-  useEffect(() => logStart(), [columns, rows]);
+  useEffect(() => {
+    const atS = log.nowMs() / 1000;
+    log.add(log.events.length === 0 ? { type: 'start', atS, preset, field, seed: 0 } : { type: 'field', atS, field });
+  }, [log, preset, field]);
 
   const { question, step, stop } = useQuestions(preset.eye, log);
   const [held, setHeld] = useState(false);
