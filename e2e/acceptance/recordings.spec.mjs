@@ -35,8 +35,8 @@ test('check 10, recordings: 10 s of the drum as "Case A" is listed, plays, and i
   page,
 }) => {
   await open(page, '/optokinetic?direction=L', { pxPerMm: 5, lockOffered: true });
+  await page.getByRole('switch', { name: 'Record from the start' }).click();
   await button(page, 'Start').click();
-  await button(page, 'Record').click();
   await page.getByLabel(/^Recording, 0:[1-5]\d/).waitFor({ timeout: 60_000 });
   await button(page, 'Stimulus, running').tap();
   await button(page, 'Stop recording').click();

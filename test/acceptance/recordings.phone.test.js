@@ -264,6 +264,18 @@ test('legacy records are imported behind a closing lock, shown as text, exported
   expect(disk.paths('Documents/private/legacy')).toEqual([]);
 });
 
+test('a long legacy text is shown a page at a time, to its last line', async () => {
+  documents.chosen = [{ name: 'long.csv', content: Array.from({ length: 1001 }, (_, n) => `row ${n}`).join('\n') }];
+  await launch({ settings, link: 'recordings?section=legacy' });
+  await press('Import');
+  await press(/^long, /);
+  expect(screen.getByText(/^row 0 .* row 499$/)).toBeOnTheScreen();
+  await press('Next page');
+  await press('Next page');
+  expect(screen.getByText('row 1000')).toBeOnTheScreen();
+  expect(row('Next page')).toBeDisabled();
+});
+
 test('the stored-data sample of format 1 opens whole, and nothing in it is changed', async () => {
   const rows = Object.entries(sample.rows).map(([key, value]) => [key, JSON.stringify(value)]);
   rows.forEach(([key, text]) => AsyncStorage.rows.set(key, text));

@@ -1,53 +1,101 @@
-import { FlashList } from '@shopify/flash-list';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { files } from '@/device/files';
+import { Slider } from '@/device/Slider';
+import { formatNumber } from '@/i18n/numbers';
+import { IconButton } from '@/ui/Button';
 import { Direction } from '@/ui/Direction';
 import { Note } from '@/ui/Note';
 import { Text } from '@/ui/Text';
-import { MARGIN_PX } from '@/ui/theme';
+import { MARGIN_PX, useColours } from '@/ui/theme';
 
 import { Loading } from '../Loading';
-import { textBlocks } from './textBlocks';
+import { textPages } from './textPages';
+
+function Pager({
+  page,
+  count,
+  onChange,
+}: {
+  page: number;
+  count: number;
+  onChange: (page: number) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { ink, edge } = useColours();
+  const place = t('legacy.pageOf', { page: formatNumber(page), total: formatNumber(count) });
+  return (
+    <View style={styles.pager}>
+      <IconButton
+        glyph={ChevronLeft}
+        mirrors
+        label={t('legacy.previousPage')}
+        disabled={page === 1}
+        onPress={() => onChange(page - 1)}
+      />
+      <View style={styles.fill}>
+        <Slider
+          label={t('player.position')}
+          valueText={place}
+          value={page}
+          min={1}
+          max={count}
+          step={1}
+          colour={ink}
+          trackColour={edge}
+          onChange={onChange}
+        />
+        <Text aria-hidden variant="caption" tone="muted" centred>
+          {place}
+        </Text>
+      </View>
+      <IconButton
+        glyph={ChevronRight}
+        mirrors
+        label={t('legacy.nextPage')}
+        disabled={page === count}
+        onPress={() => onChange(page + 1)}
+      />
+    </View>
+  );
+}
 
 /** An imported text, as it is. Nothing in it is read as a number. */
 export function MetricsText({ fileUri }: { fileUri: string }): ReactNode {
   const { t } = useTranslation();
-  const [read, setRead] = useState<{ blocks: string[]; garbled: boolean }>();
+  const [pages, setPages] = useState<string[]>();
+  const [page, setPage] = useState(1);
   useEffect(() => {
     void files
       .readText(fileUri)
       .catch(() => null)
-      .then((text) => setRead({ blocks: textBlocks(text ?? ''), garbled: text === null || /[\0\uFFFD]/.test(text) }));
+      .then((text) => setPages(textPages(text ?? '')));
   }, [fileUri]);
 
-  if (!read) return <Loading />;
+  if (!pages) return <Loading />;
+  const text = pages.at(page - 1);
   return (
     <>
-      {read.garbled && (
-        <View style={styles.margins}>
-          <Note text={t('legacy.garbled')} />
-        </View>
-      )}
-      <Direction ltr style={styles.fill}>
-        <FlashList
-          tabIndex={0}
-          data={read.blocks}
-          renderItem={({ item }) => (
-            <Text selectable style={[styles.margins, styles.text]}>
-              {item.replace(/\r?\n$/, '') || ' '}
-            </Text>
-          )}
-        />
-      </Direction>
+      <ScrollView key={page} tabIndex={0} style={styles.fill} contentContainerStyle={styles.page}>
+        {(text === undefined || /[\0\uFFFD]/.test(text)) && <Note text={t('legacy.garbled')} />}
+        <Direction ltr>
+          <Text selectable style={styles.text}>
+            {text}
+          </Text>
+        </Direction>
+      </ScrollView>
+      {pages.length > 1 && <Pager page={page} count={pages.length} onChange={setPage} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  margins: { paddingHorizontal: MARGIN_PX },
+  page: { paddingHorizontal: MARGIN_PX, paddingBottom: MARGIN_PX },
   text: { fontVariant: ['tabular-nums'] },
+  pager: { flexDirection: 'row', gap: 8, paddingHorizontal: 4, paddingBottom: 4 },
 });

@@ -8,7 +8,7 @@ import { legacy, loadLegacy, removeLegacy } from '@/storage/legacy';
 
 import { pickAndImport, useImport } from './importLegacy';
 import { readIndex } from './readIndex';
-import { textBlocks } from './textBlocks';
+import { textPages } from './textPages';
 
 const VIDEO = Buffer.from([0, 0, 0, 24, 0x66, 0x74, 0x79, 0x70, 255, 254, 0, 13, 10]);
 const PHOTO = Buffer.from([255, 216, 255, 224, 0, 1]);
@@ -280,13 +280,13 @@ describe('fuzz', () => {
     );
   });
 
-  test('a text is shown whole, in blocks that split no character', () => {
-    const pieces = fc.array(fc.tuple(fc.constantFrom('a', '\n', '\r\n', '👁'), fc.nat(1500)), { maxLength: 6 });
+  test('a text is shown whole, in pages that split no character', () => {
+    const pieces = fc.array(fc.tuple(fc.constantFrom('a', '\n', '\r\n', '👁'), fc.nat(15_000)), { maxLength: 6 });
     fc.assert(
       fc.property(pieces, (runs) => {
         const text = runs.map(([piece, count]) => piece.repeat(count)).join('');
-        const blocks = textBlocks(text);
-        return blocks.join('') === text && blocks.every((block) => block.length <= 2000 && block.isWellFormed());
+        const pages = textPages(text);
+        return pages.join('') === text && pages.every((page) => page.length <= 20_000 && page.isWellFormed());
       }),
       SEEDED,
     );

@@ -29,7 +29,9 @@ export function RunSettings({ kit, showing: { preset, field } }: { kit: Kit; sho
   const settings = Object.entries<Spec>(kit.setUp!.rules.specs).flatMap(([name, spec]) => {
     const [label, value] = [t(spec.label), valueOf(name, spec)];
     if (spec.kind === 'toggle') return preset[name] ? [label] : [];
-    return value === null ? [] : [t('player.setting', { label, value })];
+    if (value === null) return [];
+    // "Right eye" needs no "Eye" before it.
+    return value.toLowerCase().includes(label.toLowerCase()) ? [value] : [t('player.setting', { label, value })];
   });
   return (
     <View>
