@@ -3,13 +3,15 @@ import type { ReactNode } from 'react';
 import type { LabelledItem } from '@/stimulus/kit';
 import { Text } from '@/ui/Text';
 
-import { factsOf, type ListSection } from './sections';
+import { factsOf, headingOf, type ListSection, titleOf } from './sections';
 
-/** An opened item's date, kind and size, in one line. */
+/** An opened item's date, kind and size, and its label if the heading had no room for it. */
 export function ItemFacts<T extends LabelledItem>({ section, item }: { section: ListSection<T>; item: T }): ReactNode {
+  const title = titleOf(section, item);
+  const cut = title !== headingOf(section, item);
   return (
     <Text variant="caption" tone="muted">
-      {factsOf(section, item).join(' · ')}
+      {[...(cut ? [title] : []), ...factsOf(section, item)].join(' · ')}
     </Text>
   );
 }

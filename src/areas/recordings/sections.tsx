@@ -97,6 +97,16 @@ export const SECTIONS: ListSection[] = [
 export const titleOf = <T extends LabelledItem>(section: ListSection<T>, item: T): string =>
   item.label ?? section.describe(item);
 
+const HEADING_LENGTH = 24;
+
+/** The title, cut so that a long label leaves room for the picture under it. */
+export function headingOf<T extends LabelledItem>(section: ListSection<T>, item: T): string {
+  const characters = [...(item.label ?? '')];
+  return characters.length > HEADING_LENGTH
+    ? `${characters.slice(0, HEADING_LENGTH - 1).join('')}…`
+    : titleOf(section, item);
+}
+
 /** Two lines: when, then what, how long and how large. */
 export function factsOf<T extends LabelledItem>(section: ListSection<T>, item: T): string[] {
   const lines = [

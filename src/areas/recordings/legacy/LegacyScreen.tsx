@@ -12,7 +12,7 @@ import { ItemActions } from '../ItemActions';
 import { ItemFacts } from '../ItemFacts';
 import { ItemScreen } from '../ItemScreen';
 import { Player } from '../player/Player';
-import { legacySection, titleOf } from '../sections';
+import { headingOf, legacySection } from '../sections';
 import { Zoomable } from '../Zoomable';
 import { MetricsText } from './MetricsText';
 
@@ -38,7 +38,7 @@ function Viewer({ item }: { item: LegacyRecord }): ReactNode {
   if (item.kind === 'video') return <Player section={legacySection} item={item} durationS={0} log={null} />;
   return (
     <>
-      <Header title={titleOf(legacySection, item)} />
+      <Header title={headingOf(legacySection, item)} />
       {item.kind === 'photo' ? <Photo fileUri={item.fileUri} /> : <MetricsText fileUri={item.fileUri} />}
       <Footer>
         <ItemFacts section={legacySection} item={item} />

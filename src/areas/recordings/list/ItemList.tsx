@@ -19,6 +19,9 @@ import { ItemRow } from './ItemRow';
 import { search } from './search';
 import { PersistenceNote, SpaceUsed } from './StorageNotes';
 
+/** By now the list has measured a row that grew. */
+const MEASURED_MS = 80;
+
 const NONE: LabelledItem[] = [];
 
 export function ItemList({ section, startPicking }: { section: ListSection; startPicking: boolean }): ReactNode {
@@ -52,6 +55,17 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
   const list = useRef<FlashListRef<LabelledItem>>(null);
   const report = useImport((state) => (section.id === legacySection.id ? state.report : null));
   useEffect(() => void (report && list.current?.scrollToOffset({ offset: 0 })), [report]);
+
+  // The actions of the last row in view would otherwise unfold out of sight.
+  const unfoldedIndex = shown.findIndex(({ id }) => id === unfoldedId);
+  useEffect(() => {
+    if (unfoldedIndex < 0) return;
+    const timer = setTimeout(() => {
+      if (unfoldedIndex < list.current!.computeVisibleIndices().endIndex) return;
+      void list.current!.scrollToIndex({ index: unfoldedIndex, viewPosition: 1, animated: true });
+    }, MEASURED_MS);
+    return () => clearTimeout(timer);
+  }, [unfoldedIndex]);
 
   const header = (
     <View style={styles.column}>

@@ -18,7 +18,7 @@ import { useLayout } from '@/ui/useLayout';
 
 import { ItemActions } from '../ItemActions';
 import { ItemFacts } from '../ItemFacts';
-import { type ListSection, titleOf, toolOf } from '../sections';
+import { headingOf, type ListSection, toolOf } from '../sections';
 import { Zoomable } from '../Zoomable';
 import { cueOf, litSpans, momentsOf } from './moments';
 import { Pictures } from './Pictures';
@@ -57,7 +57,7 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
   const logged = moment.showing ?? moments.find((later) => later.showing)?.showing ?? null;
   const showing = useMemo(() => kit && checkShowing(kit, logged), [kit, logged]);
 
-  const title = presenting ? section.describe(item) : titleOf(section, item);
+  const title = presenting ? section.describe(item) : headingOf(section, item);
   const facts = !presenting && (
     <>
       <ItemFacts section={section} item={item} />

@@ -8,7 +8,7 @@ import { Header } from '@/ui/Screen';
 
 import { ItemScreen } from '../ItemScreen';
 import { Loading } from '../Loading';
-import { titleOf, videoSection } from '../sections';
+import { headingOf, videoSection } from '../sections';
 import { Player } from './Player';
 
 function Viewer({ item }: { item: Recording }): ReactNode {
@@ -20,7 +20,7 @@ function Viewer({ item }: { item: Recording }): ReactNode {
   if (log === undefined) {
     return (
       <>
-        <Header title={titleOf(videoSection, item)} />
+        <Header title={headingOf(videoSection, item)} />
         <Loading />
       </>
     );
