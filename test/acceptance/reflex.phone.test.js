@@ -35,6 +35,16 @@ async function pass(ms, sliceMs = 500) {
   for (let left = ms; left > 0; left -= sliceMs) await wait(Math.min(left, sliceMs));
 }
 
+const move = (testId, events) => act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+
+test('a pinch zooms the rear camera, and the slider follows', async () => {
+  await open();
+  expect(camera.props).toMatchObject({ facing: 'back', zoom: 0 });
+  await move('zoom-pinch', [{ scale: 1 }, { scale: 1 }, { scale: Math.sqrt(5) }]);
+  expect(screen.getByLabelText('Zoom')).toHaveAccessibilityValue({ text: '50%' });
+  expect(camera.props.zoom).toBeGreaterThan(0.2);
+});
+
 describe('light', () => {
   test('check 7, reflex without camera: it explains, offers the settings, and flashes the screen instead', async () => {
     camera.permission.camera = 'denied';
@@ -218,8 +228,6 @@ describe('light', () => {
 });
 
 describe('estimate', () => {
-  const move = (testId, events) => act(async () => fireGestureHandler(getByGestureTestId(testId), events));
-
   /** Jest lays the picture out at 390 × 644, and at first it shows the frame's shorter side. */
   async function tapOn({ cx, cy }, { width, height }) {
     const scale = 390 / Math.min(width, height);

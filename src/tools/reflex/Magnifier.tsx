@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePinchGesture } from 'react-native-gesture-handler';
 
-import { CameraPreview } from '@/capture/CameraPreview';
-import type { Recorder } from '@/capture/recorder';
 import { DRAGGABLE } from '@/device/look';
 import { Slider } from '@/device/Slider';
 import { formatNumber } from '@/i18n/numbers';
@@ -17,14 +15,13 @@ import { MARGIN_PX, themedStyles, useColours } from '@/ui/theme';
 const FULL_PINCH = 5;
 
 interface Props {
-  recorder: Recorder;
-  torch: boolean;
+  preview: (zoom: number) => ReactNode;
   /** Shown over the picture. */
   children: ReactNode;
 }
 
 /** The rear camera's picture, with a pinch and a slider to zoom it. */
-export function Magnifier({ recorder, torch, children }: Props): ReactNode {
+export function Magnifier({ preview, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const colours = useColours();
@@ -38,7 +35,7 @@ export function Magnifier({ recorder, torch, children }: Props): ReactNode {
   return (
     <>
       <View style={styles.fill}>
-        <CameraPreview recorder={recorder} torch={torch} zoom={zoom} style={StyleSheet.absoluteFill} />
+        {preview(zoom)}
         <GestureDetector gesture={pinch}>
           <View collapsable={false} style={[StyleSheet.absoluteFill, DRAGGABLE]} />
         </GestureDetector>

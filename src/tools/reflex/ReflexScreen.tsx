@@ -28,6 +28,7 @@ import { Text } from '@/ui/Text';
 import { FixedScheme } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
+import { Advice } from './Advice';
 import { CameraActions } from './CameraActions';
 import { Flash } from './light/Flash';
 import { useLamp } from './light/source';
@@ -93,6 +94,7 @@ export function ReflexScreen(): ReactNode {
       {t('setUp.safety')}
     </Text>
   );
+  const advice = access.state === 'granted' && <Advice recorder={recorder} lamp={lamp} type={preset.type} />;
   const footer = (
     <>
       {!largeText && safety}
@@ -110,6 +112,7 @@ export function ReflexScreen(): ReactNode {
         onAdjust={() => stopped(() => setDialog('settings'))}
       />
       {access.state === 'granted' && <CameraActions {...{ recorder, lamp, light }} />}
+      {largeText && advice}
     </>
   );
 
@@ -126,7 +129,7 @@ export function ReflexScreen(): ReactNode {
         )}
         <View aria-hidden={flashing} style={styles.fill}>
           <Panes
-            picture={<Viewfinder {...{ access, recorder, lamp, light }} type={preset.type} />}
+            picture={<Viewfinder {...{ access, recorder, lamp, light }} advice={!largeText && advice} />}
             caption={!flashing && <Timeline phases={programme?.phases ?? planned} clock={programme?.clock} />}
             footer={!flashing && footer}
           >

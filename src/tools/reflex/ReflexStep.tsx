@@ -1,7 +1,6 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CameraPreview } from '@/capture/CameraPreview';
 import { useCameraAccess } from '@/capture/useCameraAccess';
 import { useRecording } from '@/capture/useRecording';
 import type { StepProps } from '@/stimulus/kit';
@@ -13,6 +12,7 @@ import { Cue } from './light/Cue';
 import { Flash } from './light/Flash';
 import { sourceStore, useLamp } from './light/source';
 import { Timeline } from './light/Timeline';
+import { TorchPreview } from './light/TorchPreview';
 import { type Light, useLight } from './light/useLight';
 import type { ReflexPreset } from './preset';
 
@@ -21,8 +21,8 @@ function useSequence({ preset, paused, onEnd }: StepProps, ready: boolean): Ligh
   const [log] = useState(createStageLog);
   const light = useLight(log, useField('stage'), onEnd);
   const follow = useEffectEvent((running: boolean) => (running ? light.run(preset as ReflexPreset) : light.stop()));
-  useEffect(() => follow(ready && !paused), [ready, paused]);
-  return { ...light, on: light.on && !paused };
+  useLayoutEffect(() => follow(ready && !paused), [ready, paused]);
+  return light;
 }
 
 function ScreenStep(step: StepProps): ReactNode {
@@ -33,17 +33,15 @@ function TorchStep(step: StepProps): ReactNode {
   const [log] = useState(createStageLog);
   const recorder = useRecording({ tool: 'reflex', log, facing: 'back' });
   const access = useCameraAccess().state;
-  const { source, ready } = useLamp(recorder, access);
-  const light = useSequence(step, ready);
+  const lamp = useLamp(recorder, access);
+  const light = useSequence(step, lamp.ready);
   return (
     <>
       <View style={styles.picture}>
-        {access === 'granted' && (
-          <CameraPreview recorder={recorder} torch={light.on && source === 'torch'} style={StyleSheet.absoluteFill} />
-        )}
-        {source === 'torch' && <Cue cue={light.cue} />}
+        {access === 'granted' && <TorchPreview recorder={recorder} lamp={lamp} light={light} />}
+        {lamp.source === 'torch' && <Cue cue={light.cue} />}
       </View>
-      {source === 'screen' ? (
+      {lamp.source === 'screen' ? (
         <Flash light={light} />
       ) : (
         light.programme && (

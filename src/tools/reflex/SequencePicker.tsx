@@ -21,7 +21,7 @@ interface Props {
 /** The four sequences, and one line that states the chosen one's settings and opens them. */
 export function SequencePicker({ preset, change, onAdjust }: Props): ReactNode {
   const { t } = useTranslation();
-  const { wide } = useLayout();
+  const { wide, textScale } = useLayout();
   const { type, onMs, offMs, cycles, eye } = preset;
   const timing = t('reflex.timing', {
     on: formatIn(MS_AS_SECONDS, onMs),
@@ -31,7 +31,12 @@ export function SequencePicker({ preset, change, onAdjust }: Props): ReactNode {
   const oneSided = type === 'direct' || type === 'consensual';
   return (
     <>
-      <Control form={{ rules: reflexRules, preset, change }} name="type" hideLabel columns={wide ? undefined : 2} />
+      <Control
+        form={{ rules: reflexRules, preset, change }}
+        name="type"
+        hideLabel
+        columns={wide || textScale > 1.3 ? undefined : 2}
+      />
       <Row
         label={t('reflex.settings')}
         detail={oneSided ? `${timing} · ${t(`reflex.lit.${eye}`)}` : timing}

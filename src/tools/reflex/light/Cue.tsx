@@ -30,5 +30,5 @@ const useStyles = themedStyles((colours) => ({
     overflow: 'hidden',
     backgroundColor: colours.paper,
   },
-  count: { paddingHorizontal: 28, fontSize: 64, lineHeight: 76, fontVariant: ['lining-nums', 'tabular-nums'] },
+  count: { paddingHorizontal: 24, fontSize: 44, lineHeight: 52, fontVariant: ['lining-nums', 'tabular-nums'] },
 }));

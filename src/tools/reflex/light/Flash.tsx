@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { FullBrightness } from '@/device/FullBrightness';
 import { Direction } from '@/ui/Direction';
@@ -23,7 +24,8 @@ interface Props {
 export function Flash({ light, bottomInsetPx = 0, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { programme, on, cue } = light;
+  const { programme, cue } = light;
+  const on = useStore(light.lit);
   return (
     <Direction testID="flash" style={[StyleSheet.absoluteFill, { backgroundColor: on ? '#FFFFFF' : '#000000' }]}>
       {programme && <FullBrightness />}

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 
 import { speaker } from '@/device/speaker';
 import { useOnBackground } from '@/device/useOnBackground';
@@ -24,12 +25,13 @@ export interface Programme {
 
 interface State {
   programme: Programme | null;
-  on: boolean;
   /** The latest cue. "Finished" outlasts its sequence. */
   cue: Phrase | null;
 }
 
 export interface Light extends State {
+  /** Whether it is on. It stands apart, so that a switch need not wait for the whole screen to render. */
+  lit: StoreApi<boolean>;
   run(preset: ReflexPreset): void;
   shine(seconds: number): void;
   stop(): void;
@@ -37,7 +39,7 @@ export interface Light extends State {
 
 type Switch = Timed & { on: boolean; cue: Phrase | null; last?: true };
 
-const IDLE: State = { programme: null, on: false, cue: null };
+const IDLE: State = { programme: null, cue: null };
 
 /**
  * Decides when the light is on, whether it is a torch or a screen. Only a programme turns it on, and each ends dark:
@@ -45,6 +47,7 @@ const IDLE: State = { programme: null, on: false, cue: null };
  */
 export function useLight(log: StageLog, field: Field, onFinished?: () => void): Light {
   const [state, setState] = useState(IDLE);
+  const [lit] = useState(() => createStore<boolean>(() => false));
   const halt = useRef<(() => void) | null>(null);
 
   function stop() {
@@ -55,23 +58,24 @@ export function useLight(log: StageLog, field: Field, onFinished?: () => void): 
 
   function play(programme: Programme, switches: Switch[]) {
     const { kind, clock } = programme;
-    let lit = false;
-    const logLight = (on: boolean) => {
-      if (on !== lit) log.add({ type: 'light', atS: clock.now(), on });
-      lit = on;
+    const turn = (on: boolean) => {
+      if (on === lit.getState()) return;
+      lit.setState(on);
+      log.add({ type: 'light', atS: clock.now(), on });
     };
+    setState({ programme, cue: null });
     clock.set(1);
     const cancel = playSequence(clock, switches, ({ atS, on, cue, last }) => {
-      logLight(on);
+      turn(on);
       if (cue) log.add({ type: 'cue', atS, cue });
       if (last) halt.current?.();
-      setState((before) => ({ programme: last ? null : programme, on, cue: cue ?? (last ? null : before.cue) }));
+      if (cue || last) startTransition(() => setState({ programme: last ? null : programme, cue }));
     });
     halt.current = () => {
       halt.current = null;
       cancel();
       clock.set(0);
-      logLight(false);
+      turn(false);
       if (kind === 'sequence') log.add({ type: 'end', atS: clock.now() });
     };
   }
@@ -96,7 +100,7 @@ export function useLight(log: StageLog, field: Field, onFinished?: () => void): 
     ]);
   }
 
-  // The torch is a prop, so a cue is spoken only after the render that switches it. A slow engine then delays nothing.
+  // The torch is a prop, so a cue is spoken from the later render that writes it. A slow engine then delays nothing.
   const announce = useEffectEvent((cue: Phrase) => {
     speak(cue);
     if (cue.key === 'stage.finished') onFinished?.();
@@ -112,5 +116,5 @@ export function useLight(log: StageLog, field: Field, onFinished?: () => void): 
     return () => stopOnLeaving();
   }, []);
 
-  return { ...state, run, shine, stop };
+  return { ...state, lit, run, shine, stop };
 }
