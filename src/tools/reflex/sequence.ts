@@ -2,7 +2,7 @@ import type { Phrase } from '@/i18n/language';
 import type { Timed } from '@/stimulus/sequence';
 
 /** The examined person's left and right. */
-export type Eye = 'L' | 'R';
+type Eye = 'L' | 'R';
 
 export interface ReflexSequence {
   type: 'direct' | 'consensual' | 'alternating' | 'lightDark';

@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { type Circle, detectPupil, type Picture } from '../detector/detectPupil';
 import { onPicture, pupilMm, viewFor, wholeView } from './circles';
 
-export type Part = 'iris' | 'pupil';
+type Part = 'iris' | 'pupil';
 
 export interface Result {
   iris: Circle;

@@ -17,7 +17,7 @@ import { type Phase, phasesOf } from '../sequence';
 const COUNTDOWN_S = 3;
 
 /** What the light is playing. A steady light has one phase, and no countdown or cue. */
-export interface Programme {
+interface Programme {
   kind: 'sequence' | 'steady';
   phases: Phase[];
   clock: Clock;
