@@ -74,7 +74,7 @@ async function store(arrivals: Arrival[], records: LegacyRecord[], report: Repor
 }
 
 /** Never rejects. After a failure or a crash, importing the same files again finishes the work. */
-export async function importFiles(picked: PickedFile[]): Promise<Report> {
+async function importFiles(picked: PickedFile[]): Promise<Report> {
   const { arrivals, remarks } = await planImport(picked);
   const report: Report = { added: 0, known: 0, remarks, stopped: false };
   await withLegacy((records) => store(arrivals, records, report)).catch(() => (report.stopped = true));

@@ -18,7 +18,7 @@ type Fault =
   | 'ambiguousFile';
 
 /** A picked file, or one entry of it if it is an index. */
-export interface Origin {
+interface Origin {
   file: string;
   entry?: number;
 }

@@ -4,7 +4,7 @@ import { LEGACY_KINDS } from '@/storage/legacy';
 
 export const MAX_RECORDS = 10_000;
 export const MAX_TEXT_BYTES = 20_000_000;
-export const MAX_WORD_LENGTH = 500;
+const MAX_WORD_LENGTH = 500;
 
 const ISO_DATE = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(:\d\d(?:\.\d+)?)? ?(Z|[+-]\d\d(?::?\d\d)?)?)?$/;
 

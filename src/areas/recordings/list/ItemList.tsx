@@ -61,8 +61,10 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
   useEffect(() => {
     if (unfoldedIndex < 0) return;
     const timer = setTimeout(() => {
-      if (unfoldedIndex < list.current!.computeVisibleIndices().endIndex) return;
-      void list.current!.scrollToIndex({ index: unfoldedIndex, viewPosition: 1, animated: true });
+      const view = list.current!;
+      const { y = 0, height = 0 } = view.getLayout(unfoldedIndex) ?? {};
+      const offset = view.getFirstItemOffset() + y + height - view.getWindowSize().height;
+      if (offset > view.getAbsoluteLastScrollOffset()) view.scrollToOffset({ offset, animated: true });
     }, MEASURED_MS);
     return () => clearTimeout(timer);
   }, [unfoldedIndex]);
