@@ -57,6 +57,8 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
   useEffect(() => void (report && list.current?.scrollToOffset({ offset: 0 })), [report]);
 
   // The actions of the last row in view would otherwise unfold out of sight.
+  // The list's own reading of its offset is wrong until it has been scrolled.
+  const scrolledPx = useRef(0);
   const unfoldedIndex = shown.findIndex(({ id }) => id === unfoldedId);
   useEffect(() => {
     if (unfoldedIndex < 0) return;
@@ -64,7 +66,7 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
       const view = list.current!;
       const { y = 0, height = 0 } = view.getLayout(unfoldedIndex) ?? {};
       const offset = view.getFirstItemOffset() + y + height - view.getWindowSize().height;
-      if (offset > view.getAbsoluteLastScrollOffset()) view.scrollToOffset({ offset, animated: true });
+      if (offset > scrolledPx.current) view.scrollToOffset({ offset, animated: true });
     }, MEASURED_MS);
     return () => clearTimeout(timer);
   }, [unfoldedIndex]);
@@ -93,6 +95,7 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
       <FlashList
         ref={list}
         data={shown}
+        onScroll={({ nativeEvent }) => void (scrolledPx.current = nativeEvent.contentOffset.y)}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
