@@ -2,7 +2,7 @@ const shared = {
   // The measurements that the browser tests share are ES modules.
   transform: { '\\.mjs$': 'babel-jest' },
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/support/$1' },
 };
 
 /** The whole app on one platform's code path, over the stand-ins in test/__mocks__. */
@@ -22,10 +22,11 @@ const phone = (platform) => ({
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
   setupFiles: ['@shopify/react-native-skia/jestSetup.js', 'react-native-gesture-handler/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/setUpPhone.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.js'],
 });
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

@@ -1,19 +1,7 @@
-import { existsSync, readFileSync } from 'node:fs';
-
-import { findTarget } from '../test/measure.mjs';
-import { findPupils, litSide, TOUR, wayFrom } from '../test/modelEyes.mjs';
-import { button, drag, expect, line, open, pixels, radio, test } from './app.mjs';
-
-const ARABIC = new URL('../src/i18n/locales/ar.json', import.meta.url);
-
-const english = {
-  gaze: { name: 'Nine Gaze' },
-  stage: { input: { next: 'Next position' } },
-  muscle: Object.fromEntries(
-    TOUR.flatMap(([, , , right]) => right).map((name) => [name, name.replace(/[A-Z]/, ' $&')]),
-  ),
-  model: { name: 'Model eyes', pupils: 'Pupils', direct: 'Direct', eye: { right: 'Right eye', left: 'Left eye' } },
-};
+import { findTarget } from '../test/support/measure.mjs';
+import { findPupils, litSide, TOUR, wayFrom } from '../test/support/modelEyes.mjs';
+import { button, drag, expect, line, open, pixels, radio, test } from './support/app.mjs';
+import { catalogue } from './support/catalogues.mjs';
 
 // Nothing moves until it is asked to, so every picture is of a known moment.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -22,8 +10,7 @@ const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true 
 
 for (const language of ['en', 'ar']) {
   test(`model eyes in ${language}: labels, muscles, target and torch are on the true sides`, async ({ page }) => {
-    test.skip(language === 'ar' && !existsSync(ARABIC), 'There is no Arabic catalogue.');
-    const words = language === 'ar' ? JSON.parse(readFileSync(ARABIC)) : english;
+    const words = catalogue(language);
     await open(page, '/learn', { language });
     await button(page, words.model.name).click();
     await radio(page, words.gaze.name).click();

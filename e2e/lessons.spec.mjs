@@ -1,5 +1,5 @@
 import { launchOptions } from '../scripts/chromium.mjs';
-import { button, expect, field, freezeTime, listen, open, radio, test } from './app.mjs';
+import { button, expect, field, freezeTime, listen, open, radio, test } from './support/app.mjs';
 
 test.use({ launchOptions: launchOptions('--use-fake-device-for-media-stream'), permissions: ['camera'] });
 

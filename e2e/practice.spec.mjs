@@ -1,6 +1,6 @@
 // Each question is answered from the screen's pixels alone, as a student would answer it.
-import { blobs } from '../test/measure.mjs';
-import { button, expect, freezeTime, open, pixels, radio, test } from './app.mjs';
+import { blobs } from '../test/support/measure.mjs';
+import { button, expect, freezeTime, open, pixels, radio, test } from './support/app.mjs';
 
 test.use({ viewport: { width: 700, height: 900 } });
 

@@ -17,9 +17,9 @@ const infoPlistOf = (system) => ({
 
 /** Gives the system the app's name and permission texts, from the `system` section of every catalogue. */
 module.exports = function withLanguages(config) {
-  const english = require(join(FOLDER, 'en.json')).system ?? require('../src/i18n/drafts/lock.json').system;
+  const english = require(join(FOLDER, 'en.json')).system;
   const locales = readdirSync(FOLDER).map((file) => {
-    const system = { ...english, ...require(join(FOLDER, file)).system };
+    const { system } = require(join(FOLDER, file));
     return [tagOf(basename(file, '.json')), { ios: infoPlistOf(system), android: { app_name: system.name } }];
   });
   config.locales = Object.fromEntries(locales);

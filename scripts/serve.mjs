@@ -1,4 +1,4 @@
-// Serves dist/ on this machine, for the browser tests and the benchmarks. Usage: node scripts/serve.mjs PORT
+// Serves a folder on this machine, with no rewrite rules, as any static host would. Usage: node scripts/serve.mjs [PORT]
 import { createServer } from 'node:http';
 import { pathToFileURL } from 'node:url';
 
@@ -6,8 +6,9 @@ import handler from 'serve-handler';
 
 /** Resolves to the server and its address. Port 0 takes a free one. */
 export function serve(port = 0, folder = 'dist') {
-  const options = { public: folder, rewrites: [{ source: '/:route', destination: '/index.html' }] };
-  const server = createServer((request, response) => handler(request, response, options));
+  const server = createServer((request, response) =>
+    handler(request, response, { public: folder, directoryListing: false }),
+  );
   return new Promise((resolve) =>
     server.listen(port, 'localhost', () => resolve({ server, url: `http://localhost:${server.address().port}` })),
   );

@@ -7,8 +7,8 @@ import { oknRules } from '@/tools/optokinetic/preset';
 import { targetRules } from '@/tools/target/preset';
 import { linkTo, parseLink } from '@/ui/links';
 
-import { anyField, anyPreset, SEEDED } from './arbitraries';
-import { FIELDS } from './screens';
+import { anyField, anyPreset, SEEDED } from './support/arbitraries';
+import { FIELDS } from './support/screens';
 
 const FIELD = { ...FIELDS[0], pxPerMm: 5 };
 const drumFrom = (query, field = FIELD) =>

@@ -7,7 +7,7 @@ import { join, resolve } from 'node:path';
 import { XML } from 'expo/config-plugins';
 import { PNG } from 'pngjs';
 
-import { english } from '@/i18n/english';
+import english from '@/i18n/locales/en.json';
 
 import { expo } from '../app.json';
 import { version } from '../package.json';

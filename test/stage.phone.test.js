@@ -8,8 +8,8 @@ import { completePreset } from '@/stimulus/presets';
 import { unitsFor } from '@/stimulus/useUnits';
 import { KITS } from '@/tools/kits';
 
-import { anyField, anyPreset, SEEDED } from './arbitraries';
-import { blobs, columnOf, risingEdges, rowOf } from './measure.mjs';
+import { anyField, anyPreset, SEEDED } from './support/arbitraries';
+import { blobs, columnOf, risingEdges, rowOf } from './support/measure.mjs';
 import {
   ACCEPTED,
   CALIBRATED,
@@ -24,9 +24,9 @@ import {
   stored,
   type,
   wait,
-} from './phone';
-import { drawingPixels, stagePixels, stimulusOffset } from './phonePixels';
-import { missingWorklets } from './worklets';
+} from './support/phone';
+import { drawingPixels, stagePixels, stimulusOffset } from './support/phonePixels';
+import { missingWorklets } from './support/worklets';
 
 const said = () => engine.spoken.map(({ text }) => text);
 const MOVING = Object.values(KITS).flatMap(({ stimulus }) => stimulus ?? []);

@@ -1,11 +1,11 @@
-import { execFileSync, spawnSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 
 import { PNG } from 'pngjs';
 
-import { FIRST, markedCells, SECOND } from '../../test/amslerCells.mjs';
-import { columnOf, risingEdges, rowOf } from '../../test/measure.mjs';
-import { button, drag, expect, field, open, pixels, radio, stored, test } from '../app.mjs';
+import { FIRST, markedCells, SECOND } from '../../test/support/amslerCells.mjs';
+import { columnOf, risingEdges, rowOf } from '../../test/support/measure.mjs';
+import { button, drag, expect, field, open, pixels, radio, stored, test } from '../support/app.mjs';
 
 const PHONE = { viewport: { width: 360, height: 780 }, deviceScaleFactor: 2 };
 const TABLET = { viewport: { width: 820, height: 1180 }, deviceScaleFactor: 2 };
@@ -201,7 +201,7 @@ test.describe('on a phone', () => {
     await page.evaluate((row) => localStorage.setItem('eyekit/settings', row), JSON.stringify({ format: 1, data }));
     await page.goto('/recordings?section=amsler');
     await button(page, /^<b>/).click();
-    if (existsSync('src/i18n/locales/ar.json')) await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
+    await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
     await expect.poll(() => cellsOf(panes(page))).toEqual(FIRST.cells);
   });
 });
@@ -226,7 +226,6 @@ test.describe('on a calibrated tablet', () => {
   });
 
   test('the printed chart and its ruler measure 100 mm on one page of A4 and of Letter', async ({ page }) => {
-    test.skip(Boolean(spawnSync('pdftoppm', ['-v']).error), "Needs Poppler's pdftoppm to rasterise the PDF.");
     await open(page, '/amsler');
     await page.setContent(await printed(page));
     const pxPerMm = 10;

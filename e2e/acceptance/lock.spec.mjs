@@ -1,5 +1,5 @@
-import { button, expect, field, open, stored, test } from '../app.mjs';
-import { addAuthenticator } from '../authenticator.mjs';
+import { button, expect, field, open, stored, test } from '../support/app.mjs';
+import { addAuthenticator } from '../support/authenticator.mjs';
 
 const lockSwitch = (page) => page.getByRole('switch', { name: 'Lock recordings' });
 const row = (page) => button(page, /^case-notes/);

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 import { launchOptions } from '../../scripts/chromium.mjs';
-import { button, expect, field, open, radio, test } from '../app.mjs';
+import { button, expect, field, open, radio, test } from '../support/app.mjs';
 
 test.use({ launchOptions: launchOptions('--use-fake-device-for-media-stream'), permissions: ['camera', 'microphone'] });
 

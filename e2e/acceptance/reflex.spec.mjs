@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { launchOptions } from '../../scripts/chromium.mjs';
-import { button, drag, expect, field, freezeTime, line, listen, open, pixels, radio, test } from '../app.mjs';
-import { cameraFlags, giveTorch, writeCameraFile } from '../drawnCamera.mjs';
+import { button, drag, expect, field, freezeTime, line, listen, open, pixels, radio, test } from '../support/app.mjs';
+import { cameraFlags, giveTorch, writeCameraFile } from '../support/drawnCamera.mjs';
 
 const BLINKS = '/reflex?type=lightDark&onMs=1000&offMs=1000&cycles=3';
 const FOUND = '≈ 4.1 mm, educational estimate';

@@ -1,5 +1,5 @@
-import { blobs, findTarget, risingEdges, rowOf, stripeShift } from '../../test/measure.mjs';
-import { button, expect, field, freezeTime, listen, open, pixels, radio, stored, test } from '../app.mjs';
+import { blobs, findTarget, risingEdges, rowOf, stripeShift } from '../../test/support/measure.mjs';
+import { button, expect, field, freezeTime, listen, open, pixels, radio, stored, test } from '../support/app.mjs';
 
 async function startFrozen(page) {
   await freezeTime(page);
@@ -13,16 +13,18 @@ async function skip(page, ms) {
   await page.clock.runFor(48);
 }
 
-test('check 1, first run: the notice, then Home with the tools', async ({ page }) => {
+test('check 1, first run: the notice, then Home with six tools and no recordings', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText(/not a medical device/)).toBeVisible();
   await button(page, 'I understand').click();
-  for (const name of ['Optokinetic', 'Pursuit/Saccade', 'Nine Gaze', 'Pupil Gauge'])
+  for (const name of ['Optokinetic', 'Pursuit/Saccade', 'Nine Gaze', 'Pupil Reflex', 'Pupil Gauge', 'Amsler'])
     await expect(button(page, name)).toBeVisible();
 
   await page.reload();
   await expect(button(page, /Calibrate this screen/)).toBeVisible();
   expect(Date.parse((await stored(page, 'settings')).disclaimerAcceptedAt)).toBeGreaterThan(0);
+  await button(page, 'Recordings').click();
+  await expect(page.getByText(/^No recordings yet/)).toBeVisible();
 });
 
 test.describe(() => {

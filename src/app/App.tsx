@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FirstRunNotice } from '@/areas/notice/NoticeScreen';
-import { discardExports } from '@/device/sharer';
+import { discardExports } from '@/device/files/sharer';
 import { applyLanguage } from '@/i18n/language';
 import { checkLock } from '@/lock/lock';
 import { watchCalibration } from '@/storage/calibration';
@@ -31,7 +31,6 @@ export function App(): ReactNode {
       await settings.load();
       await applyLanguage();
     }
-    // If a catalogue cannot be fetched, the app starts in English.
     void start().finally(() => setReady(true));
   }, []);
 

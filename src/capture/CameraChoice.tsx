@@ -2,8 +2,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 
-import { cameraAccess } from '@/device/cameraAccess';
-import type { Facing } from '@/device/cameraTypes';
+import { cameraAccess } from '@/device/camera/cameraAccess';
+import type { Facing } from '@/device/camera/cameraTypes';
 import { Choice } from '@/ui/Choice';
 
 /** In memory only, since a browser gives its cameras new ids from time to time. */

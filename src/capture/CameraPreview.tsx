@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 
-import { Camera } from '@/device/Camera';
+import { Camera } from '@/device/camera/Camera';
 
 import { useChosenCameras } from './CameraChoice';
 import { isFilming, type Recorder } from './recorder';

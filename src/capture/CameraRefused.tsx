@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { cameraAccess } from '@/device/cameraAccess';
-import type { Permission } from '@/device/cameraTypes';
+import { cameraAccess } from '@/device/camera/cameraAccess';
+import type { Permission } from '@/device/camera/cameraTypes';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Note } from '@/ui/Note';

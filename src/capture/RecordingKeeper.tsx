@@ -1,7 +1,7 @@
 import { type NavigationAction, useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef } from 'react';
 
-import { KeepAwake } from '@/device/KeepAwake';
+import { KeepAwake } from '@/device/screen/KeepAwake';
 import { useNavigator } from '@/ui/navigation';
 
 import { LabelDialog } from './LabelDialog';

@@ -7,8 +7,8 @@ import { engine } from 'expo-speech';
 import { videos } from 'expo-video';
 import { Linking } from 'react-native';
 
-import { Camera } from '@/device/Camera';
-import { files } from '@/device/files';
+import { Camera } from '@/device/camera/Camera';
+import { files } from '@/device/files/files';
 import { readRecordingLog, recordings, removeRecording } from '@/storage/recordings';
 import { loadRecordings, rescueRecordings } from '@/storage/recordingsRecovery';
 import { createStageLog } from '@/storage/stageLog';

@@ -1,10 +1,10 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
-import { cameraAccess } from '@/device/cameraAccess';
-import type { CameraHandle, Facing, TakeResult } from '@/device/cameraTypes';
+import { cameraAccess } from '@/device/camera/cameraAccess';
+import type { CameraHandle, Facing, TakeResult } from '@/device/camera/cameraTypes';
 import { withDeadline } from '@/device/deadline';
-import { files } from '@/device/files';
-import { requestPersistence } from '@/device/persistence';
+import { files } from '@/device/files/files';
+import { requestPersistence } from '@/device/files/persistence';
 import { speak } from '@/i18n/speech';
 import { logName, newRecordingId, type Recording, videoStem } from '@/storage/recordings';
 import { addThumbnail, listVideo, whileMaking } from '@/storage/recordingsRecovery';

@@ -1,4 +1,4 @@
-import { files } from '@/device/files';
+import { files } from '@/device/files/files';
 
 export const LOW_SPACE_MB = 200;
 /** Left free, so that the video can be finished and its row written. */

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { cameraAccess } from '@/device/cameraAccess';
-import type { Permission } from '@/device/cameraTypes';
+import { cameraAccess } from '@/device/camera/cameraAccess';
+import type { Permission } from '@/device/camera/cameraTypes';
 import { useInForeground } from '@/device/useInForeground';
 
 /** Asks for the camera when a screen opens, and notices a permission given in the system's settings on return. */

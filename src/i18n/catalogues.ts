@@ -1,8 +1,15 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- a catalogue is not built until its language is chosen */
 import type { Language } from '@/storage/settings';
 
-import { english } from './english';
-
-/** How to get each language's catalogue. */
-export const CATALOGUES: Partial<Record<Language, () => Promise<object>>> = {
-  en: async () => english,
+/** How to get each catalogue other than the English one, which is always there. */
+export const CATALOGUES: Record<Exclude<Language, 'en'>, () => Promise<object>> = {
+  es: async () => require('./locales/es.json'),
+  pt: async () => require('./locales/pt.json'),
+  fr: async () => require('./locales/fr.json'),
+  de: async () => require('./locales/de.json'),
+  it: async () => require('./locales/it.json'),
+  zh: async () => require('./locales/zh.json'),
+  ja: async () => require('./locales/ja.json'),
+  ar: async () => require('./locales/ar.json'),
+  ru: async () => require('./locales/ru.json'),
 };

@@ -3,10 +3,10 @@ import { initReactI18next } from 'react-i18next';
 
 import { deviceLanguages } from '@/device/locale';
 import { page } from '@/device/page';
-import { type Language, useSettings } from '@/storage/settings';
+import { type Language, LANGUAGES, useSettings } from '@/storage/settings';
 
 import { CATALOGUES } from './catalogues';
-import { english } from './english';
+import english from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -34,16 +34,20 @@ void i18next.use(initReactI18next).init({
 
 function wantedLanguage(): Language {
   const wishes = [useSettings.getState().language, ...deviceLanguages()];
-  return wishes.find((code): code is Language => code !== null && code in CATALOGUES) ?? 'en';
+  return wishes.find((code): code is Language => LANGUAGES.includes(code as Language)) ?? 'en';
 }
 
-/** Switches to the chosen language, or else the device's. */
+/** Rejects if a browser cannot download the catalogue. */
+export async function loadLanguage(language: Language): Promise<void> {
+  if (language === 'en' || i18next.hasResourceBundle(language, 'translation')) return;
+  i18next.addResourceBundle(language, 'translation', await CATALOGUES[language]());
+}
+
+/** Switches to the chosen language, or else the device's. Without its catalogue, the words stay as they are. */
 export async function applyLanguage(): Promise<void> {
   const language = wantedLanguage();
-  if (!i18next.hasResourceBundle(language, 'translation')) {
-    i18next.addResourceBundle(language, 'translation', await CATALOGUES[language]?.());
-  }
-  if (language !== wantedLanguage()) return;
+  await loadLanguage(language).catch(() => {});
+  if (language !== wantedLanguage() || !i18next.hasResourceBundle(language, 'translation')) return;
   await i18next.changeLanguage(language);
   page.setLanguage(language, i18next.dir());
 }

@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 
-import type { english } from './english';
+import type english from './locales/en.json';
 import { formatNumber } from './numbers';
 
 /** How a stored value is shown and typed. Both conversions must be increasing. */

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import type { Refusal } from '@/device/authenticator';
-import { setScreenPrivate } from '@/device/screenPrivacy';
+import { setScreenPrivate } from '@/device/screen/screenPrivacy';
 
 import { checkLock, isLockOn, passLock } from './lock';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import { MOVING } from '@/device/look';
-import { Painting } from '@/device/Painting';
+import { MOVING } from '@/device/controls/look';
+import { Painting } from '@/device/drawing/Painting';
 import type { Size } from '@/optics/geometry';
 import { Direction } from '@/ui/Direction';
 

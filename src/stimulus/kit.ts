@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { Drawing } from '@/device/drawing';
+import type { Drawing } from '@/device/drawing/drawing';
 import type { Key } from '@/i18n/language';
 import type { Size } from '@/optics/geometry';
 import type { Collection, Item } from '@/storage/collection';

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { Drawing } from '@/device/drawing';
+import type { Drawing } from '@/device/drawing/drawing';
 import type { Key, Phrase } from '@/i18n/language';
 import type { Field, Point, Size } from '@/optics/geometry';
 import type { Input } from '@/storage/stageLog';

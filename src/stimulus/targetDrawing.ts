@@ -1,6 +1,6 @@
 import { type SkCanvas, Skia } from '@shopify/react-native-skia';
 
-import type { Drawing, Pens } from '@/device/drawing';
+import type { Drawing, Pens } from '@/device/drawing/drawing';
 import { contrast } from '@/optics/colour';
 
 import type { TargetLook } from './targetSpecs';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { display } from '@/device/display';
+import { display } from '@/device/screen/display';
 import type { Field, Size } from '@/optics/geometry';
 import { useScale } from '@/storage/calibration';
 

@@ -1,5 +1,5 @@
-import { display } from '@/device/display';
-import type { ScreenId } from '@/device/displayTypes';
+import { display } from '@/device/screen/display';
+import type { ScreenId } from '@/device/screen/displayTypes';
 
 import { type Settings, settings, useSettings } from './settings';
 

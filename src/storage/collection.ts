@@ -1,5 +1,7 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
+import { createQueue } from '@/device/queue';
+
 import { reportProblem } from './problems';
 import { listRows, readRow, readRows, removeRows, type Schema, writeRow } from './rows';
 
@@ -57,12 +59,7 @@ export function createCollection<T extends Item>(
     use.setState(({ items }) => ({ items: items && withChanges(items, new Map([[id, item]])) }));
   }
 
-  let queue: Promise<unknown> = Promise.resolve();
-  function inTurn<R>(job: () => Promise<R>): Promise<R> {
-    const result = queue.then(job);
-    queue = result.catch(() => {});
-    return result;
-  }
+  const inTurn = createQueue();
 
   async function write(item: T): Promise<void> {
     await writeRow(nameOf(item.id), schema, item);

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
 
-import { files } from '@/device/files';
+import { files } from '@/device/files/files';
 import { restartApp } from '@/device/restart';
 
 import { LOCK_MARKER, lockMarker } from './lockMarker';

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
-import { files } from '@/device/files';
+import { files } from '@/device/files/files';
 import { newId } from '@/device/ids';
+import { createQueue } from '@/device/queue';
 
 import { createCollection } from './collection';
 import { reportProblem } from './problems';
@@ -77,13 +78,11 @@ async function reconcile(): Promise<LegacyRecord[]> {
   return legacy.load();
 }
 
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = createQueue();
 
 /** Runs a job on the records as they are stored. Jobs take turns, so none sees another's work half done. */
 export function withLegacy<R>(job: (records: LegacyRecord[]) => Promise<R>): Promise<R> {
-  const result = queue.then(reconcile).then(job);
-  queue = result.catch(() => {});
-  return result;
+  return inTurn(() => reconcile().then(job));
 }
 
 export const loadLegacy = (): Promise<void> =>

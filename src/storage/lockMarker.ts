@@ -1,4 +1,4 @@
-import { files } from '@/device/files';
+import { files } from '@/device/files/files';
 
 export const LOCK_MARKER = 'lock';
 

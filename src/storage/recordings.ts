@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { files } from '@/device/files';
+import { files } from '@/device/files/files';
 import { newId } from '@/device/ids';
 
 import { createCollection } from './collection';
@@ -46,7 +46,6 @@ const RecordingLogSchema = v.object({
   events: v.array(StageEventSchema),
 });
 
-export type PupilEstimate = v.InferOutput<typeof PupilEstimateSchema>;
 export type Recording = v.InferOutput<typeof RecordingSchema>;
 export type RecordingLog = v.InferOutput<typeof RecordingLogSchema>;
 

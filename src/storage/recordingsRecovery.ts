@@ -1,8 +1,8 @@
 // The video is the truth. Whatever step a save or a delete stopped at, rows are brought into line with the videos.
-import { strayVideos, sweepCameraCache } from '@/device/cameraCache';
-import { claims } from '@/device/claims';
-import { files } from '@/device/files';
-import { inspectVideo } from '@/device/thumbnail';
+import { strayVideos, sweepCameraCache } from '@/device/camera/cameraCache';
+import { claims } from '@/device/files/claims';
+import { files } from '@/device/files/files';
+import { inspectVideo } from '@/device/video/thumbnail';
 
 import { clearProblems, reportProblem } from './problems';
 import {

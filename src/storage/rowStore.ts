@@ -1,5 +1,7 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
+import { createQueue } from '@/device/queue';
+
 import { clearProblems, reportProblem } from './problems';
 import { readRow, type Schema, writeRow } from './rows';
 
@@ -15,13 +17,7 @@ export interface RowStore<T> {
 export function createRowStore<T extends object>(name: string, schema: Schema<T>, initial: T): RowStore<T> {
   const use = create<T>(() => initial);
   let unsaved: Partial<T> | null = null;
-  let queue: Promise<unknown> = Promise.resolve();
-
-  function inTurn<R>(job: () => Promise<R>): Promise<R> {
-    const result = queue.then(job);
-    queue = result;
-    return result;
-  }
+  const inTurn = createQueue();
 
   /** Reads before it writes, so that another tab's changes are kept and a row that it cannot read is not replaced. */
   async function flush(): Promise<boolean> {

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { pressOnSpace } from '@/device/look';
+import { pressOnSpace } from '@/device/controls/look';
 import { contrast, parseColour } from '@/optics/colour';
 
 import { Text } from './Text';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DateInput } from '@/device/DateInput';
+import { DateInput } from '@/device/controls/DateInput';
 import { formatDate } from '@/i18n/dates';
 
 import { Button } from './Button';

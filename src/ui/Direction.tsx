@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
-import { directionProps } from '@/device/look';
+import { directionProps } from '@/device/controls/look';
 
 /** Lays its children out in the language's direction, or with `ltr` from left to right in every language. */
 export function Direction({ ltr, style, ...rest }: ViewProps & { ltr?: boolean }): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Slider } from '@/device/Slider';
+import { Slider } from '@/device/controls/Slider';
 import { formatIn, symbolOf } from '@/i18n/units';
 
 import { Text } from './Text';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SystemBars } from '@/device/SystemBars';
+import { SystemBars } from '@/device/screen/SystemBars';
 
 import { IconButton } from './Button';
 import { Direction } from './Direction';

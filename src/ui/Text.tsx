@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as PlainText, StyleSheet, type TextProps } from 'react-native';
 
-import { display } from '@/device/display';
-import { SANS, SERIF } from '@/device/look';
+import { display } from '@/device/screen/display';
+import { SANS, SERIF } from '@/device/controls/look';
 
 import { type Colours, useColours } from './theme';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
-import { display } from '@/device/display';
+import { display } from '@/device/screen/display';
 import type { Size } from '@/optics/geometry';
 
 interface Layout extends Size {

@@ -12,9 +12,9 @@ import { Dimensions, Platform, StyleSheet } from 'react-native';
 
 import { charts } from '@/tools/amsler/saved/charts';
 
-import { FIRST, markedCells, SECOND } from '../amslerCells.mjs';
-import { CALIBRATED, gesture, launch, press, restart, rotate, screen, setAppState, type, wait } from '../phone';
-import { pixelsOf } from '../phonePixels';
+import { FIRST, markedCells, SECOND } from '../support/amslerCells.mjs';
+import { CALIBRATED, gesture, launch, press, restart, rotate, screen, setAppState, type, wait } from '../support/phone';
+import { pixelsOf } from '../support/phonePixels';
 
 const SETTINGS = { ...CALIBRATED, lockOffered: true };
 const CELL_PX = 25;

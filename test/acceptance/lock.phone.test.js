@@ -10,11 +10,11 @@ import { Linking, Platform } from 'react-native';
 
 import { RouteScreen } from '@/app/RouteScreen';
 import { recordings as area } from '@/areas/recordings/entry';
-import { files } from '@/device/files';
+import { files } from '@/device/files/files';
 import { LockOffer } from '@/lock/LockOffer';
 import { KITS } from '@/tools/kits';
 
-import { ACCEPTED, launch, press, restart, screen, setAppState, store, stored, type, wait } from '../phone';
+import { ACCEPTED, launch, press, restart, screen, setAppState, store, stored, type, wait } from '../support/phone';
 
 const MARKER = 'Documents/private/lock';
 const LOCKED = { ...ACCEPTED, lockEnabled: true, lockOffered: true };

@@ -16,9 +16,9 @@ import { newRecordingId } from '@/storage/recordings';
 import { useSettings } from '@/storage/settings';
 import { KITS } from '@/tools/kits';
 
-import { CALIBRATED, gesture, launch, press, screen, setAppState, store, stored, type, wait } from '../phone';
-import { stimulusOffset } from '../phonePixels';
-import * as sample from '../sample';
+import { CALIBRATED, gesture, launch, press, screen, setAppState, store, stored, type, wait } from '../support/phone';
+import { stimulusOffset } from '../support/phonePixels';
+import * as sample from '../support/sample';
 
 const settings = { ...CALIBRATED, lockOffered: true };
 const MARCH_5 = new Date(2026, 2, 5, 9, 30);

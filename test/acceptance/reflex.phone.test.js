@@ -11,11 +11,11 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { readRecordingLog, recordings } from '@/storage/recordings';
 
-import { SEEDED } from '../arbitraries';
-import { eyeStill } from '../eyeStill';
-import { ACCEPTED, launch, press, screen, setAppState, store, stored, type, wait } from '../phone';
-import { pixelsOf } from '../phonePixels';
-import { missingWorklets } from '../worklets';
+import { SEEDED } from '../support/arbitraries';
+import { eyeStill } from '../support/eyeStill';
+import { ACCEPTED, launch, press, screen, setAppState, store, stored, type, wait } from '../support/phone';
+import { pixelsOf } from '../support/phonePixels';
+import { missingWorklets } from '../support/worklets';
 
 const BLINKS = 'reflex?type=lightDark&onMs=1000&offMs=1000&cycles=3';
 const FOUND = '≈ 4.1 mm, educational estimate';

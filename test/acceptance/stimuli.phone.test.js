@@ -1,11 +1,11 @@
 import { isKeptAwake } from 'expo-keep-awake';
 import { engine } from 'expo-speech';
 
-import { blobs, findTarget, risingEdges, rowOf, stripeShift } from '../measure.mjs';
-import { ACCEPTED, CALIBRATED, launch, press, screen, stored, type, wait } from '../phone';
-import { pixelsOf, stagePixels } from '../phonePixels';
+import { blobs, findTarget, risingEdges, rowOf, stripeShift } from '../support/measure.mjs';
+import { ACCEPTED, CALIBRATED, launch, press, screen, stored, type, wait } from '../support/phone';
+import { pixelsOf, stagePixels } from '../support/phonePixels';
 
-test('check 1, first run: the notice, then Home with the tools', async () => {
+test('check 1, first run: the notice, then Home with six tools and no recordings', async () => {
   await launch();
   expect(screen.getByText(/not a medical device/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Optokinetic' })).toBeNull();
@@ -13,10 +13,14 @@ test('check 1, first run: the notice, then Home with the tools', async () => {
   await press('I understand');
 
   expect(Date.parse(stored('settings').disclaimerAcceptedAt)).toBe(Date.now());
-  for (const name of ['Optokinetic', 'Pursuit/Saccade', 'Nine Gaze', 'Pupil Gauge']) {
+  for (const name of ['Optokinetic', 'Pursuit/Saccade', 'Nine Gaze', 'Pupil Reflex', 'Pupil Gauge', 'Amsler']) {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   }
   expect(screen.getByText('Calibrate this screen')).toBeOnTheScreen();
+
+  await press('Recordings');
+  await wait(100);
+  expect(screen.getByText(/^No recordings yet/)).toBeOnTheScreen();
 });
 
 test('check 2, calibration: a 428 px card gives 5 px/mm and a 45 px circle', async () => {

@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { display } from '@/device/display';
+import { display } from '@/device/screen/display';
 import { formatIn } from '@/i18n/units';
 import { CARD, PX_PER_MM, scaleFromCard } from '@/optics/card';
 import { clamp } from '@/optics/geometry';

@@ -4,7 +4,7 @@ import i18next from 'i18next';
 import { StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { english } from '@/i18n/english';
+import { loadLanguage } from '@/i18n/language';
 import { findTarget, rowOf, stripeShift } from '@test/measure.mjs';
 import { findPupils, litSide, TOUR, wayFrom } from '@test/modelEyes.mjs';
 import { CALIBRATED, launch, press, screen, setAppState, store, type, wait } from '@test/phone';
@@ -30,8 +30,7 @@ async function openModel(examination, options) {
 /** The direction that a view inherits. */
 const directionOf = (view) => StyleSheet.flatten(view.props.style)?.direction ?? directionOf(view.parent);
 
-// i18next takes its direction from the language whose words it finds.
-beforeAll(() => i18next.addResourceBundle('ar', 'translation', english));
+beforeAll(() => loadLanguage('ar'));
 afterEach(() => act(() => i18next.changeLanguage('en')));
 
 describe.each(['en', 'ar'])('left and right in %s', (language) => {

@@ -10,6 +10,8 @@ import { Column, Footer, Header, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 
+import { LanguagePicker } from '../settings/LanguagePicker';
+
 const POINTS = ['notDevice', 'consult', 'epilepsy', 'private'] as const;
 
 function Points(): ReactNode {
@@ -49,6 +51,7 @@ export function FirstRunNotice(): ReactNode {
             {t('app.name')}
           </Text>
         </View>
+        <LanguagePicker />
         <Points />
       </Column>
       <Footer>
@@ -71,7 +74,7 @@ export function NoticeScreen(): ReactNode {
 }
 
 const useStyles = themedStyles((colours) => ({
-  head: { paddingTop: 12, paddingBottom: 16, gap: 4 },
+  head: { paddingTop: 12, paddingBottom: 4, gap: 4 },
   points: { borderTopWidth: 1, borderColor: colours.ink },
   point: { flexDirection: 'row', gap: 14, paddingVertical: 12, borderBottomWidth: 1, borderColor: colours.rule },
   words: { flex: 1, gap: 2 },

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { discardExports } from '@/device/sharer';
+import { discardExports } from '@/device/files/sharer';
 import type { LabelledItem } from '@/stimulus/kit';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';

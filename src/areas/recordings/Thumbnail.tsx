@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { useFileUri } from '@/device/useFileUri';
+import { useFileUri } from '@/device/files/useFileUri';
 import { type Glyph, Icon } from '@/ui/Icon';
 import { useColours } from '@/ui/theme';
 

@@ -11,7 +11,7 @@ import { GestureDetector, usePanGesture, usePinchGesture, useSimultaneousGesture
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { DRAGGABLE, MOVING } from '@/device/look';
+import { DRAGGABLE, MOVING } from '@/device/controls/look';
 import { MAX_SCALE, panned, WHOLE, zoomed } from '@/optics/zoom';
 import { IconButton } from '@/ui/Button';
 import { Direction } from '@/ui/Direction';

@@ -4,11 +4,10 @@ import Film from 'lucide-react-native/icons/film';
 import ImageGlyph from 'lucide-react-native/icons/image';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { share } from '@/device/sharer';
-import { formatDate } from '@/i18n/dates';
+import { share } from '@/device/files/sharer';
+import { formatDate, formatTime } from '@/i18n/dates';
 import { formatDuration } from '@/i18n/numbers';
 import { formatBytes } from '@/i18n/sizes';
-import { formatTime } from '@/i18n/times';
 import type { LabelledItem, Shelf } from '@/stimulus/kit';
 import { exportName } from '@/storage/exportName';
 import { extensionOf, legacy, type LegacyRecord, loadLegacy, removeLegacy } from '@/storage/legacy';

@@ -12,6 +12,7 @@ import { Section } from '@/ui/Section';
 import { Toggle } from '@/ui/Toggle';
 
 import { About } from './About';
+import { LanguagePicker } from './LanguagePicker';
 import { PrivacySettings } from './PrivacySettings';
 import { VoiceSettings } from './VoiceSettings';
 
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactNode {
       <Header title={t('settings.name')} />
       <Column>
         <Section title={t('settings.languageAndVoice')}>
+          <LanguagePicker />
           <VoiceSettings />
         </Section>
         <Section title={t('settings.sizeAndUnits')}>

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useScreenReader } from '@/device/useScreenReader';
+import { useScreenReader } from '@/device/controls/useScreenReader';
 import { Problems } from '@/ui/Problems';
 import { themedStyles } from '@/ui/theme';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useKeys } from '@/device/useKeys';
+import { useKeys } from '@/device/controls/useKeys';
 import { useOnBackground } from '@/device/useOnBackground';
 import type { Size } from '@/optics/geometry';
 import { Text } from '@/ui/Text';

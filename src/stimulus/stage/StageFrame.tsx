@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FullScreen } from '@/device/FullScreen';
-import { KeepAwake } from '@/device/KeepAwake';
-import { useKeys } from '@/device/useKeys';
+import { FullScreen } from '@/device/screen/FullScreen';
+import { KeepAwake } from '@/device/screen/KeepAwake';
+import { useKeys } from '@/device/controls/useKeys';
 import { Direction } from '@/ui/Direction';
 import { FixedScheme } from '@/ui/theme';
 

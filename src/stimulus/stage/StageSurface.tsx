@@ -8,7 +8,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
-import { DRAGGABLE } from '@/device/look';
+import { DRAGGABLE } from '@/device/controls/look';
 
 /** A touch that starts this close to the edge is the hand that holds the device. */
 const GRIP_PX = 32;

@@ -3,7 +3,7 @@ import { type ReactNode, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { display } from '@/device/display';
+import { display } from '@/device/screen/display';
 import { formatNumber } from '@/i18n/numbers';
 import { formatIn } from '@/i18n/units';
 import { distanceForSpanCm } from '@/optics/angles';

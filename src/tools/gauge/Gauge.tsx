@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Drawing } from '@/device/drawing';
-import { Painting } from '@/device/Painting';
+import type { Drawing } from '@/device/drawing/drawing';
+import { Painting } from '@/device/drawing/Painting';
 import { formatNumber } from '@/i18n/numbers';
 import type { Size } from '@/optics/geometry';
 import { Direction } from '@/ui/Direction';

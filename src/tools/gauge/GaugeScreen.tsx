@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
-import { KeepAwake } from '@/device/KeepAwake';
+import { KeepAwake } from '@/device/screen/KeepAwake';
 import type { StepProps } from '@/stimulus/kit';
 import { toggleSpec } from '@/stimulus/specs';
 import { useScale } from '@/storage/calibration';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { display } from '@/device/display';
+import { display } from '@/device/screen/display';
 import { formatNumber } from '@/i18n/numbers';
 import { useScale } from '@/storage/calibration';
 import { Text } from '@/ui/Text';

@@ -1,6 +1,6 @@
 import { Skia, TileMode } from '@shopify/react-native-skia';
 
-import type { Drawing } from '@/device/drawing';
+import type { Drawing } from '@/device/drawing/drawing';
 import { mixLight } from '@/optics/colour';
 import type { Size } from '@/optics/geometry';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePinchGesture } from 'react-native-gesture-handler';
 
-import { DRAGGABLE } from '@/device/look';
-import { Slider } from '@/device/Slider';
+import { DRAGGABLE } from '@/device/controls/look';
+import { Slider } from '@/device/controls/Slider';
 import { formatNumber } from '@/i18n/numbers';
 import { clamp } from '@/optics/geometry';
 import { Icon } from '@/ui/Icon';

@@ -9,7 +9,7 @@ const MIN_PHASE_MS = 500;
 export const MAX_LIT_S = 30;
 
 const DEFAULT_PHASE_MS = 3000;
-const SIDES = { L: 'direction.L', R: 'direction.R' } as const;
+const SIDES = { L: 'reflex.lit.L', R: 'reflex.lit.R' } as const;
 
 const specs = {
   type: choiceSpec(
@@ -25,7 +25,7 @@ const specs = {
   onMs: numberSpec('reflex.onTime', { min: MIN_PHASE_MS, max: 10_000, step: 500 }, DEFAULT_PHASE_MS),
   offMs: numberSpec('reflex.offTime', { min: 0, max: 10_000, step: 500 }, DEFAULT_PHASE_MS),
   cycles: numberSpec('reflex.cycles', { min: 1, max: 10, step: 1, whole: true }, 3),
-  eye: choiceSpec('reflex.eye', { ...SIDES, both: 'reflex.both' }, 'L'),
+  eye: choiceSpec('reflex.eye', { ...SIDES, both: 'reflex.lit.both' }, 'L'),
 };
 
 export type ReflexPreset = PresetOf<typeof specs>;

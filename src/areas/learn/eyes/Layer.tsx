@@ -2,8 +2,8 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { MOVING } from '@/device/look';
-import { Painting } from '@/device/Painting';
+import { MOVING } from '@/device/controls/look';
+import { Painting } from '@/device/drawing/Painting';
 
 import { drawPart, type Part } from './part';
 

@@ -1,7 +1,7 @@
 // The parts of the eyeball. The origin of each is the centre of the pupil.
 import type { Brush, Part } from './part';
 
-export const IRIS_RADIUS_MM = 11.7 / 2;
+const IRIS_RADIUS_MM = 11.7 / 2;
 /** The size at which the pupil is painted. */
 export const PAINTED_PUPIL_MM = 8;
 

@@ -8,7 +8,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { cameraAccess } from '@/device/cameraAccess';
+import { cameraAccess } from '@/device/camera/cameraAccess';
 import { speaker } from '@/device/speaker';
 import { formatNumber } from '@/i18n/numbers';
 import { ScaleNote } from '@/stimulus/setUp/ScaleNote';

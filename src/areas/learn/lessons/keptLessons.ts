@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import * as v from 'valibot';
 
 import { newId } from '@/device/ids';
+import { createQueue } from '@/device/queue';
 import { createCollection, type Item } from '@/storage/collection';
 import type { Language } from '@/storage/settings';
 
@@ -40,16 +41,14 @@ export async function keepLesson({ name, steps, language }: Lesson): Promise<str
   return id;
 }
 
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = createQueue();
 
 /** Changes wait their turn, so that each of several quick taps works on the result of the one before. */
 export function changeLesson(id: string, change: (lesson: KeptLesson) => Partial<KeptLesson>): Promise<void> {
-  const done = lastChange.then(() => {
+  return inTurn(() => {
     const lesson = keptLessons.use.getState().items!.find((item) => item.id === id)!;
     return keptLessons.put({ ...lesson, ...change(lesson) });
   });
-  lastChange = done.catch(() => {});
-  return done;
 }
 
 export function withStepMoved(steps: KeptStep[], stepId: string, by: 1 | -1): KeptStep[] {

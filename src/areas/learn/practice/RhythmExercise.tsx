@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import { useKeys } from '@/device/useKeys';
+import { useKeys } from '@/device/controls/useKeys';
 import { useOnBackground } from '@/device/useOnBackground';
 import { formatIn } from '@/i18n/units';
 import { createClock } from '@/stimulus/clock';

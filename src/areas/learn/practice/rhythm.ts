@@ -1,9 +1,9 @@
 import type { Eye } from '../model/pose';
 import type { LightChange } from '../model/pupil';
 
-export const DWELL_S = 3;
-export const TOLERANCE_S = 0.5;
-export const CROSSING_S = 0.5;
+const DWELL_S = 3;
+const TOLERANCE_S = 0.5;
+const CROSSING_S = 0.5;
 /** Three on each eye. */
 export const DWELLS = 6;
 

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { useFileUri } from '@/device/useFileUri';
+import { useFileUri } from '@/device/files/useFileUri';
 import type { LegacyRecord } from '@/storage/legacy';
 import { Note } from '@/ui/Note';
 import { Footer, Header } from '@/ui/Screen';

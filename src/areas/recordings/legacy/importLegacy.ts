@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-import { picker } from '@/device/picker';
-import type { PickedFile } from '@/device/pickerTypes';
+import { picker } from '@/device/files/picker';
+import type { PickedFile } from '@/device/files/pickerTypes';
 import { contentOf, legacy, type LegacyRecord, newLegacyPlace, withLegacy, writeLegacyRow } from '@/storage/legacy';
 
 import { type Arrival, planImport, type Remark } from './planImport';

@@ -1,4 +1,4 @@
-import type { PickedFile } from '@/device/pickerTypes';
+import type { PickedFile } from '@/device/files/pickerTypes';
 import { extensionOf, kindOf, type LegacyKind } from '@/storage/legacy';
 
 import { baseName, type IndexEntry, MAX_TEXT_BYTES, readIndex } from './readIndex';

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 
-import { requestPersistence } from '@/device/persistence';
+import { requestPersistence } from '@/device/files/persistence';
 import { formatBytes } from '@/i18n/sizes';
 import { Note } from '@/ui/Note';
 import { Text } from '@/ui/Text';

@@ -3,8 +3,8 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { useFileUri } from '@/device/useFileUri';
-import { Video } from '@/device/Video';
+import { useFileUri } from '@/device/files/useFileUri';
+import { Video } from '@/device/video/Video';
 import { usePresent } from '@/lock/Locked';
 import type { LabelledItem } from '@/stimulus/kit';
 import type { RecordingLog } from '@/storage/recordings';

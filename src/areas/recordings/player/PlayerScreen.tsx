@@ -29,7 +29,7 @@ function Viewer({ item }: { item: Recording }): ReactNode {
     <Player section={videoSection} item={item} durationS={durationS} log={log}>
       {estimate && (
         <Note
-          title={t('player.estimate', { value: formatNumber(estimate.estimateMm, 1, 1) })}
+          title={t('estimate.result', { mm: formatNumber(estimate.estimateMm, 1, 1) })}
           text={t('player.estimateText', { iris: formatNumber(estimate.assumedIrisMm, 1) })}
         />
       )}

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Painting } from '@/device/Painting';
+import { Painting } from '@/device/drawing/Painting';
 import type { Size } from '@/optics/geometry';
 import { type Clock, createClock } from '@/stimulus/clock';
 import type { Kit } from '@/stimulus/kit';

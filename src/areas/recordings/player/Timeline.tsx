@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Slider } from '@/device/Slider';
+import { Slider } from '@/device/controls/Slider';
 import { formatNumber } from '@/i18n/numbers';
 import type { Clock } from '@/stimulus/clock';
 import { Direction } from '@/ui/Direction';

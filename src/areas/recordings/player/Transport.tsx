@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useKeys } from '@/device/useKeys';
+import { useKeys } from '@/device/controls/useKeys';
 import { IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Direction } from '@/ui/Direction';

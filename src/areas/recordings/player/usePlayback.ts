@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { useOnBackground } from '@/device/useOnBackground';
-import type { VideoControl, VideoProps } from '@/device/Video';
+import type { VideoControl, VideoProps } from '@/device/video/Video';
 import { clamp } from '@/optics/geometry';
 import { type Clock, createClock } from '@/stimulus/clock';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Painting } from '@/device/Painting';
+import { Painting } from '@/device/drawing/Painting';
 import { Direction } from '@/ui/Direction';
 
 import type { Look } from '../preset';

@@ -1,6 +1,6 @@
 import { BlendMode, ClipOp, type SkCanvas, Skia } from '@shopify/react-native-skia';
 
-import type { Drawing, Pens } from '@/device/drawing';
+import type { Drawing, Pens } from '@/device/drawing/drawing';
 import type { Point, Size } from '@/optics/geometry';
 import { WHOLE as UNZOOMED, type ZoomView } from '@/optics/zoom';
 

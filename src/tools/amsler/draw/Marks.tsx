@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { type Layer, LayerPainting } from '@/device/LayerPainting';
+import { type Layer, LayerPainting } from '@/device/drawing/LayerPainting';
 
 import type { Layout } from '../chart/layout';
 import { keyOf, paintShapes, placeOf } from '../chart/paint';

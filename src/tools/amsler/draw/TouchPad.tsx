@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
-import { DRAGGABLE } from '@/device/look';
+import { DRAGGABLE } from '@/device/controls/look';
 import { useOnBackground } from '@/device/useOnBackground';
 import type { Point } from '@/optics/geometry';
 import { useNavigator } from '@/ui/navigation';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
 
-import { files } from '@/device/files';
+import { files } from '@/device/files/files';
 import { clearProblems, reportProblem } from '@/storage/problems';
 import { decode, encode } from '@/storage/rows';
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Paper, printer } from '@/device/printer';
+import { type Paper, printer } from '@/device/drawing/printer';
 import { Choice } from '@/ui/Choice';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { Toggle } from '@/ui/Toggle';

@@ -1,8 +1,8 @@
 import i18next, { t } from 'i18next';
 
-import type { Drawing } from '@/device/drawing';
-import { type Caption, encodePng } from '@/device/png';
-import { share } from '@/device/sharer';
+import type { Drawing } from '@/device/drawing/drawing';
+import { type Caption, encodePng } from '@/device/drawing/png';
+import { share } from '@/device/files/sharer';
 import { exportName } from '@/storage/exportName';
 
 import { markedDrawing } from '../chart/paint';

@@ -1,6 +1,6 @@
 import i18next, { t } from 'i18next';
 
-import type { PageMaker } from '@/device/printer';
+import type { PageMaker } from '@/device/drawing/printer';
 import { formatNumber } from '@/i18n/numbers';
 
 import { CELL_MM, CELLS, WHOLE } from '../chart/layout';

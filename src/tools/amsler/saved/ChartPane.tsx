@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture, usePinchGesture, useSimultaneousGestures } from 'react-native-gesture-handler';
 
-import { DRAGGABLE, MOVING } from '@/device/look';
-import { Painting } from '@/device/Painting';
+import { DRAGGABLE, MOVING } from '@/device/controls/look';
+import { Painting } from '@/device/drawing/Painting';
 import { panned, zoomed, type ZoomView } from '@/optics/zoom';
 import { Direction } from '@/ui/Direction';
 

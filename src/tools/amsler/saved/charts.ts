@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
-import { files } from '@/device/files';
+import { files } from '@/device/files/files';
 import { newId } from '@/device/ids';
-import { requestPersistence } from '@/device/persistence';
-import { encodePng } from '@/device/png';
-import { discardExports } from '@/device/sharer';
+import { requestPersistence } from '@/device/files/persistence';
+import { encodePng } from '@/device/drawing/png';
+import { discardExports } from '@/device/files/sharer';
 import { createCollection } from '@/storage/collection';
 import { decode, encode } from '@/storage/rows';
 import type { Details } from '@/ui/DetailsDialog';

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
 
-import { useFileUri } from '@/device/useFileUri';
+import { useFileUri } from '@/device/files/useFileUri';
 import type { Shelf } from '@/stimulus/kit';
 
 import { coloursOf } from '../chart/shapes';

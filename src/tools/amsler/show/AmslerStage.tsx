@@ -9,7 +9,7 @@ import { RecordingCorner } from '@/capture/RecordingCorner';
 import { RecordingNotes, useRecordingCaution } from '@/capture/RecordingNotes';
 import { useRecording } from '@/capture/useRecording';
 import { speaker } from '@/device/speaker';
-import { useKeys } from '@/device/useKeys';
+import { useKeys } from '@/device/controls/useKeys';
 import { useOnBackground } from '@/device/useOnBackground';
 import { FadingPanel } from '@/stimulus/stage/FadingPanel';
 import { StageFrame } from '@/stimulus/stage/StageFrame';

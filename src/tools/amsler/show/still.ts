@@ -1,6 +1,6 @@
 import { PixelRatio } from 'react-native';
 
-import type { Drawing } from '@/device/drawing';
+import type { Drawing } from '@/device/drawing/drawing';
 import type { Size } from '@/optics/geometry';
 import type { Preset } from '@/stimulus/specs';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useKeys } from '@/device/useKeys';
+import { useKeys } from '@/device/controls/useKeys';
 import { unit } from '@/i18n/units';
 import { ARROWS } from '@/stimulus/arrows';
 import { Button } from '@/ui/Button';

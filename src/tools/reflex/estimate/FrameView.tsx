@@ -4,8 +4,8 @@ import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import type { FrozenFrame } from '@/device/frozenFrame';
-import { DRAGGABLE, MOVING } from '@/device/look';
+import type { FrozenFrame } from '@/device/camera/frozenFrame';
+import { DRAGGABLE, MOVING } from '@/device/controls/look';
 import type { Size } from '@/optics/geometry';
 import { useColours } from '@/ui/theme';
 

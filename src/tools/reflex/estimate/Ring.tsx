@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import type { Drawing } from '@/device/drawing';
-import { MOVING } from '@/device/look';
-import { Painting } from '@/device/Painting';
+import type { Drawing } from '@/device/drawing/drawing';
+import { MOVING } from '@/device/controls/look';
+import { Painting } from '@/device/drawing/Painting';
 import { clamp } from '@/optics/geometry';
 
 import type { Circle } from '../detector/detectPupil';

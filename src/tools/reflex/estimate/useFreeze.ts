@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import type { Recorder } from '@/capture/recorder';
-import { freezeFrame, type FrozenFrame } from '@/device/frozenFrame';
+import { freezeFrame, type FrozenFrame } from '@/device/camera/frozenFrame';
 import { useNavigator } from '@/ui/navigation';
 import { useAttempt } from '@/ui/useAttempt';
 

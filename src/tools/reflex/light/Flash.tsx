@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { FullBrightness } from '@/device/FullBrightness';
+import { FullBrightness } from '@/device/screen/FullBrightness';
 import { Direction } from '@/ui/Direction';
 import { Footer } from '@/ui/Screen';
 import { Text } from '@/ui/Text';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { MOVING } from '@/device/look';
+import { MOVING } from '@/device/controls/look';
 import { formatIn } from '@/i18n/units';
 import { clamp } from '@/optics/geometry';
 import type { Clock } from '@/stimulus/clock';

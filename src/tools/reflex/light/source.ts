@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { Recorder } from '@/capture/recorder';
-import type { Permission } from '@/device/cameraTypes';
+import type { Permission } from '@/device/camera/cameraTypes';
 import { createRowStore } from '@/storage/rowStore';
 
 const SourceSchema = v.picklist(['torch', 'screen']);

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { speaker } from '@/device/speaker';
-import { useKeys } from '@/device/useKeys';
-import { useScreenReader } from '@/device/useScreenReader';
+import { useKeys } from '@/device/controls/useKeys';
+import { useScreenReader } from '@/device/controls/useScreenReader';
 import { speak, speakText } from '@/i18n/speech';
 import { formatIn } from '@/i18n/units';
 import type { Scene } from '@/stimulus/scene';

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useKeys } from '@/device/useKeys';
+import { useKeys } from '@/device/controls/useKeys';
 import type { Field } from '@/optics/geometry';
 import { Figures } from '@/stimulus/Figures';
 import type { Stimulus } from '@/stimulus/scene';

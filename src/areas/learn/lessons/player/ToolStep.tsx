@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useKeys } from '@/device/useKeys';
+import { useKeys } from '@/device/controls/useKeys';
 import type { StepProps } from '@/stimulus/kit';
 import type { Preset } from '@/stimulus/specs';
 import { Text } from '@/ui/Text';

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useKeys } from '@/device/useKeys';
+import { useKeys } from '@/device/controls/useKeys';
 import { useOnBackground } from '@/device/useOnBackground';
 import { type Clock, createClock } from '@/stimulus/clock';
 import { playSequence } from '@/stimulus/sequence';

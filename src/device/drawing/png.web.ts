@@ -1,0 +1,26 @@
+import { Skia } from '@shopify/react-native-skia';
+
+import { copyPixels } from './copyPixels.web';
+import { paintOn } from './drawing';
+import { SANS } from '../controls/look';
+import type { encodePng as encodeOnPhone } from './png';
+
+/** Skia has no fonts in a browser, so a plain canvas adds the captions. */
+export const encodePng: typeof encodeOnPhone = async (drawing, captions = []) => {
+  const { widthPx: width, heightPx: height } = drawing;
+  const element = Object.assign(document.createElement('canvas'), { width, height });
+  const context = element.getContext('2d', { willReadFrequently: true })!;
+  const surface = Skia.Surface.Make(width, height)!;
+  paintOn(surface.getCanvas(), drawing);
+  copyPixels(surface.getCanvas(), context, { x: 0, y: 0, width, height });
+  surface.dispose();
+
+  for (const { text, x, y, sizePx, maxWidthPx, direction } of captions) {
+    Object.assign(context, { font: `${sizePx}px ${SANS}`, textAlign: 'center', textBaseline: 'top', direction });
+    context.font = `${sizePx * Math.min(1, maxWidthPx / context.measureText(text).width)}px ${SANS}`;
+    context.fillText(text, x, y);
+  }
+
+  // `toBlob` waits for the page to be idle, for as long as a second.
+  return Uint8Array.from(atob(element.toDataURL().split(',')[1]), (byte) => byte.charCodeAt(0));
+};
