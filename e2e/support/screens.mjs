@@ -1,0 +1,206 @@
+// Every screen and main dialog, and the way to each in any language. Needs a camera: see `WITH_CAMERA`.
+import { readdirSync, readFileSync } from 'node:fs';
+import { extname, join, relative } from 'node:path';
+
+import { launchOptions } from '../../scripts/chromium.mjs';
+import { catalogue } from './catalogues.mjs';
+
+export const WITH_CAMERA = {
+  launchOptions: launchOptions('--use-fake-device-for-media-stream=fps=2'),
+  permissions: ['camera', 'microphone'],
+};
+
+const SAMPLE = 'test/samples/format-1';
+const TYPES = { '.mp4': 'video/mp4', '.jpg': 'image/jpeg', '.png': 'image/png' };
+
+/** Stores files, given as `[name, type, base64]`, as the app does. */
+const putFiles = (page, files) =>
+  page.evaluate(async (list) => {
+    const opening = indexedDB.open('eyekit', 1);
+    opening.onupgradeneeded = () => ['files', 'pieces'].forEach((name) => opening.result.createObjectStore(name));
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const changing = opening.result.transaction(['files', 'pieces'], 'readwrite');
+    for (const [name, type, base64] of list) {
+      const blob = new Blob([Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0))], { type });
+      changing.objectStore('pieces').put(blob, [name, 0]);
+      changing.objectStore('files').put({ type, sizeBytes: blob.size }, name);
+    }
+    await new Promise((resolve) => (changing.oncomplete = resolve));
+    opening.result.close();
+  }, files);
+
+/** Opens Home, calibrated, with the sample's recordings, charts, legacy record and lesson, and default set-ups. */
+export async function openWithSample(page, { origin = '', ...settings } = {}) {
+  const rows = JSON.parse(readFileSync(`${SAMPLE}/rows.json`, 'utf8'));
+  const files = readdirSync(`${SAMPLE}/files`, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name))
+    .map((path) => [relative(`${SAMPLE}/files`, path), TYPES[extname(path)] ?? '', readFileSync(path, 'base64')]);
+  await page.goto(`${origin}/favicon.png`);
+  await putFiles(page, files);
+  await page.evaluate(
+    ([all, chosen]) => {
+      const [shortPx, longPx] = [screen.width, screen.height].sort((a, b) => a - b);
+      Object.assign(all['eyekit/settings'].data, {
+        calibratedScreen: { shortPx, longPx, ratio: devicePixelRatio },
+        ...{ language: null, voiceCues: true, distanceUnit: 'cm', leadInS: 0, ...chosen },
+      });
+      for (const [key, row] of Object.entries(all))
+        if (!/preset|reflexLight/.test(key)) localStorage.setItem(key, JSON.stringify(row));
+    },
+    [rows, settings],
+  );
+  await page.goto(`${origin}/`);
+}
+
+const escaped = (text) => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+
+/** A step is the catalogue's key for a button, `role:key`, the start of a user's own words in quotes, or a function. */
+async function take(page, step, words) {
+  if (typeof step === 'function') return step(page, words);
+  const [key, role = 'button'] = step.split(':').reverse();
+  const name = key.startsWith('"')
+    ? escaped(key.slice(1, -1))
+    : `${escaped(key.split('.').reduce((part, word) => part[word], words)).replace(/\\\{\\\{\w+\\\}\\\}/g, '.*')}$`;
+  const dialog = page.getByRole('dialog');
+  const within = (await dialog.count()) ? dialog : page;
+  await within
+    .getByRole(role, { name: new RegExp(`^${name}`) })
+    .first()
+    .click();
+}
+
+async function pause(page, words) {
+  await page.getByRole('button', { name: words.stage.exit, exact: true }).waitFor();
+  await page.keyboard.press('Space');
+}
+async function tapFrame(page, words) {
+  const { x, y, width, height } = await page.getByRole('img', { name: words.estimate.frame }).boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2);
+}
+async function erase(page, words) {
+  await page.getByRole('dialog').getByRole('textbox').fill(words.erase.word);
+  await Promise.all([page.waitForEvent('load'), take(page, 'erase.confirm', words)]);
+}
+const lock = (page) => putFiles(page, [['lock', '', '']]);
+
+const DRAW = ['amsler.name', 'amsler.draw.action', 'amsler.draw.withButtons'];
+const CHARTS = ['recordings.name', 'radio:amsler.shelf.title'];
+const LEGACY = ['recordings.name', 'radio:legacy.name'];
+const PICKED = [...CHARTS, 'recordings.compare', 'checkbox:"Case A"', 'checkbox:"Later"'];
+const MODEL = ['learn.name', 'model.name'];
+const LESSON = ['learn.name', 'lessons.pupils.name'];
+const OWN_STEP = ['learn.name', '"Morning class"', 'lessons.editStep'];
+const ERASED = ['settings.name', 'erase.name', erase];
+const AFRESH = [...ERASED, 'notice.accept'];
+
+/** The steps from Home to each. Those from `firstRun` on delete the sample, so they come last. */
+export const SCREENS = {
+  home: [],
+  openLink: ['link.open'],
+  settings: ['settings.name'],
+  language: ['settings.name', 'language.label'],
+  notice: ['settings.name', 'notice.name'],
+  calibration: ['settings.name', 'calibration.name'],
+  optokinetic: ['optokinetic.name'],
+  optokineticMore: ['optokinetic.name', 'setUp.more'],
+  stage: ['optokinetic.name', 'setUp.more', 'setUp.start', pause],
+  target: ['target.name', 'setUp.more'],
+  saccade: ['target.name', 'setUp.more', 'radio:target.saccade'],
+  gaze: ['gaze.name', 'setUp.more'],
+  gazeStage: ['gaze.name', 'setUp.more', 'setUp.start', pause],
+  share: ['gaze.name', 'setUp.share'],
+  reflex: ['reflex.name'],
+  reflexSettings: ['reflex.name', 'reflex.settings'],
+  estimate: ['reflex.name', 'estimate.name', tapFrame],
+  gauge: ['gauge.name'],
+  amsler: ['amsler.name'],
+  amslerStage: ['amsler.name', 'amsler.show', 'amsler.ask.action'],
+  amslerPrint: ['amsler.name', 'amsler.print.action'],
+  amslerDraw: DRAW,
+  amslerSave: [...DRAW, 'amsler.draw.markCell', 'common.save'],
+  recordings: ['recordings.name'],
+  itemActions: ['recordings.name', 'recordings.actions'],
+  rename: ['recordings.name', 'recordings.actions', 'recordings.rename'],
+  player: ['recordings.name', '"Case A"'],
+  export: ['recordings.name', '"Case A"', 'recordings.export'],
+  reflexPlayer: ['recordings.name', '"Case B"'],
+  delete: ['recordings.name', '"Case B"', 'common.delete'],
+  charts: CHARTS,
+  pickCharts: PICKED,
+  compare: [...PICKED, 'recordings.compare'],
+  savedChart: [...CHARTS, '"Case A"'],
+  legacy: LEGACY,
+  legacyRecord: [...LEGACY, '"Old case"'],
+  learn: ['learn.name'],
+  card: ['learn.name', 'reflex.name'],
+  modelEyes: MODEL,
+  modelGaze: [...MODEL, 'radio:gaze.name'],
+  modelPupils: [...MODEL, 'radio:gaze.name', 'radio:model.pupils'],
+  presentation: [...MODEL, 'radio:gaze.name', 'radio:model.pupils', 'model.present'],
+  lesson: LESSON,
+  lessonPlayer: [...LESSON, 'setUp.start'],
+  newLesson: ['learn.name', 'lessons.new'],
+  ownLesson: OWN_STEP.slice(0, -1),
+  lessonStep: OWN_STEP,
+  stepSetUp: [...OWN_STEP, 'lessons.changeSetUp'],
+  practiceSize: ['learn.name', 'practice.size.name'],
+  practiceBeat: ['learn.name', 'practice.beat.name'],
+  practiceAnswer: ['learn.name', 'practice.beat.name', 'model.beat.L'],
+  practiceMuscles: ['learn.name', 'practice.muscles.name'],
+  practiceRhythm: ['learn.name', 'practice.rhythm.name'],
+  deleteAll: ERASED.slice(0, 2),
+  firstRun: ERASED,
+  homeUncalibrated: AFRESH,
+  noRecordings: [...AFRESH, 'recordings.name'],
+  locked: [lock, 'recordings.name'],
+};
+
+/** Backs out of dialogs, stages and pages. */
+async function goHome(page, words) {
+  const stepBack = ([back, home]) => {
+    const shown = (selector) => [...document.querySelectorAll(selector)].findLast((found) => found.checkVisibility());
+    if (shown('[aria-modal]')) return 'key';
+    if (shown('h1')?.textContent === home) return 'home';
+    const button = shown(`[aria-label="${back}"]`);
+    button?.click();
+    return button ? 'back' : 'key';
+  };
+  for (let tries = 0; tries < 200; tries++) {
+    const way = await page.evaluate(stepBack, [words.common.back, words.app.name]);
+    if (way === 'home') return;
+    if (way === 'key') await page.keyboard.press('Escape');
+    await settled(page);
+  }
+  throw new Error('There is no way back to Home.');
+}
+
+/** Resolves once the page has stopped changing its elements for two frames. */
+export const settled = (page) =>
+  page.evaluate(async () => {
+    let quiet = 0;
+    const watcher = new MutationObserver(() => (quiet = 0));
+    watcher.observe(document.body, { childList: true, subtree: true });
+    for (let frames = 0; quiet++ < 2 && frames < 30; frames++) await new Promise(requestAnimationFrame);
+    watcher.disconnect();
+  });
+
+/** From Home, shows each of the named screens in turn and yields its name. Only deleting all data reloads the page. */
+export async function* tour(page, { language = 'en', names = Object.keys(SCREENS) } = {}) {
+  const words = catalogue(language);
+  let taken = [];
+  await page.getByRole('heading', { name: words.app.name }).waitFor();
+  for (const name of names) {
+    const steps = SCREENS[name];
+    if (!taken.every((step, index) => step === steps[index])) {
+      await goHome(page, words);
+      taken = [];
+    }
+    for (const step of steps.slice(taken.length)) await take(page, step, words);
+    taken = steps;
+    await page.getByRole('main').first().waitFor();
+    await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+    await settled(page);
+    yield name;
+  }
+}
