@@ -153,7 +153,7 @@ describe('iOS', () => {
   });
 
   test("the app's folder is excluded from backup at every launch, and is not shown in Files", () => {
-    const [, folder] = readFileSync('src/device/files.ts', 'utf8').match(/const ROOT = '(\w+)'/);
+    const [, folder] = readFileSync('src/device/files/files.ts', 'utf8').match(/const ROOT = '(\w+)'/);
     expect(read(`${IOS}/AppDelegate.swift`)).toMatch(
       new RegExp(`didFinishLaunching.*"${folder}".*isExcludedFromBackup = true.*return super.application`, 's'),
     );

@@ -1,7 +1,6 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- a catalogue is not built until its language is chosen */
 import type { Language } from '@/storage/settings';
 
-/** How to get each catalogue other than the English one, which is always there. */
+/** The catalogues other than the English one. None is built until its language is chosen. */
 export const CATALOGUES: Record<Exclude<Language, 'en'>, () => Promise<object>> = {
   es: async () => require('./locales/es.json'),
   pt: async () => require('./locales/pt.json'),
