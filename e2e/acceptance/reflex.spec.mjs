@@ -102,13 +102,29 @@ test('check 8, light/dark sequence: the torch toggles six times after the countd
   expect((await spoken()).map(({ text }) => text)).toEqual(cues);
 });
 
-for (const [name, eye, diameter] of [
+/** Stores each still as an upright phone does: on its side, with an EXIF tag that says "turn a quarter clockwise". */
+function turnStills() {
+  const { convertToBlob } = OffscreenCanvas.prototype;
+  const tag = 'ffe100224578696600004d4d002a00000008000101120003000000010006000000000000';
+  OffscreenCanvas.prototype.convertToBlob = async function (options) {
+    const turned = new OffscreenCanvas(this.height, this.width);
+    const context = turned.getContext('2d');
+    context.setTransform(0, -1, 1, 0, 0, this.width);
+    context.drawImage(this, 0, 0);
+    const jpeg = await convertToBlob.call(turned, options);
+    const exif = Uint8Array.from(tag.match(/../g), (byte) => parseInt(byte, 16));
+    return new Blob([jpeg.slice(0, 2), exif, jpeg.slice(2)], { type: jpeg.type });
+  };
+}
+
+for (const [name, eye, diameter, prepare] of [
   ['a webcam', { width: 1280, height: 720, iris: { cx: 640, cy: 360, r: 100 } }, '200'],
-  ['a camera turned upright', { width: 720, height: 1280, iris: { cx: 250, cy: 500, r: 100 } }, '200'],
+  ['a rotated still', { width: 720, height: 1280, iris: { cx: 250, cy: 500, r: 100 } }, '200', turnStills],
   ['a 12 MP camera', { width: 4000, height: 3000, iris: { cx: 2300, cy: 1300, r: 100 } }, '102.4'],
 ]) {
   test(`check 9, pupil estimate: a 70 px pupil in a 200 px iris reads 4.1 mm, from ${name}`, async ({ page }) => {
     showEye(eye);
+    if (prepare) await page.addInitScript(prepare);
     await allowCamera(page);
     await open(page, '/reflex');
     await expect(page.locator('video')).toHaveJSProperty('videoWidth', eye.width);
@@ -129,6 +145,38 @@ for (const [name, eye, diameter] of [
     }).toPass({ timeout: 20_000 });
   });
 }
+
+test('zoom is digital, and the frozen frame with it, until a camera with its own is chosen', async ({ page }) => {
+  await allowCamera(page);
+  await page.addInitScript(() => {
+    const { mediaDevices } = navigator;
+    const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+    mediaDevices.enumerateDevices = async () =>
+      ['Lid', 'Desk'].map((label) => ({ kind: 'videoinput', deviceId: label, label }));
+    mediaDevices.getUserMedia = async (asked) => {
+      const stream = await getUserMedia(asked);
+      if (asked.video.deviceId?.exact !== 'Desk') return stream;
+      // Kept, or the browser may drop the track's wrapper and these with it.
+      window.desk = Object.assign(stream.getVideoTracks()[0], {
+        getCapabilities: () => ({ zoom: { min: 100, max: 400 } }),
+        applyConstraints: async ({ advanced: [{ zoom }] }) => void (window.deskZoom = zoom),
+      });
+      return stream;
+    };
+  });
+  await open(page, '/reflex');
+  const [slider, video] = [page.getByRole('slider', { name: 'Zoom' }), page.locator('video')];
+  await slider.fill('0.5');
+  await expect(video).toHaveCSS('transform', 'matrix(2, 0, 0, 2, 0, 0)');
+  await button(page, 'Estimate').click();
+  await expect(page.locator('img[src^="data:image/jpeg"]')).toHaveJSProperty('naturalWidth', 320);
+  await button(page, 'Done').click();
+
+  await button(page, 'Timing and light').click();
+  await radio(page, 'Desk').click();
+  await expect.poll(() => page.evaluate(() => window.deskZoom)).toBe(200);
+  await expect(video).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
+});
 
 test('an estimate follows the circle, and one that is attached shows in the player', async ({ page }) => {
   await allowCamera(page);

@@ -17,6 +17,12 @@ interface Abilities {
 
 const abilitiesOf = (track: MediaStreamTrack) => (track.getCapabilities?.() ?? {}) as Abilities;
 
+/** A phone counts zoom from 1, and a webcam often from 100. Past `max`, the torch's switch would be ignored with it. */
+function zoomWithin({ min, max }: NonNullable<Abilities['zoom']>, share: number): number {
+  const widest = Math.max(1, min);
+  return Math.min(max, widest * Math.min(max / widest, MAX_ZOOM) ** share);
+}
+
 /** The rear camera is the magnifier, and needs the detail. The front one runs beside a stimulus, and must be cheap. */
 const constraintsFor = (facing: CameraProps['facing'], cameraId?: string): MediaTrackConstraints => ({
   ...(cameraId ? { deviceId: { exact: cameraId } } : { facingMode: facing === 'back' ? 'environment' : 'user' }),
@@ -77,7 +83,7 @@ export function Camera({ facing, cameraId, sound, torch, zoom, onReady, onError,
     const can = abilitiesOf(track);
     const wanted = {
       ...(can.torch && { torch: lit }),
-      ...(can.zoom && { zoom: Math.max(can.zoom.min, Math.min(can.zoom.max, MAX_ZOOM) ** zoom) }),
+      ...(can.zoom && { zoom: zoomWithin(can.zoom, zoom) }),
     };
     if (!can.torch && !can.zoom) return;
     // It rejects if the camera closes meanwhile, which also puts the torch out.
