@@ -50,7 +50,7 @@ test('keys step, pause and leave; a rotation keeps the step; a reload opens the 
 });
 
 test('a colour is drawn exactly, and a set-up goes from its link into another tab', async ({ page }) => {
-  await open(page, '/optokinetic?colorA=1F5FD6&colorB=1F5FD6&stripeWidthMm=12&distanceCm=7', { pxPerMm: 5 });
+  await open(page, '/optokinetic?colorA=1F5FD6&colorB=#1F5FD6&stripeWidthMm=12&distanceCm=7', { pxPerMm: 5 });
   await expect(page.getByText(/bad value for: Viewing distance/)).toBeVisible();
   await expect
     .poll(async () => [...(await pixels(page.getByRole('img', { name: 'Preview' }))).data.subarray(20_000, 20_003)])

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
+import { Linking } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FirstRunNotice } from '@/areas/notice/NoticeScreen';
@@ -18,13 +19,13 @@ const PRELOAD_DELAY_MS = 200;
 
 export function App(): ReactNode {
   const [ready, setReady] = useState(false);
-  const [erased, setErased] = useState(false);
+  const [link, setLink] = useState<string | null>(null);
   const erasure = useErasure();
   const accepted = useSettings((state) => state.disclaimerAcceptedAt !== null);
 
   useEffect(() => {
     async function start() {
-      setErased(await finishErasure());
+      if (await finishErasure()) setLink('');
       void checkLock();
       // A copy that will not go now goes with the next export.
       discardExports().catch(() => {});
@@ -33,6 +34,13 @@ export function App(): ReactNode {
     }
     void start().finally(() => setReady(true));
   }, []);
+
+  // Until the notice is accepted there is no navigator to hear a link.
+  useEffect(() => {
+    if (accepted) return;
+    const subscription = Linking.addEventListener('url', ({ url }) => setLink(url));
+    return () => subscription.remove();
+  }, [accepted]);
 
   useEffect(() => {
     if (!ready) return;
@@ -47,7 +55,7 @@ export function App(): ReactNode {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {erasure && <ErasureScreen failed={erasure === 'failed'} />}
-      {!erasure && ready && (accepted ? <Navigator atHome={erased} /> : <FirstRunNotice />)}
+      {!erasure && ready && (accepted ? <Navigator link={link} /> : <FirstRunNotice />)}
     </SafeAreaProvider>
   );
 }

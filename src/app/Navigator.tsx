@@ -3,6 +3,7 @@ import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CalibrationScreen } from '@/areas/calibration/CalibrationScreen';
 import { AREAS } from '@/areas/entries';
@@ -15,7 +16,7 @@ import { useColours, useScheme } from '@/ui/theme';
 
 import { ErrorScreen } from './ErrorScreen';
 import { LaterScreen } from './LaterScreen';
-import { linking } from './linking';
+import { linking, stateOfLink } from './linking';
 
 const Stack = createNativeStackNavigator();
 
@@ -32,17 +33,24 @@ const LATER_ROUTES = [...TOOLS, ...AREAS].flatMap(({ id, routes }: Entry) =>
   Object.entries({ [id]: 'page', ...routes }),
 );
 
-const HOME = { routes: [{ name: 'home' }] };
+/** iOS takes what lies under a full-screen modal off the screen, so the app's own provider would miss a rotation. */
+function LaterStage(): ReactNode {
+  return (
+    <SafeAreaProvider>
+      <LaterScreen />
+    </SafeAreaProvider>
+  );
+}
 
-/** `atHome` ignores the link that the app was opened with, which a phone remembers across a restart. */
-export function Navigator({ atHome }: { atHome: boolean }): ReactNode {
+/** `link` takes the place of the one that the app was opened with, which a phone remembers across a restart. */
+export function Navigator({ link }: { link: string | null }): ReactNode {
   const { t, i18n } = useTranslation();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: useColours().paper } };
   return (
     <NavigationContainer
       linking={linking}
-      initialState={atHome ? HOME : undefined}
+      initialState={link === null ? undefined : stateOfLink(link)}
       direction={i18n.dir()}
       theme={theme}
       documentTitle={{ formatter: () => t('app.name') }}
@@ -56,7 +64,12 @@ export function Navigator({ atHome }: { atHome: boolean }): ReactNode {
         <Stack.Screen name="notice" component={NoticeScreen} />
         <Stack.Screen name="calibration" component={CalibrationScreen} />
         {LATER_ROUTES.map(([name, kind]) => (
-          <Stack.Screen key={name} name={name} component={LaterScreen} options={kind === 'stage' ? STAGE : undefined} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={kind === 'stage' ? LaterStage : LaterScreen}
+            options={kind === 'stage' ? STAGE : undefined}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>
