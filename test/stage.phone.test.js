@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act } from '@testing-library/react-native';
 import { clipboard } from 'expo-clipboard';
 import { isKeptAwake } from 'expo-keep-awake';
 import { engine } from 'expo-speech';
 import fc from 'fast-check';
+import { Linking } from 'react-native';
 
 import { completePreset } from '@/stimulus/presets';
 import { unitsFor } from '@/stimulus/useUnits';
@@ -197,6 +199,28 @@ describe('the set-up', () => {
     await press('Share this set-up');
     await press('Copy link');
     expect(clipboard.text).toMatch(/^eyekit:\/\/target\?mode=saccade&.*intervalMs=1000/);
+  });
+
+  test('a link that arrives at the notice waits, and one that arrives on a stage closes it', async () => {
+    const arrive = (url) => act(async () => Linking.addEventListener.mock.lastCall[1]({ url }));
+    await launch();
+    await arrive('eyekit://gaze?color=000&dwell=2');
+    await press('I understand');
+    expect(screen.getByText(/no such setting, so it is ignored: dwell\./)).toBeOnTheScreen();
+    expect(screen.getByText(/colours are too alike/)).toBeOnTheScreen();
+
+    await press('Start');
+    expect(isKeptAwake()).toBe(true);
+    await arrive('eyekit://target');
+    await wait(0);
+    expect(screen.getByRole('heading', { name: 'Pursuit/Saccade' })).toBeOnTheScreen();
+    expect(isKeptAwake()).toBe(false);
+  });
+
+  test('choosing a sequence again keeps its timing', async () => {
+    await launch({ settings: ACCEPTED, link: 'reflex?type=alternating&onMs=2000' });
+    await press('Alternating', 'radio');
+    expect(screen.getByText(/^2 s on/)).toBeOnTheScreen();
   });
 
   test('a held speed is shown with the width that allows it', async () => {

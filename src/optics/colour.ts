@@ -16,6 +16,12 @@ export function isSaturatedRed(colour: string): boolean {
   return red > 0 && red / (red + green + blue) >= 0.8;
 }
 
+/** Too close to tell apart. Contrast would not do, since a red and a green of equal luminance are plain to see. */
+export function areAlike(a: string, b: string): boolean {
+  const other = channelsOf(b);
+  return channelsOf(a).every((channel, i) => Math.abs(channel - other[i]) < 0.02);
+}
+
 /** WCAG's contrast ratio, from 1 to 21. */
 export function contrast(a: string, b: string): number {
   const [first, second] = [a, b].map((colour) => {

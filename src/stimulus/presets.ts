@@ -15,6 +15,8 @@ export interface PresetRules<P> {
   misfits?(preset: P, given: Partial<P>, field: Field): (keyof P)[];
   /** Names the settings that a link written on this field leaves out. */
   unshared?(field: Field): (keyof P)[];
+  /** For how long one run shines a light into the eyes. */
+  litS?(preset: P): number;
 }
 
 const entriesOf = <P>(specs: Specs<P>) => Object.entries(specs) as [keyof P & string, Spec][];

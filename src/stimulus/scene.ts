@@ -38,6 +38,8 @@ export interface Scene {
   tapSteps: boolean;
   /** Flicker or saturated red: it must not move until someone asks it to. */
   harsh: boolean;
+  /** Its two colours are too alike for it to be seen. */
+  blank: boolean;
   /** False when the screen has no room for it. */
   fits: boolean;
 }

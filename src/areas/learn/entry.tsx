@@ -3,11 +3,17 @@ import { Path } from 'react-native-svg';
 import type { Entry } from '@/ui/navigation';
 import { Plate } from '@/ui/Plate';
 
-import { lessonRoutes } from './lessons/routes';
-
 export const learn = {
   id: 'learn',
-  routes: { guide: 'page', model: 'page', modelStage: 'stage', ...lessonRoutes },
+  routes: {
+    guide: 'page',
+    model: 'page',
+    modelStage: 'stage',
+    lesson: 'page',
+    lessonStep: 'page',
+    lessonStage: 'stage',
+    practice: 'page',
+  },
   Picture: () => (
     <Plate>
       {({ accent }) => (

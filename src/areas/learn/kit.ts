@@ -4,7 +4,10 @@ import { CardScreen } from './cards/CardScreen';
 import { ModelScreen } from './demo/ModelScreen';
 import { PresentationScreen } from './demo/PresentationScreen';
 import { LearnScreen } from './LearnScreen';
-import { lessonScreens } from './lessons/screens';
+import { LessonScreen } from './lessons/LessonScreen';
+import { LessonStage } from './lessons/player/LessonStage';
+import { StepScreen } from './lessons/StepScreen';
+import { PracticeScreen } from './practice/PracticeScreen';
 
 export const learn: Kit = {
   screens: {
@@ -12,6 +15,9 @@ export const learn: Kit = {
     guide: CardScreen,
     model: ModelScreen,
     modelStage: PresentationScreen,
-    ...lessonScreens,
+    lesson: LessonScreen,
+    lessonStep: StepScreen,
+    lessonStage: LessonStage,
+    practice: PracticeScreen,
   },
 };

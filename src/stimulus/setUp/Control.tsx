@@ -39,7 +39,8 @@ export function Control<P extends Preset>({
   const value = form.preset[name];
   const shared = {
     label: t(spec.label),
-    onChange: (next: Preset[string]) => form.change({ [name]: next } as Partial<P>),
+    // Choosing again what is chosen must not bring back the defaults that go with it.
+    onChange: (next: Preset[string]) => void (next !== value && form.change({ [name]: next } as Partial<P>)),
   };
 
   switch (spec.kind) {

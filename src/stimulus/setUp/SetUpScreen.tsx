@@ -10,24 +10,22 @@ import { useArming } from '@/capture/useArming';
 import { speaker } from '@/device/speaker';
 import { Button, IconButton } from '@/ui/Button';
 import { GuideButton } from '@/ui/GuideButton';
-import { linkTo } from '@/ui/links';
 import { useNavigator } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 import { Column, Footer, Header, Screen } from '@/ui/Screen';
 import { Fold } from '@/ui/Section';
-import { ShareLink } from '@/ui/ShareLink';
 import { Text } from '@/ui/Text';
 import { MARGIN_PX, themedStyles } from '@/ui/theme';
 import { useKeyboardOpen, useLayout } from '@/ui/useLayout';
 
 import { Figures } from '../Figures';
-import { presetToLink } from '../presets';
 import type { Stimulus } from '../scene';
 import type { Preset } from '../specs';
 import { useField } from '../useField';
 import { useUnits } from '../useUnits';
 import { LastRun } from './LastRun';
 import { LeadInChoice } from './LeadInChoice';
+import { LinkFaults, ShareSetUp } from './presetLink';
 import { Preview } from './Preview';
 import { ScaleNote } from './ScaleNote';
 import { type PresetStore, usePreset } from './usePreset';
@@ -45,7 +43,7 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
   const { wide, widthPx, heightPx, textScale } = useLayout();
   const field = useField('setUp');
   const units = useUnits(field);
-  const { preset, refused, change, reset } = usePreset(stimulus, store, field);
+  const { preset, change, reset } = usePreset(stimulus, store, field);
   const [sharing, setSharing] = useState(false);
   const arming = useArming();
   useEffect(() => void speaker.loadVoices(), []);
@@ -90,14 +88,7 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
           }
         >
           <Column>
-            {refused.length > 0 && (
-              <Note
-                caution
-                text={t('link.refused', {
-                  names: refused.map((name) => `${t(stimulus.specs[name].label)} (${String(name)})`).join(', '),
-                })}
-              />
-            )}
+            <LinkFaults rules={stimulus} field={field} />
             {largeText && safety}
             {largeText && figures}
             <ScaleNote />
@@ -110,6 +101,7 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
             <LastRun stimulus={stimulus} />
           </Column>
           <Footer>
+            {scene.blank && <Note caution text={t('setUp.sameColours')} />}
             {!scene.fits && <Note caution text={t('setUp.noRoom')} />}
             {!largeText && !typing && safety}
             <Button
@@ -123,11 +115,7 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
         </View>
       </View>
       {sharing && (
-        <ShareLink
-          title={t('setUp.share')}
-          link={linkTo(stimulus.id, presetToLink(stimulus, preset, field))}
-          onClose={() => setSharing(false)}
-        />
+        <ShareSetUp tool={stimulus.id} rules={stimulus} {...{ preset, field }} onClose={() => setSharing(false)} />
       )}
     </Screen>
   );

@@ -7,7 +7,9 @@ import { createRowStore, type RowStore } from '@/storage/rowStore';
 import type { LinkParams } from '@/ui/links';
 import { useNavigator, useParams } from '@/ui/navigation';
 
+import type { Kit } from '../kit';
 import { changePreset, completePreset, partialSchema, presetFromLink, type PresetRules } from '../presets';
+import type { Preset } from '../specs';
 
 /** A tool's last-used settings. Null means the defaults, which follow the screen. */
 export type PresetStore<P> = RowStore<{ id: string | null; preset: Partial<P> | null }>;
@@ -17,10 +19,13 @@ export function createPresetStore<P>(toolId: string, rules: PresetRules<P>): Pre
   return createRowStore(`preset/${toolId}`, schema, { id: null, preset: null });
 }
 
+/** Callers reach a preset only through these same specs, so its own type can be forgotten. */
+export function setUpOf<P extends Preset>(rules: PresetRules<P>, store: PresetStore<P>): Kit['setUp'] {
+  return { rules: rules as unknown as PresetRules<Preset>, lastUsed: () => store.use.getState().preset ?? {} };
+}
+
 interface Editable<P> {
   preset: P;
-  /** The settings that the link had a bad value for. */
-  refused: (keyof P)[];
   /** Also keeps a link's settings as the last used. */
   change(changed: Partial<P>): void;
   reset(): void;
@@ -39,12 +44,11 @@ export function usePreset<P>(rules: PresetRules<P>, store: PresetStore<P>, field
 
   function keep(next: P | null) {
     void store.update({ id: id ?? newId(), preset: next });
-    if (linked) navigator.replaceParams({});
+    if (Object.keys(params).length > 0) navigator.replaceParams({});
   }
 
   return {
     preset,
-    refused: linked?.refused ?? [],
     change: (changed) => keep(changePreset(rules, preset, changed, field)),
     reset: () => keep(null),
   };

@@ -5,17 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LockOffer } from '@/lock/LockOffer';
-import { presetToLink } from '@/stimulus/presets';
+import { LinkFaults, ShareSetUp } from '@/stimulus/setUp/presetLink';
 import { usePreset } from '@/stimulus/setUp/usePreset';
 import { useField } from '@/stimulus/useField';
 import { useScale } from '@/storage/calibration';
 import { Button, IconButton } from '@/ui/Button';
 import { GuideButton } from '@/ui/GuideButton';
-import { linkTo } from '@/ui/links';
 import { useNavigator } from '@/ui/navigation';
-import { Note } from '@/ui/Note';
 import { Column, Footer, Header, Screen } from '@/ui/Screen';
-import { ShareLink } from '@/ui/ShareLink';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 import { useLayout, useMeasured } from '@/ui/useLayout';
@@ -41,7 +38,7 @@ export function AmslerScreen(): ReactNode {
   const navigator = useNavigator();
   const { widthPx, heightPx, textScale } = useLayout();
   const field = useField('setUp');
-  const { preset, refused, change } = usePreset(amslerRules, presetStore, field);
+  const { preset, change } = usePreset(amslerRules, presetStore, field);
   const [area, onLayout] = useMeasured();
   const scale = useScale();
   const layout = layOut(area ?? field, preset.whole, scale);
@@ -89,14 +86,7 @@ export function AmslerScreen(): ReactNode {
         <View style={[panelSize, across ? styles.beside : styles.below]}>
           {across && header}
           <Column>
-            {refused.length > 0 && (
-              <Note
-                caution
-                text={t('link.refused', {
-                  names: refused.map((name) => `${t(amslerRules.specs[name].label)} (${name})`).join(', '),
-                })}
-              />
-            )}
+            <LinkFaults rules={amslerRules} field={field} />
             <ChartStatus {...{ layout, field }} pattern={preset.pattern} brief={drawing && news.length > 0} />
             <View aria-live="polite">
               {news.map((sentence) => (
@@ -146,13 +136,7 @@ export function AmslerScreen(): ReactNode {
           onClose={close}
         />
       )}
-      {dialog === 'link' && (
-        <ShareLink
-          title={t('setUp.share')}
-          link={linkTo('amsler', presetToLink(amslerRules, preset, field))}
-          onClose={close}
-        />
-      )}
+      {dialog === 'link' && <ShareSetUp tool="amsler" rules={amslerRules} {...{ preset, field }} onClose={close} />}
     </Screen>
   );
 }

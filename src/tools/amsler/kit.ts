@@ -1,4 +1,5 @@
 import type { Kit, Shelf } from '@/stimulus/kit';
+import { setUpOf } from '@/stimulus/setUp/usePreset';
 
 import { AmslerScreen } from './AmslerScreen';
 import { loadDrafts } from './draw/drafts';
@@ -12,7 +13,7 @@ import { still } from './show/still';
 export const amsler: Kit = {
   screens: { amsler: AmslerScreen, amslerStage: AmslerStage, amslerChart: SavedScreen, amslerCompare: SavedScreen },
   load: async () => void (await Promise.all([presetStore.load(), loadDrafts()])),
-  setUp: { rules: amslerRules, lastUsed: () => presetStore.use.getState().preset ?? {} },
+  setUp: setUpOf(amslerRules, presetStore),
   Step: AmslerStep,
   still,
   // Recordings only hands back items from the shelf's own collection, so their type can be forgotten.

@@ -1,4 +1,4 @@
-import { isSaturatedRed } from '@/optics/colour';
+import { areAlike, isSaturatedRed } from '@/optics/colour';
 import { stimulusKit } from '@/stimulus/stimulusKit';
 import { targetDrawing } from '@/stimulus/targetDrawing';
 
@@ -33,6 +33,7 @@ export const gaze = stimulusKit<GazePreset>({
       steering: 'step',
       tapSteps: !preset.auto,
       harsh: [preset.color, preset.bg].some(isSaturatedRed),
+      blank: areAlike(preset.color, preset.bg),
       fits: reach.x >= 0 && reach.y >= 0,
     };
   },

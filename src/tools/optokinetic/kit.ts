@@ -1,4 +1,4 @@
-import { isSaturatedRed } from '@/optics/colour';
+import { areAlike, isSaturatedRed } from '@/optics/colour';
 import { stimulusKit } from '@/stimulus/stimulusKit';
 
 import { CAUTION_PAIRS_S, drumPositionAt, planDrift, planDrum } from './drum';
@@ -31,6 +31,7 @@ export const optokinetic = stimulusKit<OknPreset>({
       steering: 'turn',
       tapSteps: false,
       harsh: planDrum(preset, field).pairsS > CAUTION_PAIRS_S || [preset.colorA, preset.colorB].some(isSaturatedRed),
+      blank: areAlike(preset.colorA, preset.colorB),
       fits: true,
     };
   },

@@ -14,16 +14,13 @@ import { useCameraAccess } from '@/capture/useCameraAccess';
 import { useRecording } from '@/capture/useRecording';
 import { KeepAwake } from '@/device/screen/KeepAwake';
 import { useKeys } from '@/device/controls/useKeys';
-import { presetToLink } from '@/stimulus/presets';
+import { LinkFaults, ShareSetUp } from '@/stimulus/setUp/presetLink';
 import { createPresetStore, usePreset } from '@/stimulus/setUp/usePreset';
 import { useField } from '@/stimulus/useField';
 import { createStageLog } from '@/storage/stageLog';
 import { Button, IconButton } from '@/ui/Button';
 import { GuideButton } from '@/ui/GuideButton';
-import { linkTo } from '@/ui/links';
-import { Note } from '@/ui/Note';
 import { Header, Screen } from '@/ui/Screen';
-import { ShareLink } from '@/ui/ShareLink';
 import { Text } from '@/ui/Text';
 import { FixedScheme } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
@@ -35,13 +32,13 @@ import { useLamp } from './light/source';
 import { Timeline } from './light/Timeline';
 import { useLight } from './light/useLight';
 import { Panes } from './Panes';
-import { type ReflexPreset, reflexRules } from './preset';
+import { reflexRules } from './preset';
 import { phasesOf } from './sequence';
 import { SequencePicker } from './SequencePicker';
 import { SettingsDialog } from './SettingsDialog';
 import { Viewfinder } from './Viewfinder';
 
-export const presetStore = createPresetStore<ReflexPreset>('reflex', reflexRules);
+export const presetStore = createPresetStore('reflex', reflexRules);
 
 const TEST_LIGHT_S = 1;
 
@@ -51,7 +48,7 @@ export function ReflexScreen(): ReactNode {
   const focused = useIsFocused();
   const { bottom } = useSafeAreaInsets();
   const largeText = useLayout().textScale > 1.3;
-  const { preset, refused, change, reset } = usePreset<ReflexPreset>(reflexRules, presetStore, field);
+  const { preset, change, reset } = usePreset(reflexRules, presetStore, field);
   const planned = useMemo(() => phasesOf(preset), [preset]);
   const [dialog, setDialog] = useState<'settings' | 'share' | null>(null);
 
@@ -101,10 +98,9 @@ export function ReflexScreen(): ReactNode {
       {main}
     </>
   );
-  const badNames = refused.map((name) => `${t(reflexRules.specs[name].label)} (${name})`).join(', ');
   const controls = (
     <>
-      {badNames !== '' && <Note caution text={t('link.refused', { names: badNames })} />}
+      <LinkFaults rules={reflexRules} field={field} />
       {largeText && safety}
       <SequencePicker
         preset={preset}
@@ -152,11 +148,7 @@ export function ReflexScreen(): ReactNode {
           </SettingsDialog>
         )}
         {dialog === 'share' && (
-          <ShareLink
-            title={t('setUp.share')}
-            link={linkTo('reflex', presetToLink<ReflexPreset>(reflexRules, preset, field))}
-            onClose={() => setDialog(null)}
-          />
+          <ShareSetUp tool="reflex" rules={reflexRules} {...{ preset, field }} onClose={() => setDialog(null)} />
         )}
         <RecordingKeeper recorder={recorder} />
       </Screen>

@@ -1,6 +1,5 @@
 import type { Kit } from '@/stimulus/kit';
-import type { PresetRules } from '@/stimulus/presets';
-import type { Preset } from '@/stimulus/specs';
+import { setUpOf } from '@/stimulus/setUp/usePreset';
 
 import { EstimateScreen } from './estimate/EstimateScreen';
 import { sourceStore } from './light/source';
@@ -11,10 +10,6 @@ import { ReflexStep } from './ReflexStep';
 export const reflex: Kit = {
   screens: { reflex: ReflexScreen, reflexEstimate: EstimateScreen },
   load: async () => void (await Promise.all([presetStore.load(), sourceStore.load()])),
-  // Callers reach a preset only through these same specs, so its own type can be forgotten.
-  setUp: {
-    rules: reflexRules as unknown as PresetRules<Preset>,
-    lastUsed: () => presetStore.use.getState().preset ?? {},
-  },
+  setUp: setUpOf(reflexRules, presetStore),
   Step: ReflexStep,
 };

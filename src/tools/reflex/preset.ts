@@ -39,8 +39,9 @@ function maxCycles(preset: ReflexPreset): number {
 const allowsOffMs = ({ type }: ReflexPreset, offMs: number) =>
   offMs >= MIN_PHASE_MS || (offMs === 0 && type === 'alternating');
 
-export const reflexRules = {
+export const reflexRules: PresetRules<ReflexPreset> = {
   specs,
+  litS: (preset) => litS(phasesOf(preset)),
 
   settle(given, changed) {
     const preset = { ...given };
@@ -55,7 +56,7 @@ export const reflexRules = {
 
   misfits: (preset, given) =>
     (['offMs', 'cycles'] as const).filter((name) => (given[name] ?? preset[name]) !== preset[name]),
-} satisfies PresetRules<ReflexPreset>;
+};
 
 /** The specs narrowed to what this preset allows, so that a control offers nothing that `settle` would take back. */
 export function rulesFor(preset: ReflexPreset): PresetRules<ReflexPreset> {

@@ -1,5 +1,5 @@
 import { spanMm } from '@/optics/angles';
-import { isSaturatedRed } from '@/optics/colour';
+import { areAlike, isSaturatedRed } from '@/optics/colour';
 import { stimulusKit } from '@/stimulus/stimulusKit';
 import { targetDrawing } from '@/stimulus/targetDrawing';
 
@@ -36,6 +36,7 @@ export const target = stimulusKit<TargetPreset>({
       steering: null,
       tapSteps: false,
       harsh: [preset.color, preset.bg].some(isSaturatedRed),
+      blank: areAlike(preset.color, preset.bg),
       fits: motion.amplitudeDeg > 0,
     };
   },

@@ -4,15 +4,18 @@ import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ComponentProps, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { cameraAccess } from '@/device/camera/cameraAccess';
 import { speaker } from '@/device/speaker';
 import { formatNumber } from '@/i18n/numbers';
+import { formatIn } from '@/i18n/units';
 import { ScaleNote } from '@/stimulus/setUp/ScaleNote';
 import { useField } from '@/stimulus/useField';
+import { SECONDS } from '@/stimulus/useUnits';
+import { sourceStore } from '@/tools/reflex/light/source';
 import { Button, IconButton } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { linkTo } from '@/ui/links';
@@ -25,8 +28,9 @@ import { useAttempt } from '@/ui/useAttempt';
 
 import { BUILT_IN } from './builtIn';
 import { changeLesson, keepLesson, type KeptLesson, keptLessons, useKeptLesson, withStepMoved } from './keptLessons';
-import { type Lesson, MAX_STEPS, textOf } from './lesson';
+import { type Lesson, MAX_STEPS, type Step, textOf } from './lesson';
 import { lessonToCode, SERVER_LIMIT_CHARS } from './lessonLink';
+import { lightOf } from './light';
 import { NameDialog } from './NameDialog';
 import { StepRow } from './StepRow';
 
@@ -35,17 +39,23 @@ interface PageProps {
   /** The header's buttons. */
   actions?: ReactNode;
   failed: boolean;
-  children: ReactNode;
+  editing?: ComponentProps<typeof StepRow>['editing'];
+  /** Goes above the steps, and the children below them. */
+  lead?: ReactNode;
+  children?: ReactNode;
 }
 
-function Page({ lesson, actions, failed, children }: PageProps): ReactNode {
+function Page({ lesson, actions, failed, editing, lead, children }: PageProps): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const field = useField('setUp');
+  const { steps } = lesson;
+  const light = useMemo(() => lightOf(steps, field), [steps, field]);
   useEffect(() => void speaker.loadVoices(), []);
 
   async function start() {
     // The torch needs the camera. A prompt in mid-lesson would face the examined person, and end full screen.
-    if (lesson.steps.some(({ tool }) => tool === 'reflex')) await cameraAccess.ask('camera');
+    if (light.totalS > 0 && sourceStore.use.getState().source === 'torch') await cameraAccess.ask('camera');
     if (navigator.isFocused()) navigator.navigate('lessonStage', { lesson });
   }
 
@@ -60,6 +70,22 @@ function Page({ lesson, actions, failed, children }: PageProps): ReactNode {
           {t('lessons.about')}
         </Text>
         <ScaleNote />
+        {light.totalS > 0 && <Note text={t('lessons.light', { total: formatIn(SECONDS, light.totalS) })} />}
+        {lead}
+        {steps.length === 0 ? (
+          <Note text={t('lessons.empty')} />
+        ) : (
+          <View role="list">
+            {steps.map((step: Step & { id?: string }, index) => (
+              <StepRow
+                key={step.id ?? index}
+                {...{ step, index, field, editing }}
+                last={index === steps.length - 1}
+                restsBefore={light.restsBefore[index]}
+              />
+            ))}
+          </View>
+        )}
         {children}
       </Column>
       <Footer>
@@ -71,7 +97,7 @@ function Page({ lesson, actions, failed, children }: PageProps): ReactNode {
           kind="primary"
           glyph={Play}
           label={t('setUp.start')}
-          disabled={lesson.steps.length === 0}
+          disabled={steps.length === 0}
           onPress={() => void start()}
         />
       </Footer>
@@ -83,19 +109,10 @@ function Page({ lesson, actions, failed, children }: PageProps): ReactNode {
 function GivenLesson({ lesson }: { lesson: Lesson }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const field = useField('setUp');
   const { failed, run } = useAttempt();
   const keep = () => run(async () => navigator.replaceParams({ id: await keepLesson(lesson) }));
-  return (
-    <Page lesson={lesson} failed={failed}>
-      <Button glyph={CopyPlus} label={t('lessons.keepCopy')} onPress={keep} style={styles.above} />
-      <View role="list">
-        {lesson.steps.map((step, index) => (
-          <StepRow key={index} {...{ step, index, field }} last={index === lesson.steps.length - 1} />
-        ))}
-      </View>
-    </Page>
-  );
+  const lead = <Button glyph={CopyPlus} label={t('lessons.keepCopy')} onPress={keep} style={styles.above} />;
+  return <Page {...{ lesson, failed, lead }} />;
 }
 
 /** A teacher's lesson. Every change is stored at once. */
@@ -134,16 +151,7 @@ function OwnLesson({ lesson }: { lesson: KeptLesson }): ReactNode {
     </>
   );
   return (
-    <Page {...{ lesson, actions, failed }}>
-      {steps.length === 0 ? (
-        <Note text={t('lessons.empty')} />
-      ) : (
-        <View role="list">
-          {steps.map((step, index) => (
-            <StepRow key={step.id} {...{ step, index, field }} last={index === steps.length - 1} editing={editing} />
-          ))}
-        </View>
-      )}
+    <Page {...{ lesson, actions, failed, editing }}>
       <Button
         glyph={Plus}
         label={t('lessons.addStep')}

@@ -21,19 +21,20 @@ interface Props {
   index: number;
   last: boolean;
   field: Field;
+  restsBefore: boolean;
   /** For a lesson of the teacher's own. */
   editing?: { move(stepId: string, by: 1 | -1): void; edit(stepId: string): void };
 }
 
 /** Moving a step renders only the two rows that swap. */
-export const StepRow = memo(function StepRow({ step, index, last, field, editing }: Props): ReactNode {
+export const StepRow = memo(function StepRow({ step, index, last, field, restsBefore, editing }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { textScale } = useLayout();
   const stepId = step.id;
   const number = formatNumber(index + 1);
   const [detail, instruction] = [describeStep(step, field), textOf(step.instruction)];
-  const caution = cautionFor(sceneOn(step, field));
+  const caution = cautionFor(sceneOn(step, field), restsBefore);
   return (
     <View role="listitem" style={styles.row}>
       <Text variant="heading" tone="accent" style={styles.number}>

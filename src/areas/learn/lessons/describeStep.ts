@@ -4,6 +4,7 @@ import { formatIn, unit } from '@/i18n/units';
 import type { Field } from '@/optics/geometry';
 import type { Figure, Scene } from '@/stimulus/scene';
 import { SECONDS } from '@/stimulus/useUnits';
+import { MAX_LIT_S } from '@/tools/reflex/preset';
 
 import { presetOn, rulesOf, type Step } from './lesson';
 
@@ -30,8 +31,10 @@ export function describeStep(step: Step, field: Field): string {
   return [...describeSetUp(step, field), ...duration].join(' · ');
 }
 
-/** Why a step will not begin by itself on this screen. */
-export function cautionFor(scene: Scene | undefined): string | null {
+/** Why a step will not begin by itself on this screen, or would show nothing. */
+export function cautionFor(scene: Scene | undefined, restsBefore = false): string | null {
+  if (restsBefore) return t('lessons.rest', { limit: formatIn(SECONDS, MAX_LIT_S) });
   if (!scene) return null;
-  return !scene.fits ? t('lessons.noRoom') : scene.harsh ? t('lessons.harsh') : null;
+  if (!scene.fits) return t('lessons.noRoom');
+  return scene.harsh ? t('lessons.harsh') : scene.blank ? t('setUp.sameColours') : null;
 }

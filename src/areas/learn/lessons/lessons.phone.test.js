@@ -175,6 +175,21 @@ test.each(['Pause', 'Next step', 'Exit', 'background'])('%s puts the torch out',
   expect(camera.torch.map(({ on }) => on)).toEqual([true, false]);
 });
 
+test('the light of all steps is added up, and the step that would pass 30 s of it waits', async () => {
+  const lit = (cycles) => row('reflex', { type: 'lightDark', onMs: 10_000, cycles }, null);
+  await open(codeOf(lit(2), lit(1), lit(1), lit(2)));
+  expect(screen.getByText('This lesson gives up to 60 s of light in all.')).toBeOnTheScreen();
+  expect(screen.getAllByText(/past 30 s/)).toHaveLength(1);
+  await press('Start');
+  await press('Next step');
+  await pass(4 + 3 + 13 + 12);
+  expect(screen.getByText('Step 3 of 4: Pupil Reflex')).toBeOnTheScreen();
+  expect(camera.torch.map(({ on }) => on)).toEqual([true, false]);
+  await press('Begin now');
+  await pass(5);
+  expect(camera.torch.at(-1).on).toBe(true);
+});
+
 test('a teacher builds a lesson from current set-ups; nothing is lost to a failed save, Back or a restart', async () => {
   store('preset/optokinetic', { id: 'a', preset: { direction: 'U', stripeWidthMm: 33 } });
   await launch({ settings: CALIBRATED, link: 'learn' });

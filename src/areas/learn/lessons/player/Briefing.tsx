@@ -24,12 +24,13 @@ interface Props {
   place: Place;
   language: string;
   scene: Scene | undefined;
+  restsBefore: boolean;
   startPaused: boolean;
   onBegin: () => void;
 }
 
 /** A step's instruction, written and spoken before anything moves, so that it neither draws the gaze nor talks over a cue. */
-export function Briefing({ place, language, scene, startPaused, onBegin }: Props): ReactNode {
+export function Briefing({ place, language, scene, restsBefore, startPaused, onBegin }: Props): ReactNode {
   const { t } = useTranslation();
   const { widthPx, heightPx, textScale } = useLayout();
   const { instruction, tool } = place.step;
@@ -56,7 +57,7 @@ export function Briefing({ place, language, scene, startPaused, onBegin }: Props
   }, []);
 
   const { Picture } = STEP_TOOLS.find(({ id }) => id === tool)!;
-  const caution = cautionFor(scene);
+  const caution = cautionFor(scene, restsBefore);
   // Large enough for the back of a lecture hall, where the screen has the room.
   const fontSize = Math.max(22, 16 * textScale, Math.min(widthPx, heightPx) / 18);
   return (

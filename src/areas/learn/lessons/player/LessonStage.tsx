@@ -16,6 +16,7 @@ import { Text } from '@/ui/Text';
 import { MARGIN_PX, themedStyles } from '@/ui/theme';
 
 import { type Lesson, presetOn, sceneOn, textOf } from '../lesson';
+import { lightOf } from '../light';
 import { Briefing } from './Briefing';
 import { MovingStep } from './MovingStep';
 import { ToolStep } from './ToolStep';
@@ -29,7 +30,7 @@ function Sheet({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** One step, from its instruction to its end. Leaving it unmounts whatever it had going. */
-function StepView({ place, language }: { place: Place; language: string }): ReactNode {
+function StepView({ place, language, steps }: { place: Place; language: string; steps: Lesson['steps'] }): ReactNode {
   const { step } = place;
   const { stimulus, Step } = KITS[step.tool];
   const field = useField('stage');
@@ -37,15 +38,16 @@ function StepView({ place, language }: { place: Place; language: string }): Reac
   // Defaults are taken once, so that turning the device does not change a step that is under way.
   const [preset] = useState(() => presetOn(step, field));
   const scene = useMemo(() => sceneOn({ tool: step.tool, preset }, field), [step.tool, preset, field]);
+  const [restsBefore] = useState(() => lightOf(steps, field).restsBefore[place.index]);
 
   const [phase, setPhase] = useState<'briefing' | 'showing' | 'lostRoom'>('briefing');
   if (phase === 'showing' && scene?.fits === false) setPhase('lostRoom');
 
   if (phase !== 'showing') {
-    const startPaused = reducedMotion || phase === 'lostRoom' || Boolean(scene?.harsh);
+    const startPaused = reducedMotion || restsBefore || phase === 'lostRoom' || Boolean(scene?.harsh);
     return (
       <Sheet>
-        <Briefing {...{ place, language, scene, startPaused }} onBegin={() => setPhase('showing')} />
+        <Briefing {...{ place, language, scene, restsBefore, startPaused }} onBegin={() => setPhase('showing')} />
       </Sheet>
     );
   }
@@ -95,7 +97,7 @@ export function LessonStage(): ReactNode {
   return (
     <StageFrame onExit={exit}>
       {index < steps.length ? (
-        <StepView key={index} place={place} language={language} />
+        <StepView key={index} {...{ place, language, steps }} />
       ) : (
         <Finished name={textOf(name)} onAgain={() => setIndex(0)} onExit={exit} />
       )}

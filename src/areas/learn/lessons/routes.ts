@@ -1,1 +1,0 @@
-export const lessonRoutes = { lesson: 'page', lessonStep: 'page', lessonStage: 'stage', practice: 'page' } as const;

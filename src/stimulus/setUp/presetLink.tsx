@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Field } from '@/optics/geometry';
+import { type LinkParams, linkTo } from '@/ui/links';
+import { useParams } from '@/ui/navigation';
+import { Note } from '@/ui/Note';
+import { ShareLink } from '@/ui/ShareLink';
+
+import { presetFromLink, type PresetRules, presetToLink } from '../presets';
+import type { Preset } from '../specs';
+
+const MAX_NAMES_CHARS = 80;
+
+interface Props<P> {
+  rules: PresetRules<P>;
+  field: Field;
+}
+
+/** Names what the link that opened this set-up asked for and did not get. */
+export function LinkFaults<P extends Preset>({ rules, field }: Props<P>): ReactNode {
+  const { t } = useTranslation();
+  const params = useParams<LinkParams>();
+  const refused = presetFromLink(rules, params, field)?.refused ?? [];
+  const bad = refused.map((name) => `${t(rules.specs[name].label)} (${String(name)})`).join(', ');
+  const unknown = Object.keys(params)
+    .filter((name) => !Object.hasOwn(rules.specs, name))
+    .join(', ');
+  return (
+    <>
+      {bad !== '' && <Note caution text={t('link.refused', { names: bad })} />}
+      {unknown !== '' && <Note caution text={t('link.ignored', { names: unknown.slice(0, MAX_NAMES_CHARS) })} />}
+    </>
+  );
+}
+
+interface ShareProps<P> extends Props<P> {
+  tool: string;
+  preset: P;
+  onClose: () => void;
+}
+
+export function ShareSetUp<P extends Preset>({ tool, rules, preset, field, onClose }: ShareProps<P>): ReactNode {
+  const { t } = useTranslation();
+  const link = linkTo(tool, presetToLink(rules, preset, field));
+  return <ShareLink title={t('setUp.share')} link={link} onClose={onClose} />;
+}
