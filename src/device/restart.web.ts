@@ -1,11 +1,11 @@
 import { page } from './page';
+import { tabs } from './tabs';
 
-const tabs = new BroadcastChannel('eyekit/restart');
 const restartTab = () => location.replace(page.linkPrefix);
-tabs.onmessage = restartTab;
+tabs.on('restart', restartTab);
 
 /** Other tabs restart too, or they would go on showing what they hold, and could store it again. */
 export async function restartApp(): Promise<void> {
-  tabs.postMessage(null);
+  tabs.tell('restart');
   restartTab();
 }

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { Refusal } from '@/device/authenticator';
 import { setScreenPrivate } from '@/device/screen/screenPrivacy';
+import { tabs } from '@/device/tabs';
 
 import { checkLock, isLockOn, passLock } from './lock';
 
@@ -56,3 +57,5 @@ export function closeGateIfLocked(): void {
 export async function recheckGate(): Promise<void> {
   if ((await checkLock()) && !useGate.getState().shielded) useGate.setState({ open: false });
 }
+
+tabs.on('lock on', () => void recheckGate());

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import type { Refusal } from '@/device/authenticator';
+import { tabs } from '@/device/tabs';
 import { lockMarker } from '@/storage/lockMarker';
 import { settings, useSettings } from '@/storage/settings';
 
@@ -48,6 +49,7 @@ export async function turnLockOn(): Promise<LockFailure | null> {
   }
   useMarked.setState(true, true);
   await settings.update({ lockEnabled: true, lockOffered: true });
+  tabs.tell('lock on');
   return null;
 }
 
@@ -55,5 +57,14 @@ export async function turnLockOff(): Promise<LockFailure | null> {
   const refusal = await passLock();
   if (refusal) return refusal;
   if (await settings.update({ lockEnabled: false })) await lockMarker.remove().catch(() => {});
-  return (await checkLock()) ? 'notSaved' : null;
+  if (await checkLock()) return 'notSaved';
+  tabs.tell('lock off');
+  return null;
 }
+
+tabs.on('lock on', () => useMarked.setState(true, true));
+// A tab that still held the setting would write the marker again at its next check.
+tabs.on('lock off', () => {
+  useSettings.setState({ lockEnabled: false });
+  void checkLock();
+});

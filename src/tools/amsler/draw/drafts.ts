@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { create } from 'zustand';
 
 import { files } from '@/device/files/files';
+import { tabs } from '@/device/tabs';
 import { clearProblems, reportProblem } from '@/storage/problems';
 import { decode, encode } from '@/storage/rows';
 
@@ -48,6 +49,11 @@ export async function loadDrafts(): Promise<void> {
   useDrafts.setState({ L: fresh(await readDraft('L')), R: fresh(await readDraft('R')) });
 }
 
+// A tab that kept its own idea of a draft would write it over the other's strokes.
+for (const eye of EYES) {
+  tabs.on(fileOf(eye), async () => useDrafts.setState({ [eye]: fresh(await readDraft(eye)) }));
+}
+
 const waiting = new Set<Eye>();
 let writes = Promise.resolve();
 
@@ -58,6 +64,7 @@ async function write(eye: Eye): Promise<void> {
   try {
     // Checking every point again after each stroke would hold up the next one.
     await (draft ? files.write(name, encode(v.unknown(), draft)) : files.remove(name));
+    tabs.tell(name);
     clearProblems((problem) => problem.name === name && problem.kind === 'writeFailed');
   } catch {
     reportProblem({ kind: 'writeFailed', name, retry: () => keep(eye) });
