@@ -124,12 +124,11 @@ test.describe('on a phone', () => {
     expect(await cellsOf(panes(page).last())).not.toContain('distorted 2.5,-3.5');
     while (await button(page, 'Zoom out').isEnabled()) await button(page, 'Zoom out').click();
 
-    // Twice the size and moved by five cells each way, both show their upper left quarter.
+    // Twice the size and moved to the corner, both show their upper left quarter.
     for (const step of ['Zoom in', 'Move left', 'Move left', 'Move up', 'Move up']) await button(page, step).click();
     const quarter = async (pane) => {
       const zoomed = await pixels(pane);
-      const margin = -0.015 * zoomed.width;
-      const cells = markedCells(zoomed, { x: margin, y: margin, side: 2 * zoomed.width });
+      const cells = markedCells(zoomed, { x: 0, y: 0, side: 2 * zoomed.width });
       return cells.filter((cell) => / -.*,-/.test(cell));
     };
     expect([await quarter(panes(page).first()), await quarter(panes(page).last())]).toEqual([
@@ -138,9 +137,16 @@ test.describe('on a phone', () => {
     ]);
   });
 
-  test('a mouse draws too, undo and erase clear their pixels, and a draft outlasts a reload', async ({ page }) => {
+  test('a mouse draws too, undo and erase clear their pixels, and a draft reaches a second tab and outlasts a reload', async ({
+    page,
+  }) => {
     await startDrawing(page);
+    const other = await page.context().newPage();
+    await other.goto('/amsler?eye=L');
+    await button(other, 'Draw').click();
     await draw(page, SECOND);
+    await expect(button(other, 'Save')).toBeEnabled();
+    await other.close();
     const [from, to] = await onPad(page, [
       [-3.5, 1.5],
       [-3.5, 3.5],

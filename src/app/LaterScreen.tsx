@@ -2,10 +2,9 @@ import { useRoute } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
+import { Loading } from '@/ui/Loading';
 import { Header, Screen } from '@/ui/Screen';
-import { useColours } from '@/ui/theme';
 
 import { loadLaterScreens, useLaterScreens } from './laterScreens';
 
@@ -13,7 +12,6 @@ import { loadLaterScreens, useLaterScreens } from './laterScreens';
 export function LaterScreen(): ReactNode {
   const { t } = useTranslation();
   const { name } = useRoute();
-  const { muted } = useColours();
   const { showBoundary } = useErrorBoundary();
   const later = useLaterScreens();
   useEffect(() => void loadLaterScreens().catch(showBoundary), [showBoundary]);
@@ -22,7 +20,7 @@ export function LaterScreen(): ReactNode {
   return (
     <Screen>
       <Header title={t('common.loading')} />
-      <ActivityIndicator aria-label={t('common.loading')} size="large" color={muted} style={{ flex: 1 }} />
+      <Loading />
     </Screen>
   );
 }

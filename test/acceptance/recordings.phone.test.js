@@ -142,7 +142,7 @@ test("the replay shows what was on the stage at each moment, from the examiner's
   await press('Move left');
   await wait(32);
   expect(getAnimatedStyle(screen.getByTestId('zoomed')).transform).toEqual([
-    { translateX: 60 },
+    { translateX: 390 / 4 },
     { translateY: 0 },
     { scale: 2 },
   ]);

@@ -9,11 +9,11 @@ import { Slider } from '@/device/controls/Slider';
 import { formatNumber } from '@/i18n/numbers';
 import { IconButton } from '@/ui/Button';
 import { Direction } from '@/ui/Direction';
+import { Loading } from '@/ui/Loading';
 import { Note } from '@/ui/Note';
 import { Text } from '@/ui/Text';
 import { MARGIN_PX, useColours } from '@/ui/theme';
 
-import { Loading } from '../Loading';
 import { textPages } from './textPages';
 
 function Pager({

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LabelledItem } from '@/stimulus/kit';
 import { TOOLS } from '@/tools/entries';
+import { Loading } from '@/ui/Loading';
 import { useNavigator } from '@/ui/navigation';
 import { Text } from '@/ui/Text';
 import { COLUMN_PX, MARGIN_PX } from '@/ui/theme';
 
 import { useImport } from '../legacy/importLegacy';
 import { ImportReport } from '../legacy/ImportReport';
-import { Loading } from '../Loading';
 import { legacySection, type ListSection } from '../sections';
 import { CompareBar } from './CompareBar';
 import { type Filter, Filters } from './Filters';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '@/i18n/numbers';
 import { readRecordingLog, type Recording, type RecordingLog } from '@/storage/recordings';
+import { Loading } from '@/ui/Loading';
 import { Note } from '@/ui/Note';
 import { Header } from '@/ui/Screen';
 
 import { ItemScreen } from '../ItemScreen';
-import { Loading } from '../Loading';
 import { headingOf, videoSection } from '../sections';
 import { Player } from './Player';
 

@@ -5,7 +5,7 @@ import type { Point, Size } from '@/optics/geometry';
 import { WHOLE as UNZOOMED, type ZoomView } from '@/optics/zoom';
 
 import type { Look } from '../preset';
-import { CELLS, fitted, type Layout } from './layout';
+import { fitted, type Layout } from './layout';
 import { coloursOf, linePixels, type Marked, markedShapes, patternShapes, type Shape } from './shapes';
 
 /** Paints shapes round the dot, on a canvas that is in px. With `under` they go beneath what is there. */
@@ -50,9 +50,6 @@ export function patternDrawing(look: Look, layout: Layout, ratio: number): Drawi
   };
 }
 
-/** The frame in which a chart is zoomed. Its unit is one cell of the unzoomed chart, so a view suits any size. */
-export const ZOOM_FRAME: Size = { widthPx: CELLS, heightPx: CELLS };
-
 /** A chart with its marks, on its own ground. `id` stands for the marks. */
 export function markedDrawing(
   chart: Marked & { id: string },
@@ -62,7 +59,7 @@ export function markedDrawing(
 ): Drawing {
   const whole = fitted(size);
   const layout = { ...whole, cellPx: whole.cellPx * scale };
-  const place = placeOf(layout, ratio, { x: x * whole.cellPx, y: y * whole.cellPx });
+  const place = placeOf(layout, ratio, { x: x * size.widthPx, y: y * size.heightPx });
   return {
     ...size,
     key: [chart.id, keyOf(chart, layout, ratio), x, y].join(),

@@ -1,28 +1,36 @@
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Painting } from '@/device/drawing/Painting';
 import { formatDate } from '@/i18n/dates';
-import { MAX_SCALE, panned, WHOLE, zoomed, type ZoomView } from '@/optics/zoom';
-import { IconButton } from '@/ui/Button';
+import { Direction } from '@/ui/Direction';
 import { Text } from '@/ui/Text';
 import { useLayout, useMeasured } from '@/ui/useLayout';
+import { useZoom, type Zoom, ZoomButton, ZoomFrame } from '@/ui/Zoom';
 
 import { ArrowButtons } from '../ArrowButtons';
-import { ZOOM_FRAME } from '../chart/paint';
-import { keyOfMarks } from '../export/captions';
-import { ChartPane, type Viewing } from './ChartPane';
+import { markedDrawing } from '../chart/paint';
+import { headingOf, keyOfMarks } from '../export/captions';
 import type { AmslerChart } from './charts';
 
 const GAP_PX = 8;
 const CAPTION_PX = 66;
 const TOOLS_PX = { below: 116, beside: 196 };
 const MIN_SIDE_PX = 140;
-const ZOOM_STEP = 2;
-/** A quarter of the view. */
-const PAN_STEP_CELLS = 5;
+
+function Pane({ chart, sidePx, zoom }: { chart: AmslerChart; sidePx: number; zoom: Zoom }): ReactNode {
+  const { scale } = useWindowDimensions();
+  const size = { widthPx: sidePx, heightPx: sidePx };
+  const sharp = zoom.settled.scale > 1 && <Painting drawing={markedDrawing(chart, size, scale, zoom.settled)} />;
+  return (
+    <Direction ltr>
+      <ZoomFrame {...{ zoom, size, sharp }} label={headingOf(chart)}>
+        <Painting drawing={markedDrawing(chart, size, scale)} />
+      </ZoomFrame>
+    </Direction>
+  );
+}
 
 function Caption({ chart }: { chart: AmslerChart }): ReactNode {
   const { t } = useTranslation();
@@ -44,12 +52,9 @@ function Caption({ chart }: { chart: AmslerChart }): ReactNode {
 
 /** One chart, or two side by side at one size. They share one view, and nothing is computed from the pair. */
 export function ChartViewer({ charts }: { charts: AmslerChart[] }): ReactNode {
-  const { t } = useTranslation();
   const { widthPx, heightPx, textScale } = useLayout();
   const [area, onLayout] = useMeasured();
-  const [viewing, setViewing] = useState<Viewing>({ ...WHOLE, moving: false });
-  const look = (view: ZoomView) => setViewing({ ...view, moving: false });
-  const zoomBy = (factor: number) => look(zoomed(viewing, factor, { x: 0, y: 0 }, ZOOM_FRAME));
+  const zoom = useZoom();
 
   const across = widthPx > heightPx;
   const roomPx = area && {
@@ -65,31 +70,16 @@ export function ChartViewer({ charts }: { charts: AmslerChart[] }): ReactNode {
           {sidePx !== null &&
             charts.map((chart) => (
               <View key={chart.id} style={{ width: sidePx }}>
-                <ChartPane {...{ chart, sidePx, viewing }} onChange={setViewing} />
+                <Pane {...{ chart, sidePx, zoom }} />
                 <Caption chart={chart} />
               </View>
             ))}
         </View>
         <View style={[styles.tools, across && { width: TOOLS_PX.beside }]}>
           <View style={styles.buttons}>
-            <IconButton
-              glyph={ZoomOut}
-              label={t('player.zoomOut')}
-              disabled={viewing.scale === 1}
-              onPress={() => zoomBy(1 / ZOOM_STEP)}
-            />
-            <IconButton
-              glyph={ZoomIn}
-              label={t('player.zoomIn')}
-              disabled={viewing.scale === MAX_SCALE}
-              onPress={() => zoomBy(ZOOM_STEP)}
-            />
-            <ArrowButtons
-              disabled={viewing.scale === 1}
-              onStep={({ x, y }) =>
-                look(panned(viewing, { x: -x * PAN_STEP_CELLS, y: -y * PAN_STEP_CELLS }, ZOOM_FRAME))
-              }
-            />
+            <ZoomButton zoom={zoom} way="Out" />
+            <ZoomButton zoom={zoom} way="In" />
+            <ArrowButtons disabled={zoom.settled.scale === 1} onStep={zoom.step} />
           </View>
           {keyOfMarks(charts).map((sentence) => (
             <Text key={sentence} variant="caption" tone="muted" centred>

@@ -4,17 +4,16 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { Locked } from '@/lock/Locked';
 import { Button, IconButton } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { type Details, DetailsDialog } from '@/ui/DetailsDialog';
 import { ExportDialog } from '@/ui/ExportDialog';
+import { Loading } from '@/ui/Loading';
 import { useNavigator, useParams } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 import { Column, Header, Screen } from '@/ui/Screen';
-import { useColours } from '@/ui/theme';
 
 import { shareCharts } from '../export/picture';
 import { PrintDialog } from '../export/PrintDialog';
@@ -37,7 +36,6 @@ async function readCharts(ids: string[]): Promise<AmslerChart[]> {
 function Saved({ ids }: { ids: string[] }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { muted } = useColours();
   const [state, setState] = useState<AmslerChart[] | 'loading' | 'failed'>('loading');
   const [dialog, setDialog] = useState<'export' | 'print' | 'rename' | 'delete' | null>(null);
   const close = () => setDialog(null);
@@ -51,7 +49,7 @@ function Saved({ ids }: { ids: string[] }): ReactNode {
       <Screen>
         <Header title={title} />
         {state === 'loading' ? (
-          <ActivityIndicator aria-label={t('common.loading')} size="large" color={muted} style={{ flex: 1 }} />
+          <Loading />
         ) : (
           <Column>
             <Note caution text={t('amsler.unreadable')}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useColours } from '@/ui/theme';
+import { useColours } from './theme';
 
 export function Loading(): ReactNode {
   const { t } = useTranslation();
