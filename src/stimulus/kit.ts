@@ -7,7 +7,7 @@ import type { Collection, Item } from '@/storage/collection';
 import type { Screens } from '@/ui/navigation';
 
 import type { PresetRules } from './presets';
-import type { Stimulus } from './scene';
+import type { Showing, Stimulus } from './scene';
 import type { Preset } from './specs';
 
 /** The part of a tool or an area that loads after Home. */
@@ -21,8 +21,8 @@ export interface Kit {
   stimulus?: Stimulus;
   /** Otherwise, how a lesson shows it. */
   Step?: ComponentType<StepProps>;
-  /** Otherwise, what a replay shows beside the video, from the preset in the log. */
-  still?(preset: Preset, size: Size): Drawing;
+  /** Otherwise, what a replay shows beside the video, from the preset and the field in the log. */
+  still?(showing: Showing<Preset>, size: Size): Drawing;
   /** What it stores, for Recordings to list behind the lock. */
   shelf?: Shelf;
 }
@@ -44,6 +44,8 @@ export interface Shelf<T extends LabelledItem = LabelledItem> {
   empty: Key;
   /** Label and date are changed through this. */
   collection: Collection<T>;
+  /** Reads the collection, and brings it into line with the files. Never rejects. */
+  load(): Promise<void>;
   /** What an item is, such as "Left eye". */
   describe(item: T): string;
   sizeBytes(item: T): number;

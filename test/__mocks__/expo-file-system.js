@@ -138,6 +138,11 @@ class File extends Entry {
     this.step(operation);
     check(target.parentDirectory.exists, `${target.uri} has no parent`);
     check(overwrite || !target.exists, `${target.uri} already exists`);
+    // Replacing is not atomic.
+    if (target.exists) {
+      disk.files.delete(target.path);
+      this.step('replace');
+    }
     disk.files.set(target.path, { ...disk.files.get(this.path) });
     return target;
   }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, within } from '@testing-library/react-native';
 import { camera } from 'expo-camera';
@@ -10,11 +11,13 @@ import { engine } from 'expo-speech';
 import { PNG } from 'pngjs';
 import { Dimensions, Platform, StyleSheet } from 'react-native';
 
-import { charts } from '@/tools/amsler/saved/charts';
+import { charts, loadCharts } from '@/tools/amsler/saved/charts';
+import { still } from '@/tools/amsler/show/still';
 
 import { FIRST, markedCells, SECOND } from '../support/amslerCells.mjs';
+import { columnOf, risingEdges, rowOf } from '../support/measure.mjs';
 import { CALIBRATED, gesture, launch, press, restart, rotate, screen, setAppState, type, wait } from '../support/phone';
-import { pixelsOf } from '../support/phonePixels';
+import { drawingPixels, pixelsOf } from '../support/phonePixels';
 
 const SETTINGS = { ...CALIBRATED, lockOffered: true };
 const CELL_PX = 25;
@@ -183,6 +186,42 @@ test('a failed save is shown, lists nothing and keeps the drawing', async () => 
   disk.fault = null;
   await pressInDialog('Save');
   expect(await charts.load()).toMatchObject([{ label: 'Full', eye: 'L' }]);
+});
+
+test('a drawing outlasts a write that is cut short and a lost row, and a half-deleted one does not return', async () => {
+  await startDrawing();
+  disk.fault = (operation) => {
+    if (operation === 'replace') throw new Error('Killed');
+  };
+  await draw({ strokes: FIRST.strokes.slice(0, 2) });
+  disk.fault = null;
+  const drawn = cellsOnScreen();
+  await restart({ link: 'amsler' });
+  expect(cellsOnScreen()).toEqual(drawn);
+
+  await press('Draw');
+  await save('Lost');
+  const [row] = await charts.load();
+  await AsyncStorage.removeItem(`eyekit/chart/${row.id}`);
+  await loadCharts();
+  expect(await charts.load()).toEqual([{ ...row, label: null }]);
+
+  disk.files.delete(`Documents/private/charts/${row.id}.json`);
+  await loadCharts();
+  expect([await charts.load(), disk.paths('Documents/private/charts')]).toEqual([[], []]);
+});
+
+test('a replay shows the cells that the screen held', () => {
+  const field = { widthPx: 360, heightPx: 780, insetXPx: 0, insetYPx: 0, pxPerMm: 5.46 };
+  const lines = (whole) => {
+    const preset = { pattern: 'grid', inverted: false, vertical: false, whole };
+    const picture = drawingPixels(still({ preset, field }, { widthPx: 720, heightPx: 1560 }));
+    return [rowOf(picture, 805), columnOf(picture, 385)].map((values) => risingEdges(values).length);
+  };
+  expect([lines(false), lines(true)]).toEqual([
+    [13, 21],
+    [21, 21],
+  ]);
 });
 
 test('the lock hides a draft from an earlier visit, yet a new chart needs no unlock', async () => {

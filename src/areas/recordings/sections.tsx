@@ -21,7 +21,6 @@ import { Thumbnail } from './Thumbnail';
 /** One of the lists in Recordings. */
 export interface ListSection<T extends LabelledItem = LabelledItem> extends Shelf<T> {
   id: string;
-  load(): Promise<unknown>;
   /** Its items are kept as they came, and their time of day may be unknown. */
   readOnly?: boolean;
   /** The tool that made an item, where items come from several. */
@@ -89,7 +88,7 @@ const general = <T extends LabelledItem>(section: ListSection<T>) => section as 
 
 export const SECTIONS: ListSection[] = [
   general(videoSection),
-  ...Object.entries(KITS).flatMap(([id, { shelf }]) => (shelf ? [{ ...shelf, id, load: shelf.collection.load }] : [])),
+  ...Object.entries(KITS).flatMap(([id, { shelf }]) => (shelf ? [{ ...shelf, id }] : [])),
   general(legacySection),
 ];
 

@@ -26,16 +26,15 @@ export const files: Files = {
     part.create({ intermediates: true, overwrite: true });
     try {
       await part.write(content);
-      await moveIn(part, name);
     } catch (error) {
       if (part.exists) part.delete();
       throw error;
     }
+    await moveIn(part, name);
   },
-
   async readText(name) {
-    const file = fileAt(name);
-    return file.exists ? file.text() : null;
+    // A move deletes the old file first, so a write that was cut short just then has left only its finished part.
+    return [fileAt(name), fileAt(name + PART)].find((file) => file.exists)?.text() ?? null;
   },
 
   adopt: async (source, name) => moveIn(new File(source as string), name),

@@ -53,7 +53,7 @@ export function Replay({ kit, showing, moment, videoClock }: Props): ReactNode {
     if (kit.stimulus) return <Motion stimulus={kit.stimulus} {...{ showing, moment, videoClock, size }} />;
     return (
       <View style={styles.mirrored}>
-        <Painting drawing={kit.still!(showing.preset, size)} />
+        <Painting drawing={kit.still!(showing, size)} />
       </View>
     );
   }

@@ -1,4 +1,4 @@
-import { clamp, type Point, type Size } from '@/optics/geometry';
+import { clamp, type Field, type Point, type Size } from '@/optics/geometry';
 
 export const CELLS = 20;
 export const CELL_MM = 5;
@@ -31,10 +31,22 @@ export function fitted(area: Size, maxCellPx = Infinity): Layout {
   return { ...area, ...WHOLE, cellPx: Math.min(maxCellPx, (sidePx - Math.max(2 * EDGE_PX, sidePx * 0.03)) / CELLS) };
 }
 
+interface Scale {
+  pxPerMm: number;
+  projector: boolean;
+}
+
 /** A projected picture has no true size to keep, so there the chart fills the area. */
-export function layOut(area: Size, whole: boolean, scale: { pxPerMm: number; projector: boolean }): Layout {
+export function layOut(area: Size, whole: boolean, scale: Scale): Layout {
   if (scale.projector) return fitted(area);
   return (whole ? fitted : cropped)(area, CELL_MM * scale.pxPerMm);
+}
+
+/** On a whole screen: clear of notches, with the dot at the centre. */
+export function onStage(field: Field, whole: boolean, scale: Scale): Layout {
+  const { widthPx, heightPx } = field;
+  const safeArea = { widthPx: widthPx - 2 * field.insetXPx, heightPx: heightPx - 2 * field.insetYPx };
+  return { ...layOut(safeArea, whole, scale), widthPx, heightPx };
 }
 
 /** From px in the area to cells from the dot. */

@@ -7,7 +7,7 @@ import type { Shelf } from '@/stimulus/kit';
 
 import { coloursOf } from '../chart/shapes';
 import { shareCharts } from '../export/picture';
-import { type ChartRow, charts, readChart, removeChart, thumbnailFile } from './charts';
+import { type ChartRow, charts, loadCharts, readChart, removeChart, thumbnailFile } from './charts';
 
 function Thumbnail({ item, sizePx }: { item: ChartRow; sizePx: number }): ReactNode {
   const uri = useFileUri(thumbnailFile(item.id));
@@ -23,6 +23,7 @@ export const shelf: Shelf<ChartRow> = {
   title: 'amsler.shelf.title',
   empty: 'amsler.shelf.empty',
   collection: charts,
+  load: loadCharts,
   describe: ({ eye }) => t(`amsler.eye.${eye}`),
   sizeBytes: ({ sizeBytes }) => sizeBytes,
   Thumbnail,

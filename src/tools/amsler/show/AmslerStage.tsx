@@ -22,7 +22,7 @@ import { useNavigator, useParams } from '@/ui/navigation';
 import { Text } from '@/ui/Text';
 
 import { ChartArea } from '../chart/ChartArea';
-import { layOut } from '../chart/layout';
+import { CELL_MM, onStage } from '../chart/layout';
 import { ChartStatus } from '../ChartStatus';
 import type { AmslerPreset } from '../preset';
 import { QuestionBand } from './QuestionBand';
@@ -34,17 +34,18 @@ export function AmslerStage(): ReactNode {
   const navigator = useNavigator();
   const { preset } = useParams<{ preset: AmslerPreset }>();
   const field = useField('stage');
-  const { widthPx, heightPx } = field;
-  const safeArea = { widthPx: widthPx - 2 * field.insetXPx, heightPx: heightPx - 2 * field.insetYPx };
-  const layout = { ...layOut(safeArea, preset.whole, useScale()), widthPx, heightPx };
+  const layout = onStage(field, preset.whole, useScale());
+  const { cellPx } = layout;
 
   const [log] = useState(createStageLog);
   const recorder = useRecording({ tool: 'amsler', facing: 'front', log });
   const caution = useRecordingCaution(recorder);
   useEffect(() => {
     const atS = log.nowMs() / 1000;
-    log.add(log.events.length === 0 ? { type: 'start', atS, preset, field, seed: 0 } : { type: 'field', atS, field });
-  }, [log, preset, field]);
+    // The chart's own scale, since a projected one does not follow the screen's.
+    const drawn = { atS, field: { ...field, pxPerMm: cellPx / CELL_MM } };
+    log.add(log.events.length === 0 ? { type: 'start', ...drawn, preset, seed: 0 } : { type: 'field', ...drawn });
+  }, [log, preset, field, cellPx]);
 
   const { question, step, stop } = useQuestions(preset.eye, log);
   const [held, setHeld] = useState(false);

@@ -2,12 +2,25 @@ import { PixelRatio } from 'react-native';
 
 import type { Drawing } from '@/device/drawing/drawing';
 import type { Size } from '@/optics/geometry';
+import type { Showing } from '@/stimulus/scene';
 import type { Preset } from '@/stimulus/specs';
 
-import { WHOLE } from '../chart/layout';
-import { markedDrawing } from '../chart/paint';
+import { onStage } from '../chart/layout';
+import { patternDrawing } from '../chart/paint';
+import { coloursOf } from '../chart/shapes';
 import type { AmslerPreset } from '../preset';
 
-/** Beside a recording: which chart it was, blank and whole. */
-export const still = (preset: Preset, size: Size): Drawing =>
-  markedDrawing({ ...(preset as AmslerPreset), id: 'blank', strokes: [], shown: [WHOLE] }, size, PixelRatio.get());
+/** Beside a recording: the screen in miniature, with as much of the chart as it held. */
+export function still({ preset, field }: Showing<Preset>, size: Size): Drawing {
+  const look = preset as AmslerPreset;
+  const shown = onStage(field, look.whole, { pxPerMm: field.pxPerMm, projector: false });
+  const cellPx = (shown.cellPx * size.widthPx) / field.widthPx;
+  const lines = patternDrawing(look, { ...shown, ...size, cellPx }, PixelRatio.get());
+  return {
+    ...lines,
+    paint(canvas, pens) {
+      canvas.drawPaint(pens.fill(coloursOf(look).ground));
+      lines.paint(canvas, pens);
+    },
+  };
+}
