@@ -105,6 +105,9 @@ test('a second tab obeys the lock and Delete all data, which leaves nothing', as
 
   await expect(button(page, 'Unlock')).toBeVisible();
   expect(await page.content()).not.toContain('case-notes');
+  await lockSwitch(other).click();
+  await expect(row(page)).toBeVisible();
+  await turnOn(other);
 
   async function confirm() {
     await button(other, 'Delete all data').click();

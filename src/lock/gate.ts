@@ -53,9 +53,10 @@ export function closeGateIfLocked(): void {
   if (isLockOn()) useGate.setState({ open: false });
 }
 
-/** Closes a gate that stands open only because the lock was off, if another tab has since turned it on. */
+/** Follows another tab that has turned the lock on, or off. */
 export async function recheckGate(): Promise<void> {
-  if ((await checkLock()) && !useGate.getState().shielded) useGate.setState({ open: false });
+  if (!(await checkLock())) useGate.setState({ open: screensInView > 0, shielded: false });
+  else if (!useGate.getState().shielded) useGate.setState({ open: false });
 }
 
-tabs.on('lock on', () => void recheckGate());
+for (const news of ['lock on', 'lock off']) tabs.on(news, () => void recheckGate());
