@@ -36,3 +36,7 @@ for (const name of Object.keys(Shader).filter((key) => /^Make.*Gradient$/.test(k
       ),
     );
 }
+
+// React takes a stack trace for every element that it makes, until this count is high. That is a fifth of a test's time.
+const internals = require('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE;
+Object.defineProperty(internals, 'recentlyCreatedOwnerStacks', { get: () => Infinity, set() {} });
