@@ -27,7 +27,9 @@ test('a grip at the edge is ignored, while a tap pauses and a swipe down exits',
   await expect(button(page, 'Start')).toBeVisible();
 });
 
-test('keys step, pause and leave; a rotation keeps the step; a reload opens the set-up', async ({ page }) => {
+test('keys step, pause and leave; a rotation keeps the step; Forward and a reload open the set-up', async ({
+  page,
+}) => {
   // A window in full screen cannot be resized.
   await page.addInitScript(() => Object.defineProperty(document, 'fullscreenEnabled', { value: false }));
   await open(page, '/gaze?auto=false', { pxPerMm: 5 });
@@ -43,6 +45,9 @@ test('keys step, pause and leave; a rotation keeps the step; a reload opens the 
   await page.keyboard.press('Space');
   await expect(button(page, 'Resume')).toBeVisible();
   await page.keyboard.press('Escape');
+  await expect(button(page, 'Start')).toBeVisible();
+  await page.goForward();
+  await expect(page.getByText('Look straight ahead')).toBeHidden();
   await button(page, 'Start').click();
   await expect(button(page, 'Exit')).toBeVisible();
   await page.reload();

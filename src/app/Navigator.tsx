@@ -3,7 +3,6 @@ import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CalibrationScreen } from '@/areas/calibration/CalibrationScreen';
 import { AREAS } from '@/areas/entries';
@@ -16,6 +15,7 @@ import { useColours, useScheme } from '@/ui/theme';
 
 import { ErrorScreen } from './ErrorScreen';
 import { LaterScreen } from './LaterScreen';
+import { LaterStage } from './LaterStage';
 import { linking, stateOfLink } from './linking';
 
 const Stack = createNativeStackNavigator();
@@ -32,15 +32,6 @@ const STAGE: NativeStackNavigationOptions = {
 const LATER_ROUTES = [...TOOLS, ...AREAS].flatMap(({ id, routes }: Entry) =>
   Object.entries({ [id]: 'page', ...routes }),
 );
-
-/** iOS takes what lies under a full-screen modal off the screen, so the app's own provider would miss a rotation. */
-function LaterStage(): ReactNode {
-  return (
-    <SafeAreaProvider>
-      <LaterScreen />
-    </SafeAreaProvider>
-  );
-}
 
 /** `link` takes the place of the one that the app was opened with, which a phone remembers across a restart. */
 export function Navigator({ link }: { link: string | null }): ReactNode {
