@@ -217,6 +217,13 @@ describe('the set-up', () => {
     expect(isKeptAwake()).toBe(false);
   });
 
+  test('a number passed on the way to another leaves no mark', async () => {
+    const link = 'optokinetic?speedPxS=4000&distanceCm=100&stripeWidthMm=50';
+    await launch({ settings: { ...CALIBRATED, speedUnit: 'pxS' }, link });
+    for (const text of ['20', '200']) await type('Viewing distance', text);
+    expect(screen.getByText('4000 px/s')).toBeOnTheScreen();
+  });
+
   test('choosing a sequence again keeps its timing', async () => {
     await launch({ settings: ACCEPTED, link: 'reflex?type=alternating&onMs=2000' });
     await press('Alternating', 'radio');

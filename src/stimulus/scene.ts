@@ -58,7 +58,7 @@ export interface Form<P> {
   preset: P;
   field: Field;
   units: Units;
-  change(changed: Partial<P>): void;
+  change(changed: Partial<P>, held?: keyof P): void;
 }
 
 /** All that a moving-stimulus tool supplies. The set-up, the stage, the replay and the lessons are built on it. */

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import * as v from 'valibot';
 
 import { newId } from '@/device/ids';
@@ -26,8 +26,8 @@ export function setUpOf<P extends Preset>(rules: PresetRules<P>, store: PresetSt
 
 interface Editable<P> {
   preset: P;
-  /** Also keeps a link's settings as the last used. */
-  change(changed: Partial<P>): void;
+  /** Also keeps a link's settings as the last used. `held` stays, where it would otherwise follow what changed. */
+  change(changed: Partial<P>, held?: keyof P): void;
   reset(): void;
 }
 
@@ -47,9 +47,17 @@ export function usePreset<P>(rules: PresetRules<P>, store: PresetStore<P>, field
     if (Object.keys(params).length > 0) navigator.replaceParams({});
   }
 
-  return {
-    preset,
-    change: (changed) => keep(changePreset(rules, preset, changed, field)),
-    reset: () => keep(null),
-  };
+  // Changes in a row to one setting all start from the same preset, or the "20" on the way to "200" would leave its
+  // mark on the settings that depend on it.
+  const series = useRef<{ names: string; from: P; last: P }>(null);
+  function change(changed: Partial<P>, held?: keyof P) {
+    const names = Object.keys(changed).join();
+    const from =
+      !linked && series.current?.names === names && series.current.last === stored ? series.current.from : preset;
+    const last = changePreset(rules, from, held ? { ...changed, [held]: from[held] } : changed, field);
+    series.current = { names, from, last };
+    keep(last);
+  }
+
+  return { preset, change, reset: () => keep(null) };
 }

@@ -19,10 +19,7 @@ export function DrumControls({ form }: { form: Form<OknPreset> }): ReactNode {
   const { held, speedDegS, pairsS } = planDrum(preset, field);
   const { stripeWidthMm, distanceCm } = held ?? {};
   // Someone who works in px/s expects that figure to stay when the distance changes.
-  const keepingPx = {
-    ...form,
-    change: (changed: Partial<OknPreset>) => change({ ...changed, speedPxS: preset.speedPxS }),
-  };
+  const keepingPx = { ...form, change: (changed: Partial<OknPreset>) => change(changed, 'speedPxS') };
 
   return (
     <>
