@@ -1,9 +1,29 @@
-import { Skia } from '@shopify/react-native-skia';
 import { type ReactNode, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { copyPixels } from './copyPixels.web';
 import { type Drawing, paintOn } from './drawing';
+import { createRaster } from './raster.web';
+
+/** What each canvas shows now. A drawing that is already shown is copied, as the parts of a second eye are. */
+const shown = new Map<HTMLCanvasElement, string>();
+
+function paint(drawing: Drawing, width: number, height: number, scale: number): OffscreenCanvas {
+  const painted = new OffscreenCanvas(drawing.sameAlong === 'x' ? 1 : width, drawing.sameAlong === 'y' ? 1 : height);
+  const raster = createRaster(painted.width, painted.height);
+  raster.canvas.scale(scale, scale);
+  paintOn(raster.canvas, drawing);
+  painted.getContext('2d')!.putImageData(raster.read(), 0, 0);
+  raster.dispose();
+  return drawing.sameAlong ? copyOf(painted, width, height) : painted;
+}
+
+function copyOf(source: CanvasImageSource, width: number, height: number): OffscreenCanvas {
+  const copy = new OffscreenCanvas(width, height);
+  const context = copy.getContext('2d')!;
+  context.imageSmoothingEnabled = false;
+  context.drawImage(source, 0, 0, width, height);
+  return copy;
+}
 
 /**
  * Skia paints in memory and the pixels go to a plain canvas. Its own WebGL view would show sRGB colours as Display P3,
@@ -14,20 +34,20 @@ export function Painting({ drawing }: { drawing: Drawing }): ReactNode {
   const { scale } = useWindowDimensions();
   const width = Math.max(1, Math.ceil(drawing.widthPx * scale));
   const height = Math.max(1, Math.ceil(drawing.heightPx * scale));
+  const name = [drawing.key, width, height, scale].join();
 
-  const repaint = useEffectEvent(() => {
-    const surface = Skia.Surface.Make(width, height)!;
-    const canvas = surface.getCanvas();
-    canvas.clear(Skia.Color('transparent'));
-    canvas.scale(scale, scale);
-    paintOn(canvas, drawing);
-    const offscreen = new OffscreenCanvas(width, height);
-    copyPixels(canvas, offscreen.getContext('2d')!, { x: 0, y: 0, width, height });
-    surface.dispose();
+  const repaint = useEffectEvent((canvas: HTMLCanvasElement) => {
+    const [twin] = [...shown].find(([, other]) => other === name) ?? [];
+    const pixels = twin ? copyOf(twin, width, height) : paint(drawing, width, height, scale);
     // A bitmap moves for a quarter of the main-thread time that a 2D canvas takes without a GPU.
-    element.current?.getContext('bitmaprenderer')?.transferFromImageBitmap(offscreen.transferToImageBitmap());
+    canvas.getContext('bitmaprenderer')!.transferFromImageBitmap(pixels.transferToImageBitmap());
   });
-  useLayoutEffect(() => repaint(), [drawing.key, width, height, scale]);
+  useLayoutEffect(() => {
+    const canvas = element.current!;
+    repaint(canvas);
+    shown.set(canvas, name);
+    return () => void shown.delete(canvas);
+  }, [name]);
 
   const style = { display: 'block', width: width / scale, height: height / scale, pointerEvents: 'none' } as const;
   return <canvas ref={element} aria-hidden width={width} height={height} style={style} />;

@@ -7,6 +7,8 @@ import type { Size } from '@/optics/geometry';
 export interface Drawing extends Size {
   /** Names everything that `paint` depends on. */
   key: string;
+  /** It does not change in this direction, as stripes do not, so one line of its pixels tells all. */
+  sameAlong?: 'x' | 'y';
   /** Paints in px from the top left. Objects passed through `keep` are freed afterwards. */
   paint(canvas: SkCanvas, pens: Pens): void;
 }

@@ -1,19 +1,17 @@
-import { Skia } from '@shopify/react-native-skia';
-
-import { copyPixels } from './copyPixels.web';
 import { paintOn } from './drawing';
 import { SANS } from '../controls/look';
 import type { encodePng as encodeOnPhone } from './png';
+import { createRaster } from './raster.web';
 
 /** Skia has no fonts in a browser, so a plain canvas adds the captions. */
 export const encodePng: typeof encodeOnPhone = async (drawing, captions = []) => {
   const { widthPx: width, heightPx: height } = drawing;
   const element = Object.assign(document.createElement('canvas'), { width, height });
   const context = element.getContext('2d', { willReadFrequently: true })!;
-  const surface = Skia.Surface.Make(width, height)!;
-  paintOn(surface.getCanvas(), drawing);
-  copyPixels(surface.getCanvas(), context, { x: 0, y: 0, width, height });
-  surface.dispose();
+  const raster = createRaster(width, height);
+  paintOn(raster.canvas, drawing);
+  context.putImageData(raster.read(), 0, 0);
+  raster.dispose();
 
   for (const { text, x, y, sizePx, maxWidthPx, direction } of captions) {
     Object.assign(context, { font: `${sizePx}px ${SANS}`, textAlign: 'center', textBaseline: 'top', direction });

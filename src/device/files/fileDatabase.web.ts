@@ -1,10 +1,13 @@
 import { type DBSchema, type IDBPDatabase, openDB } from 'idb';
 
+/** Bytes lie in the database itself, which is far quicker for small files: a Blob gets a file of its own. */
+type Piece = Blob | Uint8Array<ArrayBuffer>;
+
 /** A file is a run of pieces, so that a video is safe piece by piece and is never copied when it ends. */
 interface Schema extends DBSchema {
   files: { key: string; value: { type: string; sizeBytes: number } };
   /** By name and offset. */
-  pieces: { key: [string, number]; value: Blob };
+  pieces: { key: [string, number]; value: Piece };
 }
 
 let opening: Promise<IDBPDatabase<Schema>> | undefined;
@@ -27,13 +30,15 @@ export function database(): Promise<IDBPDatabase<Schema>> {
 const piecesOf = (name: string) => IDBKeyRange.bound([name, 0], [name, Infinity]);
 const change = async () => (await database()).transaction(['files', 'pieces'], 'readwrite');
 
-export async function putBlob(name: string, blob: Blob): Promise<void> {
+export async function putBlob(name: string, piece: Piece): Promise<void> {
+  const file =
+    piece instanceof Blob ? { type: piece.type, sizeBytes: piece.size } : { type: '', sizeBytes: piece.length };
   const changing = await change();
   await Promise.all([
     changing.done,
     changing.objectStore('pieces').delete(piecesOf(name)),
-    changing.objectStore('pieces').put(blob, [name, 0]),
-    changing.objectStore('files').put({ type: blob.type, sizeBytes: blob.size }, name),
+    changing.objectStore('pieces').put(piece, [name, 0]),
+    changing.objectStore('files').put(file, name),
   ]);
 }
 

@@ -2,7 +2,8 @@ import { database, deleteBlobs, getBlob, putBlob } from './fileDatabase.web';
 import type { Files } from './filesTypes';
 
 export const files: Files = {
-  write: (name, content) => putBlob(name, new Blob([content as BlobPart])),
+  write: (name, content) =>
+    putBlob(name, typeof content === 'string' ? new TextEncoder().encode(content) : content.slice()),
 
   readText: async (name) => (await getBlob(name))?.text() ?? null,
 

@@ -32,6 +32,16 @@ export const picker: Picker = {
     assets?.forEach(({ uri }) => URL.revokeObjectURL(uri));
     return (assets ?? []).map(({ file }) => picked(file!));
   },
-  fromText: async (name, text) => picked(new File([text], name)),
+  async fromText(name, text) {
+    const bytes = new TextEncoder().encode(text);
+    return {
+      name,
+      sizeBytes: bytes.length,
+      modifiedMs: Date.now(),
+      text: async () => text,
+      digest: async () => bytesToHex(sha256(bytes)),
+      keepAs: (target) => files.write(target, bytes),
+    };
+  },
   discard() {},
 };

@@ -20,6 +20,7 @@ export function drumDrawing(
   const acrossPx = Math.ceil(vertical ? view.widthPx : view.heightPx);
   return {
     key: `${pattern} ${colorA} ${colorB} ${periodPx} ${vertical}`,
+    sameAlong: pattern === 'checker' ? undefined : vertical ? 'x' : 'y',
     widthPx: vertical ? acrossPx : alongPx,
     heightPx: vertical ? alongPx : acrossPx,
     paint(canvas, pens) {

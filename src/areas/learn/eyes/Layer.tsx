@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { MOVING } from '@/device/controls/look';
@@ -7,7 +7,7 @@ import { Painting } from '@/device/drawing/Painting';
 
 import { drawPart, type Part } from './part';
 
-const SOFT_PX_PER_MM = 1.5;
+const SOFT_DEVICE_PIXELS_PER_MM = 1.5;
 
 interface Props {
   part: Part;
@@ -19,7 +19,8 @@ interface Props {
 
 /** A part, painted once, with its origin at the corner of the view that holds it. */
 export function Layer({ part, pxPerMm, style, children }: Props): ReactNode {
-  const paintedPxPerMm = part.soft ? SOFT_PX_PER_MM : pxPerMm;
+  const { scale } = useWindowDimensions();
+  const paintedPxPerMm = part.soft ? SOFT_DEVICE_PIXELS_PER_MM / scale : pxPerMm;
   const { drawing, left, top } = drawPart(part, paintedPxPerMm);
   return (
     <Animated.View style={[styles.origin, MOVING, style]}>

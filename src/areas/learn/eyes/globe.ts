@@ -1,5 +1,5 @@
 // The parts of the eyeball. The origin of each is the centre of the pupil.
-import type { Brush, Part } from './part';
+import { type Brush, type Part, svgPoint } from './part';
 
 const IRIS_RADIUS_MM = 11.7 / 2;
 /** The size at which the pupil is painted. */
@@ -13,7 +13,7 @@ export function collaretteRadiusMm(pupilMm: number): number {
 
 export const PAINTED_COLLARETTE_MM = collaretteRadiusMm(4);
 
-const polar = (radius: number, angle: number) => `${radius * Math.cos(angle)} ${radius * Math.sin(angle)}`;
+const polar = (radius: number, angle: number) => svgPoint(radius * Math.cos(angle), radius * Math.sin(angle));
 
 /** Wavy strands that run outwards. */
 function fibres({ line, random }: Brush, count: number, [inner, outer]: number[], colours: string[], width: number) {

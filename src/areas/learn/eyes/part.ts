@@ -96,11 +96,14 @@ export function drawPart({ name, box, paint }: Part, pxPerMm: number): { drawing
   return { drawing, left, top };
 }
 
+/** To a micrometre: Skia takes longer to read seventeen digits than to paint the hair that they place. */
+export const svgPoint = (x: number, y: number): string => `${x.toFixed(3)} ${y.toFixed(3)}`;
+
 /** The outline of a hair, which tapers from its root through a bend to its tip. Both are given from the root. */
 export function hair({ x, y }: Point, bend: Point, tip: Point, width: number): string {
   const length = Math.hypot(bend.x, bend.y);
   const [acrossX, acrossY] = [(-bend.y / length) * (width / 2), (bend.x / length) * (width / 2)];
-  const side = (sign: number, at: Point) => `${x + at.x + sign * acrossX} ${y + at.y + sign * acrossY}`;
+  const side = (sign: number, at: Point) => svgPoint(x + at.x + sign * acrossX, y + at.y + sign * acrossY);
   const root = { x: 0, y: 0 };
   return `M${side(1, root)}Q${side(0.8, bend)} ${side(0, tip)}Q${side(-0.8, bend)} ${side(-1, root)}Z`;
 }
