@@ -1,8 +1,10 @@
-import { appendFileSync, cpSync, readdirSync } from 'node:fs';
+import { appendFileSync, cpSync, readdirSync, statSync } from 'node:fs';
 
 import { serve } from '../scripts/serve.mjs';
-import { button, expect, field, open, radio, stored, test as base } from './support/app.mjs';
+import { button, drag, expect, field, line, open, radio, stored, test as base } from './support/app.mjs';
 import { catalogue, LANGUAGES, LINKS } from './support/catalogues.mjs';
+import { watchPolicy } from './support/policy.mjs';
+import { WITH_CAMERA } from './support/screens.mjs';
 
 /** A copy of the site under /teaching/kit/ on a host of its own. */
 const test = base.extend({
@@ -17,8 +19,34 @@ const test = base.extend({
   baseURL: ({ site }, run) => run(`${site.url}/teaching/kit/`),
 });
 
+test.use(WITH_CAMERA);
+
 const heading = (page, name) => page.getByRole('heading', { name, exact: true, level: 1 });
 const installed = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
+const inDialog = (page, name) => button(page.getByRole('dialog'), name);
+const recordedS = async (page) => Number((await page.getByRole('timer').textContent()).slice(2));
+
+async function saveRecording(page, label) {
+  await button(page, 'Stop recording').click();
+  await field(page, 'Name or ID (optional)').fill(label);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function expectToPlay(page, label) {
+  await page.goto('recordings');
+  await expect.poll(() => page.locator('img').evaluateAll((all) => all[0]?.naturalWidth)).toBeGreaterThan(0);
+  await button(page, new RegExp(`^${label}, `)).click();
+  await button(page, 'Play').click();
+  await expect.poll(() => page.locator('video').evaluate((video) => video.currentTime)).toBeGreaterThan(0.3);
+}
+
+async function exportedBytes(page) {
+  await button(page, 'Export').click();
+  const download = page.waitForEvent('download');
+  await inDialog(page, 'Export').click();
+  return statSync(await (await download).path()).size;
+}
 
 test('every link opens under a sub-path, however the host spells it, and the address follows', async ({
   page,
@@ -79,20 +107,76 @@ test.describe('installed', () => {
     }
   });
 
-  test('an update waits for the app to close, and leaves stored data alone', async ({ page, site }) => {
-    await open(page, 'optokinetic', { pxPerMm: 5 });
+  test('recording, playing, exporting, the Estimate and printing work offline and within the policy', async ({
+    page,
+    site,
+  }) => {
+    const refused = await watchPolicy(page);
+    await page.addInitScript(
+      () => (window.print = () => (top.printedPaths = document.querySelectorAll('path').length)),
+    );
+    await open(page, '', { lockOffered: true });
     await installed(page);
+    site.close();
+
+    await page.goto('reflex');
+    await button(page, 'Record').click();
+    await expect.poll(() => recordedS(page)).toBeGreaterThanOrEqual(1);
+    await saveRecording(page, 'Case A');
+    await button(page, 'Estimate').click();
+    await page.getByRole('img', { name: 'Frozen frame' }).tap();
+    await radio(page, 'Pupil').click();
+    await button(page, 'Larger').click();
+    await expect(page.getByText(/mm, educational estimate/)).toBeVisible();
+
+    await expectToPlay(page, 'Case A');
+    expect(await exportedBytes(page)).toBeGreaterThan(1000);
+
+    await page.goto('amsler');
+    await button(page, 'Draw').click();
+    const { x, y, width, height } = await page.getByTestId('amsler-pad').boundingBox();
+    await drag(page, line([x + width / 3, y + height / 2], [x + width / 2, y + height / 3]));
+    await button(page, 'Save').click();
+    await field(page, 'Name or ID (optional)').fill('Case B');
+    await inDialog(page, 'Save').click();
+    await expect(page.getByText('Saved in Recordings.')).toBeVisible();
+    await page.goto('recordings?section=amsler');
+    await button(page, /^Case B, /).click();
+    expect(await exportedBytes(page)).toBeGreaterThan(1000);
+    await button(page, 'Print').click();
+    await inDialog(page, 'Print').click();
+    await expect.poll(() => page.evaluate(() => window.printedPaths)).toBeGreaterThan(1);
+    expect(refused).toEqual([]);
+  });
+
+  test('an update interrupts no recording, waits for the app to close, and leaves stored data alone', async ({
+    page,
+    site,
+  }) => {
+    await open(page, 'optokinetic', { pxPerMm: 5, lockOffered: true });
+    await installed(page);
+    await page.getByRole('switch', { name: 'Record from the start' }).click();
     await button(page, 'Start').click();
+    await page.getByRole('timer').waitFor();
     await page.evaluate(() => (window.before = navigator.serviceWorker.controller));
+    const waiting = () => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state);
 
     appendFileSync(`${site.folder}/sw.js`, '\n// A later release.');
     await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-    await expect
-      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
-      .toBe('installed');
-
-    await expect(button(page, 'Stimulus, running')).toBeVisible();
+    await expect.poll(waiting).toBe('installed');
+    const updatedS = await recordedS(page);
+    await expect.poll(() => recordedS(page)).toBeGreaterThan(updatedS + 1);
     expect(await page.evaluate(() => window.before === navigator.serviceWorker.controller)).toBe(true);
+    await button(page, 'Stimulus, running').tap();
+    await saveRecording(page, 'Case A');
+
+    await expect(async () => {
+      await page.goto('about:blank');
+      await page.goto('');
+      expect(await waiting()).toBeUndefined();
+    }).toPass();
+    await expectToPlay(page, 'Case A');
+    expect(await page.locator('video').evaluate((video) => video.duration)).toBeGreaterThan(updatedS);
     expect((await stored(page, 'settings')).pxPerMm).toBe(5);
   });
 });

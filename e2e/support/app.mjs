@@ -22,7 +22,7 @@ export const test = base.extend({
 export async function open(page, link = '/', { pxPerMm = null, ...settings } = {}) {
   await page.addInitScript(
     ([scale, rest]) => {
-      if (window !== top || sessionStorage.getItem('seeded')) return;
+      if (window !== top || !location.host || sessionStorage.getItem('seeded')) return;
       sessionStorage.setItem('seeded', 'yes');
       const [shortPx, longPx] = [screen.width, screen.height].sort((a, b) => a - b);
       const at = '2027-01-01T09:00:00.000Z';
@@ -65,9 +65,13 @@ export async function listen(page, languages = ['en-GB']) {
   return () => page.evaluate(() => window.spoken);
 }
 
+/** One for each page, and never detached: that would also remove the page's virtual authenticator. */
+const touchSessions = new WeakMap();
+
 /** Draws one finger through a list of `[x, y]` with real touch events. */
 export async function drag(page, points) {
-  const session = await page.context().newCDPSession(page);
+  if (!touchSessions.has(page)) touchSessions.set(page, await page.context().newCDPSession(page));
+  const session = touchSessions.get(page);
   for (const [index, [x, y]] of points.entries()) {
     await session.send('Input.dispatchTouchEvent', {
       type: index === 0 ? 'touchStart' : 'touchMove',
@@ -75,7 +79,6 @@ export async function drag(page, points) {
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
 }
 
 /** Evenly spaced points from one place to another, for `drag`. */

@@ -31,12 +31,18 @@ export function writeCameraFile(path, eye) {
   writeFileSync(path, Buffer.concat([Buffer.from(header), planes]));
 }
 
-/** The fake camera has no torch. With this it has one, whose changes are listed in `window.torch` as `{ on, atMs }`. */
+/**
+ * The fake camera has no torch. With this it has one, whose changes are listed in `window.torch` as `{ on, atMs }`.
+ * `window.isTorchLit()` also knows that closing the camera puts it out.
+ */
 export const giveTorch = (page) =>
   page.addInitScript(() => {
+    const lit = new Set();
     window.torch = [];
+    window.isTorchLit = () => [...lit].some((track) => track.readyState === 'live');
     MediaStreamTrack.prototype.getCapabilities = () => ({ torch: true });
-    MediaStreamTrack.prototype.applyConstraints = async ({ advanced: [{ torch: on }] }) => {
+    MediaStreamTrack.prototype.applyConstraints = async function ({ advanced: [{ torch: on }] }) {
+      lit[on ? 'add' : 'delete'](this);
       if (on !== (window.torch.at(-1)?.on ?? false)) window.torch.push({ on, atMs: performance.now() });
     };
   });

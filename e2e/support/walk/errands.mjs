@@ -1,0 +1,116 @@
+// Chance alone seldom gets far from Home, so the walk runs an errand to somewhere deep, and then wanders from there.
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { stored } from '../app.mjs';
+import { openWithSample } from '../screens.mjs';
+import { eraseWordFor, fillStorage, press, recognise, scribble, tap, travel, type, wait } from './actions.mjs';
+import { PATIENCE_MS } from './walker.mjs';
+import { named } from './words.mjs';
+
+/** An errand is given up after this long, as when the camera is denied or a setting has hidden its next control. */
+const SEEKING_MS = 1500;
+const WAYS_OUT = [
+  'notice.accept',
+  'lessons.discard',
+  'capture.skip',
+  'common.cancel',
+  'common.close',
+  'common.done',
+  'stage.exit',
+  'common.back',
+];
+
+const matching = ({ view }, key) => view.controls.filter(({ name }) => named(key).test(name));
+
+/** Leaves by the app's own controls. Throws if they do not lead Home. */
+export async function goHome(walker) {
+  const deadlineMs = Date.now() + PATIENCE_MS;
+  for (let tries = 0; walker.view.route !== 'home' || walker.view.inDialog; tries++) {
+    if (tries > 30 && Date.now() > deadlineMs) throw new Error('Stuck: Home cannot be reached');
+    const [way] = WAYS_OUT.flatMap((key) => matching(walker, key));
+    await (way ? tap(walker, way) : press(walker, 'Escape'));
+    if (tries < 3) continue;
+    await sleep(200);
+    await walker.check();
+  }
+}
+
+/** A step that waits for one of the controls that `find` gives, and uses it. It resolves to false if none comes. */
+const seek =
+  (find, use = tap) =>
+  async (walker) => {
+    for (const deadlineMs = Date.now() + SEEKING_MS; find(walker).length === 0; await walker.check()) {
+      if (Date.now() > deadlineMs) return false;
+    }
+    await use(walker, walker.pick(find(walker)));
+  };
+
+const where = (holds) => seek(({ view }) => view.controls.filter(holds));
+const keyed = (key, use) => seek((walker) => matching(walker, key), use);
+const optional = (key) => (walker) => matching(walker, key).length === 0 || keyed(key)(walker);
+const pause = (ms) => (walker) => wait(walker, ms);
+const nthBox = (n) => seek(({ view }) => view.controls.filter(({ role }) => role === 'checkbox').slice(n, n + 1));
+const label = keyed('details.label', (walker, field) => type(walker, field, `Person ${walker.trail.length}.`));
+/** The row of a stored item, whose name has a date. */
+const item = where(({ name }) => /, .*\d{4}/.test(name));
+const ownLesson = where(({ name }) => name.startsWith('Morning class'));
+const language = where(({ role }) => role === 'radio');
+const known = async (walker) => void (walker.device.recognises || (await recognise(walker, true)));
+const lockOn = async (walker) => walker.view.lockOn || keyed('lock.name')(walker);
+
+const eraseWord = keyed('erase.typeWord', (walker, field) => type(walker, field, eraseWordFor(field)));
+const anyOf = (...keys) => seek((walker) => keys.flatMap((key) => matching(walker, key)));
+const forward = (walker) => travel(walker, 1);
+
+const RECORDINGS = [known, 'recordings.name'];
+const TORCH = ['reflex.name', 'reflex.settings', optional('reflex.torch'), 'common.done'];
+const DELETE = ['common.delete', 'common.delete', pause(200), forward];
+const RECORD = ['capture.record', pause(900)];
+
+/** From Home. A string is the catalogue key of a control to tap. A short walk gets through the first few. */
+export const ERRANDS = [
+  [...TORCH, 'reflex.steady'],
+  ['gaze.name', 'setUp.start', ...RECORD, 'capture.stop', label, 'common.save'],
+  [known, 'settings.name', lockOn, 'common.back', 'recordings.name', item],
+  [...TORCH, ...RECORD, 'reflex.run', pause(3100)],
+  ['optokinetic.name', 'setUp.start', ...RECORD],
+  ['target.name', 'setUp.start'],
+  ['gauge.name', 'common.guide'],
+  ['reflex.name', 'estimate.name', scribble],
+  ['amsler.name', 'amsler.show'],
+  ['amsler.name', 'amsler.draw.action', scribble, scribble, 'common.save', label, 'common.save'],
+  [...RECORDINGS, 'recordings.videos', item],
+  [...RECORDINGS, 'amsler.shelf.title', item],
+  [...RECORDINGS, 'amsler.shelf.title', 'recordings.compare', nthBox(0), nthBox(1), 'recordings.compare'],
+  [...RECORDINGS, 'legacy.name', 'legacy.import', item],
+  ['learn.name', 'model.name', 'model.present'],
+  ['learn.name', 'lessons.pupils.name', 'setUp.start', 'lessons.beginNow'],
+  ['learn.name', 'lessons.whole.name', 'setUp.start'],
+  ['learn.name', ownLesson, 'lessons.addStep'],
+  ['learn.name', anyOf(...['size', 'beat', 'muscles', 'rhythm'].map((id) => `practice.${id}.name`))],
+  ['settings.name', 'language.label', language],
+  ['settings.name', 'calibration.name'],
+  ['settings.name', 'notice.name'],
+  [...RECORDINGS, anyOf('recordings.videos', 'amsler.shelf.title', 'legacy.name'), item, ...DELETE],
+  ['learn.name', ownLesson, 'lessons.delete', ...DELETE.slice(1)],
+  [known, 'settings.name', 'erase.name', eraseWord, 'erase.confirm', pause(500)],
+];
+
+/** Puts back the sample's items once deletions have left an errand nothing to open. */
+async function restock(walker) {
+  const count = (kind) => walker.view.rows.filter(({ key }) => key.startsWith(`eyekit/${kind}/`)).length;
+  if (count('chart') > 1 && ['recording', 'legacy', 'lesson'].every(count)) return;
+  if (walker.device.full) await fillStorage(walker, false);
+  await walker.act('store the sample again and reload', async () => {
+    await openWithSample(walker.page, await stored(walker.page, 'settings'));
+    walker.ledger.restocked();
+  });
+}
+
+export async function runErrand(walker, steps) {
+  await goHome(walker);
+  await restock(walker);
+  for (const step of steps) {
+    if ((await (typeof step === 'string' ? keyed(step) : step)(walker)) === false) return;
+  }
+}

@@ -1,0 +1,69 @@
+// What must hold after every action. Each takes a look at the page, and gives what is wrong, if anything.
+import { named, textsOf } from './words.mjs';
+
+export const LOCKED_ROUTES = ['recordings', 'recordingPlayer', 'legacyRecord', 'amslerChart', 'amslerCompare'];
+export const CONFIRMATIONS = ['common.delete', 'erase.confirm'].flatMap(textsOf);
+
+/** The buttons that show that a run or a steady light is under way. */
+const LIGHT_ENDERS = { reflex: ['reflex.stop', 'reflex.cue.off'], lessonStage: ['stage.pause'] };
+const ERROR_TITLES = textsOf('error.title');
+/** How long a confirmed deletion may take. */
+const DELETING_MS = 30_000;
+
+/** These may be broken only until the next few frames have been drawn. */
+export const AT_ONCE = [
+  ({ alerts }) => alerts.find((alert) => ERROR_TITLES.some((title) => alert.includes(title))),
+  ({ torchLit, visible, route, buttons }) =>
+    torchLit &&
+    !(visible && LIGHT_ENDERS[route]?.some((key) => buttons.some((name) => named(key).test(name)))) &&
+    'The torch is lit',
+  ({ exposed }) => exposed.length > 0 && `The lock is on, but the page holds: ${exposed.join(', ')}`,
+];
+
+/** These may have to wait for a download or for the disk. */
+export const IN_TIME = [
+  ({ controls, visible }) => visible && controls.length === 0 && 'The screen has no control',
+  ({ unstored }) => unstored.length > 0 && `A recording began and is not stored: ${unstored}`,
+];
+
+const idOf = (name) => name.replace(/^.*\//, '').replace(/\.\w+$/, '');
+
+/** Follows the rows and files of stored items. Each that goes needs a confirmation of its own, which named it. */
+export function createLedger() {
+  let before = { rows: [], files: [] };
+  let confirmations = [];
+  const deleted = new Set();
+  const partsOf = ({ rows, files }) => [
+    ...rows.map(({ key }) => key),
+    // A video counts from its first piece. Any other file counts once it has a row, since a failed save takes it back.
+    ...files.filter(
+      (name) =>
+        name.startsWith('videos/') ||
+        (/^(charts|legacy)\//.test(name) && rows.some(({ key }) => idOf(key) === idOf(name))),
+    ),
+  ];
+
+  function wasConfirmed(id) {
+    confirmations = confirmations.filter(({ atMs }) => Date.now() - atMs < DELETING_MS);
+    if (deleted.has(id) || confirmations.some(({ everything }) => everything)) return true;
+    const title = before.rows.find(({ key }) => idOf(key) === id)?.title ?? '';
+    const index = confirmations.findIndex(({ question }) => question.includes(title));
+    if (index < 0) return false;
+    confirmations.splice(index, 1);
+    deleted.add(id);
+    return true;
+  }
+
+  return {
+    confirm: (button, question) =>
+      void confirmations.push({ question, everything: named('erase.confirm').test(button), atMs: Date.now() }),
+    /** What was deleted has been stored again. */
+    restocked: () => deleted.clear(),
+    check(now) {
+      const kept = new Set([...partsOf(now), ...now.files]);
+      const lost = partsOf(before).filter((part) => !kept.has(part) && !wasConfirmed(idOf(part)));
+      before = now;
+      return lost.length > 0 && `Lost without a confirmation: ${lost.join(', ')}`;
+    },
+  };
+}

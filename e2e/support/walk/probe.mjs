@@ -1,0 +1,152 @@
+/** Runs in the page before the app. It watches, and `window.probe.look()` tells what the invariants need to know. */
+export function installProbe({ confirmations, lockedRoutes }) {
+  // Headless Chromium has no print window to close.
+  if (window !== top) return void (window.print = () => dispatchEvent(new Event('afterprint')));
+
+  const CONTROLS = 'button, input, textarea, a[href], [role=button], [role=radio], [role=switch], [role=checkbox]';
+  const all = (selector, within = document) => [...within.querySelectorAll(selector)];
+  const nameOf = (element) => element.ariaLabel ?? element.textContent;
+  const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+
+  const isFull = () => 'ballast' in localStorage;
+
+  let authenticated = false;
+  for (const method of ['create', 'get']) {
+    const ask = navigator.credentials[method].bind(navigator.credentials);
+    navigator.credentials[method] = (options) => ask(options).then((key) => ((authenticated = true), key));
+  }
+  document.addEventListener('visibilitychange', () => (authenticated &&= document.visibilityState === 'visible'));
+
+  const confirmed = new WeakSet();
+  function noteConfirmation({ target, key = 'Enter' }) {
+    const [button, dialog] = [target.closest?.('button'), target.closest?.('[aria-modal]')];
+    if (!button || !dialog || confirmed.has(dialog) || !['Enter', ' '].includes(key)) return;
+    if (!confirmations.includes(nameOf(button))) return;
+    confirmed.add(dialog);
+    window.reportConfirmation(nameOf(button), dialog.textContent);
+    // A deletion that fails can be confirmed again.
+    setTimeout(() => confirmed.delete(dialog), 1000);
+  }
+  for (const type of ['click', 'keydown']) addEventListener(type, noteConfirmation, true);
+
+  // A recording's log is written before its video begins, and tells its id.
+  let latestId;
+  let recorder;
+  const begun = new Set();
+  const { put } = IDBObjectStore.prototype;
+  IDBObjectStore.prototype.put = function (value, key) {
+    latestId = /^logs\/(.+)\.json$/.exec(key)?.[1] ?? latestId;
+    const request = put.call(this, value, key);
+    // Chromium takes up to 30 s to notice a lowered quota. This fails as it then does: at the transaction's end.
+    if (isFull() && this.name === 'files') {
+      Object.defineProperty(this.transaction, 'error', { value: new DOMException('Full', 'QuotaExceededError') });
+      request.addEventListener('success', () => this.transaction.abort());
+    }
+    return request;
+  };
+  const { start } = MediaRecorder.prototype;
+  MediaRecorder.prototype.start = function (...rest) {
+    recorder = this;
+    const id = latestId;
+    let first = true;
+    this.addEventListener('dataavailable', ({ data }) => {
+      if (data.size === 0 || !first) return;
+      first = false;
+      if (!isFull()) begun.add(id);
+    });
+    start.apply(this, rest);
+  };
+
+  /** Most routes have no address, so this asks the navigator, through React's tree. */
+  function navigationState(fiber) {
+    for (; fiber; fiber = fiber.sibling) {
+      const state = fiber.memoizedProps?.navigation?.getState?.() ?? navigationState(fiber.child);
+      if (state) return state;
+    }
+  }
+
+  let database;
+  async function storedFiles() {
+    // Opening it before the app has would make it without its stores.
+    if (!database && (await indexedDB.databases()).length === 0) return [];
+    database ??= await result(indexedDB.open('eyekit'));
+    return result(database.transaction('files').objectStore('files').getAllKeys());
+  }
+
+  const storedRows = () =>
+    Object.keys(localStorage).flatMap((key) => {
+      if (!/^eyekit\/(recording|chart|legacy|lesson)\//.test(key)) return [];
+      const { label, name } = JSON.parse(localStorage.getItem(key)).data;
+      return [{ key, label, title: label ?? name }];
+    });
+
+  /** Fields that were already there at an earlier look, and so hold what the walk typed or was allowed to see. */
+  const knownFields = new WeakSet();
+  function privateThings(rows, routes) {
+    const fields = all('input').filter((input) => !knownFields.has(input));
+    const page = document.body.innerHTML.replace(/ value="[^"]*"/g, '') + fields.map(({ value }) => value);
+    // Other labels are the walk's bad text, which it also types elsewhere.
+    const labels = rows.map(({ label }) => label).filter((label) => /^(Case [AB]|Old case|Person \d+\.)$/.test(label));
+    const pictures = routes.includes('reflexEstimate') ? [] : all('img[src^="blob:"], video[src^="blob:"]');
+    return [...labels.filter((label) => page.includes(label)), ...pictures.map(({ localName }) => localName)];
+  }
+
+  let controls = [];
+  const usable = (element) =>
+    !element.disabled && element.checkVisibility() && !element.closest('[aria-hidden=true], [aria-disabled=true]');
+
+  window.probe = {
+    async look() {
+      await new Promise(requestAnimationFrame);
+      const files = await storedFiles();
+      const rows = storedRows();
+      const root = document.getElementById('root') ?? {};
+      const container = root[Object.keys(root).find((key) => key.startsWith('__reactContainer'))];
+      const state = navigationState(container?.stateNode.current);
+      const routes = state?.routes.map(({ name }) => name) ?? ['firstRun'];
+      const route = routes.at(-1);
+      if (!lockedRoutes.includes(route)) authenticated = false;
+
+      const lockOn = files.includes('lock') || /"lockEnabled":true/.test(localStorage.getItem('eyekit/settings'));
+      const exposed = lockOn && !authenticated ? privateThings(rows, routes) : [];
+      if (exposed.length === 0) all('input').forEach((input) => knownFields.add(input));
+      for (const id of begun) {
+        if (isFull() || files.some((name) => name.startsWith(`videos/${id}`))) begun.delete(id);
+      }
+      const dialog = all('[aria-modal]').findLast((element) => element.checkVisibility());
+      controls = all(CONTROLS, dialog).filter(usable);
+      return {
+        route,
+        routeNames: state?.routeNames,
+        inDialog: Boolean(dialog),
+        controls: controls.map((element, index) => ({
+          index,
+          name: nameOf(element),
+          role: element.role ?? element.type,
+          typed: element.matches('textarea, input:not([type=range])') && !element.readOnly,
+        })),
+        buttons: all('button').flatMap((button) => (button.checkVisibility() ? [nameOf(button)] : [])),
+        alerts: all('[role=alert]').map((alert) => alert.textContent),
+        visible: document.visibilityState === 'visible',
+        torchLit: window.isTorchLit(),
+        recording: recorder?.state === 'recording',
+        full: isFull(),
+        lockOn,
+        exposed,
+        rows,
+        files,
+        unstored: [...begun],
+        sizePx: [innerWidth, innerHeight],
+      };
+    },
+
+    /** Scrolls to a control of the last look, and gives a point on it. */
+    aim(index, along) {
+      const control = controls[index];
+      if (!control?.isConnected) return null;
+      control.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+      const { x, y, width, height } = control.getBoundingClientRect();
+      return [x + width * along, y + height / 2];
+    },
+  };
+}

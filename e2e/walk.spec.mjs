@@ -1,0 +1,58 @@
+// A seeded random walk. WALK_STEPS and WALK_SEED choose its length and its dice. The app runs in real time, so two
+// walks with one seed may part ways; a failure therefore lists the actions that led to it.
+import { expect, test } from './support/app.mjs';
+import { openWithSample, WITH_CAMERA } from './support/screens.mjs';
+import { answerFileChoosers, doAnything, fillStorage, recognise } from './support/walk/actions.mjs';
+import { ERRANDS, goHome, runErrand } from './support/walk/errands.mjs';
+import { createWalker } from './support/walk/walker.mjs';
+
+const STEPS = Number(process.env.WALK_STEPS ?? 150);
+const SEED = process.env.WALK_SEED ?? '1';
+/** A walk of this length has run every errand several times. */
+const STEPS_FOR_EVERY_ROUTE = 2000;
+
+test.use({ ...WITH_CAMERA, viewport: { width: 360, height: 780 } });
+
+async function wander(walker) {
+  for (let round = 0; walker.trail.length < STEPS; round++) {
+    await runErrand(walker, round < ERRANDS.length ? ERRANDS[round] : walker.pick(ERRANDS));
+    for (let left = 4 + walker.random() * 30; left > 0 && walker.trail.length < STEPS; left--) await doAnything(walker);
+  }
+}
+
+/** A video that a reload or a full disk left without its row gets one when Recordings opens. */
+async function expectEveryVideoListed(walker) {
+  await fillStorage(walker, false);
+  await recognise(walker, true);
+  await goHome(walker);
+  await walker.act('open /recordings', () => walker.page.goto('/recordings'));
+  await expect(async () => {
+    await walker.check();
+    const { files, rows } = walker.view;
+    const ids = files.flatMap((name) => /^videos\/(.+)\./.exec(name)?.[1] ?? []);
+    expect(ids.filter((id) => !rows.some(({ key }) => key.endsWith(id)))).toEqual([]);
+  }).toPass({ timeout: 30_000 });
+}
+
+test(`${STEPS} random actions cause no crash, stuck screen, lit torch, lost record or open lock`, async ({ page }) => {
+  test.setTimeout(120_000 + STEPS * 1000);
+  const walker = await createWalker(page, SEED);
+  answerFileChoosers(walker);
+
+  try {
+    await walker.act('open /', () => openWithSample(page));
+    await wander(walker);
+    await expectEveryVideoListed(walker);
+  } catch (error) {
+    const trail = walker.trail.slice(-40).join('\n');
+    throw new Error(`${error.message}\n\nWALK_SEED=${SEED}, on ${walker.view?.route}, after:\n${trail}`, {
+      cause: error,
+    });
+  }
+
+  const routes = Object.entries(walker.reached).map(([route, count]) => `${route} ${count}`);
+  console.log(`Seed ${SEED}, ${walker.trail.length} actions. Reached: ${routes.sort().join(', ')}`);
+  console.log(walker.met);
+  if (STEPS >= STEPS_FOR_EVERY_ROUTE)
+    expect(walker.view.routeNames.filter((name) => !walker.reached[name])).toEqual([]);
+});
