@@ -65,7 +65,7 @@ export function LayerPainting<T>({ layer }: { layer: Layer<T> }): ReactNode {
 
     const context = element.current!.getContext('2d')!;
     if (wanted.size === 0) context.clearRect(box.x, box.y, box.width, box.height);
-    else context.putImageData(raster.read(box), box.x, box.y);
+    else raster.copyTo(context, box);
   });
   useLayoutEffect(() => catchUp(), [layer.items, layer.key, width, height, scale]);
 

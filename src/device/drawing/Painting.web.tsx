@@ -12,8 +12,7 @@ function paint(drawing: Drawing, width: number, height: number, scale: number): 
   const raster = createRaster(painted.width, painted.height);
   raster.canvas.scale(scale, scale);
   paintOn(raster.canvas, drawing);
-  painted.getContext('2d')!.putImageData(raster.read(), 0, 0);
-  raster.dispose();
+  raster.moveTo(painted.getContext('2d')!);
   return drawing.sameAlong ? copyOf(painted, width, height) : painted;
 }
 

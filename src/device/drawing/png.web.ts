@@ -10,8 +10,7 @@ export const encodePng: typeof encodeOnPhone = async (drawing, captions = []) =>
   const context = element.getContext('2d', { willReadFrequently: true })!;
   const raster = createRaster(width, height);
   paintOn(raster.canvas, drawing);
-  context.putImageData(raster.read(), 0, 0);
-  raster.dispose();
+  raster.moveTo(context);
 
   for (const { text, x, y, sizePx, maxWidthPx, direction } of captions) {
     Object.assign(context, { font: `${sizePx}px ${SANS}`, textAlign: 'center', textBaseline: 'top', direction });

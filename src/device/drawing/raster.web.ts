@@ -12,8 +12,10 @@ export interface PixelBox {
 /** See-through pixels in memory, for Skia to paint on. */
 export interface Raster {
   canvas: SkCanvas;
-  /** What has been painted, in the form that a plain canvas takes. */
-  read(box?: PixelBox): ImageData;
+  /** Copies a part to the same place on a plain canvas. */
+  copyTo(context: CanvasImageData, box: PixelBox): void;
+  /** Moves all of it to a plain canvas, which spares a copy of a whole screen, and disposes of it. */
+  moveTo(context: CanvasImageData): void;
   dispose(): void;
 }
 
@@ -35,9 +37,13 @@ export function createRaster(width: number, height: number): Raster {
   const memory = CanvasKit.Malloc(Uint8Array, 4 * width * height);
   memory.toTypedArray().fill(0);
   const surface = CanvasKit.MakeRasterDirectSurface({ width, height, ...format }, memory, 4 * width)!;
+  function dispose() {
+    surface.delete();
+    CanvasKit.Free(memory);
+  }
   return {
     canvas: new JsiSkCanvas(CanvasKit, surface.getCanvas()),
-    read(box = { x: 0, y: 0, width, height }) {
+    copyTo(context, box) {
       const image = new ImageData(box.width, box.height);
       const painted = memory.toTypedArray();
       for (let row = 0; row < box.height; row++) {
@@ -45,11 +51,15 @@ export function createRaster(width: number, height: number): Raster {
         image.data.set(painted.subarray(from, from + 4 * box.width), 4 * row * box.width);
       }
       unpremultiply(image.data);
-      return image;
+      context.putImageData(image, box.x, box.y);
     },
-    dispose() {
-      surface.delete();
-      CanvasKit.Free(memory);
+    moveTo(context) {
+      const { buffer, byteOffset, length } = memory.toTypedArray();
+      const rgba = new Uint8ClampedArray(buffer as ArrayBuffer, byteOffset, length);
+      unpremultiply(rgba);
+      context.putImageData(new ImageData(rgba, width, height), 0, 0);
+      dispose();
     },
+    dispose,
   };
 }
