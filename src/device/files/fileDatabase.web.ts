@@ -34,12 +34,14 @@ export async function putBlob(name: string, piece: Piece): Promise<void> {
   const file =
     piece instanceof Blob ? { type: piece.type, sizeBytes: piece.size } : { type: '', sizeBytes: piece.length };
   const changing = await change();
-  await Promise.all([
-    changing.done,
+  const requests = [
     changing.objectStore('pieces').delete(piecesOf(name)),
     changing.objectStore('pieces').put(piece, [name, 0]),
     changing.objectStore('files').put(file, name),
-  ]);
+  ];
+  // Otherwise the database waits to hear that nothing more is coming, and every other write waits with it.
+  changing.commit();
+  await Promise.all([changing.done, ...requests]);
 }
 
 /** Rejects if the file has gone, so that one deleted from another tab does not come back without its beginning. */

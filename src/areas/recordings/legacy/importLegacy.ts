@@ -22,6 +22,7 @@ export const useImport = create<{ progress: { done: number; total: number } | nu
 }));
 
 const PROGRESS_EVERY_MS = 100;
+const PAYLOADS_AT_ONCE = 50;
 
 /** Tells which records are stored already. Two of an index may hold the same bytes, and are still two. */
 function createRegister(records: LegacyRecord[]) {
@@ -47,14 +48,21 @@ function createRegister(records: LegacyRecord[]) {
   };
 }
 
+/** A picked file goes alone, since two entries may share it. Payloads are many and small, and go together. */
+function inBatches(arrivals: Arrival[]): Arrival[][] {
+  const batches: Arrival[][] = [];
+  for (const arrival of arrivals) {
+    const last = batches.at(-1) ?? [];
+    const joins = [last[0], arrival].every((each) => typeof each?.content === 'string');
+    if (joins && last.length < PAYLOADS_AT_ONCE) last.push(arrival);
+    else batches.push([arrival]);
+  }
+  return batches;
+}
+
 async function store(arrivals: Arrival[], records: LegacyRecord[], report: Report): Promise<void> {
   const register = createRegister(records);
-  let shownMs = -Infinity;
-  for (const [done, arrival] of arrivals.entries()) {
-    if (performance.now() - shownMs > PROGRESS_EVERY_MS) {
-      shownMs = performance.now();
-      useImport.setState({ progress: { done, total: arrivals.length } });
-    }
+  async function storeOne(arrival: Arrival) {
     const { origin, content, ...details } = arrival;
     const file = typeof content === 'string' ? await picker.fromText('payload.txt', content) : content;
     const digest = await file.digest().catch(() => null);
@@ -65,11 +73,24 @@ async function store(arrivals: Arrival[], records: LegacyRecord[], report: Repor
     } else {
       const copy = register.bareCopy(contentOf(digest));
       const record = { ...(copy ?? newLegacyPlace(digest, file.name)), ...details, sizeBytes: file.sizeBytes };
+      // Before it is written, so that a twin in the same batch sees it. A failure ends the import.
+      register.add(record);
       if (!copy) await file.keepAs(record.fileUri);
       await writeLegacyRow(record);
-      register.add(record);
       report.added++;
     }
+  }
+
+  let [done, shownMs] = [0, -Infinity];
+  for (const batch of inBatches(arrivals)) {
+    if (performance.now() - shownMs > PROGRESS_EVERY_MS) {
+      shownMs = performance.now();
+      useImport.setState({ progress: { done, total: arrivals.length } });
+    }
+    for (const result of await Promise.allSettled(batch.map(storeOne))) {
+      if (result.status === 'rejected') throw result.reason;
+    }
+    done += batch.length;
   }
 }
 
