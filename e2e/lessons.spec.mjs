@@ -154,4 +154,15 @@ test("a teacher's lesson survives a restart and a trip through its link, and a c
   await expect(page.getByRole('alert')).toHaveText(/The end of the link is missing/);
   await button(page, 'Close').click();
   await expect(button(page, name)).toHaveCount(1);
+
+  await button(page, name).click();
+  await button(page, 'Delete lesson').click();
+  await button(page, 'Delete').click();
+  await expect(button(page, 'New lesson')).toBeVisible();
+  await expect(async () => {
+    await page.goForward();
+    await expect(page.getByText(/no longer stored/)).toBeVisible({ timeout: 2000 });
+  }).toPass();
+  await button(page, 'Back').click();
+  await expect(button(page, 'New lesson')).toBeVisible();
 });
