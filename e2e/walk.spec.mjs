@@ -1,9 +1,9 @@
 // A seeded random walk. WALK_STEPS and WALK_SEED choose its length and its dice. The app runs in real time, so two
 // walks with one seed may part ways; a failure therefore lists the actions that led to it.
 import { expect, test } from './support/app.mjs';
-import { openWithSample, WITH_CAMERA } from './support/screens.mjs';
+import { WITH_CAMERA } from './support/screens.mjs';
 import { answerFileChoosers, doAnything, fillStorage, recognise } from './support/walk/actions.mjs';
-import { ERRANDS, goHome, runErrand } from './support/walk/errands.mjs';
+import { ERRANDS, goHome, openSample, runErrand } from './support/walk/errands.mjs';
 import { createWalker } from './support/walk/walker.mjs';
 
 const STEPS = Number(process.env.WALK_STEPS ?? 150);
@@ -40,7 +40,7 @@ test(`${STEPS} random actions cause no crash, stuck screen, lit torch, lost reco
   answerFileChoosers(walker);
 
   try {
-    await walker.act('open /', () => openWithSample(page));
+    await walker.act('open /', () => openSample(walker));
     await wander(walker);
     await expectEveryVideoListed(walker);
   } catch (error) {

@@ -96,15 +96,21 @@ export const ERRANDS = [
   [known, 'settings.name', 'erase.name', eraseWord, 'erase.confirm', pause(500)],
 ];
 
+/** The sample is stored from a page that is not the app, and a swipe must not lead back to that. */
+export async function openSample({ page, session, ledger }, settings) {
+  await openWithSample(page, settings);
+  await session.send('Page.resetNavigationHistory');
+  ledger.restocked();
+}
+
 /** Puts back the sample's items once deletions have left an errand nothing to open. */
 async function restock(walker) {
   const count = (kind) => walker.view.rows.filter(({ key }) => key.startsWith(`eyekit/${kind}/`)).length;
   if (count('chart') > 1 && ['recording', 'legacy', 'lesson'].every(count)) return;
   if (walker.device.full) await fillStorage(walker, false);
-  await walker.act('store the sample again and reload', async () => {
-    await openWithSample(walker.page, await stored(walker.page, 'settings'));
-    walker.ledger.restocked();
-  });
+  await walker.act('store the sample again and reload', async () =>
+    openSample(walker, await stored(walker.page, 'settings')),
+  );
 }
 
 export async function runErrand(walker, steps) {
