@@ -185,12 +185,21 @@ function OwnLesson({ lesson }: { lesson: KeptLesson }): ReactNode {
 
 /** A lesson's page: its steps, and Start. */
 export function LessonScreen(): ReactNode {
+  const { t } = useTranslation();
   const { id, linked } = useParams<{ id?: string; linked?: Lesson }>();
   const own = useKeptLesson(id);
   const given = linked ?? BUILT_IN.find((lesson) => lesson.id === id);
   if (own) return <OwnLesson lesson={own} />;
-  // A lesson that was just deleted leaves an empty page to slide away.
-  return given ? <GivenLesson lesson={given} /> : <Screen>{null}</Screen>;
+  if (given) return <GivenLesson lesson={given} />;
+  // A browser's Forward can lead to a lesson that has been deleted.
+  return (
+    <Screen>
+      <Header title={t('lessons.lesson')} />
+      <Column>
+        <Note text={t('recordings.gone')} />
+      </Column>
+    </Screen>
+  );
 }
 
 const styles = StyleSheet.create({
