@@ -26,6 +26,17 @@
         outline: 2px solid #b23a1c;
         outline-offset: 2px;
       }
+      /* A title or a stage takes the focus only to be the place that Tab starts from. */
+      [tabindex='-1']:focus-visible {
+        outline: none;
+      }
+      /* Unlike dir="auto" alone, this passes over an isolated "4.1 mm" at the start of an Arabic sentence. */
+      [dir='auto']:not(input, textarea) {
+        unicode-bidi: plaintext;
+      }
+      :placeholder-shown {
+        direction: inherit;
+      }
       input[type='range'] {
         appearance: none;
         width: 100%;

@@ -74,6 +74,7 @@ async function pause(page, words) {
   await page.getByRole('button', { name: words.stage.exit, exact: true }).waitFor();
   await page.keyboard.press('Space');
 }
+const faded = (page, words) => page.getByRole('button', { name: words.stage.exit }).waitFor({ state: 'hidden' });
 async function tapFrame(page, words) {
   const { x, y, width, height } = await page.getByRole('img', { name: words.estimate.frame }).boundingBox();
   await page.mouse.click(x + width / 2, y + height / 2);
@@ -115,7 +116,8 @@ export const SCREENS = {
   estimate: ['reflex.name', 'estimate.name', tapFrame],
   gauge: ['gauge.name'],
   amsler: ['amsler.name'],
-  amslerStage: ['amsler.name', 'amsler.show', 'amsler.ask.action'],
+  amslerStage: ['amsler.name', 'amsler.show', pause],
+  amslerQuestion: ['amsler.name', 'amsler.show', pause, 'amsler.ask.action', faded],
   amslerPrint: ['amsler.name', 'amsler.print.action'],
   amslerDraw: DRAW,
   amslerSave: [...DRAW, 'amsler.draw.markCell', 'common.save'],

@@ -1,10 +1,17 @@
 import i18next from 'i18next';
 
+import { withRegion } from '@/device/locale';
+
+/** The region orders day and month. For Arabic it would also change the digits, and in places the calendar. */
+const localeOf = (language: string) => (language === 'ar' ? language : withRegion(language));
+
 /** Formats stored dates in the current language. Making a format is slow, so each is kept. */
 function formatter(options: Intl.DateTimeFormatOptions): (isoDate: string) => string {
   const formats: Record<string, Intl.DateTimeFormat> = {};
   return (isoDate) =>
-    (formats[i18next.language] ??= new Intl.DateTimeFormat(i18next.language, options)).format(new Date(isoDate));
+    (formats[i18next.language] ??= new Intl.DateTimeFormat(localeOf(i18next.language), options)).format(
+      new Date(isoDate),
+    );
 }
 
 export const formatDate = formatter({ year: 'numeric', month: 'short', day: 'numeric' });

@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { deviceLanguages } from '@/device/locale';
 import { page } from '@/device/page';
+import { watchLocale } from '@/device/watchLocale';
 import { type Language, LANGUAGES, useSettings } from '@/storage/settings';
 
 import { CATALOGUES } from './catalogues';
@@ -53,3 +54,4 @@ export async function applyLanguage(): Promise<void> {
 }
 
 useSettings.subscribe((now, before) => now.language !== before.language && void applyLanguage());
+watchLocale(() => wantedLanguage() !== i18next.language && void applyLanguage());

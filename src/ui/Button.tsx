@@ -36,10 +36,11 @@ export function Button({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [
+      style={({ pressed, hovered }) => [
         styles.button,
         styles[kind],
         iconOnly && styles.square,
+        hovered && (kind === 'primary' ? styles.lifted : styles.hovered),
         pressed && (kind === 'primary' ? styles.dimmed : styles.pressed),
         disabled && styles.disabled,
         style,
@@ -77,6 +78,8 @@ const useStyles = themedStyles((colours) => ({
   quiet: {},
   square: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
+  hovered: { backgroundColor: colours.sunken },
+  lifted: { opacity: 0.92 },
   pressed: { backgroundColor: colours.rule },
   dimmed: { opacity: 0.8 },
   disabled: { opacity: 0.4 },

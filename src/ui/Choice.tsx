@@ -47,10 +47,10 @@ export function Choice<T>({ label, hideLabel, ltr, columns, options, value, onCh
               aria-checked={chosen}
               onPress={choose}
               {...pressOnSpace(choose)}
-              style={({ pressed }) => [
+              style={({ pressed, hovered }) => [
                 styles.option,
-                columns ? { flexBasis: `${100 / columns}%` } : null,
-                pressed && styles.pressed,
+                columns ? { flexBasis: `${100 / columns - 1}%` } : null,
+                (pressed || hovered) && styles.pressed,
                 chosen && styles.chosen,
               ]}
             >
@@ -71,17 +71,19 @@ export function Choice<T>({ label, hideLabel, ltr, columns, options, value, onCh
 
 const useStyles = themedStyles((colours) => ({
   choice: { gap: 6, paddingVertical: 6 },
-  group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS_PX, backgroundColor: colours.sunken },
+  // The gap keeps options apart once they wrap.
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
   option: {
     flexGrow: 1,
     minWidth: TOUCH_PX,
     maxWidth: '100%',
     minHeight: TOUCH_PX,
-    paddingHorizontal: 8,
+    paddingHorizontal: 6,
     paddingVertical: 4,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS_PX,
+    backgroundColor: colours.sunken,
   },
   pressed: { backgroundColor: colours.rule },
   chosen: { backgroundColor: colours.ink },

@@ -97,8 +97,8 @@ export function ColourControl({ label, value, onChange }: Props): ReactNode {
 
 const useStyles = themedStyles((colours) => ({
   control: { paddingVertical: 6, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  label: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  label: { flexGrow: 1 },
   code: { textAlign: 'center', paddingHorizontal: 2, writingDirection: 'ltr' },
   swatches: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   target: { width: TOUCH_PX, height: TOUCH_PX, alignItems: 'center', justifyContent: 'center' },

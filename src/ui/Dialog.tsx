@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 
+import { useFocusReturn } from '@/device/controls/focus';
+
 import { Direction } from './Direction';
 import { Text } from './Text';
 import { MARGIN_PX, themedStyles } from './theme';
+import { useKeyboardOpen, useLayout } from './useLayout';
 
 interface Props {
   title: string;
@@ -17,6 +20,11 @@ interface Props {
 /** Open for as long as it is mounted. Mount it inside the screen that it belongs to. */
 export function Dialog({ title, onClose, actions, children }: Props): ReactNode {
   const styles = useStyles();
+  const { heightPx, cramped } = useLayout();
+  useFocusReturn();
+  // The buttons stay in view, unless a keyboard leaves so little height that they would hide the field.
+  const pinned = !(useKeyboardOpen() && (heightPx < 500 || cramped));
+  const buttons = <View style={[cramped ? styles.stacked : styles.actions, pinned && styles.pinned]}>{actions}</View>;
   return (
     <Modal
       transparent
@@ -33,8 +41,9 @@ export function Dialog({ title, onClose, actions, children }: Props): ReactNode 
               {title}
             </Text>
             {children}
-            <View style={styles.actions}>{actions}</View>
+            {!pinned && buttons}
           </ScrollView>
+          {pinned && buttons}
         </Direction>
       </KeyboardAvoidingView>
     </Modal>
@@ -50,6 +59,8 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: '#000000A6',
   },
   dialog: { width: '100%', maxWidth: 440, maxHeight: '88%', borderRadius: 10, backgroundColor: colours.card },
-  content: { padding: 20, gap: 14 },
+  content: { padding: 20, paddingBottom: 8, gap: 14 },
+  pinned: { padding: 20, paddingTop: 8 },
+  stacked: { gap: 8 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
 }));

@@ -3,6 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Announcement } from '@/device/controls/Announcement';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { RADIUS_PX, themedStyles } from './theme';
@@ -19,7 +21,11 @@ interface Props {
 export function Note({ title, text, caution, children }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <View role={caution ? 'alert' : undefined} style={[styles.note, caution && styles.caution]}>
+    <View
+      {...(caution && { role: 'alert', 'aria-live': 'assertive' })}
+      style={[styles.note, caution && styles.caution]}
+    >
+      {caution && <Announcement text={title ? `${title}. ${text}` : text} />}
       <Icon glyph={caution ? TriangleAlert : Info} tone={caution ? 'accent' : 'muted'} size={18} />
       <View style={styles.body}>
         {title ? <Text variant="label">{title}</Text> : null}

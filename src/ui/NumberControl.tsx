@@ -22,13 +22,19 @@ export function NumberControl({ label, step, ...rule }: Props): ReactNode {
   const { textScale } = useLayout();
   const text = useNumberText(rule);
   const { value, min, max, unit, onChange } = rule;
+  // Beside the field, a word in large text would break.
+  const above = textScale > 1.3;
+  const name = (
+    <Text aria-hidden style={!above && styles.label}>
+      {label}
+    </Text>
+  );
   return (
     <View style={styles.control}>
+      {above && name}
       <View style={styles.line}>
         <View style={styles.slider}>
-          <Text aria-hidden style={styles.label}>
-            {label}
-          </Text>
+          {!above && name}
           <Slider
             {...{ label, value, min, max, step }}
             valueText={formatIn(unit, value)}

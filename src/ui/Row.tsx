@@ -1,15 +1,18 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { Pressable, type PressableProps, View } from 'react-native';
+
+import { captionedProps } from '@/device/controls/look';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { themedStyles } from './theme';
+import { useLayout } from './useLayout';
 
 export interface RowProps extends Omit<PressableProps, 'style' | 'children'> {
   label: string;
   detail?: string;
-  /** Sets the label in the heading face, for the rows that a screen is about. */
+  /** Sets the label in the heading face, for the rows that a screen is about. Their picture gives way to large text. */
   prominent?: boolean;
   leading?: ReactNode;
   /** A chevron unless given. */
@@ -19,19 +22,20 @@ export interface RowProps extends Omit<PressableProps, 'style' | 'children'> {
 /** One ruled line of a list. */
 export function Row({ label, detail, prominent, leading, trailing, ...pressable }: RowProps): ReactNode {
   const styles = useStyles();
+  const { cramped } = useLayout();
+  const named = captionedProps(label, detail, useId());
   return (
     <Pressable
       role="button"
-      aria-label={label}
-      accessibilityHint={detail}
+      {...(!pressable['aria-label'] && named.control)}
       {...pressable}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed, hovered }) => [styles.row, hovered && styles.hovered, pressed && styles.pressed]}
     >
-      {leading}
+      {!(prominent && cramped) && leading}
       <View style={styles.words}>
         <Text variant={prominent ? 'heading' : 'body'}>{label}</Text>
         {detail ? (
-          <Text variant="caption" tone="muted">
+          <Text {...named.caption} variant="caption" tone="muted">
             {detail}
           </Text>
         ) : null}
@@ -52,5 +56,6 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.rule,
   },
   words: { flex: 1 },
-  pressed: { backgroundColor: colours.sunken },
+  hovered: { backgroundColor: colours.sunken },
+  pressed: { backgroundColor: colours.rule },
 }));

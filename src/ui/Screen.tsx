@@ -1,9 +1,10 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { Children, type ReactNode } from 'react';
+import { Children, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { type HostInstance, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScreenFocus } from '@/device/controls/focus';
 import { SystemBars } from '@/device/screen/SystemBars';
 
 import { IconButton } from './Button';
@@ -18,10 +19,13 @@ import { useLayout } from './useLayout';
 export function Screen({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const screen = useRef<HostInstance>(null);
+  useScreenFocus(screen);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <SystemBars dark={useScheme() === 'dark'} />
       <Direction
+        ref={screen}
         role="main"
         style={[styles.fill, { paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) }]}
       >
@@ -37,15 +41,16 @@ export function Header({ title, children }: { title: string; children?: ReactNod
   const { t } = useTranslation();
   const styles = useStyles();
   const navigator = useNavigator();
-  const { wide, textScale } = useLayout();
+  const { wide, cramped } = useLayout();
   const actions = Children.toArray(children).length;
   // Beside buttons on a phone, large text has no room: the title then takes a line of its own.
-  const ownLine = !wide && actions > 0 && textScale > 1.3;
+  const ownLine = cramped && actions > 0;
+  const squeezed = !wide && actions > 2 && title.length > 12;
   const heading = (
     <Text
       role="heading"
       aria-level={1}
-      variant={!wide && (actions > 2 || textScale > 1.3) ? 'heading' : 'title'}
+      variant={squeezed ? 'heading' : 'title'}
       style={ownLine ? styles.titleLine : styles.title}
     >
       {title}
@@ -92,7 +97,7 @@ const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
   header: { minHeight: 52, paddingHorizontal: 4, flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, marginHorizontal: 4 },
-  titleLine: { paddingHorizontal: MARGIN_PX },
+  titleLine: { paddingHorizontal: MARGIN_PX, paddingBottom: 4 },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: MARGIN_PX, paddingTop: 4, paddingBottom: 24 },
   footer: { borderTopWidth: 1, borderColor: colours.rule },
   footerContent: {

@@ -20,7 +20,7 @@ const QR_MAX_BYTES = 2953;
 function QrCode({ link }: { link: string }): ReactNode {
   const { t } = useTranslation();
   const { widthPx, heightPx } = useLayout();
-  const sidePx = Math.min(400, widthPx - 72, heightPx * 0.5);
+  const sidePx = Math.min(400, widthPx - 72, Math.max(160, heightPx - 260));
   const { size, path } = useMemo(() => {
     const code = encode(link, { ecc: 'L', border: 4 });
     const modules = code.data.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')));
@@ -61,7 +61,11 @@ export function ShareLink({ title, link, onClose }: { title: string; link: strin
         inputMode="none"
         style={{ writingDirection: 'ltr' }}
       />
-      {copied === false && <Text role="alert">{t('link.copyFailed')}</Text>}
+      {copied === false && (
+        <Text role="alert" aria-live="assertive">
+          {t('link.copyFailed')}
+        </Text>
+      )}
     </Dialog>
   );
 }

@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
 import { Text as PlainText, StyleSheet, type TextProps } from 'react-native';
 
-import { display } from '@/device/screen/display';
+import { Announcement } from '@/device/controls/Announcement';
 import { SANS, SERIF } from '@/device/controls/look';
+import { display } from '@/device/screen/display';
 
 import { type Colours, useColours } from './theme';
+
+/** As on a phone's own screens, titles grow less than body text, which doubles: their long words must still fit. */
+const LARGEST_PX = 32;
+const maxScale = (sizePx: number) => Math.min(2, LARGEST_PX / sizePx);
 
 const face = (fontFamily: string | undefined, size: number, leading: number, fontWeight: '400' | '600' = '400') => ({
   fontFamily,
   fontWeight,
-  fontSize: size * display.textScale,
-  lineHeight: leading * display.textScale,
+  fontSize: size * Math.min(display.textScale, maxScale(size)),
+  lineHeight: leading * Math.min(display.textScale, maxScale(size)),
   textAlign: 'start' as const,
   // A word too long for its place breaks, rather than pushing its neighbours off the screen.
   minWidth: 0,
@@ -35,11 +40,14 @@ interface Props extends TextProps {
 export function Text({ variant = 'body', tone = 'ink', centred, style, ...rest }: Props): ReactNode {
   const color = useColours()[tone];
   return (
-    <PlainText
-      maxFontSizeMultiplier={2}
-      {...rest}
-      style={[TYPE[variant], { color }, centred && styles.centred, style]}
-    />
+    <>
+      <PlainText
+        maxFontSizeMultiplier={maxScale(TYPE[variant].fontSize)}
+        {...rest}
+        style={[TYPE[variant], { color }, centred && styles.centred, style]}
+      />
+      {rest['aria-live'] && typeof rest.children === 'string' && <Announcement text={rest.children} />}
+    </>
   );
 }
 

@@ -28,7 +28,7 @@ export function Input({ label, error, style, ...rest }: InputProps): ReactNode {
 
 export function FieldError({ text }: { text?: string | null }): ReactNode {
   return text ? (
-    <Text role="alert" variant="caption" tone="accent">
+    <Text role="alert" aria-live="assertive" variant="caption" tone="accent">
       {text}
     </Text>
   ) : null;

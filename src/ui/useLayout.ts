@@ -8,15 +8,19 @@ interface Layout extends Size {
   /** There is room for picture and controls side by side. */
   wide: boolean;
   textScale: number;
+  /** Large text on a narrow screen: a word needs the whole line. */
+  cramped: boolean;
 }
 
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
+  const textScale = Math.min(2, fontScale * display.textScale);
   return {
     widthPx: width,
     heightPx: height,
     wide: width >= 640,
-    textScale: Math.min(2, fontScale * display.textScale),
+    textScale,
+    cramped: width < 640 && textScale > 1.3,
   };
 }
 

@@ -1,5 +1,14 @@
+import '../support/withoutPluralRules';
+
 import { isKeptAwake } from 'expo-keep-awake';
+import { device } from 'expo-localization';
 import { engine } from 'expo-speech';
+import i18next from 'i18next';
+import { StyleSheet } from 'react-native';
+
+import ar from '@/i18n/locales/ar.json';
+import de from '@/i18n/locales/de.json';
+import en from '@/i18n/locales/en.json';
 
 import { blobs, findTarget, risingEdges, rowOf, stripeShift } from '../support/measure.mjs';
 import { ACCEPTED, CALIBRATED, launch, press, screen, stored, type, wait } from '../support/phone';
@@ -118,4 +127,42 @@ test('check 6, nine gaze: nine positions in order within 18 s, each with a spoke
     [16_000, 'Look up and left'],
     [18_000, 'Finished'],
   ]);
+});
+
+describe('languages', () => {
+  const direction = () =>
+    StyleSheet.flatten(screen.container.queryAll((node) => node.props.role === 'main').at(-1).props.style).direction;
+
+  test("the first run is in the device's language, and Arabic turns the layout at once", async () => {
+    device.languages = ['nl', 'de'];
+    await launch();
+    expect(direction()).toBe('ltr');
+    await press(de.language.label);
+    await press('العربية', 'radio');
+    expect(screen.getByRole('button', { name: ar.notice.accept })).toBeOnTheScreen();
+    expect(direction()).toBe('rtl');
+  });
+
+  test.each([
+    ['its own voice', ['en-US', 'de-DE'], 'voiceHint', [[de.gaze.look.centre, 'de-DE']]],
+    ['English words in an English voice', ['en-US', 'fr-FR'], 'voiceEnglish', [[en.gaze.look.centre, 'en-US']]],
+    ['writing alone', [], 'voiceNone', []],
+  ])('a German cue uses %s, and Settings says so', async (_, onDevice, note, spoken) => {
+    engine.voices = [
+      { identifier: 'de-de-x-nfh-network', language: 'de-DE' },
+      ...onDevice.map((language) => ({ identifier: language, language })),
+    ];
+    await launch({ settings: { ...CALIBRATED, language: 'de' }, link: 'settings' });
+    expect(screen.getByText(de.settings[note])).toBeOnTheScreen();
+    for (const name of [de.common.back, de.gaze.name, de.setUp.start]) await press(name);
+    await wait(100);
+    expect(screen.getByText(de.gaze.look.centre)).toBeOnTheScreen();
+    expect(engine.spoken.map(({ text, voice }) => [text, voice])).toEqual(spoken);
+  });
+
+  test('plurals follow the language on an engine that has no rules for them', async () => {
+    await launch({ settings: { ...ACCEPTED, language: 'ru' } });
+    const steps = [21, 3, 5].map((count) => i18next.t('lessons.steps', { count }));
+    expect(steps).toEqual(['21 шаг', '3 шага', '5 шагов']);
+  });
 });

@@ -110,7 +110,7 @@ export function CalibrationScreen(): ReactNode {
             label={t('calibration.shorter')}
             onPress={() => resize(lengthPx - 1)}
           />
-          <View style={upright && { width: 48 + 44 * textScale }}>
+          <View style={upright && { width: 16 + 76 * textScale }}>
             <Text aria-hidden variant="caption" tone="muted" centred>
               {t('calibration.length')}
             </Text>
@@ -124,8 +124,7 @@ export function CalibrationScreen(): ReactNode {
           />
           <Button
             kind="primary"
-            glyph={Check}
-            iconOnly={small && (!upright || textScale > 1.3)}
+            {...(small && (!upright || textScale > 1.3) && { glyph: Check, iconOnly: true })}
             label={t('common.save')}
             onPress={() => void save()}
             style={upright && styles.save}

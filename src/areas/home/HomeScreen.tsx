@@ -67,15 +67,20 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigator = useNavigator();
-  const { wide, heightPx } = useLayout();
+  const { wide, cramped, heightPx } = useLayout();
   const [pasting, setPasting] = useState(false);
   const roomy = wide && heightPx > 700;
   return (
     <Screen>
       <Column maxWidth={900}>
-        <View style={[styles.head, roomy && styles.roomyHead]}>
+        <View style={[styles.head, roomy && styles.roomyHead, cramped && styles.stackedHead]}>
           {wide && <Mark sizePx={roomy ? 64 : 40} />}
-          <Text role="heading" aria-level={1} variant={roomy ? 'display' : 'title'} style={styles.fill}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={roomy ? 'display' : 'title'}
+            style={cramped ? styles.whole : styles.fill}
+          >
             {t('app.name')}
           </Text>
           <View style={styles.actions}>
@@ -103,6 +108,7 @@ const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
   head: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 10 },
   roomyHead: { paddingTop: 56, paddingBottom: 28 },
+  stackedHead: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 0, paddingTop: 0 },
   actions: { flexDirection: 'row', marginEnd: -10 },
   banner: {
     flexDirection: 'row',

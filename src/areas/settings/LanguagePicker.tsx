@@ -44,7 +44,7 @@ function LanguageDialog({ onClose }: { onClose: () => void }): ReactNode {
             trailing={language === i18n.language && <Icon glyph={Check} />}
             onPress={() => void choose(language)}
             {...pressOnSpace(() => void choose(language))}
-            {...languageProps(language)}
+            {...languageProps(language, i18n.dir())}
           />
         ))}
       </View>

@@ -46,6 +46,17 @@ export function sliderKeys(adjust: (steps: number) => void): object {
   return Platform.OS === 'web' ? { onKeyDown } : {};
 }
 
-/** Tells screen readers, and a browser's choice of font, the language of a view's text. */
-export const languageProps = (language: string): object =>
-  Platform.OS === 'web' ? { lang: language } : { accessibilityLanguage: language };
+/** Tells screen readers, and a browser's choice of font, the language of a view's text. It keeps its `dir`. */
+export const languageProps = (language: string, dir: 'ltr' | 'rtl'): object =>
+  Platform.OS === 'web' ? { lang: language, dir } : { accessibilityLanguage: language };
+
+/** Has a screen reader say a control's label as its name, and the caption inside it as a description. */
+export function captionedProps(
+  label: string,
+  caption: string | undefined,
+  id: string,
+): Record<'control' | 'caption', object> {
+  return Platform.OS === 'web'
+    ? { control: { 'aria-describedby': caption && id }, caption: { id, 'aria-hidden': true } }
+    : { control: { 'aria-label': label, accessibilityHint: caption }, caption: {} };
+}

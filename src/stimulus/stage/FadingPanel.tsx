@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeys } from '@/device/controls/useKeys';
 import { useScreenReader } from '@/device/controls/useScreenReader';
 import { Problems } from '@/ui/Problems';
 import { themedStyles } from '@/ui/theme';
@@ -21,9 +22,14 @@ export function FadingPanel({ held, children }: { held: boolean; children: React
   }, []);
   if (held && lingering) setLingering(false);
 
-  const shown = useScreenReader() || held || lingering;
+  // Tab calls them back without stopping the stimulus.
+  const [called, setCalled] = useState(false);
+  if (held && called) setCalled(false);
+  useKeys(held || called ? {} : { Tab: () => setCalled(true) });
+
+  const shown = useScreenReader() || held || lingering || called;
   const fade = useAnimatedStyle(() => ({ opacity: withTiming(shown ? 1 : 0, { duration: shown ? 0 : FADE_MS }) }));
-  // Once faded they are gone, so that neither a finger nor the keyboard can reach them.
+  // Once faded they are gone, so that nothing unseen can be pressed.
   const [gone, setGone] = useState(false);
   if (shown && gone) setGone(false);
   useEffect(() => {

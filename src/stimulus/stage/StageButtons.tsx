@@ -18,7 +18,7 @@ interface Props {
 export function StageButtons({ recorder, main, onExit }: Props): ReactNode {
   const { t } = useTranslation();
   const { wide, textScale } = useLayout();
-  const [exit, record, primary] = textScale > 1.3 ? [100, 100, 100] : wide ? [24, 38, 28] : [36, 56, 100];
+  const [exit, record, primary] = textScale > 1.3 ? [100, 100, 100] : wide ? [28, 35, 31] : [42, 53, 100];
   const share = (percent: number) => ({ flexGrow: 1, width: `${percent}%` as const });
   return (
     <View style={styles.row}>

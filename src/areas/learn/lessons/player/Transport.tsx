@@ -11,6 +11,7 @@ import { formatNumber } from '@/i18n/numbers';
 import { Button, IconButton } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
+import { useLayout } from '@/ui/useLayout';
 
 import type { Step } from '../lesson';
 
@@ -53,6 +54,7 @@ interface Props {
 export function Transport({ place, paused, onToggle }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { cramped } = useLayout();
   return (
     <View style={styles.transport}>
       <IconButton kind="outlined" glyph={X} label={t('stage.exit')} onPress={place.exit} />
@@ -68,6 +70,7 @@ export function Transport({ place, paused, onToggle }: Props): ReactNode {
         kind="primary"
         glyph={paused ? Play : Pause}
         label={t(paused ? 'stage.resume' : 'stage.pause')}
+        iconOnly={cramped}
         disabled={!onToggle}
         onPress={() => onToggle?.()}
         style={styles.main}

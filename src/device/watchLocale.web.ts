@@ -1,0 +1,3 @@
+export function watchLocale(listener: () => void): void {
+  addEventListener('languagechange', listener);
+}

@@ -1,0 +1,2 @@
+// Hermes has none.
+delete Intl.PluralRules;
