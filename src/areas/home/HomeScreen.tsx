@@ -52,6 +52,7 @@ function Entries({ entries }: { entries: typeof TOOLS | typeof AREAS }): ReactNo
         <View key={id} style={wide && textScale < 1.5 ? styles.half : styles.whole}>
           <Row
             prominent
+            testID={`open-${id}`}
             leading={<Picture />}
             label={t(`${id}.name`)}
             detail={t(`${id}.summary`)}
