@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
-import { Appearance, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
-import { create } from 'zustand';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+
+import { useSystemScheme } from '@/device/screen/useSystemScheme';
 
 const light = {
   paper: '#F7F3EA',
@@ -42,10 +43,6 @@ export const COLUMN_PX = 680;
 
 /** Holds a part of the app to one scheme, whatever the system's is. */
 export const FixedScheme = createContext<Scheme | null>(null);
-
-// One listener for all: in a browser, `useColorScheme` misses a change in some components and leaves a mixed screen.
-const useSystemScheme = create(() => Appearance.getColorScheme());
-Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState(colorScheme, true));
 
 export function useScheme(): Scheme {
   const system = useSystemScheme();
