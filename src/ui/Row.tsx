@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useId } from 'react';
-import { Pressable, type PressableProps, View } from 'react-native';
+import { Pressable, type PressableProps } from 'react-native';
 
 import { captionedProps } from '@/device/controls/look';
 
+import { Direction } from './Direction';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { themedStyles } from './theme';
@@ -32,14 +33,15 @@ export function Row({ label, detail, prominent, leading, trailing, ...pressable 
       style={({ pressed, hovered }) => [styles.row, hovered && styles.hovered, pressed && styles.pressed]}
     >
       {!(prominent && cramped) && leading}
-      <View style={styles.words}>
+      {/* A row in another language still lines up with the rest. */}
+      <Direction style={styles.words}>
         <Text variant={prominent ? 'heading' : 'body'}>{label}</Text>
         {detail ? (
           <Text {...named.caption} variant="caption" tone="muted">
             {detail}
           </Text>
         ) : null}
-      </View>
+      </Direction>
       {trailing ?? <Icon glyph={ChevronRight} tone="muted" size={18} mirrors />}
     </Pressable>
   );

@@ -23,10 +23,10 @@ export function CompareBar({ route, picked, onChange }: Props): ReactNode {
       <View style={styles.row}>
         {picked && (
           <>
-            <Text aria-live="polite" tone="muted" style={styles.hint}>
+            <Text aria-live="polite" tone="muted" style={styles.whole}>
               {t('recordings.pickTwo')}
             </Text>
-            <Button label={t('common.cancel')} onPress={() => onChange(null)} />
+            <Button label={t('common.cancel')} onPress={() => onChange(null)} style={styles.button} />
           </>
         )}
         <Button
@@ -35,7 +35,7 @@ export function CompareBar({ route, picked, onChange }: Props): ReactNode {
           label={t('recordings.compare')}
           disabled={picked !== null && picked.length < 2}
           onPress={() => (picked ? navigator.navigate(route, { ids: picked }) : onChange([]))}
-          style={!picked && styles.hint}
+          style={styles.button}
         />
       </View>
     </Footer>
@@ -43,6 +43,7 @@ export function CompareBar({ route, picked, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: 8 },
-  hint: { flexGrow: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  whole: { width: '100%' },
+  button: { flexGrow: 1 },
 });
