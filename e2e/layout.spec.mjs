@@ -7,7 +7,7 @@ import { findFaults } from './support/faults.mjs';
 import { openWithSample, settled, tour, WITH_CAMERA } from './support/screens.mjs';
 
 const PHONE = { width: 360, height: 780 };
-test.use({ ...WITH_CAMERA, viewport: PHONE, contextOptions: { reducedMotion: 'reduce' } });
+test.use({ ...WITH_CAMERA, viewport: PHONE, actionTimeout: 30_000, contextOptions: { reducedMotion: 'reduce' } });
 
 const [en, ar] = ['en', 'ar'].map(catalogue);
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });

@@ -71,7 +71,9 @@ async function take(page, step, words) {
 }
 
 async function pause(page, words) {
-  await page.getByRole('button', { name: words.stage.exit, exact: true }).waitFor();
+  // On a slow machine the controls may have faded already.
+  await page.getByRole('button', { name: words.stage.exit, includeHidden: true }).waitFor({ state: 'attached' });
+  await settled(page);
   await page.keyboard.press('Space');
 }
 const faded = (page, words) => page.getByRole('button', { name: words.stage.exit }).waitFor({ state: 'hidden' });

@@ -13,7 +13,7 @@ export function useScreenFocus(screen: RefObject<HostInstance | null>): void {
     function enter() {
       if (root.contains(document.activeElement) || document.activeElement?.closest('[aria-modal]')) return;
       const start = root.querySelector('h1') ?? root;
-      start.tabIndex = -1;
+      start.setAttribute('tabindex', '-1');
       (leftBy?.isConnected ? leftBy : start).focus({ preventScroll: true });
     }
     root.addEventListener('focusin', remember);
