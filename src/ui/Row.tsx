@@ -30,7 +30,7 @@ export function Row({ label, detail, prominent, leading, trailing, ...pressable 
       role="button"
       {...(!pressable['aria-label'] && named.control)}
       {...pressable}
-      style={({ pressed, hovered }) => [styles.row, hovered && styles.hovered, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {!(prominent && cramped) && leading}
       {/* A row in another language still lines up with the rest. */}
@@ -58,6 +58,5 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.rule,
   },
   words: { flex: 1 },
-  hovered: { backgroundColor: colours.sunken },
-  pressed: { backgroundColor: colours.rule },
+  pressed: { backgroundColor: colours.sunken },
 }));
