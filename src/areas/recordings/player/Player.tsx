@@ -144,5 +144,5 @@ const useStyles = themedStyles((colours) => ({
   details: { gap: 6, paddingHorizontal: MARGIN_PX, paddingVertical: 8 },
   failed: { gap: 8 },
   transport: { marginTop: -8, marginBottom: -6 },
-  present: { maxWidth: '50%', marginEnd: 4 },
+  present: { flexShrink: 1, marginEnd: 4 },
 }));

@@ -111,5 +111,5 @@ export function AmslerStage(): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { flexGrow: 1 },
-  half: { flex: 1 },
+  half: { flexGrow: 1, minWidth: '45%' },
 });
