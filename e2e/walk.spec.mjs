@@ -1,6 +1,6 @@
 // A seeded random walk. WALK_STEPS and WALK_SEED choose its length and its dice. The app runs in real time, so two
 // walks with one seed may part ways; a failure therefore lists the actions that led to it.
-import { expect, test } from './support/app.mjs';
+import { button, drag, expect, line, open, test } from './support/app.mjs';
 import { WITH_CAMERA } from './support/screens.mjs';
 import { answerFileChoosers, doAnything, fillStorage, recognise } from './support/walk/actions.mjs';
 import { ERRANDS, goHome, openSample, runErrand } from './support/walk/errands.mjs';
@@ -55,4 +55,13 @@ test(`${STEPS} random actions cause no crash, stuck screen, lit torch, lost reco
   console.log(walker.met);
   if (STEPS >= STEPS_FOR_EVERY_ROUTE)
     expect(walker.view.routeNames.filter((name) => !walker.reached[name])).toEqual([]);
+});
+
+test("a sideways swipe is not taken for the browser's Back", async ({ page }) => {
+  await open(page);
+  await button(page, 'Settings').click();
+  await expect(page).toHaveURL('/settings');
+  await drag(page, line([40, 400], [340, 395], 3));
+  await page.waitForTimeout(1000);
+  await expect(page).toHaveURL('/settings');
 });

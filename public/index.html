@@ -12,9 +12,13 @@
         height: 100%;
         margin: 0;
       }
+      /* A swipe must not leave the page or reload it. Chromium ignores this rule on the body. */
+      html,
+      body {
+        overscroll-behavior: none;
+      }
       body {
         overflow: hidden;
-        overscroll-behavior: none;
         hyphens: auto;
         hyphenate-limit-chars: 14 5 5;
         background: #f7f3ea;
