@@ -12,6 +12,7 @@ import { COLUMN_PX, MARGIN_PX } from '@/ui/theme';
 
 import { useImport } from '../legacy/importLegacy';
 import { ImportReport } from '../legacy/ImportReport';
+import { recordings } from '../entry';
 import { legacySection, type ListSection } from '../sections';
 import { CompareBar } from './CompareBar';
 import { type Filter, Filters } from './Filters';
@@ -85,6 +86,7 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
   );
   const empty = (
     <View style={[styles.column, styles.empty]}>
+      {all.length === 0 && <recordings.Picture />}
       <Text tone="muted" centred>
         {t(all.length > 0 ? 'recordings.noMatch' : section.empty)}
       </Text>
@@ -121,5 +123,5 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
 const styles = StyleSheet.create({
   content: { paddingBottom: 24 },
   column: { width: '100%', maxWidth: COLUMN_PX, alignSelf: 'center', paddingHorizontal: MARGIN_PX },
-  empty: { maxWidth: 420, paddingVertical: 48 },
+  empty: { maxWidth: 420, paddingVertical: 48, alignItems: 'center', gap: 16 },
 });
