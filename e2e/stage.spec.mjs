@@ -78,11 +78,11 @@ test.describe('on the smallest phone', () => {
 
   test('the card is dragged to its true length, with every control clear of it', async ({ page }) => {
     await open(page, '/calibration');
+    await button(page, '1 px longer').tap();
+    await expect(field(page, 'Card length')).toHaveValue('540');
     const handle = await page.getByRole('slider').boundingBox();
     const [x, y] = [handle.x + 80, handle.y + 20];
     await drag(page, [...line([x, y], [x, y - 60], 3), [x, y + 9]]);
-    await page.waitForTimeout(1000); // Chromium takes a tap just after a flick for "stop scrolling".
-    await button(page, '1 px longer').tap();
     await expect(field(page, 'Card length')).toHaveValue('549');
 
     const card = await page.getByTestId('card').boundingBox();
@@ -95,7 +95,7 @@ test.describe('on the smallest phone', () => {
       await expect(control).toBeInViewport({ ratio: 1 });
       expect((await control.boundingBox()).y).toBeGreaterThanOrEqual(card.y + card.height);
     }
-    await button(page, 'Save').tap();
+    await button(page, 'Save').click();
     await expect.poll(async () => (await stored(page, 'settings')).pxPerMm).toBeCloseTo(6.414, 3);
   });
 

@@ -85,7 +85,7 @@ function writeManifest() {
   );
 }
 
-expo(`export --platform web --output-dir dist ${process.argv.slice(2).join(' ')}`);
+await expo(`export --platform web --output-dir dist ${process.argv.slice(2).join(' ')}`);
 rmSync('dist/metadata.json');
 makeChunksRelative();
 writePages();

@@ -1,3 +1,3 @@
 import { expo } from './run.mjs';
 
-expo(process.argv.slice(2).join(' '));
+await expo(process.argv.slice(2).join(' '));

@@ -1,10 +1,11 @@
-// Every check, cheapest first.
+// Every check. The static checks and the bundles each leave a core idle, so they run side by side.
 import { expo, run } from './run.mjs';
 
-run('npm run -s lint');
-run('npm run -s types');
-run('npx knip');
-run('npx jest');
-expo('export --platform ios --platform android --no-bytecode --no-minify --output-dir .cache/phone-bundles');
-run('node scripts/build-web.mjs');
-run('npx playwright test');
+async function bundle() {
+  await run('node scripts/build-web.mjs');
+  await expo('export --platform ios --platform android --no-bytecode --no-minify --output-dir .cache/phone-bundles');
+}
+
+await Promise.all([run('npm run -s types && npm run -s lint && npx knip'), bundle()]);
+await run('npx jest');
+await run('npx playwright test');

@@ -21,6 +21,7 @@ interface Limits {
   max: number;
   step: number;
   whole?: boolean;
+  orZero?: boolean;
 }
 
 export type NumberSpec = Base<number> & Limits & { kind: 'number' };

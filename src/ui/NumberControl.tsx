@@ -36,7 +36,8 @@ export function NumberControl({ label, step, ...rule }: Props): ReactNode {
         <View style={styles.slider}>
           {!above && name}
           <Slider
-            {...{ label, value, min, max, step }}
+            {...{ label, value, max, step }}
+            min={rule.orZero ? 0 : min}
             valueText={formatIn(unit, value)}
             colour={colours.ink}
             trackColour={colours.edge}

@@ -12,6 +12,8 @@ export interface NumberRule {
   unit: Unit;
   /** Refuses fractions, for counts. */
   whole?: boolean;
+  /** Also takes 0, though it is under `min`. */
+  orZero?: boolean;
   onChange: (value: number) => void;
 }
 
@@ -30,7 +32,7 @@ interface NumberText {
  * The props of an input for a number. A good value applies as it is typed, so no "Done" is needed. A bad one is
  * refused with the range named, and the value from before the typing stays.
  */
-export function useNumberText({ value, min, max, unit, whole, onChange }: NumberRule): NumberText {
+export function useNumberText({ value, min, max, unit, whole, orZero, onChange }: NumberRule): NumberText {
   const { t } = useTranslation();
   const [typing, setTyping] = useState<{ text: string; before: number; applied: number } | null>(null);
   const [refusedAt, setRefusedAt] = useState<number | null>(null);
@@ -40,12 +42,15 @@ export function useNumberText({ value, min, max, unit, whole, onChange }: Number
   // The limits count as they are shown, so that typing either one is accepted.
   const [lowest, highest] = [min, max].map((limit) => Number(unit.toShown(limit).toFixed(unit.decimals)));
   const isGood = (shown: number | null): shown is number =>
-    shown !== null && shown >= lowest && shown <= highest && (!whole || Number.isInteger(shown));
+    shown !== null &&
+    (shown >= lowest || (shown === 0 && orZero === true)) &&
+    shown <= highest &&
+    (!whole || Number.isInteger(shown));
 
   function onChangeText(text: string) {
     const before = typed?.before ?? value;
     const shown = parseNumber(text);
-    const applied = isGood(shown) ? clamp(unit.fromShown(shown), min, max) : before;
+    const applied = isGood(shown) ? shown && clamp(unit.fromShown(shown), min, max) : before;
     // Too small may be the start of a longer number. Too large, or letters, cannot become good.
     const hopeless = shown === null ? /\p{L}/u.test(text) : shown > highest;
     setTyping({ text, before, applied });
@@ -58,10 +63,11 @@ export function useNumberText({ value, min, max, unit, whole, onChange }: Number
     setTyping(null);
   }
 
+  const rule = orZero ? 'common.zeroOrRange' : whole ? 'common.wholeRange' : 'common.range';
   const range = { min: formatIn(unit, min), max: formatIn(unit, max) };
   return {
     value: typed?.text ?? formatNumber(unit.toShown(value), unit.decimals),
-    error: refusedAt === value ? t(whole ? 'common.wholeRange' : 'common.range', range) : null,
+    error: refusedAt === value ? t(rule, range) : null,
     inputMode: 'decimal',
     returnKeyType: 'done',
     selectTextOnFocus: true,

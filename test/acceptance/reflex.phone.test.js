@@ -139,6 +139,18 @@ describe('light', () => {
     expect(stored('reflexLight')).toEqual({ source: 'screen' });
   });
 
+  test('the swinging light takes an off time of 0, but none between that and half a second', async () => {
+    await open();
+    await press('Alternating', 'radio');
+    await press('Timing and light');
+    await type('Off time', '1');
+    await type('Off time', '0,25');
+    expect(screen.getByText('Enter 0, or a number from 0.5 s to 10 s.')).toBeOnTheScreen();
+    expect(stored('preset/reflex').preset.offMs).toBe(1000);
+    await type('Off time', '0');
+    expect(stored('preset/reflex').preset.offMs).toBe(0);
+  });
+
   test('a camera that fails to open leaves the screen as the light', async () => {
     camera.fault = 'mount';
     await open();

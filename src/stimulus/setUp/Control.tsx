@@ -45,11 +45,11 @@ export function Control<P extends Preset>({
 
   switch (spec.kind) {
     case 'number': {
-      const { min, max, step, whole } = spec;
+      const { min, max, step, whole, orZero } = spec;
       return (
         <NumberControl
           {...shared}
-          {...{ min, max, step, whole }}
+          {...{ min, max, step, whole, orZero }}
           unit={unit ?? plainUnit('count')}
           value={value as number}
         />

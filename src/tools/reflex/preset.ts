@@ -61,8 +61,7 @@ export const reflexRules: PresetRules<ReflexPreset> = {
 /** The specs narrowed to what this preset allows, so that a control offers nothing that `settle` would take back. */
 export function rulesFor(preset: ReflexPreset): PresetRules<ReflexPreset> {
   const cycles = { ...specs.cycles, max: maxCycles(preset) };
-  if (preset.type !== 'alternating') {
-    return { specs: { ...specs, cycles, offMs: { ...specs.offMs, min: MIN_PHASE_MS } } };
-  }
-  return { specs: { ...specs, cycles, eye: choiceSpec('reflex.firstEye', SIDES, 'L') } };
+  const swings = preset.type === 'alternating';
+  const offMs = { ...specs.offMs, min: MIN_PHASE_MS, orZero: swings };
+  return { specs: { ...specs, cycles, offMs, eye: swings ? choiceSpec('reflex.firstEye', SIDES, 'L') : specs.eye } };
 }
