@@ -101,7 +101,7 @@ export function CalibrationScreen(): ReactNode {
             styles.controls,
             upright
               ? styles.controlRow
-              : [styles.controlColumn, { width: small ? clamp(widthPx - SMALL_CARD_PX, 74, 120) : 180 }],
+              : [styles.controlColumn, { width: small ? clamp(widthPx - SMALL_CARD_PX, 86, 120) : 180 }],
           ]}
         >
           <IconButton

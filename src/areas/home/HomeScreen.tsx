@@ -130,5 +130,5 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.ink,
   },
   whole: { width: '100%' },
-  half: { width: '48%' },
+  half: { width: '48%', justifyContent: 'flex-end' },
 }));

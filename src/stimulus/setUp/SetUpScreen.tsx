@@ -62,7 +62,6 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
   // Where height is short, the controls keep it and the rest scrolls with them or steps aside.
   const typing = useKeyboardOpen() && !wide;
   const largeText = textScale > 1.3 && heightPx < 1000;
-  const low = wide && heightPx < 500;
   const figures = <Figures figures={stimulus.figures(preset, field, units)} />;
   const safety = (
     <Text variant="caption" tone="muted">
@@ -82,11 +81,7 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
           <Preview scene={scene} />
           {!largeText && <View style={styles.figures}>{figures}</View>}
         </View>
-        <View
-          style={
-            wide ? [styles.panel, { width: Math.min(420 * textScale, widthPx * (low ? 0.5 : 0.52)) }] : styles.body
-          }
-        >
+        <View style={wide ? [styles.panel, { width: Math.min(420 * textScale, widthPx * 0.52) }] : styles.body}>
           <Column>
             <LinkFaults rules={stimulus} field={field} />
             {largeText && safety}

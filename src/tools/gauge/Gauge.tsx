@@ -38,7 +38,11 @@ export function Gauge({ size, upright, discs, textScale }: Props): ReactNode {
   const acrossPx = upright ? size.widthPx : size.heightPx;
   const linePx = upright ? acrossPx / 2 : (acrossPx - largestPx / 2 - labelPx) / 2;
   const lines = upright ? [0, linePx, acrossPx] : [linePx, acrossPx];
-  const labelLines = lines.slice(1).map((line, i) => (line + lines[i]) / 2);
+  // One row of labels serves two rows of discs, unless those are far apart.
+  const besidePx = largestPx / 2 + labelPx;
+  const labelLines = lines
+    .slice(1)
+    .flatMap((to, i) => (to - lines[i] > 4 * besidePx ? [lines[i] + besidePx, to - besidePx] : (lines[i] + to) / 2));
 
   const drawing: Drawing = {
     ...size,
