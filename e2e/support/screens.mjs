@@ -98,7 +98,7 @@ const ERASED = ['settings.name', 'erase.name', erase];
 const AFRESH = [...ERASED, 'notice.accept'];
 
 /** The steps from Home to each. Those from `firstRun` on delete the sample, so they come last. */
-export const SCREENS = {
+const SCREENS = {
   home: [],
   openLink: ['link.open'],
   settings: ['settings.name'],

@@ -61,7 +61,7 @@ export function recognise(walker, recognises) {
   );
 }
 
-export const grant = (walker, permissions) =>
+const grant = (walker, permissions) =>
   walker.act(`allow only [${permissions}]`, async () => {
     await walker.page.context().clearPermissions();
     await walker.page.context().grantPermissions(permissions);
