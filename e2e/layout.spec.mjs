@@ -43,7 +43,10 @@ async function expectNothing(page, languages, inspect) {
   for await (const screen of tour(page)) {
     for (const language of languages) {
       await speak(page, language);
-      found.push(...(await inspect(language)).map((fault) => `${screen}, ${language}: ${fault}`));
+      // A view that measures itself follows new words a few frames later, so only a fault that stays counts.
+      let faults = await inspect(language);
+      if (faults.length > 0) faults = await page.waitForTimeout(1000).then(() => inspect(language));
+      found.push(...faults.map((fault) => `${screen}, ${language}: ${fault}`));
     }
     await speak(page, 'en');
   }

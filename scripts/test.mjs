@@ -7,5 +7,6 @@ async function bundle() {
 }
 
 await Promise.all([run('npm run -s types && npm run -s lint && npx knip'), bundle()]);
-await run('npx jest');
+// Rendering makes much short-lived garbage, which a larger young generation collects for less.
+await run('npx jest', { NODE_OPTIONS: '--max-semi-space-size=128' });
 await run('npx playwright test');
