@@ -34,6 +34,10 @@ export interface Collection<T extends Item> {
 const FIRST_PAGE_ROWS = 30;
 /** Few enough to check between two frames. */
 const PAGE_ROWS = 100;
+/** Reading on at once would hold up the drawing of the first page. */
+const FIRST_PAGE_DRAWN_MS = 100;
+
+const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
 const newestFirst = (a: Item, b: Item) => (a.createdAt < b.createdAt ? 1 : a.createdAt > b.createdAt ? -1 : 0);
 
@@ -70,9 +74,12 @@ export function createCollection<T extends Item>(
     const names = await listRows(nameOf(''));
     if (!idsSortByDate) return readRows(names, schema);
     const items = await readRows(names.sort().splice(-FIRST_PAGE_ROWS), schema);
-    if (names.length > 0 && use.getState().items === null) showFirstPage(items);
+    if (names.length > 0 && use.getState().items === null) {
+      showFirstPage(items);
+      await pause(FIRST_PAGE_DRAWN_MS);
+    }
     while (names.length > 0) {
-      await new Promise((resolve) => setTimeout(resolve));
+      await pause(0);
       items.push(...(await readRows(names.splice(-PAGE_ROWS), schema)));
     }
     return items;
