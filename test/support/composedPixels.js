@@ -1,6 +1,8 @@
 // A picture that is built from layers, put together as a phone's compositor would.
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import { StyleSheet } from 'react-native';
+
+import { rasterise } from './phonePixels';
 
 // Reanimated's getAnimatedStyle loses what a nested list of styles says.
 const styleOf = ({ props }) => ({
@@ -43,16 +45,9 @@ function compose(canvas, view, outer) {
 export function composedPixels(view, scale) {
   const size = styleOf(view);
   const [width, height] = [size.width * scale, size.height * scale];
-  const surface = Skia.Surface.Make(width, height);
-  const canvas = surface.getCanvas();
-  canvas.scale(scale, scale);
-  compose(canvas, view, size);
-  const data = canvas.readPixels(0, 0, {
-    width,
-    height,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
+  return rasterise(width, height, (canvas) => {
+    canvas.clear(Skia.Color('transparent'));
+    canvas.scale(scale, scale);
+    compose(canvas, view, size);
   });
-  surface.dispose();
-  return { width, height, data };
 }

@@ -7,7 +7,7 @@ import { paintOn } from '@/device/drawing/drawing';
 
 import { screen } from './phone';
 
-function rasterise(width, height, paint) {
+export function rasterise(width, height, paint) {
   const surface = Skia.Surface.Make(width, height);
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color('black'));

@@ -40,7 +40,13 @@ export function installProbe({ confirmations, lockedRoutes }) {
     // Chromium takes up to 30 s to notice a lowered quota. This fails as it then does: at the transaction's end.
     if (isFull() && this.name === 'files') {
       Object.defineProperty(this.transaction, 'error', { value: new DOMException('Full', 'QuotaExceededError') });
-      request.addEventListener('success', () => this.transaction.abort());
+      request.addEventListener('success', () => {
+        try {
+          this.transaction.abort();
+        } catch {
+          // It has ended already.
+        }
+      });
     }
     return request;
   };
