@@ -1,13 +1,15 @@
+const { readdirSync } = require('node:fs');
+
+const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
-const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
 /** The folders of src/. Each imports only from those after it. */
 const LAYERS = ['app', 'areas', 'tools', 'stimulus', 'capture', 'lock', 'ui', 'i18n', 'storage', 'device', 'optics'];
-const TOOLS = require('node:fs')
-  .readdirSync(`${__dirname}/src/tools`, { withFileTypes: true })
-  .flatMap((entry) => (entry.isDirectory() ? [entry.name] : []));
+const TOOLS = readdirSync(`${__dirname}/src/tools`, { withFileTypes: true }).flatMap((entry) =>
+  entry.isDirectory() ? [entry.name] : [],
+);
 
 const zones = [
   ...LAYERS.slice(1).map((layer, index) => ({
@@ -53,6 +55,19 @@ module.exports = defineConfig([
     },
   },
   {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          pathGroups: [{ pattern: '@{,test}/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
     files: ['src/**/*.{ts,tsx}'],
     plugins: { i18next },
     rules: {
@@ -87,7 +102,9 @@ module.exports = defineConfig([
               message: 'Only src/device knows the platform.',
             },
           ],
-          patterns: [{ group: ['expo-*'], message: 'Device libraries stay behind src/device.' }],
+          patterns: [
+            { group: ['expo-*', '@shopify/react-native-skia'], message: 'Device libraries stay behind src/device.' },
+          ],
         },
       ],
     },

@@ -3,7 +3,9 @@
 // CASES.json is an array of {id, file, fitted: {cx, cy, r}}; `file` is a PNG, relative to CASES.json.
 import { readFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
+
 import { PNG } from 'pngjs';
+
 import { detectPupil } from '../src/tools/reflex/detector/detectPupil.ts';
 import { estimateMm } from '../src/tools/reflex/detector/estimate.ts';
 

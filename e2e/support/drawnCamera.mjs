@@ -1,5 +1,6 @@
 // Chromium's fake camera, showing a drawn eye.
 import { writeFileSync } from 'node:fs';
+
 import { require } from 'tsx/cjs/api';
 
 // It is written for Jest, which Node cannot load as it is.

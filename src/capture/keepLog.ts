@@ -1,3 +1,4 @@
+import { createQueue } from '@/device/queue';
 import { type RecordingLog, writeRecordingLog } from '@/storage/recordings';
 import type { StageLog } from '@/storage/stageLog';
 
@@ -15,16 +16,13 @@ interface KeptLog {
 /** Keeps a stage's log in a recording's file as it grows, so that a crash or a reload loses next to none of it. */
 export function keepLog(id: string, log: StageLog, about: Pick<RecordingLog, 'tool' | 'facing'>): KeptLog {
   let videoBeganMs = log.nowMs();
-  let writing = Promise.resolve();
+  const inTurn = createQueue();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function write() {
     clearTimeout(timer);
     timer = undefined;
-    writing = writing
-      .then(() => writeRecordingLog(id, { ...about, videoBeganMs, events: [...log.events] }))
-      .catch(() => {});
-    return writing;
+    return inTurn(() => writeRecordingLog(id, { ...about, videoBeganMs, events: [...log.events] })).catch(() => {});
   }
   const unsubscribe = log.subscribe(() => (timer ??= setTimeout(write, GATHER_MS)));
 

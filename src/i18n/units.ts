@@ -16,6 +16,15 @@ export function unit(name: Unit['name'], decimals = 0, factor = 1): Unit {
   return { name, decimals, toShown: (value) => value * factor, fromShown: (shown) => shown / factor };
 }
 
+export const PX = unit('px');
+export const MM = unit('mm', 1);
+export const DEGREES = unit('deg', 1);
+export const DEGREES_A_SECOND = unit('degS', 1);
+export const PX_A_SECOND = unit('pxS');
+export const SECONDS = unit('s', 1);
+export const MILLISECONDS = unit('ms');
+export const MS_AS_SECONDS = unit('s', 2, 0.001);
+
 /** A value with its unit, as in "20 mm". */
 export function formatIn({ name, decimals, toShown }: Unit, value: number): string {
   return i18next.t(`unit.${name}`, { value: formatNumber(toShown(value), decimals) });

@@ -1,6 +1,5 @@
-import { type SkCanvas, Skia } from '@shopify/react-native-skia';
-
 import type { Drawing, Pens } from '@/device/drawing/drawing';
+import { type SkCanvas, Skia } from '@/device/drawing/skia';
 import { contrast } from '@/optics/colour';
 
 import type { TargetLook } from './targetSpecs';

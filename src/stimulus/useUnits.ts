@@ -1,4 +1,4 @@
-import { type Unit, unit } from '@/i18n/units';
+import { DEGREES, DEGREES_A_SECOND, MM, type Unit, unit } from '@/i18n/units';
 import { centreSpeedMmS, offsetDeg, offsetMm, spanDeg, spanMm } from '@/optics/angles';
 import type { Field } from '@/optics/geometry';
 import { type Settings, useSettings } from '@/storage/settings';
@@ -18,11 +18,6 @@ export interface Units {
   speedInPx: boolean;
 }
 
-export const DEGREES = unit('deg', 1);
-export const DEGREES_A_SECOND = unit('degS', 1);
-export const PX_A_SECOND = unit('pxS');
-export const SECONDS = unit('s', 1);
-
 type Choices = Pick<Settings, 'distanceUnit' | 'speedUnit'>;
 
 export function unitsFor({ pxPerMm, calibrated }: Field, { distanceUnit, speedUnit }: Choices): Units {
@@ -35,7 +30,7 @@ export function unitsFor({ pxPerMm, calibrated }: Field, { distanceUnit, speedUn
   });
   return {
     speedInPx,
-    length: calibrated ? unit('mm', 1) : unit('px', 0, pxPerMm),
+    length: calibrated ? MM : unit('px', 0, pxPerMm),
     distance: distanceUnit === 'cm' ? unit('cm', 1) : unit('in', 1, 1 / 2.54),
     span: (distanceCm) => (calibrated ? DEGREES : inPx('px', spanMm, spanDeg, distanceCm)),
     drumSpeed: (distanceCm) => (speedInPx ? inPx('pxS', offsetMm, offsetDeg, distanceCm) : DEGREES_A_SECOND),

@@ -6,7 +6,7 @@ import { createQueue } from '@/device/queue';
 
 import { createCollection } from './collection';
 import { reportProblem } from './problems';
-import { removeRows, writeRow } from './rows';
+import { IsoDate, removeRows, writeRow } from './rows';
 
 /** Names both the rows and the folder. */
 const LEGACY = 'legacy';
@@ -35,7 +35,7 @@ const LegacyRecordSchema = v.object({
   label: v.nullable(v.string()),
   /** A name for `files`. An index's `payload` is a file too, since rows must stay small. */
   fileUri: v.string(),
-  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  createdAt: IsoDate,
   sizeBytes: v.number(),
 });
 

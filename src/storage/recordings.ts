@@ -4,10 +4,9 @@ import { files } from '@/device/files/files';
 import { newId } from '@/device/ids';
 
 import { createCollection } from './collection';
-import { decode, encode } from './rows';
+import { decode, encode, IsoDate } from './rows';
 import { StageEventSchema } from './stageLog';
 
-const IsoDate = v.pipe(v.string(), v.isoTimestamp());
 const Amount = v.pipe(v.number(), v.finite(), v.minValue(0));
 
 const PupilEstimateSchema = v.object({

@@ -2,6 +2,7 @@
 import { strayVideos, sweepCameraCache } from '@/device/camera/cameraCache';
 import { claims } from '@/device/files/claims';
 import { files } from '@/device/files/files';
+import { createQueue } from '@/device/queue';
 import { inspectVideo } from '@/device/video/thumbnail';
 
 import { clearProblems, reportProblem } from './problems';
@@ -104,8 +105,10 @@ async function reconcile(rows: Recording[]): Promise<void> {
   if (failures.length > 0) throw failures[0];
 }
 
-let mending = Promise.resolve();
-let picturing = Promise.resolve();
+const mending = createQueue();
+const picturing = createQueue();
+
+const reportUnmended = () => reportProblem({ kind: 'writeFailed', name: FOLDERS.videos, retry: loadRecordings });
 
 /** Each is tried once while the app is open, since one that failed may only have failed in the background. */
 const tried = new Set<string>();
@@ -121,21 +124,16 @@ async function addMissingThumbnails(): Promise<void> {
 /** Reads the list and mends it. Missing thumbnails follow after it has resolved. Never rejects: trouble is reported. */
 export async function loadRecordings(): Promise<void> {
   const rows = await recordings.load();
-  mending = mending
-    .then(() => reconcile(rows))
-    .then(
-      () => clearProblems(({ kind, name }) => kind === 'writeFailed' && name === FOLDERS.videos),
-      () => reportProblem({ kind: 'writeFailed', name: FOLDERS.videos, retry: loadRecordings }),
-    );
-  await mending;
-  picturing = picturing.then(addMissingThumbnails);
+  await mending(() => reconcile(rows)).then(
+    () => clearProblems(({ kind, name }) => kind === 'writeFailed' && name === FOLDERS.videos),
+    reportUnmended,
+  );
+  void picturing(addMissingThumbnails);
 }
 
 /** For start-up, since the system may empty the cache at any time. It reads no row, and the list adopts what it finds. */
-export function rescueRecordings(): Promise<void> {
-  mending = mending
-    .then(takeInStrays)
-    .then(() => void (making === 0 && sweepCameraCache()))
-    .catch(() => reportProblem({ kind: 'writeFailed', name: FOLDERS.videos, retry: loadRecordings }));
-  return mending;
-}
+export const rescueRecordings = (): Promise<void> =>
+  mending(async () => {
+    await takeInStrays();
+    if (making === 0) sweepCameraCache();
+  }).catch(reportUnmended);

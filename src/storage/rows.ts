@@ -11,6 +11,8 @@ const ASIDE = 'aside/';
 
 const Envelope = v.pipe(v.string(), v.parseJson(), v.object({ format: v.number(), data: v.optional(v.unknown()) }));
 
+export const IsoDate = v.pipe(v.string(), v.isoTimestamp());
+
 export type Schema<T> = v.GenericSchema<unknown, T>;
 
 /** Checks data against its schema and wraps it with the format's version. Throws if it is not valid. */

@@ -2,14 +2,13 @@ import * as v from 'valibot';
 
 import { PX_PER_MM } from '@/optics/card';
 
+import { IsoDate } from './rows';
 import { createRowStore } from './rowStore';
 
 export const LANGUAGES = ['en', 'es', 'pt', 'fr', 'de', 'it', 'zh', 'ja', 'ar', 'ru'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const LEAD_INS_S = [0, 3, 5] as const;
-
-const IsoDate = v.pipe(v.string(), v.isoTimestamp());
 
 /** Every field has a default, so that a row written before a field existed still opens. */
 const SettingsSchema = v.object({

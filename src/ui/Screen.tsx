@@ -12,7 +12,7 @@ import { Direction } from './Direction';
 import { useNavigator } from './navigation';
 import { Problems } from './Problems';
 import { Text } from './Text';
-import { COLUMN_PX, MARGIN_PX, themedStyles, useScheme } from './theme';
+import { COLUMN, COLUMN_PX, MARGIN_PX, themedStyles, useScheme } from './theme';
 import { useLayout } from './useLayout';
 
 /** The page under every screen. It keeps clear of notches, bars and the keyboard, and shows storage problems. */
@@ -100,12 +100,5 @@ const useStyles = themedStyles((colours) => ({
   titleLine: { paddingHorizontal: MARGIN_PX, paddingBottom: 4 },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: MARGIN_PX, paddingTop: 4, paddingBottom: 24 },
   footer: { borderTopWidth: 1, borderColor: colours.rule },
-  footerContent: {
-    width: '100%',
-    maxWidth: COLUMN_PX,
-    alignSelf: 'center',
-    paddingHorizontal: MARGIN_PX,
-    paddingVertical: 10,
-    gap: 8,
-  },
+  footerContent: { ...COLUMN, paddingVertical: 10, gap: 8 },
 }));

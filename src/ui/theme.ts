@@ -40,6 +40,13 @@ export const MARGIN_PX = 16;
 export const RADIUS_PX = 6;
 /** The widest that a column of text or rows gets. */
 export const COLUMN_PX = 680;
+/** Puts a view in that column, with the page's margins. */
+export const COLUMN = {
+  width: '100%',
+  maxWidth: COLUMN_PX,
+  alignSelf: 'center',
+  paddingHorizontal: MARGIN_PX,
+} as const;
 
 /** Holds a part of the app to one scheme, whatever the system's is. */
 export const FixedScheme = createContext<Scheme | null>(null);

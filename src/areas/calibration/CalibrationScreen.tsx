@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { display } from '@/device/screen/display';
-import { formatIn } from '@/i18n/units';
+import { formatIn, PX } from '@/i18n/units';
 import { CARD, PX_PER_MM, scaleFromCard } from '@/optics/card';
 import { clamp } from '@/optics/geometry';
 import { clearCalibration, saveCalibration, useScale } from '@/storage/calibration';
@@ -22,7 +22,7 @@ import { MARGIN_PX } from '@/ui/theme';
 import { useLayout, useMeasured } from '@/ui/useLayout';
 import { useNumberText } from '@/ui/useNumberText';
 
-import { CardOutline, PX } from './CardOutline';
+import { CardOutline } from './CardOutline';
 
 /** What can be drawn and typed. Save applies the stricter rule of what a real card can measure. */
 const LENGTH_PX = { min: 1, max: 9999 };

@@ -5,14 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { DRAGGABLE, sliderKeys } from '@/device/controls/look';
-import { formatIn, unit } from '@/i18n/units';
+import { formatIn, PX } from '@/i18n/units';
 import { CARD, PX_PER_MM } from '@/optics/card';
 import type { Size } from '@/optics/geometry';
 import { Direction } from '@/ui/Direction';
 import { Icon } from '@/ui/Icon';
 import { themedStyles, TOUCH_PX } from '@/ui/theme';
-
-export const PX = unit('px');
 
 interface Props {
   area: Size;

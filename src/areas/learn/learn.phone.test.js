@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { loadLanguage } from '@/i18n/language';
+import { composedPixels } from '@test/composedPixels';
 import { findTarget, rowOf, stripeShift } from '@test/measure.mjs';
 import { findPupils, litSide, TOUR, wayFrom } from '@test/modelEyes.mjs';
 import { CALIBRATED, launch, press, screen, setAppState, store, type, wait } from '@test/phone';
-import { composedPixels } from '@test/composedPixels';
 
 const FACE = { width: 390, pxPerMm: 390 / 104 };
 

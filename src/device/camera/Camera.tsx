@@ -3,9 +3,9 @@ import { File } from 'expo-file-system';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { useInForeground } from '../useInForeground';
 import type { CameraProps, Still, TakeOptions } from './cameraTypes';
 import { startPhoneTake } from './phoneTake';
-import { useInForeground } from '../useInForeground';
 
 /** iOS zooms exponentially up to a hundredfold or more. Android's scale is linear, and dead below 1×. */
 const zoomOf = (zoom: number) => (Platform.OS === 'ios' ? zoom * 0.45 : zoom && 0.1 + zoom * 0.9);

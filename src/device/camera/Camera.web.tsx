@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { startBrowserTake } from './browserTake.web';
-import type { CameraProps, Still } from './cameraTypes';
 import { useInForeground } from '../useInForeground';
 import { frameOf } from '../video/videoFrame.web';
+import { startBrowserTake } from './browserTake.web';
+import type { CameraProps, Still } from './cameraTypes';
 
 const MAX_DIGITAL_ZOOM = 4;
 const MAX_ZOOM = 8;

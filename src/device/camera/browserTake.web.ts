@@ -1,5 +1,6 @@
-import type { Take, TakeOptions, TakeResult } from './cameraTypes';
 import { appendBlob, putBlob } from '../files/fileDatabase.web';
+import { createQueue } from '../queue';
+import type { Take, TakeOptions, TakeResult } from './cameraTypes';
 
 /** Each piece starts on a key frame and is stored at once, so a reload loses one or two and the rest plays and seeks. */
 const PIECE_MS = 500;
@@ -45,19 +46,18 @@ export function startBrowserTake(video: MediaStreamTrack, sound: boolean, option
       if (full || broken) stop();
     }
 
-    let storing = Promise.resolve();
+    const inTurn = createQueue();
     let pieces = 0;
     const startedMs = performance.now();
     made.ondataavailable = ({ data }) => {
-      storing = storing.then(() => store(data));
+      void inTurn(() => store(data));
       if (data.size > 0 && pieces++ === 0) options.onBegan(performance.now() - startedMs);
     };
     // The microphone alone would keep it going after the camera is unplugged.
     video.addEventListener('ended', stop);
     made.start(PIECE_MS);
     await new Promise((resolve) => (made.onstop = resolve));
-    await storing;
-    return { name: storedBytes > 0 ? name : null, full };
+    return inTurn(async () => ({ name: storedBytes > 0 ? name : null, full }));
   }
 
   async function withMicrophone(): Promise<TakeResult> {

@@ -1,9 +1,9 @@
 import type { CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
 
+import { files } from '../files/files';
 import { strayVideos } from './cameraCache';
 import type { Take, TakeOptions, TakeResult } from './cameraTypes';
-import { files } from '../files/files';
 
 /** iOS can hang if recording starts the moment that the camera is ready. */
 const SETTLE_MS = 300;

@@ -1,10 +1,10 @@
-import type { SkCanvas, SkRect } from '@shopify/react-native-skia';
 import { type ReactNode, useMemo } from 'react';
 
 import type { Size } from '@/optics/geometry';
 
 import type { Pens } from './drawing';
 import { Painting } from './Painting';
+import type { SkCanvas, SkRect } from './skia';
 
 /** A picture made of items that come and go, such as strokes. They must give the same picture in any order. */
 export interface Layer<T> extends Size {

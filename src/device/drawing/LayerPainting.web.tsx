@@ -1,10 +1,10 @@
-import { ClipOp, Skia, type SkRect } from '@shopify/react-native-skia';
 import { type ReactNode, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { paintOn } from './drawing';
 import type { Layer } from './LayerPainting';
 import { createRaster, type PixelBox, type Raster } from './raster.web';
+import { ClipOp, Skia, type SkRect } from './skia';
 
 /** The device pixels that hold all of these rectangles, or null if they hold none of the whole. */
 function boxAround(rects: SkRect[], scale: number, whole: { width: number; height: number }): PixelBox | null {

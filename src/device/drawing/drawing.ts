@@ -1,7 +1,6 @@
-import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
-import { PaintStyle, Skia, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
-
 import type { Size } from '@/optics/geometry';
+
+import { PaintStyle, type SkCanvas, Skia, type SkPaint, StrokeCap, StrokeJoin } from './skia';
 
 /** A picture that is painted once, and again only when its size or `key` changes. */
 export interface Drawing extends Size {

@@ -1,5 +1,5 @@
-import { paintOn } from './drawing';
 import { SANS } from '../controls/look';
+import { paintOn } from './drawing';
 import type { encodePng as encodeOnPhone } from './png';
 import { createRaster } from './raster.web';
 

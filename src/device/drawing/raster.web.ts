@@ -1,5 +1,6 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
 import { JsiSkCanvas } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkCanvas';
+
+import type { SkCanvas } from './skia';
 
 /** A rectangle of whole device pixels. */
 export interface PixelBox {

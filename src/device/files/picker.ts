@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { files } from './files';
 import { newId } from '../ids';
+import { files } from './files';
 import type { PickedFile, Picker } from './pickerTypes';
 
 /** Where the system's picker leaves its copies. */

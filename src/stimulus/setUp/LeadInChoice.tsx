@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatIn } from '@/i18n/units';
+import { formatIn, SECONDS } from '@/i18n/units';
 import { LEAD_INS_S, settings, useSettings } from '@/storage/settings';
 import { Choice } from '@/ui/Choice';
-
-import { SECONDS } from '../useUnits';
 
 export function LeadInChoice(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
-import { between, SEEDED } from '@test/arbitraries';
 import fc from 'fast-check';
+
+import { between, SEEDED } from '@test/arbitraries';
 
 import { layOutGauge } from './layout';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SECONDS } from '@/i18n/units';
 import type { Form } from '@/stimulus/scene';
 import { Control } from '@/stimulus/setUp/Control';
 import { TargetLookControls } from '@/stimulus/setUp/TargetLookControls';
-import { SECONDS } from '@/stimulus/useUnits';
 import { Choice } from '@/ui/Choice';
 
 import type { GazePreset } from './preset';

@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 
-import { formatIn } from '@/i18n/units';
+import { formatIn, SECONDS } from '@/i18n/units';
 import { spanDeg } from '@/optics/angles';
 import type { Field } from '@/optics/geometry';
 import type { Figure } from '@/stimulus/scene';
-import { SECONDS, type Units } from '@/stimulus/useUnits';
+import type { Units } from '@/stimulus/useUnits';
 
 import { POSITIONS, reachMm } from './positions';
 import type { GazePreset } from './preset';

@@ -1,8 +1,8 @@
-import { anyField, anyPreset, between, SEEDED } from '@test/arbitraries';
-import { FIELDS } from '@test/screens';
 import fc from 'fast-check';
 
 import { completePreset } from '@/stimulus/presets';
+import { anyField, anyPreset, between, SEEDED } from '@test/arbitraries';
+import { FIELDS } from '@test/screens';
 
 import { gazePositionAt, planTour, stepAt, tourCues, tourEndS } from './positions';
 import { gazeRules } from './preset';

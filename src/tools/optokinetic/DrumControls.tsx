@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatIn } from '@/i18n/units';
+import { formatIn, SECONDS } from '@/i18n/units';
 import { ARROWS } from '@/stimulus/arrows';
 import type { Form } from '@/stimulus/scene';
 import { Control } from '@/stimulus/setUp/Control';
-import { SECONDS } from '@/stimulus/useUnits';
 import { Button } from '@/ui/Button';
 import { Note } from '@/ui/Note';
 

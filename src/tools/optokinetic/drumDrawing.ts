@@ -1,6 +1,5 @@
-import { Skia, TileMode } from '@shopify/react-native-skia';
-
 import type { Drawing } from '@/device/drawing/drawing';
+import { Skia, TileMode } from '@/device/drawing/skia';
 import { mixLight } from '@/optics/colour';
 import type { Size } from '@/optics/geometry';
 

@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 
 import { formatNumber } from '@/i18n/numbers';
-import { formatIn } from '@/i18n/units';
+import { DEGREES, DEGREES_A_SECOND, formatIn, PX_A_SECOND } from '@/i18n/units';
 import type { Field } from '@/optics/geometry';
 import type { Figure } from '@/stimulus/scene';
-import { DEGREES, DEGREES_A_SECOND, PX_A_SECOND, type Units } from '@/stimulus/useUnits';
+import type { Units } from '@/stimulus/useUnits';
 
 import { CAUTION_PAIRS_S, planDrum } from './drum';
 import type { OknPreset } from './preset';

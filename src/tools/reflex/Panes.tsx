@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Footer } from '@/ui/Screen';
-import { COLUMN_PX, MARGIN_PX } from '@/ui/theme';
+import { COLUMN, MARGIN_PX } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
 interface Props {
@@ -39,13 +39,5 @@ const styles = StyleSheet.create({
   picture: { flex: 1, overflow: 'hidden', backgroundColor: '#000000' },
   caption: { paddingHorizontal: MARGIN_PX, paddingBottom: 4 },
   below: { maxHeight: '60%' },
-  controls: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    width: '100%',
-    maxWidth: COLUMN_PX,
-    alignSelf: 'center',
-    paddingHorizontal: MARGIN_PX,
-    paddingBottom: 6,
-  },
+  controls: { flexGrow: 1, justifyContent: 'flex-end', ...COLUMN, paddingBottom: 6 },
 });

@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '@/i18n/numbers';
-import { formatIn } from '@/i18n/units';
+import { formatIn, MS_AS_SECONDS } from '@/i18n/units';
 import { Control } from '@/stimulus/setUp/Control';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { useLayout } from '@/ui/useLayout';
 
 import { type ReflexPreset, reflexRules } from './preset';
-import { MS_AS_SECONDS } from './SettingsDialog';
 
 interface Props {
   preset: ReflexPreset;

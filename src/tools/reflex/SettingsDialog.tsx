@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatIn, unit } from '@/i18n/units';
+import { formatIn, MS_AS_SECONDS, SECONDS } from '@/i18n/units';
 import { Control } from '@/stimulus/setUp/Control';
-import { SECONDS } from '@/stimulus/useUnits';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Dialog } from '@/ui/Dialog';
@@ -13,8 +12,6 @@ import { Text } from '@/ui/Text';
 
 import { type Lamp, sourceStore } from './light/source';
 import { MAX_LIT_S, type ReflexPreset, rulesFor } from './preset';
-
-export const MS_AS_SECONDS = unit('s', 2, 0.001);
 
 interface Props {
   preset: ReflexPreset;

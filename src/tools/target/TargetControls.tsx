@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatIn } from '@/i18n/units';
+import { formatIn, MILLISECONDS } from '@/i18n/units';
 import type { Form } from '@/stimulus/scene';
 import { Control } from '@/stimulus/setUp/Control';
 import { TargetLookControls } from '@/stimulus/setUp/TargetLookControls';
@@ -9,7 +9,6 @@ import { Button } from '@/ui/Button';
 import { Note } from '@/ui/Note';
 import { Text } from '@/ui/Text';
 
-import { MILLISECONDS } from './figures';
 import { planMotion } from './motion';
 import type { TargetPreset } from './preset';
 import { planReach } from './reach';

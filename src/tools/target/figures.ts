@@ -1,16 +1,14 @@
 import { t } from 'i18next';
 
 import { formatNumber } from '@/i18n/numbers';
-import { formatIn, unit } from '@/i18n/units';
+import { DEGREES, formatIn, MILLISECONDS } from '@/i18n/units';
 import { spanDeg } from '@/optics/angles';
 import type { Field } from '@/optics/geometry';
 import type { Figure } from '@/stimulus/scene';
-import { DEGREES, type Units } from '@/stimulus/useUnits';
+import type { Units } from '@/stimulus/useUnits';
 
 import { planMotion } from './motion';
 import type { TargetPreset } from './preset';
-
-export const MILLISECONDS = unit('ms');
 
 export function targetFigures(preset: TargetPreset, field: Field, units: Units): Figure[] {
   const { distanceCm, sizeMm } = preset;

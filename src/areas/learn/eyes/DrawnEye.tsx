@@ -6,7 +6,6 @@ import { DEGREE } from '@/optics/angles';
 
 import { type Eye, type Pose, REACH_DEG } from '../model/pose';
 import { litEye } from '../model/pupil';
-import { BROW, RELIEF } from './surround';
 import {
   COLLARETTE,
   collaretteRadiusMm,
@@ -18,6 +17,7 @@ import {
 } from './globe';
 import { Layer } from './Layer';
 import { CORNERS_MM, CREASE, LOWER_LID, LOWERED, LOWERED_LASHES, SCLERA, UPPER_LID } from './lids';
+import { BROW, RELIEF } from './surround';
 
 /** From the centre that the eye turns about to its pupil. */
 const ARM_MM = 9.8;

@@ -1,6 +1,6 @@
 // The parts round the eyeball, for an eye whose nose is to the right. The origin of each lies on the line between the
 // eye's corners, so a lid that is stretched up or down stays joined to them.
-import { ClipOp } from '@shopify/react-native-skia';
+import { ClipOp } from '@/device/drawing/skia';
 
 import { type Brush, hair, type Part } from './part';
 

@@ -1,8 +1,8 @@
-import { BlurStyle, type SkCanvas, Skia, type SkPaint, type SkPath, TileMode } from '@shopify/react-native-skia';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
 import type { Drawing, Pens } from '@/device/drawing/drawing';
+import { BlurStyle, type SkCanvas, Skia, type SkPaint, type SkPath, TileMode } from '@/device/drawing/skia';
 import type { Point } from '@/optics/geometry';
 
 /** What a part is painted with. Every length is in mm. */

@@ -1,5 +1,5 @@
-import type english from '@/i18n/locales/en.json';
 import type { Phrase } from '@/i18n/language';
+import type english from '@/i18n/locales/en.json';
 
 import type { Lesson, Step } from './lesson';
 

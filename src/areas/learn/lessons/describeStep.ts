@@ -1,9 +1,8 @@
 import { t } from 'i18next';
 
-import { formatIn, unit } from '@/i18n/units';
+import { formatIn, MS_AS_SECONDS, SECONDS, unit } from '@/i18n/units';
 import type { Field } from '@/optics/geometry';
 import type { Figure, Scene } from '@/stimulus/scene';
-import { SECONDS } from '@/stimulus/useUnits';
 import { MAX_LIT_S } from '@/tools/reflex/preset';
 
 import { presetOn, rulesOf, type Step } from './lesson';
@@ -21,7 +20,7 @@ export function describeSetUp(step: Pick<Step, 'tool' | 'preset'>, field: Field)
 export function plainFigures(step: Pick<Step, 'tool' | 'preset'>, field: Field): Figure[] {
   const preset = presetOn(step, field);
   return Object.entries(rulesOf(step.tool).specs).flatMap(([name, { kind, label }]) => {
-    const shownIn = name.endsWith('Ms') ? unit('s', 1, 0.001) : unit('count');
+    const shownIn = name.endsWith('Ms') ? MS_AS_SECONDS : unit('count');
     return kind === 'number' ? { label: t(label), value: formatIn(shownIn, preset[name] as number) } : [];
   });
 }

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { newId } from '@/device/ids';
 import { createQueue } from '@/device/queue';
 import { createCollection, type Item } from '@/storage/collection';
+import { IsoDate } from '@/storage/rows';
 import type { Language } from '@/storage/settings';
 
 import { LanguageSchema, type Lesson, MAX_STEPS, NameSchema, type Step, StepSchema, textOf } from './lesson';
@@ -17,7 +18,7 @@ export interface KeptLesson extends Item, Lesson<string> {
 
 const KeptLessonSchema = v.object({
   id: v.string(),
-  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  createdAt: IsoDate,
   name: NameSchema,
   language: LanguageSchema,
   steps: v.pipe(v.array(v.intersect([v.object({ id: v.string() }), StepSchema])), v.maxLength(MAX_STEPS)),

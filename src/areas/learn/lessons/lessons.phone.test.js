@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { anyPreset, SEEDED } from '@test/arbitraries';
-import { CALIBRATED, launch, press, restart, screen, setAppState, store, type, wait } from '@test/phone';
-import { FIELDS } from '@test/screens';
 import { camera } from 'expo-camera';
 import { engine } from 'expo-speech';
 import fc from 'fast-check';
 import * as v from 'valibot';
 
 import { linkTo, parseLink } from '@/ui/links';
+import { anyPreset, SEEDED } from '@test/arbitraries';
+import { CALIBRATED, launch, press, restart, screen, setAppState, store, type, wait } from '@test/phone';
+import { FIELDS } from '@test/screens';
 
 import { BUILT_IN } from './builtIn';
 import { briefingS, InstructionSchema, presetOn, rulesOf, sceneOn, STEP_TOOLS, StepSchema, textOf } from './lesson';

@@ -10,7 +10,7 @@ import { Button, type ButtonProps } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Footer, Header, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { COLUMN_PX, MARGIN_PX, RADIUS_PX, themedStyles } from '@/ui/theme';
+import { COLUMN, COLUMN_PX, MARGIN_PX, RADIUS_PX, themedStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
 export interface Feedback {
@@ -115,14 +115,7 @@ const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
   across: { flexDirection: 'row' },
   beside: { flexGrow: 1, justifyContent: 'center' },
-  column: {
-    width: '100%',
-    maxWidth: COLUMN_PX,
-    alignSelf: 'center',
-    paddingHorizontal: MARGIN_PX,
-    paddingBottom: 12,
-    gap: 12,
-  },
+  column: { ...COLUMN, paddingBottom: 12, gap: 12 },
   figure: { alignItems: 'center', gap: 4 },
   score: { marginEnd: 12, maxWidth: '60%' },
   feedback: { flexDirection: 'row', gap: 10, padding: 12, borderRadius: RADIUS_PX, backgroundColor: colours.sunken },

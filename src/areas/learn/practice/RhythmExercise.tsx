@@ -7,10 +7,9 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { useKeys } from '@/device/controls/useKeys';
 import { useOnBackground } from '@/device/useOnBackground';
-import { formatIn } from '@/i18n/units';
+import { formatIn, SECONDS } from '@/i18n/units';
 import { createClock } from '@/stimulus/clock';
 import { useFrameSeconds } from '@/stimulus/useFrameSeconds';
-import { SECONDS } from '@/stimulus/useUnits';
 import { Direction } from '@/ui/Direction';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';

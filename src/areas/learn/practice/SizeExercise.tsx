@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { pressOnSpace } from '@/device/controls/look';
 import { formatNumber } from '@/i18n/numbers';
-import { formatIn, unit } from '@/i18n/units';
+import { formatIn, MM } from '@/i18n/units';
 import { useScale } from '@/storage/calibration';
 import { SIZES_MM } from '@/tools/gauge/layout';
 import { Direction } from '@/ui/Direction';
@@ -17,7 +17,6 @@ import { Exercise } from './Exercise';
 import { sizeQuestion } from './questions';
 import { useQuiz } from './useQuiz';
 
-const MM = unit('mm', 1);
 /** The gauge is a printed card, so its circles are as black as a pupil in either theme. */
 const CARD = COLOURS.light;
 /** The width of the card that is held beside the eye. */

@@ -1,9 +1,9 @@
-import { SEEDED } from '@test/arbitraries';
 import fc from 'fast-check';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
 import { SIZES_MM } from '@/tools/gauge/layout';
+import { SEEDED } from '@test/arbitraries';
 
 import { beatsAt, steadyBeats } from '../model/optokinetic';
 import { lightAt, planLight } from '../model/pupil';

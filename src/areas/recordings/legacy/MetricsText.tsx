@@ -4,8 +4,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { files } from '@/device/files/files';
 import { Slider } from '@/device/controls/Slider';
+import { files } from '@/device/files/files';
 import { formatNumber } from '@/i18n/numbers';
 import { IconButton } from '@/ui/Button';
 import { Direction } from '@/ui/Direction';

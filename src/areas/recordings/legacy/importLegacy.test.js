@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { SEEDED } from '@test/arbitraries';
 import { documents } from 'expo-document-picker';
 import { disk } from 'expo-file-system';
 import fc from 'fast-check';
 
 import { legacy, loadLegacy, removeLegacy } from '@/storage/legacy';
+import { SEEDED } from '@test/arbitraries';
 
 import { pickAndImport, useImport } from './importLegacy';
 import { readIndex } from './readIndex';

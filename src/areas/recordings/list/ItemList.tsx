@@ -8,11 +8,11 @@ import { TOOLS } from '@/tools/entries';
 import { Loading } from '@/ui/Loading';
 import { useNavigator } from '@/ui/navigation';
 import { Text } from '@/ui/Text';
-import { COLUMN_PX, MARGIN_PX } from '@/ui/theme';
+import { COLUMN } from '@/ui/theme';
 
+import { recordings } from '../entry';
 import { useImport } from '../legacy/importLegacy';
 import { ImportReport } from '../legacy/ImportReport';
-import { recordings } from '../entry';
 import { legacySection, type ListSection } from '../sections';
 import { CompareBar } from './CompareBar';
 import { type Filter, Filters } from './Filters';
@@ -122,6 +122,6 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 24 },
-  column: { width: '100%', maxWidth: COLUMN_PX, alignSelf: 'center', paddingHorizontal: MARGIN_PX },
+  column: COLUMN,
   empty: { maxWidth: 420, paddingVertical: 48, alignItems: 'center', gap: 16 },
 });

@@ -11,7 +11,7 @@ import type { LabelledItem } from '@/stimulus/kit';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
-import { COLUMN_PX, MARGIN_PX, RADIUS_PX, themedStyles, TOUCH_PX } from '@/ui/theme';
+import { COLUMN, RADIUS_PX, themedStyles, TOUCH_PX } from '@/ui/theme';
 
 import { ItemActions } from '../ItemActions';
 import { factsOf, type ListSection, titleOf } from '../sections';
@@ -72,7 +72,7 @@ export const ItemRow = memo(function ItemRow({ section, item, picked, unfolded, 
 });
 
 const useStyles = themedStyles((colours) => ({
-  item: { width: '100%', maxWidth: COLUMN_PX, alignSelf: 'center', paddingHorizontal: MARGIN_PX },
+  item: COLUMN,
   thumbnail: { borderRadius: RADIUS_PX, overflow: 'hidden' },
   trailing: { width: TOUCH_PX - 12 },
   // Beside the row's button, not inside it: a screen reader cannot reach a button within a button.

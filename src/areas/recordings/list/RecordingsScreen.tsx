@@ -6,7 +6,7 @@ import { Locked } from '@/lock/Locked';
 import { Choice } from '@/ui/Choice';
 import { useNavigator, useParams } from '@/ui/navigation';
 import { Header, Screen } from '@/ui/Screen';
-import { COLUMN_PX, MARGIN_PX } from '@/ui/theme';
+import { COLUMN } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
 import { ImportButton } from '../legacy/ImportButton';
@@ -56,6 +56,6 @@ export function RecordingsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tabs: { width: '100%', maxWidth: COLUMN_PX, alignSelf: 'center', paddingHorizontal: MARGIN_PX },
+  tabs: COLUMN,
   besideTitle: { flex: 2, marginEnd: 12 },
 });

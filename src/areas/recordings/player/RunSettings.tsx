@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatNumber } from '@/i18n/numbers';
-import { formatIn } from '@/i18n/units';
+import { formatIn, SECONDS } from '@/i18n/units';
 import { Figures } from '@/stimulus/Figures';
 import type { Kit } from '@/stimulus/kit';
 import type { Showing } from '@/stimulus/scene';
 import type { Preset, Spec } from '@/stimulus/specs';
-import { SECONDS, useUnits } from '@/stimulus/useUnits';
+import { useUnits } from '@/stimulus/useUnits';
 import { Text } from '@/ui/Text';
 
 /** The settings that a run began with, and what the screen delivered. */

@@ -1,6 +1,7 @@
+import fc from 'fast-check';
+
 import { between, SEEDED } from '@test/arbitraries';
 import { FIELDS } from '@test/screens';
-import fc from 'fast-check';
 
 import { cropped, holds, layOut, WHOLE, withPart } from './layout';
 import { dotsOf, linesOf } from './patterns';

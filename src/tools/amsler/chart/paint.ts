@@ -1,6 +1,5 @@
-import { BlendMode, ClipOp, type SkCanvas, Skia } from '@shopify/react-native-skia';
-
 import type { Drawing, Pens } from '@/device/drawing/drawing';
+import { BlendMode, ClipOp, type SkCanvas, Skia } from '@/device/drawing/skia';
 import type { Point, Size } from '@/optics/geometry';
 import { WHOLE as UNZOOMED, type ZoomView } from '@/optics/zoom';
 

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { create } from 'zustand';
 
 import { files } from '@/device/files/files';
+import { createQueue } from '@/device/queue';
 import { tabs } from '@/device/tabs';
 import { clearProblems, reportProblem } from '@/storage/problems';
 import { decode, encode } from '@/storage/rows';
@@ -55,7 +56,7 @@ for (const eye of EYES) {
 }
 
 const waiting = new Set<Eye>();
-let writes = Promise.resolve();
+const inTurn = createQueue();
 
 async function write(eye: Eye): Promise<void> {
   waiting.delete(eye);
@@ -75,7 +76,7 @@ async function write(eye: Eye): Promise<void> {
 function keep(eye: Eye): void {
   if (waiting.has(eye)) return;
   waiting.add(eye);
-  writes = writes.then(() => write(eye));
+  void inTurn(() => write(eye));
 }
 
 function change(eye: Eye, next: (history: History) => Omit<History, 'earlier'>): void {

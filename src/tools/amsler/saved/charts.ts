@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 
+import { encodePng } from '@/device/drawing/png';
 import { claims } from '@/device/files/claims';
 import { files } from '@/device/files/files';
-import { newId } from '@/device/ids';
 import { requestPersistence } from '@/device/files/persistence';
-import { encodePng } from '@/device/drawing/png';
 import { discardExports } from '@/device/files/sharer';
+import { newId } from '@/device/ids';
 import { createCollection } from '@/storage/collection';
 import { reportProblem } from '@/storage/problems';
-import { decode, encode } from '@/storage/rows';
+import { decode, encode, IsoDate } from '@/storage/rows';
 import type { Details } from '@/ui/DetailsDialog';
 
 import { CELLS } from '../chart/layout';
@@ -26,7 +26,7 @@ export const SHEET_ENTRIES = {
   inverted: inverted.schema,
   vertical: vertical.schema,
   shown: v.pipe(v.array(v.object({ columns: Count, rows: Count })), v.nonEmpty()),
-  createdAt: v.pipe(v.string(), v.isoTimestamp()),
+  createdAt: IsoDate,
 };
 
 const SheetSchema = v.object({ eye: eye.schema, ...SHEET_ENTRIES });

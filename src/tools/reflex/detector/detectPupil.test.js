@@ -1,5 +1,7 @@
-import { drawEye, IRIS_COLOURS, RED_EYE } from '@test/drawnEye';
 import fc from 'fast-check';
+
+import { drawEye, IRIS_COLOURS, RED_EYE } from '@test/drawnEye';
+
 import { detectPupil } from './detectPupil';
 import { ASSUMED_IRIS_MM, estimateMm } from './estimate';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useKeys } from '@/device/controls/useKeys';
-import { unit } from '@/i18n/units';
+import { PX } from '@/i18n/units';
 import { ARROWS } from '@/stimulus/arrows';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -15,7 +15,6 @@ import { NumberControl } from '@/ui/NumberControl';
 import { type Extent, maxDiameterPx, MIN_DIAMETER_PX } from './circles';
 import type { Fit } from './useFit';
 
-const PX = unit('px');
 /** A fine step is this share of the iris's diameter: about 0.06 mm. */
 const STEP = 1 / 200;
 

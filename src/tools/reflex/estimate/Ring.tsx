@@ -1,11 +1,11 @@
-import { Skia } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import type { Drawing } from '@/device/drawing/drawing';
 import { MOVING } from '@/device/controls/look';
+import type { Drawing } from '@/device/drawing/drawing';
 import { Painting } from '@/device/drawing/Painting';
+import { Skia } from '@/device/drawing/skia';
 import { clamp } from '@/optics/geometry';
 
 import type { Circle } from '../detector/detectPupil';

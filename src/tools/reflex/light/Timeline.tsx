@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { MOVING } from '@/device/controls/look';
-import { formatIn } from '@/i18n/units';
+import { formatIn, SECONDS } from '@/i18n/units';
 import { clamp } from '@/optics/geometry';
 import type { Clock } from '@/stimulus/clock';
 import { useFrameSeconds } from '@/stimulus/useFrameSeconds';
-import { SECONDS } from '@/stimulus/useUnits';
 import { Direction } from '@/ui/Direction';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';

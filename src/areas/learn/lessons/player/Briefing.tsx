@@ -2,13 +2,12 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { speaker } from '@/device/speaker';
 import { useKeys } from '@/device/controls/useKeys';
 import { useScreenReader } from '@/device/controls/useScreenReader';
+import { speaker } from '@/device/speaker';
 import { speak, speakText } from '@/i18n/speech';
-import { formatIn } from '@/i18n/units';
+import { formatIn, SECONDS } from '@/i18n/units';
 import type { Scene } from '@/stimulus/scene';
-import { SECONDS } from '@/stimulus/useUnits';
 import { Button } from '@/ui/Button';
 import { Note } from '@/ui/Note';
 import { Text } from '@/ui/Text';
