@@ -41,7 +41,8 @@ test(`${STEPS} random actions cause no crash, stuck screen, lit torch, lost reco
 
   try {
     await walker.act('open /', () => openSample(walker));
-    await wander(walker);
+    // Outside a step, Playwright searches all its earlier calls for each new one.
+    await test.step('wander', () => wander(walker));
     await expectEveryVideoListed(walker);
   } catch (error) {
     const trail = walker.trail.slice(-40).join('\n');

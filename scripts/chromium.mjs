@@ -10,8 +10,26 @@ function findChromium() {
   return found;
 }
 
+/** This list replaces Playwright's own, so it repeats those of its entries that matter here. */
+const FEATURES_OFF = [
+  // The address bar's pop-ups are web pages, which cost every new window a second of CPU time.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess'],
+  // They would go to the network.
+  ...['AimEnabled', 'HttpsUpgrades', 'HttpsFirstBalancedModeAutoEnable', 'LensOverlay', 'MediaRouter'],
+  ...['NetworkTimeServiceQuerying', 'OptimizationHints', 'PreconnectToSearch'],
+  // They would drop input or refuse full screen.
+  ...['PaintHolding', 'SuppressFullscreenFromUnfocusedView'],
+  'DestroyProfileOnBrowserClose',
+];
+
 /** Playwright's launch options for this machine's Chromium, with any further flags. */
 export const launchOptions = (...args) => ({
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic', '--disable-background-networking', ...args],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--disable-background-networking',
+    `--disable-features=${FEATURES_OFF}`,
+    ...args,
+  ],
 });
