@@ -184,9 +184,13 @@ test('an estimate follows the circle, and one that is attached shows in the play
   await button(page, 'Record').click();
   await expect(page.getByRole('timer')).not.toHaveText('0:00');
   await freezeAndTap(page, { width: 640, height: 480, iris: { cx: 320, cy: 240 } });
+  await field(page, 'Diameter').fill('180');
+  await expect(page.getByText(/^≈ 4\.[56] mm/)).toBeVisible();
+  // Attach is pressed before the search has caught up with the circle.
+  await button(page, 'Attach to recording').evaluate((attach) =>
+    addEventListener('input', () => queueMicrotask(() => attach.click())),
+  );
   await field(page, 'Diameter').fill('200');
-  await field(page, 'Diameter').blur();
-  await button(page, 'Attach to recording').click();
   await expect(button(page, 'Attached')).toBeDisabled();
 
   await drag(page, line([180, 70], [180, 330]));

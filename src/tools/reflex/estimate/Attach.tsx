@@ -11,16 +11,19 @@ import { useAttempt } from '@/ui/useAttempt';
 
 import { ASSUMED_IRIS_MM } from '../detector/estimate';
 import { outlineOf } from './circles';
-import type { Result } from './useFit';
+import type { Fit } from './useFit';
 
 /** Stores the estimate with a recording, in place of any that it had. Nothing else ever stores one. */
-export function Attach({ recordingId, result }: { recordingId: string; result: Result | null }): ReactNode {
+export function Attach({ recordingId, fit }: { recordingId: string; fit: Fit }): ReactNode {
   const { t } = useTranslation();
   const { busy, failed, run } = useAttempt();
   const [attachedMm, setAttachedMm] = useState<number | null>(null);
-  const attached = result?.mm === attachedMm;
+  const attached = fit.result?.mm === attachedMm;
 
-  async function attach({ iris, pupil, mm }: Result) {
+  async function attach() {
+    const result = fit.latestResult();
+    if (!result) return;
+    const { iris, pupil, mm } = result;
     const updated = await recordings.update(recordingId, {
       estimate: {
         id: newId(),
@@ -43,8 +46,8 @@ export function Attach({ recordingId, result }: { recordingId: string; result: R
       <Button
         glyph={attached ? Check : Paperclip}
         label={t(attached ? 'estimate.attached' : 'estimate.attach')}
-        disabled={!result || attached || busy}
-        onPress={() => result && run(() => attach(result))}
+        disabled={!fit.result || attached || busy}
+        onPress={() => run(attach)}
       />
     </>
   );

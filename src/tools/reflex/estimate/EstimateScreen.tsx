@@ -64,7 +64,7 @@ function Editor({ frozen: { frame, recorder } }: { frozen: Frozen }): ReactNode 
         caption={<Reading fit={fit} />}
         footer={
           <>
-            {recordingId && <Attach recordingId={recordingId} result={fit.result} />}
+            {recordingId && <Attach recordingId={recordingId} fit={fit} />}
             <Button kind="primary" label={t('common.done')} onPress={navigator.goBack} />
           </>
         }

@@ -5,7 +5,7 @@ import { onPicture, pupilMm, viewFor, wholeView } from './circles';
 
 type Part = 'iris' | 'pupil';
 
-export interface Result {
+interface Result {
   iris: Circle;
   pupil: Circle;
   mm: number;
@@ -26,10 +26,17 @@ export interface Fit {
   /** A gesture had hold of the chosen circle when it last moved. */
   held: boolean;
   result: Result | null;
+  /** The result for the circles where they are now, which `result` may trail by a search. */
+  latestResult(): Result | null;
   /** Moves the chosen circle. The view stays still for as long as a gesture is `holding` it. */
   move(circle: Circle, holding?: boolean): void;
   /** Drops the correction by hand. */
   propose(): void;
+}
+
+function resultOf(iris: Circle, pupil: Circle | null): Result | null {
+  const mm = pupilMm(pupil, iris);
+  return pupil && mm !== null ? { iris, pupil, mm } : null;
 }
 
 /** The two circles on a frozen frame, in its pixels, and the figure that follows from them. */
@@ -48,10 +55,7 @@ export function useFit(picture: Picture): Fit {
     () => (searched && !corrected ? detectPupil(picture, searched) : null),
     [picture, searched, corrected],
   );
-  const pupil = corrected ?? proposed;
-  const ruler = corrected ? iris : (searched ?? iris);
-  const mm = pupilMm(pupil, ruler);
-  const result = pupil && mm !== null ? { iris: ruler, pupil, mm } : null;
+  const result = corrected ? resultOf(iris, corrected) : resultOf(searched ?? iris, proposed);
   const toCorrect = useMemo(() => ({ ...iris, r: iris.r / 3 }), [iris]);
 
   function move(circle: Circle, holding = false) {
@@ -63,6 +67,7 @@ export function useFit(picture: Picture): Fit {
 
   return {
     ...{ part, choose, iris, view, held, result, move },
+    latestResult: () => (corrected || searched === placed ? result : resultOf(iris, detectPupil(picture, iris))),
     pupil: corrected ?? result?.pupil ?? (part === 'pupil' ? toCorrect : null),
     fitted: placed !== null || corrected !== null,
     byHand: corrected !== null,
