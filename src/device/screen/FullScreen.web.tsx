@@ -17,12 +17,14 @@ export function FullScreen({ onLeft }: FullScreenProps): null {
   useEffect(() => {
     if (!document.fullscreenEnabled) return;
     const listening = new AbortController();
-    // A permission prompt also ends full screen, but takes the focus with it: that is not the user leaving.
-    document.addEventListener(
-      'fullscreenchange',
-      () => !document.fullscreenElement && document.hasFocus() && left(),
-      listening,
-    );
+    // The end of the stage before this one may be told only now.
+    let entered = false;
+    function onChange() {
+      // A permission prompt also ends full screen, but takes the focus with it: that is not the user leaving.
+      if (document.fullscreenElement) entered = true;
+      else if (entered && document.hasFocus()) left();
+    }
+    document.addEventListener('fullscreenchange', onChange, listening);
     enter(listening.signal);
     return () => {
       listening.abort();
