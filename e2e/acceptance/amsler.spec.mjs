@@ -160,8 +160,20 @@ test.describe('on a phone', () => {
     await page.mouse.up();
     expect(await cellsOnPad(page)).toEqual(crossed);
 
+    // From here on every stroke seems to take so long that painting has to go on in a later frame.
+    await page.evaluate(() => {
+      const [now, { drawPath }] = [performance.now.bind(performance), window.CanvasKit.Canvas.prototype];
+      let lateMs = 0;
+      performance.now = () => now() + lateMs;
+      window.CanvasKit.Canvas.prototype.drawPath = function (...args) {
+        lateMs += 100;
+        return drawPath.apply(this, args);
+      };
+    });
     await button(page, 'Undo').click();
-    expect(await cellsOnPad(page)).toEqual(SECOND.cells);
+    await expect.poll(() => cellsOnPad(page)).toEqual(SECOND.cells);
+    for (const name of ['Clear', 'Undo']) await button(page, name).click();
+    await expect.poll(() => cellsOnPad(page)).toEqual(SECOND.cells);
     await draw(page, {
       strokes: [
         [
@@ -173,11 +185,11 @@ test.describe('on a phone', () => {
         ],
       ],
     });
-    expect(await cellsOnPad(page)).toEqual(SECOND.cells.slice(0, 2));
+    await expect.poll(() => cellsOnPad(page)).toEqual(SECOND.cells.slice(0, 2));
 
     await page.reload();
     await expect(page.getByText(/^Unsaved drawing from/)).toBeVisible();
-    expect(await cellsOnPad(page)).toEqual(SECOND.cells.slice(0, 2));
+    await expect.poll(() => cellsOnPad(page)).toEqual(SECOND.cells.slice(0, 2));
   });
 
   test('a chart keeps its cells in an export, on a tablet and in Arabic, and its label stays text', async ({

@@ -12,8 +12,8 @@ export interface Layer<T> extends Size {
   key: string;
   /** Told apart by identity. */
   items: readonly T[];
-  /** Paints some or all of the items. */
-  paint(canvas: SkCanvas, pens: Pens, items: readonly T[]): void;
+  /** Paints some or all of the items. Given an `area`, in px, whatever lies outside it may be left out. */
+  paint(canvas: SkCanvas, pens: Pens, items: readonly T[], area?: SkRect): void;
   /** In px. Nothing of the item is painted outside. */
   boundsOf(item: T): SkRect;
 }

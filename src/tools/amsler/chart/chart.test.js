@@ -6,7 +6,7 @@ import { FIELDS } from '@test/screens';
 import { cropped, holds, layOut, WHOLE, withPart } from './layout';
 import { dotsOf, linesOf } from './patterns';
 import { coloursOf, strokeShape } from './shapes';
-import { finishStroke, isRubbed, strokeOf } from './strokes';
+import { finishStroke, isRubbed, runsWithin, strokeOf } from './strokes';
 
 const look = (pattern, more) => ({ pattern, inverted: false, vertical: false, ...more });
 const point = (x, y) => ({ x, y });
@@ -111,6 +111,23 @@ describe('strokes', () => {
       }),
       SEEDED,
     );
+  });
+
+  test('within an area, the stretches that are repainted cover what the whole stroke does', () => {
+    const path = fc.array(anyPoint, { minLength: 1, maxLength: 12 });
+    fc.assert(
+      fc.property(path, anyPoint, (points, at) => {
+        const [from, to] = [-0.4, 0.4].map((by) => point(at.x + by, at.y + by));
+        const covers = (run) => isRubbed(strokeOf('missing', run), at, at);
+        expect(runsWithin(strokeOf('missing', points), from, to).some(covers)).toBe(covers(points));
+      }),
+      SEEDED,
+    );
+    const there = [point(0, 0), point(5, 0), point(9, 0), point(5, 1), point(0, 1)];
+    expect(runsWithin(strokeOf('distorted', there), point(-1, -1), point(1, 2))).toEqual([
+      there.slice(0, 2),
+      there.slice(3),
+    ]);
   });
 
   test('the two kinds differ in width, not only in colour', () => {

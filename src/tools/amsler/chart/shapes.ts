@@ -58,11 +58,12 @@ export function patternShapes(look: Look, part: Part, pixelCells?: number, colou
   ].flatMap(({ paths, width }) => (paths.length > 0 ? { path: paths.map(pathThrough).join(''), colour, width } : []));
 }
 
-export function strokeShape(look: Look, stroke: Stroke): Shape {
+/** A stroke, or only these stretches of it. */
+export function strokeShape(look: Look, stroke: Stroke, runs = [stroke.points]): Shape {
   const [first] = stroke.points;
   const isTap = stroke.points.every(({ x, y }) => Math.hypot(x - first.x, y - first.y) < TAP_CELLS / 4);
   const width = Math.max(widthCells(stroke), isTap ? TAP_CELLS : 0);
-  return { path: pathThrough(stroke.points), colour: coloursOf(look)[stroke.kind], width };
+  return { path: runs.map(pathThrough).join(''), colour: coloursOf(look)[stroke.kind], width };
 }
 
 /** From the bottom up: shading, lines, then the chart itself, which is faint where it was not shown. */

@@ -28,6 +28,25 @@ export const strokeOf = (kind: Kind, points: Point[]): Stroke => ({ kind, widthP
 
 export const widthCells = ({ widthPx }: Stroke): number => widthPx / REFERENCE_CELL_PX;
 
+/** How far a stroke's ink may lie from its points. A tap is drawn wider than its line. */
+export const reachCells = (stroke: Stroke): number => widthCells(stroke) / 2 + 0.2;
+
+/** The stretches of a stroke whose ink may fall between two corners. */
+export function runsWithin(stroke: Stroke, topLeft: Point, bottomRight: Point): Point[][] {
+  const reach = reachCells(stroke);
+  const spans = (from: Point, to: Point, axis: 'x' | 'y') =>
+    Math.max(from[axis], to[axis]) > topLeft[axis] - reach &&
+    Math.min(from[axis], to[axis]) < bottomRight[axis] + reach;
+  const runs: Point[][] = [];
+  stroke.points.forEach((end, index) => {
+    const start = stroke.points[Math.max(0, index - 1)];
+    if (!spans(start, end, 'x') || !spans(start, end, 'y')) return;
+    if (runs.at(-1)?.at(-1) !== start) runs.push([start]);
+    if (index > 0) runs.at(-1)!.push(end);
+  });
+  return runs;
+}
+
 /** The stroke to keep for a finger's path, without the points that add nothing to its shape. */
 export function finishStroke(kind: Kind, path: Point[]): Stroke {
   const round = (cells: number) => Math.round(cells * 100) / 100 + 0;

@@ -6,7 +6,7 @@ import { type Layer, LayerPainting } from '@/device/drawing/LayerPainting';
 import type { Layout } from '../chart/layout';
 import { keyOf, paintShapes, placeOf } from '../chart/paint';
 import { strokeShape } from '../chart/shapes';
-import { type Stroke, widthCells } from '../chart/strokes';
+import { reachCells, runsWithin, type Stroke, widthCells } from '../chart/strokes';
 import type { Look } from '../preset';
 
 interface Props {
@@ -17,9 +17,6 @@ interface Props {
   live?: boolean;
 }
 
-/** Room for a tap, which is drawn wider than its line. */
-const SLACK_CELLS = 0.2;
-
 const joined = (steps: readonly Stroke[]): Stroke[] =>
   steps.slice(0, 1).map((first) => ({ ...first, points: [first.points[0], ...steps.map(({ points }) => points[1])] }));
 
@@ -27,21 +24,27 @@ const joined = (steps: readonly Stroke[]): Stroke[] =>
 export function Marks({ look, layout, strokes, live }: Props): ReactNode {
   const { scale } = useWindowDimensions();
   const place = placeOf(layout, scale);
+  const inCells = (x: number, y: number) => ({
+    x: (x - place.dot.x) / place.cellPx,
+    y: (y - place.dot.y) / place.cellPx,
+  });
   const layer: Layer<Stroke> = {
     key: keyOf(look, layout, scale),
     widthPx: layout.widthPx,
     heightPx: layout.heightPx,
     items: strokes,
-    paint(canvas, pens, items) {
+    paint(canvas, pens, items, area) {
+      const corners = area && [inCells(area.x, area.y), inCells(area.x + area.width, area.y + area.height)];
       for (const stroke of live ? joined(items) : items) {
-        const shape = strokeShape(look, stroke);
+        const shape = strokeShape(look, stroke, corners && runsWithin(stroke, corners[0], corners[1]));
+        if (!shape.path) continue;
         // A short step is no tap. Shading always goes under the lines, so the order of strokes does not matter.
         const width = live ? widthCells(stroke) : shape.width;
         paintShapes(canvas, pens, [{ ...shape, width }], place, stroke.kind === 'missing');
       }
     },
     boundsOf(stroke) {
-      const reach = widthCells(stroke) / 2 + SLACK_CELLS;
+      const reach = reachCells(stroke);
       const span = (axis: 'x' | 'y') => {
         const values = stroke.points.map((point) => point[axis]);
         const [min, max] = [Math.min(...values) - reach, Math.max(...values) + reach];
