@@ -1,6 +1,14 @@
+const transform = (platform) => {
+  const babel = ['<rootDir>/test/support/transform.js', { platform }];
+  // The first is the preset's own pattern. The measurements that the browser tests share are ES modules.
+  return { '\\.[jt]sx?$': babel, '\\.mjs$': babel };
+};
+
 const shared = {
-  // The measurements that the browser tests share are ES modules.
-  transform: { '\\.mjs$': 'babel-jest' },
+  // Projects with one id share their compiled files.
+  id: 'eyekit',
+  // Inside Jest's sandbox a global takes many times as long to look up as a variable.
+  sandboxInjectedGlobals: ['Array', 'Boolean', 'Error', 'Math', 'Number', 'Object', 'Reflect', 'String'],
   roots: ['<rootDir>/src', '<rootDir>/test'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/support/$1' },
 };
@@ -9,6 +17,7 @@ const shared = {
 const phone = (platform) => ({
   ...shared,
   displayName: platform,
+  transform: transform(platform),
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.phone.test.js'],
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
@@ -27,12 +36,14 @@ const phone = (platform) => ({
 
 module.exports = {
   maxWorkers: '100%',
+  // Each phone test file leaves a CanvasKit behind.
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 120_000,
   projects: [
     {
       ...shared,
       displayName: 'logic',
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      transform: transform('ios'),
       testMatch: ['**/*.test.js', '!**/*.phone.test.js'],
     },
     phone('ios'),

@@ -85,7 +85,7 @@ function writeManifest() {
   );
 }
 
-await expo(`export --platform web --output-dir dist ${process.argv.slice(2).join(' ')}`);
+if (!(await expo(`export --platform web --output-dir dist ${process.argv.slice(2).join(' ')}`))) process.exit();
 rmSync('dist/metadata.json');
 makeChunksRelative();
 writePages();

@@ -1,12 +1,13 @@
-// Every check. The static checks and the bundles each leave a core idle, so they run side by side.
+// Every check. The browser tests run in real time, so they come last and have the machine to themselves.
 import { expo, run } from './run.mjs';
 
-async function bundle() {
-  await run('node scripts/build-web.mjs');
-  await expo('export --platform ios --platform android --no-bytecode --no-minify --output-dir .cache/phone-bundles');
-}
+const PHONE_BUNDLES =
+  'export --platform ios --platform android --no-bytecode --no-minify --output-dir .cache/phone-bundles';
 
-await Promise.all([run('npm run -s types && npm run -s lint && npx knip'), bundle()]);
-// Rendering makes much short-lived garbage, which a larger young generation collects for less.
-await run('npx jest', { NODE_OPTIONS: '--max-semi-space-size=128' });
-await run('npx playwright test');
+const passed = await Promise.all([
+  run('npm run -s types && npm run -s lint && npx knip'),
+  run('node scripts/build-web.mjs').then((built) => built && expo(PHONE_BUNDLES)),
+  // Rendering makes much short-lived garbage, which a larger young generation collects for less.
+  run('npx jest --maxWorkers=50%', { NODE_OPTIONS: '--max-semi-space-size=128' }),
+]);
+if (passed.every(Boolean)) await run('npx playwright test');

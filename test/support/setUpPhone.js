@@ -1,3 +1,6 @@
+// React times every component by this clock, and the preset's stand-in would keep a record of each call.
+performance.now = Date.now;
+
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   getUIRuntimeHolder: () => ({}),
