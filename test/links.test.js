@@ -70,7 +70,7 @@ test('only a calibrated screen writes degrees', () => {
 });
 
 test('a bad value gives way to the default and is named; values typed by hand are read', () => {
-  expect(drumFrom('speedPxS=99999&stripeWidthMm=1&pattern=Sine&colorA=#f00&distanceCm=57,5')).toMatchObject({
+  expect(drumFrom('speedPxS=99999&stripeWidthMm=1&pattern=Sine&COLORA=#f00&distancecm=57,5')).toMatchObject({
     preset: { speedDegS: 15, stripeWidthMm: 20, pattern: 'sine', colorA: '#FF0000', distanceCm: 57.5 },
     refused: ['stripeWidthMm', 'speedPxS'],
   });

@@ -44,17 +44,22 @@ export function presetToLink<P extends Preset>(rules: PresetRules<P>, preset: P,
   return Object.fromEntries(shared.map(([name]) => [name, text(preset[name]).replace('#', '')]));
 }
 
+/** The setting that a link's parameter means, however its name is capitalised. */
+export const settingNamed = <P>({ specs }: PresetRules<P>, parameter: string): string | undefined =>
+  Object.keys(specs).find((name) => name.toLowerCase() === parameter.trim().toLowerCase());
+
 /** Null when the link names no setting. A bad value gives way to the default, and its setting is in `refused`. */
 export function presetFromLink<P>(
   rules: PresetRules<P>,
   params: LinkParams,
   field: Field,
 ): { preset: P; refused: (keyof P)[] } | null {
-  const named = entriesOf(rules.specs).filter(([name]) => name in params);
+  const texts = new Map(Object.entries(params).map(([name, text]) => [settingNamed(rules, name), String(text)]));
+  const named = entriesOf(rules.specs).filter(([name]) => texts.has(name));
   if (named.length === 0) return null;
 
   const values = named.map(
-    ([name, spec]) => [name, v.safeParse(spec.schema, spec.fromText(String(params[name])))] as const,
+    ([name, spec]) => [name, v.safeParse(spec.schema, spec.fromText(texts.get(name)!))] as const,
   );
   const without = (names: (keyof P)[]) =>
     Object.fromEntries(

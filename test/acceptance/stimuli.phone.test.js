@@ -4,7 +4,7 @@ import { isKeptAwake } from 'expo-keep-awake';
 import { device } from 'expo-localization';
 import { engine } from 'expo-speech';
 import i18next from 'i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import ar from '@/i18n/locales/ar.json';
 import de from '@/i18n/locales/de.json';
@@ -127,6 +127,9 @@ test('check 6, nine gaze: nine positions in order within 18 s, each with a spoke
     [16_000, 'Look up and left'],
     [18_000, 'Finished'],
   ]);
+  // VoiceOver has to be told of each, while TalkBack follows a live region.
+  const announced = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  expect(announced.includes('Look up and left')).toBe(Platform.OS === 'ios');
 });
 
 describe('languages', () => {

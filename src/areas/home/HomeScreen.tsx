@@ -96,7 +96,7 @@ export function HomeScreen(): ReactNode {
         <CalibrationBanner />
         <Entries entries={TOOLS} />
         <Entries entries={AREAS} />
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" style={styles.footer}>
           {t('home.footer')}
         </Text>
       </Column>
@@ -125,10 +125,12 @@ const useStyles = themedStyles((colours) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    marginBottom: 14,
+    // The next list's rule covers the last row's.
+    marginBottom: -1,
     borderTopWidth: 1,
     borderColor: colours.ink,
   },
+  footer: { marginTop: 14 },
   whole: { width: '100%' },
   half: { width: '48%', justifyContent: 'flex-end' },
 }));

@@ -7,7 +7,7 @@ import { useParams } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 import { ShareLink } from '@/ui/ShareLink';
 
-import { presetFromLink, type PresetRules, presetToLink } from '../presets';
+import { presetFromLink, type PresetRules, presetToLink, settingNamed } from '../presets';
 import type { Preset } from '../specs';
 
 const MAX_NAMES_CHARS = 80;
@@ -24,7 +24,7 @@ export function LinkFaults<P extends Preset>({ rules, field }: Props<P>): ReactN
   const refused = presetFromLink(rules, params, field)?.refused ?? [];
   const bad = refused.map((name) => `${t(rules.specs[name].label)} (${String(name)})`).join(', ');
   const unknown = Object.keys(params)
-    .filter((name) => !Object.hasOwn(rules.specs, name))
+    .filter((name) => !settingNamed(rules, name))
     .join(', ');
   return (
     <>

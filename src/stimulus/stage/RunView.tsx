@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKeys } from '@/device/controls/useKeys';
 import { useOnBackground } from '@/device/useOnBackground';
 import type { Size } from '@/optics/geometry';
+import { LiveRegion } from '@/ui/LiveRegion';
 import { Text } from '@/ui/Text';
 import { RADIUS_PX, themedStyles } from '@/ui/theme';
 
@@ -57,13 +58,13 @@ export function RunView({ run, size, onExit }: Props): ReactNode {
           </Text>
         </View>
       ) : (
-        <View aria-live="polite" style={styles.cueBand}>
+        <LiveRegion text={words} style={styles.cueBand}>
           {words ? (
             <Text centred style={styles.cue}>
               {words}
             </Text>
           ) : null}
-        </View>
+        </LiveRegion>
       )}
       <StageSurface
         label={t(tapSteps ? 'stage.tapToStep' : paused ? 'stage.tapToResume' : 'stage.tapToPause')}

@@ -13,6 +13,7 @@ import { Button, IconButton } from '@/ui/Button';
 import { GuideButton } from '@/ui/GuideButton';
 import { useNavigator } from '@/ui/navigation';
 import { Column, Footer, Header, Screen } from '@/ui/Screen';
+import { LiveRegion } from '@/ui/LiveRegion';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 import { useLayout, useMeasured } from '@/ui/useLayout';
@@ -88,13 +89,13 @@ export function AmslerScreen(): ReactNode {
           <Column>
             <LinkFaults rules={amslerRules} field={field} />
             <ChartStatus {...{ layout, field }} pattern={preset.pattern} brief={drawing && news.length > 0} />
-            <View aria-live="polite">
+            <LiveRegion text={news.join(' ')}>
               {news.map((sentence) => (
                 <Text key={sentence} variant="caption" tone="accent">
                   {sentence}
                 </Text>
               ))}
-            </View>
+            </LiveRegion>
             {savedEye && <LockOffer />}
             <EyeChoice form={form} />
             {!drawing && <ChartControls form={form} />}

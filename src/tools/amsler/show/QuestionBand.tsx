@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { Field } from '@/optics/geometry';
+import { LiveRegion } from '@/ui/LiveRegion';
 import { Text } from '@/ui/Text';
 import { RADIUS_PX, themedStyles } from '@/ui/theme';
 
@@ -28,13 +28,13 @@ export function QuestionBand({
       ? { start: insetXPx, width: besidePx }
       : { start: insetXPx, end: insetXPx };
   return (
-    <View aria-live="polite" style={[styles.band, place, { bottom: insetYPx }]}>
+    <LiveRegion text={text} style={[styles.band, place, { bottom: insetYPx }]}>
       {text ? (
         <Text centred tone="muted" style={styles.words}>
           {text}
         </Text>
       ) : null}
-    </View>
+    </LiveRegion>
   );
 }
 

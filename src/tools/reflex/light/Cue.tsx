@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Phrase } from '@/i18n/language';
+import { LiveRegion } from '@/ui/LiveRegion';
 import { Text } from '@/ui/Text';
 import { MARGIN_PX, RADIUS_PX, themedStyles } from '@/ui/theme';
 
@@ -10,14 +10,15 @@ import { MARGIN_PX, RADIUS_PX, themedStyles } from '@/ui/theme';
 export function Cue({ cue }: { cue: Phrase | null }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const words = cue && t(cue.key, { count: cue.count });
   return (
-    <View aria-live="polite" style={styles.band}>
+    <LiveRegion text={words} style={styles.band}>
       {cue && (
         <Text variant="title" centred style={[styles.cue, cue.key === 'stage.countdown' && styles.count]}>
-          {t(cue.key, { count: cue.count })}
+          {words}
         </Text>
       )}
-    </View>
+    </LiveRegion>
   );
 }
 
