@@ -13,11 +13,18 @@ const STEPS_FOR_EVERY_ROUTE = 2000;
 
 test.use({ ...WITH_CAMERA, viewport: { width: 360, height: 780 } });
 
+/** Resolves to the share of the errands that were tried which got to their end. */
 async function wander(walker) {
-  for (let round = 0; walker.trail.length < STEPS; round++) {
-    await runErrand(walker, round < ERRANDS.length ? ERRANDS[round] : walker.pick(ERRANDS));
-    for (let left = 4 + walker.random() * 30; left > 0 && walker.trail.length < STEPS; left--) await doAnything(walker);
+  const finished = new Map(ERRANDS.map((errand) => [errand, 0]));
+  let round = 0;
+  for (; walker.trail.length < STEPS; round++) {
+    // Each in turn, and after that mostly those that have seldom got to their end.
+    const errand = ERRANDS[round] ?? walker.pick(ERRANDS, (each) => 4 ** -finished.get(each));
+    if (await runErrand(walker, errand, round < ERRANDS.length || walker.random() < 0.7))
+      finished.set(errand, finished.get(errand) + 1);
+    for (let left = 4 + walker.random() * 20; left > 0 && walker.trail.length < STEPS; left--) await doAnything(walker);
   }
+  return [...finished.values()].reduce((sum, count) => sum + count) / round;
 }
 
 /** A video that a reload or a full disk left without its row gets one when Recordings opens. */
@@ -42,7 +49,8 @@ test(`${STEPS} random actions cause no crash, stuck screen, lit torch, lost reco
   try {
     await walker.act('open /', () => openSample(walker));
     // Outside a step, Playwright searches all its earlier calls for each new one.
-    await test.step('wander', () => wander(walker));
+    const finishedShare = await test.step('wander', () => wander(walker));
+    expect(finishedShare, 'The errands still lead somewhere').toBeGreaterThanOrEqual(0.4);
     await expectEveryVideoListed(walker);
   } catch (error) {
     const trail = walker.trail.slice(-40).join('\n');

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { stored } from '../app.mjs';
 import { openWithSample } from '../screens.mjs';
-import { eraseWordFor, fillStorage, press, recognise, scribble, tap, travel, type, wait } from './actions.mjs';
+import { eraseWordFor, fillStorage, grant, press, recognise, scribble, tap, travel, type, wait } from './actions.mjs';
 import { PATIENCE_MS } from './walker.mjs';
 import { named } from './words.mjs';
 
@@ -78,7 +78,16 @@ export const ERRANDS = [
   ['gauge.name', 'common.guide'],
   ['reflex.name', 'estimate.name', scribble],
   ['amsler.name', 'amsler.show'],
-  ['amsler.name', 'amsler.draw.action', scribble, scribble, 'common.save', label, 'common.save'],
+  [
+    'amsler.name',
+    'amsler.draw.action',
+    scribble,
+    optional('amsler.draw.withButtons'),
+    'amsler.draw.markCell',
+    'common.save',
+    label,
+    'common.save',
+  ],
   [...RECORDINGS, 'recordings.videos', item],
   [...RECORDINGS, 'amsler.shelf.title', item],
   [...RECORDINGS, 'amsler.shelf.title', 'recordings.compare', nthBox(0), nthBox(1), 'recordings.compare'],
@@ -113,10 +122,14 @@ async function restock(walker) {
   );
 }
 
-export async function runErrand(walker, steps) {
+/** Resolves to whether it got to the end. With `smooth`, neither the camera nor the storage stands in its way. */
+export async function runErrand(walker, steps, smooth) {
   await goHome(walker);
   await restock(walker);
+  if (smooth && walker.device.full) await fillStorage(walker, false);
+  if (smooth && !walker.device.camera) await grant(walker, ['camera', 'microphone']);
   for (const step of steps) {
-    if ((await (typeof step === 'string' ? keyed(step) : step)(walker)) === false) return;
+    if ((await (typeof step === 'string' ? keyed(step) : step)(walker)) === false) return false;
   }
+  return true;
 }

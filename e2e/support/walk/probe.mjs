@@ -5,7 +5,9 @@ export function installProbe({ confirmations, lockedRoutes }) {
 
   const CONTROLS = 'button, input, textarea, a[href], [role=button], [role=radio], [role=switch], [role=checkbox]';
   const all = (selector, within = document) => [...within.querySelectorAll(selector)];
-  const nameOf = (element) => element.ariaLabel ?? element.textContent;
+  // A row's caption describes it, and is no part of its name.
+  const nameOf = ({ ariaLabel, textContent, ariaDescribedByElements: captions }) =>
+    ariaLabel ?? textContent.replace(captions?.[0]?.textContent ?? '', '');
   const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
 
   const isFull = () => 'ballast' in localStorage;

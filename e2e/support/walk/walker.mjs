@@ -33,7 +33,7 @@ export async function createWalker(page, seed) {
     session: await page.context().newCDPSession(page),
     authenticator: await addAuthenticator(page),
     /** What the walk has done to the device. */
-    device: { full: false, recognises: true },
+    device: { full: false, recognises: true, camera: true },
     /** The latest look at the page. */
     view: null,
     trail: [],
