@@ -1,8 +1,9 @@
 import { appendFileSync, cpSync, readdirSync, statSync } from 'node:fs';
 
+import { LINKS } from '../scripts/links.mjs';
 import { serve } from '../scripts/serve.mjs';
 import { button, drag, expect, field, line, open, radio, stored, test as base } from './support/app.mjs';
-import { catalogue, LANGUAGES, LINKS } from './support/catalogues.mjs';
+import { catalogue, LANGUAGES } from './support/catalogues.mjs';
 import { watchPolicy } from './support/policy.mjs';
 import { WITH_CAMERA } from './support/screens.mjs';
 

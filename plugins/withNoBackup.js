@@ -17,7 +17,7 @@ function withNoAndroidTransfer(config) {
   });
 }
 
-/** The flag belongs to the folder and is lost with it, so it is set at every launch. The name is src/device/files.ts's. */
+/** The flag belongs to the folder and is lost with it, so it is set at every launch. src/device/files/files.ts names it. */
 const EXCLUDE_FOLDER = `    do {
       var folder = URL.documentsDirectory.appendingPathComponent("private", isDirectory: true)
       try FileManager.default.createDirectory(at: folder, withIntermediateDirectories: true)

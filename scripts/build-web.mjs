@@ -1,9 +1,10 @@
 // Writes the static site to dist/. It works at any path on any static host, and offline after one visit.
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import { generateSW } from 'workbox-build';
 
+import { LINKS } from './links.mjs';
 import { expo } from './run.mjs';
 
 const SCRIPTS = 'dist/_expo/static/js/web';
@@ -60,11 +61,8 @@ function pageFor(route, exported) {
 
 /** A page for each link, so that a host needs no rewrite rule. */
 function writePages() {
-  const entries = ['src/tools', 'src/areas'].flatMap((folder) =>
-    readdirSync(folder).filter((name) => existsSync(`${folder}/${name}/entry.tsx`)),
-  );
   const exported = read('dist/index.html');
-  for (const route of ['', ...entries, 'calibration', 'settings']) {
+  for (const route of ['', ...LINKS]) {
     mkdirSync(`dist/${route}`, { recursive: true });
     writeFileSync(`dist/${route}/index.html`, pageFor(route, exported));
   }
@@ -98,13 +96,7 @@ await generateSW({
   ignoreURLParametersMatching: [/./],
   navigateFallback: 'index.html',
   // Only the app's own links: other pages may share its folder.
-  navigateFallbackAllowlist: [
-    new RegExp(
-      `/(${readdirSync('dist')
-        .filter((name) => existsSync(`dist/${name}/index.html`))
-        .join('|')})(\\?|$)`,
-    ),
-  ],
+  navigateFallbackAllowlist: [new RegExp(`/(${LINKS.join('|')})(\\?|$)`)],
   inlineWorkboxRuntime: true,
   sourcemap: false,
   cleanupOutdatedCaches: true,

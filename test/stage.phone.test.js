@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { clipboard } from 'expo-clipboard';
 import { isKeptAwake } from 'expo-keep-awake';
 import { engine } from 'expo-speech';
 import fc from 'fast-check';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { completePreset } from '@/stimulus/presets';
 import { unitsFor } from '@/stimulus/useUnits';
@@ -300,4 +300,39 @@ describe('calibration and storage', () => {
     expect(screen.getByRole('button', { name: 'Optokinetic' })).toBeOnTheScreen();
     [quiet, broken].forEach((spy) => spy.mockRestore());
   });
+});
+
+test('on iOS the route in front sets the status bar: hidden on a stage, and light over a dark tool', async () => {
+  const route = () => screen.container.queryAll((node) => node.type === 'RNSScreen').at(-1).props;
+  const onIos = (value) => (Platform.OS === 'ios' ? value : undefined);
+  await launch({ settings: CALIBRATED, link: 'gaze' });
+  expect(route().statusBarStyle).toBe(onIos('dark'));
+  await press('Start');
+  expect(route().statusBarHidden).toBe(onIos(true));
+  await restart({ link: 'reflex' });
+  expect(route().statusBarStyle).toBe(onIos('light'));
+});
+
+test('Reset also drops a colour that is still being typed', async () => {
+  await launch({ settings: CALIBRATED, link: 'optokinetic' });
+  await press('More options');
+  const code = () => screen.getByLabelText('First colour, hex code');
+  await fireEvent.changeText(code(), '#123456');
+  await press('Reset to defaults');
+  await fireEvent(code(), 'blur');
+  expect(code()).toHaveDisplayValue('#000000');
+});
+
+test('stripes are held back on a display that has slowed to 20 frames a second', async () => {
+  await launch({ settings: CALIBRATED, link: 'optokinetic?stripeWidthMm=5&speedDegS=10' });
+  const pairs = () => screen.getByLabelText(/^Pairs\/s/).props['aria-label'];
+  expect(pairs()).toMatch(/, 7\.1/);
+  const frames = jest
+    .spyOn(globalThis, 'requestAnimationFrame')
+    .mockImplementation((callback) => setTimeout(() => callback(performance.now()), 50));
+  await wait(7000);
+  expect(pairs()).toMatch(/, 5\b/);
+  frames.mockRestore();
+  await wait(7000);
+  expect(pairs()).toMatch(/, 7\.1/);
 });

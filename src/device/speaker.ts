@@ -1,18 +1,23 @@
 import * as Speech from 'expo-speech';
 
+import { withRegion } from './locale';
+
 export type Voice = Speech.Voice & { localService?: boolean };
 
 /** A browser with no voices never answers. */
 const LIST_TIMEOUT_MS = 1500;
 
-const languageOf = (voice: Voice) => voice.language.toLowerCase().split(/[-_]/)[0];
+const tagOf = (voice: Voice) => voice.language.toLowerCase().replaceAll('_', '-');
+const languageOf = (voice: Voice) => tagOf(voice).split('-')[0];
 
 /** A network voice would send the cue to a server. Browsers flag them; Google's engine names them. */
 const isOnDevice = (voice: Voice) => voice.localService !== false && !/-network$/i.test(voice.identifier);
 
+const LAST_RESORT = 2;
+
 /** Lower is better. Apple lists novelty and robotic voices beside its natural ones, and Cantonese beside Mandarin. */
 function rank(voice: Voice): number {
-  if (/speech\.synthesis\.voice|eloquence/.test(voice.identifier) || /^zh[-_]HK/i.test(voice.language)) return 2;
+  if (/speech\.synthesis\.voice|eloquence/.test(voice.identifier) || tagOf(voice) === 'zh-hk') return LAST_RESORT;
   return /-local$/i.test(voice.identifier) || voice.quality === 'Enhanced' ? 0 : 1;
 }
 
@@ -28,7 +33,12 @@ export const speaker = {
     await Promise.race([listed, new Promise((resolve) => setTimeout(resolve, LIST_TIMEOUT_MS))]);
   },
 
-  voiceFor: (language: string): Voice | undefined => voices.find((voice) => languageOf(voice) === language),
+  /** The device's own region comes first: that voice has the user's accent, and is the likeliest to be installed. */
+  voiceFor(language: string): Voice | undefined {
+    const spoken = voices.filter((voice) => languageOf(voice) === language);
+    const tag = withRegion(language).toLowerCase();
+    return spoken.find((voice) => tagOf(voice) === tag && rank(voice) < LAST_RESORT) ?? spoken[0];
+  },
 
   /** Cuts off whatever is being said, since utterances would otherwise queue and fall behind. */
   say(text: string, voice: Voice): void {

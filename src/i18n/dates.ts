@@ -2,8 +2,10 @@ import i18next from 'i18next';
 
 import { withRegion } from '@/device/locale';
 
-/** The region orders day and month. For Arabic it would also change the digits, and in places the calendar. */
-const localeOf = (language: string) => (language === 'ar' ? language : withRegion(language));
+import { withLatinDigits } from './numbers';
+
+/** The region orders day and month. For Arabic it would in places also change the calendar. */
+const localeOf = (language: string) => (language === 'ar' ? withLatinDigits(language) : withRegion(language));
 
 /** Formats stored dates in the current language. Making a format is slow, so each is kept. */
 function formatter(options: Intl.DateTimeFormatOptions): (isoDate: string) => string {

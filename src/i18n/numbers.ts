@@ -1,5 +1,8 @@
 import i18next from 'i18next';
 
+/** The catalogues write 0 to 9, and systems differ in the digits that they give Arabic. */
+export const withLatinDigits = (language: string): string => (language === 'ar' ? 'ar-u-nu-latn' : language);
+
 const formats = new Map<string, Intl.NumberFormat>();
 
 /** A number in the current language, with at most `decimals` decimals and at least `minDecimals`. */
@@ -8,7 +11,7 @@ export function formatNumber(value: number, decimals = 0, minDecimals = 0): stri
   if (!formats.has(key)) {
     // No grouping: a number is shown as it would be typed.
     const options = { maximumFractionDigits: decimals, minimumFractionDigits: minDecimals, useGrouping: false };
-    formats.set(key, new Intl.NumberFormat(i18next.language, options));
+    formats.set(key, new Intl.NumberFormat(withLatinDigits(i18next.language), options));
   }
   return formats.get(key)!.format(value);
 }

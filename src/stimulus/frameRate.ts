@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { create } from 'zustand';
 
 /** Nothing is limited by a display of 60 Hz or more, so faster ones count as 60. */
@@ -16,21 +17,28 @@ const useRate = create(() => RATES_HZ[0]);
 let watchers = 0;
 let stopSampling = () => {};
 
-function startSampling(): () => void {
-  let times: number[] = [];
-  let frame = requestAnimationFrame(sample);
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  function sample(ms: number) {
-    if (times.push(ms) <= SAMPLE_FRAMES) {
-      frame = requestAnimationFrame(sample);
-      return;
-    }
-    useRate.setState(frameRateOf(times.slice(1).map((time, i) => time - times[i])), true);
-    times = [];
-    timer = setTimeout(() => (frame = requestAnimationFrame(sample)), SAMPLE_EVERY_MS);
+/** Runs where stimuli move. A phone's JavaScript thread would tell only how busy it is. */
+function timeFrames(report: (timesMs: number[]) => void): void {
+  'worklet';
+  const timesMs: number[] = [];
+  function next(ms: number) {
+    if (timesMs.push(ms) <= SAMPLE_FRAMES) requestAnimationFrame(next);
+    else scheduleOnRN(report, timesMs);
   }
+  requestAnimationFrame(next);
+}
+
+function startSampling(): () => void {
+  let stopped = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function report(timesMs: number[]) {
+    if (stopped) return;
+    useRate.setState(frameRateOf(timesMs.slice(1).map((ms, i) => ms - timesMs[i])), true);
+    timer = setTimeout(() => scheduleOnUI(timeFrames, report), SAMPLE_EVERY_MS);
+  }
+  scheduleOnUI(timeFrames, report);
   return () => {
-    cancelAnimationFrame(frame);
+    stopped = true;
     clearTimeout(timer);
   };
 }

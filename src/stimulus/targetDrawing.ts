@@ -4,7 +4,7 @@ import { contrast } from '@/optics/colour';
 
 import type { TargetLook } from './targetSpecs';
 
-interface Kit {
+interface Palette {
   canvas: SkCanvas;
   pens: Pens;
   colour: string;
@@ -19,43 +19,43 @@ const around = (count: number, radius: number, from = 0) =>
     return [radius * Math.sin(angle), -radius * Math.cos(angle)];
   });
 
-function paintFace({ canvas, pens, ink, path }: Kit, size: number) {
+function paintFace({ canvas, pens, ink, path }: Palette, size: number) {
   canvas.scale(size, size);
   for (const x of [-34, 34]) canvas.drawCircle(x, -22, 12, pens.fill(ink));
   canvas.drawPath(path('M-48 22Q0 78 48 22'), pens.stroke(ink, 11));
 }
 
 /** Each fills a circle of radius 100 round the origin, and never leaves it. */
-const SHAPES: Record<TargetLook['shape'], (kit: Kit) => void> = {
+const SHAPES: Record<TargetLook['shape'], (palette: Palette) => void> = {
   dot: ({ canvas, pens, colour }) => canvas.drawCircle(0, 0, 100, pens.fill(colour)),
 
-  face(kit) {
-    SHAPES.dot(kit);
-    paintFace(kit, 1);
+  face(palette) {
+    SHAPES.dot(palette);
+    paintFace(palette, 1);
   },
 
-  star(kit) {
+  star(palette) {
     const valleys = around(5, 48, 0.5);
-    const outline = kit.path(
+    const outline = palette.path(
       `M${around(5, 91)
         .flatMap((tip, i) => [...tip, ...valleys[i]])
         .join(' ')}Z`,
     );
-    kit.canvas.drawPath(outline, kit.pens.fill(kit.colour));
-    kit.canvas.drawPath(outline, kit.pens.stroke(kit.colour, 18));
-    paintFace(kit, 0.48);
+    palette.canvas.drawPath(outline, palette.pens.fill(palette.colour));
+    palette.canvas.drawPath(outline, palette.pens.stroke(palette.colour, 18));
+    paintFace(palette, 0.48);
   },
 
-  flower(kit) {
-    const { canvas, pens, colour, ink } = kit;
+  flower(palette) {
+    const { canvas, pens, colour, ink } = palette;
     for (const [x, y] of around(6, 64)) canvas.drawCircle(x, y, 36, pens.fill(colour));
     canvas.drawCircle(0, 0, 48, pens.fill(ink));
-    paintFace({ ...kit, ink: colour }, 0.46);
+    paintFace({ ...palette, ink: colour }, 0.46);
   },
 
-  ladybird(kit) {
-    const { canvas, pens, colour, ink, path } = kit;
-    SHAPES.dot(kit);
+  ladybird(palette) {
+    const { canvas, pens, colour, ink, path } = palette;
+    SHAPES.dot(palette);
     canvas.drawPath(path('M-80-44A91 91 0 0 1 80-44Q0-22-80-44Z'), pens.fill(ink));
     canvas.drawLine(0, -36, 0, 92, pens.stroke(ink, 6));
     for (const side of [-1, 1]) {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { pressOnSpace } from '@/device/controls/look';
+import { pressOnSpace } from '@/device/controls/access';
 
 import { Direction } from './Direction';
 import { type Glyph, Icon } from './Icon';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { pressOnSpace } from '@/device/controls/look';
+import { pressOnSpace } from '@/device/controls/access';
 import { contrast, parseColour } from '@/optics/colour';
 
 import { Text } from './Text';
@@ -32,27 +32,29 @@ export function ColourControl({ label, value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { textScale } = useLayout();
-  const [typed, setTyped] = useState<string | null>(null);
+  const [typing, setTyping] = useState<{ text: string; applied: string } | null>(null);
+  // Reset may change the colour while the field still has the focus.
+  const typed = typing?.applied === value ? typing.text : null;
   const [refused, setRefused] = useState(false);
   const error = refused ? t('colour.invalid') : null;
 
   function pick(colour: string) {
-    setTyped(null);
+    setTyping(null);
     setRefused(false);
     onChange(colour);
   }
 
   function finish() {
-    if (typed === null) return;
+    if (typed === null) return setTyping(null);
     const colour = parseColour(typed);
     pick(colour ?? value);
     setRefused(!colour);
   }
 
   function type(text: string) {
-    setTyped(text);
     // Three digits may be the start of six, so they count only once the typing ends.
     const colour = text.length >= 6 && parseColour(text);
+    setTyping({ text, applied: colour || value });
     if (colour) onChange(colour);
   }
 

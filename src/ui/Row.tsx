@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useId } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 
-import { captionedProps } from '@/device/controls/look';
+import { captionedProps } from '@/device/controls/access';
 
 import { Direction } from './Direction';
 import { Icon } from './Icon';

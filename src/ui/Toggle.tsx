@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { pressOnSpace } from '@/device/controls/look';
+import { pressOnSpace } from '@/device/controls/access';
 
 import { Row } from './Row';
 import { themedStyles } from './theme';

@@ -18,6 +18,7 @@ const camera = {
       /** The mounted view and its props. */
       view: null,
       props: null,
+      closedAtMs: null,
       still: { width: 1200, height: 1600, content: 'still' },
       /** 'mount' fails to open; 'hang' never begins a recording. */
       fault: null,
@@ -56,6 +57,8 @@ class CameraView extends Component {
   componentDidMount() {
     camera.view = this;
     this.componentDidUpdate();
+    // Android may bind a new view a frame before it drops the old one, which then unbinds both.
+    if (Platform.OS === 'android' && camera.closedAtMs === performance.now()) return;
     this.opening = setTimeout(() => {
       if (camera.fault === 'mount') return this.props.onMountError?.({ message: 'Camera could not be started' });
       this.ready = true;
@@ -71,6 +74,7 @@ class CameraView extends Component {
 
   componentWillUnmount() {
     clearTimeout(this.opening);
+    camera.closedAtMs = performance.now();
     setTorch(false);
     this.finish({ reject: Platform.OS === 'ios' });
     if (camera.view === this) camera.view = camera.props = null;

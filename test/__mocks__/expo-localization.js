@@ -3,4 +3,6 @@ const device = { languages: ['en'] };
 
 beforeEach(() => void (device.languages = ['en']));
 
-module.exports = { device, getLocales: () => device.languages.map((languageCode) => ({ languageCode })) };
+const localeOf = ([languageCode, regionCode]) => ({ languageCode, regionCode });
+
+module.exports = { device, getLocales: () => device.languages.map((tag) => localeOf(tag.split('-'))) };

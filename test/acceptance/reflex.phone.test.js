@@ -334,7 +334,7 @@ describe('estimate', () => {
   test("a recording keeps the light's phases, and an estimate only once it is attached", async () => {
     await open(BLINKS);
     await press('Record');
-    await pass(1500);
+    await pass(1500, 100);
     expect(screen.getByRole('button', { name: 'Estimate' })).toBeDisabled();
     expect(screen.getByText(/Stop recording to use Estimate/)).toBeOnTheScreen();
     await press('Run');

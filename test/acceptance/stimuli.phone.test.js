@@ -163,6 +163,15 @@ describe('languages', () => {
     expect(engine.spoken.map(({ text, voice }) => [text, voice])).toEqual(spoken);
   });
 
+  test("a cue takes the voice of the device's region", async () => {
+    device.languages = ['en-GB'];
+    engine.voices = ['en-IN', 'en-GB', 'en-US'].map((language) => ({ identifier: language, language }));
+    await launch({ settings: CALIBRATED, link: 'gaze' });
+    await press('Start');
+    await wait(100);
+    expect(engine.spoken.map(({ voice }) => voice)).toEqual(['en-GB']);
+  });
+
   test('plurals follow the language on an engine that has no rules for them', async () => {
     await launch({ settings: { ...ACCEPTED, language: 'ru' } });
     const steps = [21, 3, 5].map((count) => i18next.t('lessons.steps', { count }));

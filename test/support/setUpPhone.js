@@ -10,6 +10,10 @@ jest.mock('react-native-reanimated', () =>
   require('./worklets').withWorkletCheck(jest.requireActual('react-native-reanimated')),
 );
 
+jest.mock('react-native-gesture-handler', () =>
+  require('./worklets').withGestureCheck(jest.requireActual('react-native-gesture-handler')),
+);
+
 require('react-native-reanimated').setUpTests();
 // Jest loads the browser's version of it. The phone's is a worklet.
 require('react-native-worklets').scheduleOnRN.__workletHash = 1;

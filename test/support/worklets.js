@@ -21,18 +21,28 @@ export function missingWorklets(worklet, name = 'callback', seen = new Set()) {
   return names.flatMap((key, index) => inspect(worklet.__closure[index], key));
 }
 
-const HOOKS = ['useFrameCallback', 'useAnimatedStyle', 'useAnimatedProps', 'useDerivedValue', 'useAnimatedReaction'];
-
-/** Reanimated, with hooks that throw when given what a phone could not run. Every phone test runs on it. */
-export function withWorkletCheck(reanimated) {
-  const checked = HOOKS.map((hook) => [
+/** A library whose hooks throw when given what a phone could not run. `workletsIn` finds them among the arguments. */
+function checking(library, hooks, workletsIn) {
+  const checked = hooks.map((hook) => [
     hook,
     (...args) => {
-      const missing = args.flatMap((arg) => (typeof arg === 'function' ? missingWorklets(arg) : []));
+      const missing = workletsIn(args).flatMap((each) => (typeof each === 'function' ? missingWorklets(each) : []));
       if (missing.length > 0)
         throw new Error(`${hook} would call ${missing.join(', ')} on the UI thread without 'worklet'.`);
-      return reanimated[hook](...args);
+      return library[hook](...args);
     },
   ]);
-  return { __esModule: true, ...reanimated, ...Object.fromEntries(checked) };
+  // Copying the other exports would load each, and some warn that they are deprecated.
+  const own = new Map(checked);
+  return new Proxy({}, { get: (_, name) => own.get(name) ?? library[name] });
 }
+
+const HOOKS = ['useFrameCallback', 'useAnimatedStyle', 'useAnimatedProps', 'useDerivedValue', 'useAnimatedReaction'];
+const GESTURES = ['usePanGesture', 'usePinchGesture', 'useTapGesture', 'useLongPressGesture'];
+
+/** Every phone test runs on these two. */
+export const withWorkletCheck = (reanimated) => checking(reanimated, HOOKS, (args) => args);
+export const withGestureCheck = (gestureHandler) =>
+  checking(gestureHandler, GESTURES, ([config]) =>
+    config.disableReanimated || config.runOnJS ? [] : Object.values(config),
+  );

@@ -2,8 +2,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { LINKS } from '../../../scripts/links.mjs';
 import { drag, line } from '../app.mjs';
-import { LINKS } from '../catalogues.mjs';
 import { unlessNavigating } from './walker.mjs';
 import { kindOf, named, textsOf } from './words.mjs';
 
@@ -61,8 +61,9 @@ export function recognise(walker, recognises) {
   );
 }
 
-const grant = (walker, permissions) =>
+export const grant = (walker, permissions) =>
   walker.act(`allow only [${permissions}]`, async () => {
+    walker.device.camera = permissions.includes('camera');
     await walker.page.context().clearPermissions();
     await walker.page.context().grantPermissions(permissions);
   });

@@ -4,7 +4,8 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
-import { DRAGGABLE, sliderKeys } from '@/device/controls/look';
+import { sliderKeys } from '@/device/controls/access';
+import { DRAGGABLE } from '@/device/controls/look';
 import { formatIn, PX } from '@/i18n/units';
 import { CARD, PX_PER_MM } from '@/optics/card';
 import type { Size } from '@/optics/geometry';

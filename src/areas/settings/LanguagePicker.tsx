@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { languageProps, pressOnSpace } from '@/device/controls/look';
+import { languageProps, pressOnSpace } from '@/device/controls/access';
 import { loadLanguage } from '@/i18n/language';
 import { type Language, LANGUAGES, settings } from '@/storage/settings';
 import { Button } from '@/ui/Button';

@@ -7,6 +7,9 @@ import { useInForeground } from '../useInForeground';
 import type { CameraProps, Still, TakeOptions } from './cameraTypes';
 import { startPhoneTake } from './phoneTake';
 
+/** A view that closes unbinds every camera on Android, so the next one opens some frames later. */
+const HANDOVER_MS = 100;
+
 /** iOS zooms exponentially up to a hundredfold or more. Android's scale is linear, and dead below 1×. */
 const zoomOf = (zoom: number) => (Platform.OS === 'ios' ? zoom * 0.45 : zoom && 0.1 + zoom * 0.9);
 
@@ -66,5 +69,11 @@ function Session({ facing, mode, sound, torch, zoom, onReady, onError, style }: 
 
 /** The live picture. Mount one at a time, and only with permission. iOS reports readiness only once for each mount. */
 export function Camera(props: CameraProps): ReactNode {
-  return <Session key={`${props.facing} ${props.mode}`} {...props} />;
+  const wanted = `${props.facing} ${props.mode}`;
+  const [opened, setOpened] = useState(wanted);
+  useEffect(() => {
+    const timer = setTimeout(() => setOpened(wanted), HANDOVER_MS);
+    return () => clearTimeout(timer);
+  }, [wanted]);
+  return (Platform.OS === 'ios' || opened === wanted) && <Session key={wanted} {...props} />;
 }

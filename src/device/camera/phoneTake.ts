@@ -1,5 +1,6 @@
 import type { CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { files } from '../files/files';
 import { strayVideos } from './cameraCache';
@@ -8,7 +9,7 @@ import type { Take, TakeOptions, TakeResult } from './cameraTypes';
 /** iOS can hang if recording starts the moment that the camera is ready. */
 const SETTLE_MS = 300;
 /** Android holds the limit in a 32-bit integer, and takes zero for none. */
-const MAX_FILE_BYTES = 2_000_000_000;
+const MAX_FILE_BYTES = Platform.OS === 'android' ? 2_000_000_000 : Infinity;
 /** The system stops a little short of the limit. */
 const NEARLY = 0.9;
 

@@ -18,8 +18,14 @@ function plays(player: VideoPlayer): Promise<boolean> {
 async function thumbnailOf(player: VideoPlayer): Promise<string> {
   const size = { maxWidth: THUMBNAIL_PX, maxHeight: THUMBNAIL_PX };
   const [frame] = await player.generateThumbnailsAsync([thumbnailTimeS(player.duration)], size);
-  const image = await ImageManipulator.manipulate(frame).renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri;
+  const context = ImageManipulator.manipulate(frame);
+  try {
+    const image = await context.renderAsync();
+    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 }).finally(() => image.release())).uri;
+  } finally {
+    context.release();
+    frame.release();
+  }
 }
 
 /** Opens a private video as a player would. Null if it will not play; rejects if that cannot be found out now. */

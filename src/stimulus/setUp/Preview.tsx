@@ -4,7 +4,6 @@ import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { IconButton } from '@/ui/Button';
 import { Text } from '@/ui/Text';
@@ -16,6 +15,7 @@ import type { Scene } from '../scene';
 import { scaleToFit, SceneView } from '../SceneView';
 import { playSequence } from '../sequence';
 import { useFrameSeconds } from '../useFrameSeconds';
+import { usePlayWish } from '../usePlayWish';
 
 /** The scene at its true size and speed, or in miniature when its motion is larger than the view. */
 export function Preview({ scene }: { scene: Scene }): ReactNode {
@@ -25,11 +25,7 @@ export function Preview({ scene }: { scene: Scene }): ReactNode {
   const [clock] = useState(createClock);
   const seconds = useFrameSeconds(clock);
 
-  // Asking for a gentle preview to move is not asking for a harsh one to.
-  const [wish, setWish] = useState<{ playing: boolean; harsh: boolean } | null>(null);
-  const reducedMotion = useReducedMotion();
-  const playing = wish ? wish.playing && (wish.harsh || !scene.harsh) : !scene.harsh && !reducedMotion;
-
+  const { playing, setPlaying } = usePlayWish(scene.harsh);
   const focused = useIsFocused();
   useEffect(() => clock.set(playing && focused ? 1 : 0), [clock, playing, focused]);
 
@@ -58,7 +54,7 @@ export function Preview({ scene }: { scene: Scene }): ReactNode {
         kind="outlined"
         glyph={playing ? Pause : Play}
         label={t(playing ? 'setUp.pausePreview' : 'setUp.playPreview')}
-        onPress={() => setWish({ playing: !playing, harsh: scene.harsh })}
+        onPress={() => setPlaying(!playing)}
         style={styles.button}
       />
     </View>

@@ -77,7 +77,10 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
         <IconButton glyph={QrCode} label={t('setUp.share')} onPress={() => setSharing(true)} />
       </Header>
       <View style={[styles.body, wide && styles.sideBySide]}>
-        <View style={[wide ? styles.body : { height: heightPx * (largeText ? 0.16 : 0.37) }, typing && styles.hidden]}>
+        <View
+          aria-hidden={typing}
+          style={[wide ? styles.body : { height: heightPx * (largeText ? 0.16 : 0.37) }, typing && styles.hidden]}
+        >
           <Preview scene={scene} />
           {!largeText && <View style={styles.figures}>{figures}</View>}
         </View>
@@ -120,6 +123,7 @@ const useStyles = themedStyles((colours) => ({
   body: { flex: 1 },
   sideBySide: { flexDirection: 'row', borderTopWidth: 1, borderColor: colours.rule },
   panel: { borderStartWidth: 1, borderColor: colours.rule },
-  hidden: { display: 'none' },
+  // With `display: 'none'` iOS would drop the canvas, and Skia its picture.
+  hidden: { height: 0, overflow: 'hidden' },
   figures: { paddingHorizontal: MARGIN_PX, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colours.rule },
 }));

@@ -9,7 +9,7 @@ import { RecordingNotes, useRecordingCaution } from '@/capture/RecordingNotes';
 import { useRecording } from '@/capture/useRecording';
 import { useSettings } from '@/storage/settings';
 import { createStageLog } from '@/storage/stageLog';
-import { useNavigator, useParams } from '@/ui/navigation';
+import { useParams } from '@/ui/navigation';
 import { Text } from '@/ui/Text';
 
 import { Figures } from '../Figures';
@@ -22,7 +22,7 @@ import { useLastRuns } from './lastRuns';
 import { CameraStarting, useRecordFirst } from './recordFirst';
 import { RunView } from './RunView';
 import { StageButtons } from './StageButtons';
-import { StageFrame } from './StageFrame';
+import { StageFrame, useStageExit } from './StageFrame';
 import { Steering } from './Steering';
 import { type RunOptions, useRun } from './useRun';
 
@@ -79,7 +79,7 @@ function Round<P extends Preset>({ recorder, onAiming, onAgain, onExit, ...optio
 
 /** Shows a stimulus on the whole screen, with the settings that its set-up passes. */
 export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus<P> }): ReactNode {
-  const navigator = useNavigator();
+  const exit = useStageExit();
   const { preset, record = false } = useParams<{ preset: P; record?: boolean }>();
   const field = useField('stage');
   const leadInS = useSettings((state) => state.leadInS);
@@ -94,11 +94,8 @@ export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus
     [log, stimulus],
   );
 
-  // Esc in a browser can arrive twice, as a key and as the end of full screen.
-  const exit = () => navigator.isFocused() && navigator.goBack();
   return (
-    // A browser may end full screen to show a permission prompt, which is not the user leaving.
-    <StageFrame onExit={() => recorder.use.getState().phase !== 'asking' && exit()}>
+    <StageFrame recorder={recorder}>
       {waiting ? (
         <CameraStarting onExit={exit} />
       ) : (

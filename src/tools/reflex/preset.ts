@@ -55,7 +55,7 @@ export const reflexRules: PresetRules<ReflexPreset> = {
   },
 
   misfits: (preset, given) =>
-    (['offMs', 'cycles'] as const).filter((name) => (given[name] ?? preset[name]) !== preset[name]),
+    (['offMs', 'cycles', 'eye'] as const).filter((name) => (given[name] ?? preset[name]) !== preset[name]),
 };
 
 /** The specs narrowed to what this preset allows, so that a control offers nothing that `settle` would take back. */

@@ -22,7 +22,7 @@ export function CardScreen(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { tool } = useParams<{ tool: ToolId }>();
-  const { demo, sources } = CARDS[tool];
+  const { demo, flickers, sources } = CARDS[tool];
   return (
     <Screen>
       <Header title={t(`${tool}.name`)} />
@@ -37,7 +37,7 @@ export function CardScreen(): ReactNode {
             <Text>{t(`card.${tool}.${part}`)}</Text>
           </View>
         ))}
-        {(tool === 'optokinetic' || tool === 'reflex') && <Note text={t('setUp.safety')} />}
+        {flickers && <Note text={t('setUp.safety')} />}
         {demo && (
           <Row
             label={t('model.open')}

@@ -6,6 +6,8 @@ interface Card {
   /** From the eye to the device: one distance, or the ends of a range. */
   distanceCm: number[];
   demo?: DemoId;
+  /** It shows stripes or flashes, so the card warns of epilepsy. */
+  flickers: boolean;
   /** Each is a citation and its address, which no language translates. */
   sources: [string, string][];
 }
@@ -15,6 +17,7 @@ const PROTOCOL: [string, string] = ['PMC3441141, table 2', 'pmc.ncbi.nlm.nih.gov
 export const CARDS: Record<ToolId, Card> = {
   optokinetic: {
     distanceCm: [30, 50],
+    flickers: true,
     demo: 'optokinetic',
     sources: [
       ['UpToDate, Jerk nystagmus', 'uptodate.com/contents/jerk-nystagmus'],
@@ -24,6 +27,7 @@ export const CARDS: Record<ToolId, Card> = {
   },
   target: {
     distanceCm: [40],
+    flickers: false,
     demo: 'pursuit',
     sources: [
       PROTOCOL,
@@ -33,6 +37,7 @@ export const CARDS: Record<ToolId, Card> = {
   },
   gaze: {
     distanceCm: [50],
+    flickers: false,
     demo: 'gaze',
     sources: [
       ['GPnotebook, Eye movements', 'gpnotebook.com/simplepage.cfm?ID=-1120600027'],
@@ -45,6 +50,7 @@ export const CARDS: Record<ToolId, Card> = {
   },
   reflex: {
     distanceCm: [5],
+    flickers: true,
     demo: 'pupils',
     sources: [
       ['eOphtha', 'eophtha.com/posts/ten-mistakes-to-avoid-while-testing-for-rapd'],
@@ -57,6 +63,7 @@ export const CARDS: Record<ToolId, Card> = {
   },
   gauge: {
     distanceCm: [],
+    flickers: false,
     sources: [
       ['StatPearls', 'ncbi.nlm.nih.gov/books/NBK603732'],
       ['Wachler, Comparison pupillometry', 'metajournal.com/articles/487829'],
@@ -64,6 +71,7 @@ export const CARDS: Record<ToolId, Card> = {
   },
   amsler: {
     distanceCm: [28, 30],
+    flickers: false,
     sources: [
       ['Eye Health Nepal, Amsler Grid Test', 'eyehealthnepal.com/amsler-grid-test'],
       ['Panara, Amsler Grid Chart', 'slideshare.net/SwatiPanara/amsler-grid-chart-35467937'],

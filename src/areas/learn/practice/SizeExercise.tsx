@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { pressOnSpace } from '@/device/controls/look';
+import { pressOnSpace } from '@/device/controls/access';
 import { formatNumber } from '@/i18n/numbers';
 import { formatIn, MM } from '@/i18n/units';
 import { useScale } from '@/storage/calibration';

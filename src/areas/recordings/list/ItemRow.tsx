@@ -6,7 +6,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { pressOnSpace } from '@/device/controls/look';
+import { pressOnSpace } from '@/device/controls/access';
 import type { LabelledItem } from '@/stimulus/kit';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';

@@ -12,13 +12,13 @@ import { useKeys } from '@/device/controls/useKeys';
 import { speaker } from '@/device/speaker';
 import { useOnBackground } from '@/device/useOnBackground';
 import { FadingPanel } from '@/stimulus/stage/FadingPanel';
-import { StageFrame } from '@/stimulus/stage/StageFrame';
+import { StageFrame, useStageExit } from '@/stimulus/stage/StageFrame';
 import { StageSurface } from '@/stimulus/stage/StageSurface';
 import { useField } from '@/stimulus/useField';
 import { useScale } from '@/storage/calibration';
 import { createStageLog } from '@/storage/stageLog';
 import { Button, IconButton } from '@/ui/Button';
-import { useNavigator, useParams } from '@/ui/navigation';
+import { useParams } from '@/ui/navigation';
 import { Text } from '@/ui/Text';
 
 import { ChartArea } from '../chart/ChartArea';
@@ -31,7 +31,7 @@ import { useQuestions } from './useQuestions';
 /** Nothing but the chart, clear of notches and with its dot at the centre of the screen. */
 export function AmslerStage(): ReactNode {
   const { t } = useTranslation();
-  const navigator = useNavigator();
+  const exit = useStageExit();
   const { preset } = useParams<{ preset: AmslerPreset }>();
   const field = useField('stage');
   const layout = onStage(field, preset.whole, useScale());
@@ -58,12 +58,9 @@ export function AmslerStage(): ReactNode {
   const [next, previous] = [ask(1), ask(-1)];
   useKeys({ ' ': toggleControls, ArrowRight: next, PageDown: next, ArrowLeft: previous, PageUp: previous });
 
-  // Esc in a browser can arrive twice, as a key and as the end of full screen.
-  const exit = () => navigator.isFocused() && navigator.goBack();
   const tapAsks = question !== null && !held;
   return (
-    // A browser may end full screen to show a permission prompt, which is not the user leaving.
-    <StageFrame onExit={() => recorder.use.getState().phase !== 'asking' && exit()}>
+    <StageFrame recorder={recorder}>
       <ChartArea look={preset} layout={layout} />
       <QuestionBand text={question && t(question)} layout={layout} field={field} />
       <StageSurface

@@ -7,11 +7,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { speak } from '@/i18n/speech';
-import { StageFrame } from '@/stimulus/stage/StageFrame';
+import { StageFrame, useStageExit } from '@/stimulus/stage/StageFrame';
 import { useField } from '@/stimulus/useField';
 import { KITS } from '@/tools/kits';
 import { Button } from '@/ui/Button';
-import { useNavigator, useParams } from '@/ui/navigation';
+import { useParams } from '@/ui/navigation';
 import { Text } from '@/ui/Text';
 import { MARGIN_PX, themedStyles } from '@/ui/theme';
 
@@ -79,11 +79,9 @@ function Finished({ name, onAgain, onExit }: { name: string; onAgain: () => void
 
 /** Plays a lesson on the whole screen. */
 export function LessonStage(): ReactNode {
-  const navigator = useNavigator();
+  const exit = useStageExit();
   const { name, steps, language = i18next.language } = useParams<{ lesson: Lesson }>().lesson;
   const [index, setIndex] = useState(0);
-  // Esc in a browser can arrive twice, as a key and as the end of full screen.
-  const exit = () => navigator.isFocused() && navigator.goBack();
 
   const place: Place = {
     step: steps[index],
@@ -95,7 +93,7 @@ export function LessonStage(): ReactNode {
     exit,
   };
   return (
-    <StageFrame onExit={exit}>
+    <StageFrame>
       {index < steps.length ? (
         <StepView key={index} {...{ place, language, steps }} />
       ) : (
