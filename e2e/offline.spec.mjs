@@ -64,6 +64,8 @@ test('every link opens under a sub-path, however the host spells it, and the add
   }
   await button(page, 'Back').click();
   await expect(page).toHaveURL(baseURL);
+  await page.goto(baseURL.slice(0, -1));
+  await expect(heading(page, catalogue('en').app.name)).toBeVisible();
 });
 
 test('the policy lets the page reach no other origin', async ({ page }) => {

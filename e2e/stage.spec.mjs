@@ -1,5 +1,5 @@
 import { findTarget } from '../test/support/measure.mjs';
-import { button, drag, expect, field, line, open, pixels, stored, test } from './support/app.mjs';
+import { button, drag, expect, field, freezeTime, line, open, pixels, stored, test } from './support/app.mjs';
 
 const surface = (page, state) => button(page, `Stimulus, ${state}`);
 
@@ -136,4 +136,48 @@ test('unreadable settings are set aside and reported', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText('kept aside');
   await button(page, 'I understand').click();
   expect(await page.evaluate(() => Object.values(localStorage))).toContain('{"format":1,"da');
+});
+
+test('a double tap on the notice does not start the stripes of a link', async ({ page }) => {
+  await page.clock.install();
+  await page.goto('/optokinetic');
+  const { x, y, width, height } = await button(page, 'I understand').boundingBox();
+  await page.waitForFunction(() => window.CanvasKit);
+  await freezeTime(page);
+  const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  await tap();
+  await page.clock.runFor(200);
+  await expect(button(page, 'Start')).toBeVisible();
+  await tap();
+  await page.clock.runFor(500);
+  await expect(button(page, 'Exit')).toBeHidden();
+  await tap();
+  await expect(button(page, 'Exit')).toBeVisible();
+});
+
+test.describe('on a laptop', () => {
+  test.use({ hasTouch: false, viewport: { width: 1366, height: 768 } });
+
+  test('the stage names its keys, and Space resumes after a click on a button', async ({ page }) => {
+    await open(page, '/gaze?auto=false');
+    await button(page, 'Start').click();
+    await expect(page.getByText('Space pauses. The arrow keys steer. Esc exits.')).toBeAttached();
+    await page.keyboard.press('Space');
+    await button(page, 'Next position').click();
+    await page.keyboard.press('Space');
+    await expect(button(page, 'Resume')).toBeHidden();
+    await expect(page.getByText('Look up', { exact: true })).toBeVisible();
+  });
+
+  test("the browser's Back warns before it drops a typed name", async ({ page }) => {
+    await open(page);
+    for (const name of ['Amsler', 'Draw']) await button(page, name).click();
+    await page.getByTestId('amsler-pad').click();
+    await button(page, 'Save').click();
+    await field(page, 'Name or ID (optional)').fill('Case A');
+    await page.evaluate(() => history.back());
+    await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+    await expect(field(page, 'Name or ID (optional)')).toHaveValue('Case A');
+    await expect(page).toHaveURL('/amsler');
+  });
 });

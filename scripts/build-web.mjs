@@ -24,7 +24,10 @@ function boot(route, scripts, links) {
   const path = folder ? location.pathname.replace(folder, '/') : location.pathname.replace(/[^/]*$/, '');
   const add = (tag, props) => document.head.append(Object.assign(document.createElement(tag), props));
   add('base', { href: location.origin + path });
-  for (const src of scripts) add('script', { src, async: false });
+  // Some hosts serve a folder's page at "/kit" without sending the browser on to "/kit/".
+  const onerror = () =>
+    route || /(\/|\.html)$/.test(location.pathname) || location.replace(`${location.pathname}/${location.search}`);
+  for (const src of scripts) add('script', { src, async: false, onerror });
   for (const [rel, href] of links) add('link', { rel, href });
   // An update waits until every tab of the app has closed, so it never interrupts anything.
   addEventListener('load', () => navigator.serviceWorker?.register('sw.js').catch(() => {}));
@@ -96,7 +99,7 @@ await generateSW({
   ignoreURLParametersMatching: [/./],
   navigateFallback: 'index.html',
   // Only the app's own links: other pages may share its folder.
-  navigateFallbackAllowlist: [new RegExp(`/(${LINKS.join('|')})(\\?|$)`)],
+  navigateFallbackAllowlist: [new RegExp(`/(${LINKS.join('|')})(\\?|$)`, 'i')],
   inlineWorkboxRuntime: true,
   sourcemap: false,
   cleanupOutdatedCaches: true,

@@ -23,7 +23,7 @@ describe.each([
     fc.assert(
       fc.property(anyPreset(rules), anyField, (drawn, field) => {
         const preset = completePreset(rules, drawn, field);
-        const { name, params } = parseLink(linkTo(id, presetToLink(rules, preset, field)));
+        const { name, params } = parseLink(linkTo(id, presetToLink(rules, preset)));
         const near = Object.entries(preset).map(([key, value]) => [
           key,
           typeof value === 'number' ? expect.closeTo(value, key === 'speedPxS' ? 0 : 2) : value,
@@ -64,10 +64,17 @@ test('a speed in px/s is kept as it is, and degrees win over it', () => {
   expect(drumFrom('speedPxS=300&speedDegS=10&distanceCm=57').preset.speedPxS).toBeCloseTo(502.532, 2);
 });
 
-test('only a calibrated screen writes degrees', () => {
-  const written = (calibrated) => presetToLink(oknRules, completePreset(oknRules, {}, FIELD), { ...FIELD, calibrated });
-  expect([written(true).speedDegS, written(false).speedDegS]).toEqual(['15', undefined]);
+test("a link from an uncalibrated or projected screen keeps the stripes' speed on another", () => {
+  const preset = completePreset(oknRules, { speedDegS: 20 }, { ...FIELD, pxPerMm: 3.78, calibrated: false });
+  expect(drumFrom(new URLSearchParams(presetToLink(oknRules, preset))).preset.speedDegS).toBe(20);
 });
+
+test.each(['<https://example.org/gaze?dwellS=2>', '(eyekit://gaze?dwellS=2).', ' /Gaze?dwellS=2. '])(
+  'reads %s',
+  (link) => {
+    expect(parseLink(link)).toEqual({ name: 'gaze', params: { dwellS: '2' } });
+  },
+);
 
 test('a bad value gives way to the default and is named; values typed by hand are read', () => {
   expect(drumFrom('speedPxS=99999&stripeWidthMm=1&pattern=Sine&COLORA=#f00&distancecm=57,5')).toMatchObject({

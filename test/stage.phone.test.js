@@ -336,3 +336,11 @@ test('stripes are held back on a display that has slowed to 20 frames a second',
   await wait(7000);
   expect(pairs()).toMatch(/, 7\.1/);
 });
+
+test('a reset of the calibration can be undone', async () => {
+  await launch({ settings: CALIBRATED, link: 'calibration' });
+  await press('Reset calibration');
+  expect(stored('settings').pxPerMm).toBeNull();
+  await press('Undo');
+  expect(stored('settings').pxPerMm).toBe(5);
+});

@@ -11,7 +11,10 @@ export const test = base.extend({
     page.on('pageerror', (error) => faults.push(error.stack));
     page.on(
       'request',
-      (request) => /^https?:/.test(request.url()) && !request.url().startsWith(baseURL) && faults.push(request.url()),
+      (request) =>
+        /^https?:/.test(request.url()) &&
+        new URL(request.url()).origin !== new URL(baseURL).origin &&
+        faults.push(request.url()),
     );
     await run(page);
     expect(faults).toEqual([]);

@@ -13,6 +13,7 @@ import { settings, useSettings } from '@/storage/settings';
 import { ErasureScreen } from './ErasureScreen';
 import { loadLaterScreens } from './laterScreens';
 import { Navigator } from './Navigator';
+import { TapShield } from './TapShield';
 
 /** Long enough for Home to be drawn and answer a first tap before the rest starts loading. */
 const PRELOAD_DELAY_MS = 200;
@@ -22,6 +23,8 @@ export function App(): ReactNode {
   const [link, setLink] = useState<string | null>(null);
   const erasure = useErasure();
   const accepted = useSettings((state) => state.disclaimerAcceptedAt !== null);
+  const [noticeShown, setNoticeShown] = useState(false);
+  if (ready && !accepted && !noticeShown) setNoticeShown(true);
 
   useEffect(() => {
     async function start() {
@@ -56,6 +59,7 @@ export function App(): ReactNode {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {erasure && <ErasureScreen failed={erasure === 'failed'} />}
       {!erasure && ready && (accepted ? <Navigator link={link} /> : <FirstRunNotice />)}
+      {accepted && noticeShown && <TapShield />}
     </SafeAreaProvider>
   );
 }

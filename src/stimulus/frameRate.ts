@@ -2,16 +2,10 @@ import { useEffect } from 'react';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { create } from 'zustand';
 
-/** Nothing is limited by a display of 60 Hz or more, so faster ones count as 60. */
-const RATES_HZ = [60, 30, 24, 20, 15];
+import { frameRateOf, RATES_HZ } from './frameTime';
+
 const SAMPLE_FRAMES = 15;
 const SAMPLE_EVERY_MS = 5000;
-
-/** The highest of the usual rates that these frame intervals reach. The median ignores a few dropped frames. */
-export function frameRateOf(intervalsMs: number[]): number {
-  const hz = 1000 / [...intervalsMs].sort((a, b) => a - b)[intervalsMs.length >> 1];
-  return RATES_HZ.find((rate) => hz >= (rate === 60 ? 40 : rate * 0.95)) ?? RATES_HZ[RATES_HZ.length - 1];
-}
 
 const useRate = create(() => RATES_HZ[0]);
 let watchers = 0;

@@ -25,3 +25,12 @@ export function secondsAtFrame({ seconds, rate, originMs }: Handover, frameMs: n
   'worklet';
   return seconds + ((frameMs - (originMs ?? frameMs)) / 1000) * rate;
 }
+
+/** Nothing is limited by a display of 60 Hz or more, so faster ones count as 60. */
+export const RATES_HZ = [60, 30, 24, 20, 15];
+
+/** The highest of the usual rates that these frame intervals reach. The median ignores a few dropped frames. */
+export function frameRateOf(intervalsMs: number[]): number {
+  const hz = 1000 / [...intervalsMs].sort((a, b) => a - b)[intervalsMs.length >> 1];
+  return RATES_HZ.find((rate) => hz >= (rate === 60 ? 40 : rate * 0.95)) ?? RATES_HZ[RATES_HZ.length - 1];
+}

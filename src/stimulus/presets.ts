@@ -13,8 +13,6 @@ export interface PresetRules<P> {
   settle?(preset: P, changed: Partial<P>, field: Field): P;
   /** Names the settings of a link that are within their own limits but not within those that the others set. */
   misfits?(preset: P, given: Partial<P>, field: Field): (keyof P)[];
-  /** Names the settings that a link written on this field leaves out. */
-  unshared?(field: Field): (keyof P)[];
   /** For how long one run shines a light into the eyes. */
   litS?(preset: P): number;
 }
@@ -38,10 +36,9 @@ export function completePreset<P>(rules: PresetRules<P>, given: Partial<P>, fiel
   return changePreset(rules, defaults as P, given, field);
 }
 
-export function presetToLink<P extends Preset>(rules: PresetRules<P>, preset: P, field: Field): LinkParams {
+export function presetToLink<P extends Preset>(rules: PresetRules<P>, preset: P): LinkParams {
   const text = (value: Preset[string]) => String(typeof value === 'number' ? Number(value.toFixed(3)) : value);
-  const shared = entriesOf(rules.specs).filter(([name]) => !rules.unshared?.(field).includes(name));
-  return Object.fromEntries(shared.map(([name]) => [name, text(preset[name]).replace('#', '')]));
+  return Object.fromEntries(entriesOf(rules.specs).map(([name]) => [name, text(preset[name]).replace('#', '')]));
 }
 
 /** The setting that a link's parameter means, however its name is capitalised. */

@@ -1,5 +1,5 @@
+import { frameRateOf } from './frameTime';
 import { createClock } from './clock';
-import { frameRateOf } from './frameRate';
 import { playSequence } from './sequence';
 
 beforeEach(() => jest.useFakeTimers());

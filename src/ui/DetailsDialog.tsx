@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,6 +53,10 @@ export function DetailsDialog({ title, initial, cancel, onSave, onClose, childre
   const { busy, failed, run } = useAttempt();
 
   const label = typed.trim() || null;
+  // Back also closes a keyboard, and is easily pressed once too often. A browser's would leave the whole screen.
+  const back = label === initial.label || warned ? onClose : () => setWarned(true);
+  usePreventRemove(label !== initial.label, back);
+
   function save() {
     if (!dateValid) return;
     run(async () => {
@@ -67,8 +72,7 @@ export function DetailsDialog({ title, initial, cancel, onSave, onClose, childre
   return (
     <Dialog
       title={title}
-      // Android's back also closes the keyboard, and is easily pressed once too often.
-      onClose={label === initial.label || warned ? onClose : () => setWarned(true)}
+      onClose={back}
       actions={
         <>
           <Button label={cancel ?? t('common.cancel')} onPress={onClose} />

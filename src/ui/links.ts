@@ -12,6 +12,8 @@ export function parseLink(link: string): { name: string; params: LinkParams } {
   // A colour typed by hand keeps its "#", which would otherwise end the query.
   const [path, query] = link
     .trim()
+    // Brackets or a full stop may come with a link that is copied from a message.
+    .replace(/^[<("']+|[>)"'.,;]+$/g, '')
     .replaceAll('=#', '=')
     .split('#')[0]
     .split(/\?(.*)/s);

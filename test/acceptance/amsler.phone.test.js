@@ -331,3 +331,25 @@ test('the chart alone stays awake, asks its questions one by one, and can be rec
   await wait(1000);
   expect(disk.paths('Documents/private/videos')).toHaveLength(1);
 });
+
+test('a drawing is saved with the chart that it was made on, and with all that the full screen showed', async () => {
+  const settings = { ...SETTINGS, calibratedScreen: { shortPx: 390, longPx: 640, ratio: 3 } };
+  await launch({ settings, link: 'amsler', display: { height: 640 } });
+  await press('Show chart');
+  await press('Exit');
+  await press('Draw');
+  expect(screen.getByText('14 × 16 of 20 × 20 cells')).toBeOnTheScreen();
+  await draw(FIRST);
+  await press('Done');
+  await press('Left eye', 'radio');
+  await press(/^Chart 5/, 'radio');
+  await press('Right eye', 'radio');
+  await press('Draw');
+  await save('Case A');
+  await loadCharts();
+  expect(charts.use.getState().items).toMatchObject([
+    { eye: 'R', pattern: 'grid', shown: [{ columns: 14, rows: 20 }] },
+  ]);
+  await press('Compare');
+  expect(screen.getByText('Save a second chart to compare the two.')).toBeOnTheScreen();
+});

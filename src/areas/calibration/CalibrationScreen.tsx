@@ -7,10 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { display } from '@/device/screen/display';
-import { formatIn, PX } from '@/i18n/units';
+import { formatIn, PX, symbolOf } from '@/i18n/units';
 import { CARD, PX_PER_MM, scaleFromCard } from '@/optics/card';
 import { clamp } from '@/optics/geometry';
 import { clearCalibration, saveCalibration, useScale } from '@/storage/calibration';
+import { useSettings } from '@/storage/settings';
 import { Button, IconButton } from '@/ui/Button';
 import { Direction } from '@/ui/Direction';
 import { useNavigator } from '@/ui/navigation';
@@ -38,6 +39,8 @@ export function CalibrationScreen(): ReactNode {
   const { widthPx, heightPx, textScale } = useLayout();
   const [area, onLayout] = useMeasured();
   const { pxPerMm } = useScale();
+  const stored = useSettings((state) => state.pxPerMm);
+  const [cleared, setCleared] = useState<number | null>(null);
   const [lengthPx, setLengthPx] = useState(lengthAt(pxPerMm));
   const [refusal, setRefusal] = useState<'mismatch' | 'zoomed' | null>(null);
 
@@ -57,6 +60,13 @@ export function CalibrationScreen(): ReactNode {
   function reset() {
     void clearCalibration();
     resize(lengthAt(display.nominalPxPerMm));
+    setCleared(stored ?? cleared);
+  }
+
+  function restore(scale: number) {
+    void saveCalibration(scale);
+    resize(lengthAt(scale));
+    setCleared(null);
   }
 
   // A card is longer than a phone is wide, so it lies along the long side. On a phone it needs all of that side but a
@@ -69,6 +79,7 @@ export function CalibrationScreen(): ReactNode {
     min: formatIn(PX, Math.ceil(PX_PER_MM.min * CARD.lengthMm)),
     max: formatIn(PX, lengthAt(PX_PER_MM.max)),
   };
+  const instructions = t(cropped ? 'calibration.matchWidth' : 'calibration.instructions');
   const problem = refusal ?? (typed.error ? 'mismatch' : null);
 
   const words = (
@@ -76,12 +87,16 @@ export function CalibrationScreen(): ReactNode {
       <Header title={t('calibration.name')}>
         <IconButton glyph={RotateCcw} label={t('calibration.reset')} onPress={reset} />
       </Header>
-      <View style={styles.words}>
+      <View style={[styles.words, cleared === null && styles.untouchable]}>
         {problem ? (
           <Note caution title={t(`calibration.${problem}`)} text={t(`calibration.${problem}Detail`, range)} />
+        ) : cleared !== null ? (
+          <Note caution title={t('gauge.notCalibrated')} text={instructions}>
+            <Button label={t('common.undo')} onPress={() => restore(cleared)} />
+          </Note>
         ) : (
           <Text tone="muted" variant={textScale > 1.3 ? 'caption' : 'body'}>
-            {t(cropped ? 'calibration.matchWidth' : 'calibration.instructions')}
+            {instructions}
           </Text>
         )}
       </View>
@@ -110,9 +125,9 @@ export function CalibrationScreen(): ReactNode {
             label={t('calibration.shorter')}
             onPress={() => resize(lengthPx - 1)}
           />
-          <View style={upright && { width: 16 + 76 * textScale }}>
+          <View style={upright && { width: 28 + 76 * textScale }}>
             <Text aria-hidden variant="caption" tone="muted" centred>
-              {t('calibration.length')}
+              {`${t('calibration.length')} (${symbolOf(PX)})`}
             </Text>
             <Input label={t('calibration.length')} {...typed} style={styles.input} />
           </View>
@@ -143,7 +158,8 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'box-none' },
   inside: { alignSelf: 'center', width: 290, paddingTop: 6, pointerEvents: 'box-none' },
   insideAcross: { alignSelf: 'auto', width: 420, marginTop: 48, marginHorizontal: 12 },
-  words: { paddingHorizontal: MARGIN_PX, pointerEvents: 'none' },
+  words: { paddingHorizontal: MARGIN_PX },
+  untouchable: { pointerEvents: 'none' },
   controls: { gap: 8, padding: 4, justifyContent: 'center' },
   controlRow: { flexDirection: 'row', alignItems: 'flex-end', paddingHorizontal: MARGIN_PX },
   controlColumn: { flexDirection: 'column' },

@@ -5,6 +5,7 @@ import type { Display } from './displayTypes';
 export const display: Display = {
   nominalPxPerMm: 6.3,
   textScale: 1,
+  desktop: false,
 
   screen() {
     const { width, height, scale } = Dimensions.get('screen');

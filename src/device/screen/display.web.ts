@@ -8,8 +8,11 @@ const OTHER_MONITOR_PX = 400;
 
 const origin = () => ({ x: monitor.availLeft ?? 0, y: monitor.availTop ?? 0 });
 
+const desktop = !matchMedia('(pointer: coarse)').matches;
+
 export const display: Display = {
-  nominalPxPerMm: matchMedia('(pointer: coarse)').matches ? 6.3 : 3.78,
+  desktop,
+  nominalPxPerMm: desktop ? 3.78 : 6.3,
   textScale: parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
 
   screen: () => ({

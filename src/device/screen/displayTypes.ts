@@ -12,6 +12,8 @@ export interface Display {
   nominalPxPerMm: number;
   /** The user's text size, where text does not follow it by itself. */
   textScale: number;
+  /** It is used with a mouse and a keyboard rather than by touch. */
+  desktop: boolean;
   screen(): ScreenId;
   /** The size that a full-screen stimulus gets when it is started from a window of this size. */
   stageSize(window: Size): Size;

@@ -112,9 +112,7 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
           </Footer>
         </View>
       </View>
-      {sharing && (
-        <ShareSetUp tool={stimulus.id} rules={stimulus} {...{ preset, field }} onClose={() => setSharing(false)} />
-      )}
+      {sharing && <ShareSetUp tool={stimulus.id} rules={stimulus} preset={preset} onClose={() => setSharing(false)} />}
     </Screen>
   );
 }

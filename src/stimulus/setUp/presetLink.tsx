@@ -34,14 +34,15 @@ export function LinkFaults<P extends Preset>({ rules, field }: Props<P>): ReactN
   );
 }
 
-interface ShareProps<P> extends Props<P> {
+interface ShareProps<P> {
+  rules: PresetRules<P>;
   tool: string;
   preset: P;
   onClose: () => void;
 }
 
-export function ShareSetUp<P extends Preset>({ tool, rules, preset, field, onClose }: ShareProps<P>): ReactNode {
+export function ShareSetUp<P extends Preset>({ tool, rules, preset, onClose }: ShareProps<P>): ReactNode {
   const { t } = useTranslation();
-  const link = linkTo(tool, presetToLink(rules, preset, field));
+  const link = linkTo(tool, presetToLink(rules, preset));
   return <ShareLink title={t('setUp.share')} link={link} onClose={onClose} />;
 }

@@ -18,6 +18,7 @@ import type { Preset } from '../specs';
 import { useField } from '../useField';
 import { useUnits } from '../useUnits';
 import { FadingPanel } from './FadingPanel';
+import { hintFor } from './hint';
 import { useLastRuns } from './lastRuns';
 import { CameraStarting, useRecordFirst } from './recordFirst';
 import { RunView } from './RunView';
@@ -68,7 +69,7 @@ function Round<P extends Preset>({ recorder, onAiming, onAgain, onExit, ...optio
           </>
         ) : (
           <Text variant="caption" tone="muted" centred>
-            {t(run.scene.tapSteps ? 'stage.hintStep' : run.scene.steering === 'turn' ? 'stage.hintTurn' : 'stage.hint')}
+            {t(hintFor(run.scene))}
           </Text>
         )}
         <StageButtons recorder={recorder} main={main} onExit={onExit} />

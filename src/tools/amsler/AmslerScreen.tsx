@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LockOffer } from '@/lock/LockOffer';
+import { Control } from '@/stimulus/setUp/Control';
 import { LinkFaults, ShareSetUp } from '@/stimulus/setUp/presetLink';
 import { usePreset } from '@/stimulus/setUp/usePreset';
 import { useField } from '@/stimulus/useField';
@@ -101,6 +102,7 @@ export function AmslerScreen(): ReactNode {
             {!drawing && <ChartControls form={form} />}
             {drawing &&
               (withheld ? <WithheldDraft eye={preset.eye} draft={withheld} /> : <DrawControls sketch={sketch} />)}
+            {drawing && !scale.projector && <Control form={form} name="whole" />}
           </Column>
           <Footer>
             <View style={styles.actions}>
@@ -137,7 +139,7 @@ export function AmslerScreen(): ReactNode {
           onClose={close}
         />
       )}
-      {dialog === 'link' && <ShareSetUp tool="amsler" rules={amslerRules} {...{ preset, field }} onClose={close} />}
+      {dialog === 'link' && <ShareSetUp tool="amsler" rules={amslerRules} preset={preset} onClose={close} />}
     </Screen>
   );
 }

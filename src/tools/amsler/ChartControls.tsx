@@ -9,7 +9,8 @@ import { useScale } from '@/storage/calibration';
 import { Choice } from '@/ui/Choice';
 import type { Glyph } from '@/ui/Icon';
 
-import { type AmslerPreset, EYES, type Pattern } from './preset';
+import { useDrafts } from './draw/drafts';
+import { type AmslerPreset, EYES, lookOf, type Pattern } from './preset';
 
 type AmslerForm = ComponentProps<typeof Control<AmslerPreset>>['form'];
 
@@ -40,7 +41,7 @@ const MINIATURES: Record<Pattern, Glyph> = {
   fine: miniature('M7 2v20M17 2v20M2 7h20M2 17h20M9.5 7v10M12 7v10M14.5 7v10M7 9.5h10M7 12h10M7 14.5h10'),
 };
 
-/** Left is on the left in every language. */
+/** Left is on the left in every language. An eye's unsaved drawing brings back the chart that it was made on. */
 export function EyeChoice({ form: { preset, change } }: { form: AmslerForm }): ReactNode {
   const { t } = useTranslation();
   const options = EYES.map((value) => ({ value, label: t(`amsler.eye.${value}`) }));
@@ -51,7 +52,7 @@ export function EyeChoice({ form: { preset, change } }: { form: AmslerForm }): R
       label={t('amsler.eye.label')}
       options={options}
       value={preset.eye}
-      onChange={(eye) => change({ eye })}
+      onChange={(eye) => change({ eye, ...lookOf(useDrafts.getState()[eye].draft ?? preset) })}
     />
   );
 }

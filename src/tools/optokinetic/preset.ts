@@ -56,6 +56,4 @@ export const oknRules = {
     const wasHeld = speedPxS !== undefined && speedDegS === undefined && Math.abs(speedPxS - preset.speedPxS) > 0.5;
     return wasHeld ? ['speedPxS'] : [];
   },
-
-  unshared: (field) => (field.calibrated ? [] : ['speedDegS']),
 } satisfies PresetRules<OknPreset>;

@@ -148,7 +148,7 @@ export function ReflexScreen(): ReactNode {
           </SettingsDialog>
         )}
         {dialog === 'share' && (
-          <ShareSetUp tool="reflex" rules={reflexRules} {...{ preset, field }} onClose={() => setDialog(null)} />
+          <ShareSetUp tool="reflex" rules={reflexRules} preset={preset} onClose={() => setDialog(null)} />
         )}
         <RecordingKeeper recorder={recorder} />
       </Screen>

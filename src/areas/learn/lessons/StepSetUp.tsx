@@ -61,7 +61,7 @@ export function StepSetUp({ tool, preset, field, onTakeCurrent }: Props): ReactN
       stop();
       if (JSON.stringify(lastUsed()) !== before) onTakeCurrent?.();
     });
-    navigator.navigate(tool, onTakeCurrent && presetToLink(rules, preset, field));
+    navigator.navigate(tool, onTakeCurrent && presetToLink(rules, preset));
   }
 
   return (

@@ -7,6 +7,7 @@ import type { LabelledItem } from '@/stimulus/kit';
 import { TOOLS } from '@/tools/entries';
 import { Loading } from '@/ui/Loading';
 import { useNavigator } from '@/ui/navigation';
+import { Note } from '@/ui/Note';
 import { Text } from '@/ui/Text';
 import { COLUMN } from '@/ui/theme';
 
@@ -75,6 +76,7 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
   const header = (
     <View style={styles.column}>
       {report && <ImportReport report={report} />}
+      {startPicking && all.length === 1 && <Note text={t('recordings.needTwo')} />}
       {all.length > 0 && (
         <>
           <Filters filter={filter} tools={tools} onChange={setFilter} />

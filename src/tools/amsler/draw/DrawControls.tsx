@@ -23,7 +23,7 @@ export function DrawControls({ sketch }: { sketch: Sketch }): ReactNode {
       <IconButton
         glyph={Undo2}
         mirrors
-        label={t('amsler.draw.undo')}
+        label={t('common.undo')}
         disabled={history.undo.length === 0}
         onPress={() => undo(sitting.eye)}
       />

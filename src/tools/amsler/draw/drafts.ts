@@ -91,6 +91,13 @@ export interface Sitting {
   part: Part;
 }
 
+/** What the full screen showed each eye in this visit, which may be more than fits beside the drawing controls. */
+const staged: Record<Eye, Part[]> = { L: [], R: [] };
+
+export function noteStaged(eye: Eye, part: Part): void {
+  staged[eye] = withPart(staged[eye], part);
+}
+
 /** Changes an eye's strokes. With `merge`, the change is undone together with the one before. Says if there was one. */
 export function editStrokes(
   { eye, look, part }: Sitting,
@@ -101,7 +108,8 @@ export function editStrokes(
   const strokes = edit(before?.strokes ?? []);
   if (strokes.length === (before?.strokes.length ?? 0)) return false;
   const createdAt = before?.createdAt ?? new Date().toISOString();
-  const draft = { ...lookOf(look), strokes, shown: withPart(before?.shown ?? [], part), createdAt };
+  const shown = [part, ...staged[eye]].reduce(withPart, before?.shown ?? []);
+  const draft = { ...lookOf(look), strokes, shown, createdAt };
   change(eye, (history) => ({
     draft: strokes.length > 0 ? draft : null,
     undo: merge ? history.undo : [...history.undo, before],
@@ -125,12 +133,18 @@ export const redo = (eye: Eye): void =>
   );
 
 /** Once it is saved. Undo must not bring it back, since saved charts are behind the lock. */
-export const dropDraft = (eye: Eye): void => change(eye, () => fresh(null));
+export function dropDraft(eye: Eye): void {
+  staged[eye] = [];
+  change(eye, () => fresh(null));
+}
 
 /** Takes up a draft from an earlier visit. */
 export const resumeDraft = (eye: Eye): void => change(eye, (history) => history);
 
 /** On leaving the tool. The drafts stay, but whoever comes next cannot undo their way to what was cleared. */
 export function leaveDrafts(): void {
-  for (const eye of EYES) useDrafts.setState((drafts) => ({ [eye]: fresh(drafts[eye].draft) }));
+  for (const eye of EYES) {
+    staged[eye] = [];
+    useDrafts.setState((drafts) => ({ [eye]: fresh(drafts[eye].draft) }));
+  }
 }

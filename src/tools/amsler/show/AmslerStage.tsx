@@ -24,6 +24,7 @@ import { Text } from '@/ui/Text';
 import { ChartArea } from '../chart/ChartArea';
 import { CELL_MM, onStage } from '../chart/layout';
 import { ChartStatus } from '../ChartStatus';
+import { noteStaged } from '../draw/drafts';
 import type { AmslerPreset } from '../preset';
 import { QuestionBand } from './QuestionBand';
 import { useQuestions } from './useQuestions';
@@ -35,7 +36,8 @@ export function AmslerStage(): ReactNode {
   const { preset } = useParams<{ preset: AmslerPreset }>();
   const field = useField('stage');
   const layout = onStage(field, preset.whole, useScale());
-  const { cellPx } = layout;
+  const { cellPx, columns, rows } = layout;
+  useEffect(() => noteStaged(preset.eye, { columns, rows }), [preset.eye, columns, rows]);
 
   const [log] = useState(createStageLog);
   const recorder = useRecording({ tool: 'amsler', facing: 'front', log });

@@ -7,6 +7,7 @@ import { Figures } from '@/stimulus/Figures';
 import type { Stimulus } from '@/stimulus/scene';
 import type { Preset } from '@/stimulus/specs';
 import { FadingPanel } from '@/stimulus/stage/FadingPanel';
+import { hintFor } from '@/stimulus/stage/hint';
 import { RunView } from '@/stimulus/stage/RunView';
 import { Steering } from '@/stimulus/stage/Steering';
 import { useRun } from '@/stimulus/stage/useRun';
@@ -55,7 +56,7 @@ export function MovingStep({ place, stimulus, preset, field }: Props): ReactNode
           </>
         ) : (
           <Text variant="caption" tone="muted">
-            {t(scene.tapSteps ? 'stage.hintStep' : 'stage.hint')}
+            {t(hintFor(scene))}
           </Text>
         )}
         <Transport place={place} paused={paused} onToggle={paused ? run.resume : run.pause} />
