@@ -4,9 +4,11 @@ import { expo, run } from './run.mjs';
 const PHONE_BUNDLES =
   'export --platform ios --platform android --no-bytecode --no-minify --output-dir .cache/phone-bundles';
 
+// Each takes about as long as the other, and keeps about one core busy.
 const passed = await Promise.all([
-  run('npm run -s types && npm run -s lint && npx knip'),
-  run('node scripts/build-web.mjs').then((built) => built && expo(PHONE_BUNDLES)),
+  run('npm run -s types && npm run -s lint && npx knip && node scripts/build-web.mjs').then(
+    (ok) => ok && expo(PHONE_BUNDLES),
+  ),
   // Rendering makes much short-lived garbage, which a larger young generation collects for less.
   run('npx jest --maxWorkers=50%', { NODE_OPTIONS: '--max-semi-space-size=128' }),
 ]);

@@ -1,5 +1,5 @@
-import { frameRateOf } from './frameTime';
 import { createClock } from './clock';
+import { frameRateOf } from './frameTime';
 import { playSequence } from './sequence';
 
 beforeEach(() => jest.useFakeTimers());
