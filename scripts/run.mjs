@@ -15,9 +15,10 @@ export async function run(command, env = {}) {
 }
 
 /** Runs Expo's command line with no account, no telemetry and no download. */
-export const expo = (args) =>
+export const expo = (args, env = {}) =>
   run(`npx expo ${args}`, {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
+    ...env,
   });

@@ -10,7 +10,7 @@ process.env.NODE_OPTIONS = `--max-semi-space-size=64 --v8-pool-size=1 ${process.
 // Each takes about as long as the other, and keeps about one core busy.
 const passed = await Promise.all([
   run('npm run -s types && npm run -s lint && npx knip && node scripts/build-web.mjs').then(
-    (ok) => ok && expo(PHONE_BUNDLES),
+    (ok) => ok && expo(PHONE_BUNDLES, { BUNDLE_CHECK: '1' }),
   ),
   run('npx jest --maxWorkers=50%'),
 ]);

@@ -5,11 +5,14 @@ const { readFileSync } = require('node:fs');
 const babelJest = require('babel-jest');
 
 const hash = (...parts) => createHash('sha1').update(parts.join('\0')).digest('hex');
-const TOOLS = hash(...[__filename, 'babel.config.js', 'package-lock.json'].map((file) => readFileSync(file)));
+const TOOLS = hash(...[__filename, 'package-lock.json'].map((file) => readFileSync(file)));
 
 // For Hermes, as on a phone. Jest's default is an older engine, whose code is slower to make and to run.
 const babelFor = (platform) =>
-  babelJest.createTransformer({ caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } });
+  babelJest.createTransformer({
+    presets: [require.resolve('babel-preset-expo')],
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+  });
 const BABELS = { ios: babelFor('ios'), android: babelFor('android') };
 
 exports.createTransformer = ({ platform }) => {
