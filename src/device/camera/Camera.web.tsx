@@ -44,6 +44,7 @@ export function Camera({ facing, cameraId, sound, torch, zoom, onReady, onError,
     const video = element.current!;
     let closed = false;
     let opened: MediaStreamTrack | undefined;
+    const onEnded = () => fail();
 
     async function takeStill(): Promise<Still> {
       const { blob, ...size } = await frameOf(video, { zoom: latest.current.digitalZoom });
@@ -55,7 +56,7 @@ export function Camera({ facing, cameraId, sound, torch, zoom, onReady, onError,
       const stream = await navigator.mediaDevices.getUserMedia({ video: constraintsFor(facing, cameraId) });
       const live = (opened = stream.getVideoTracks()[0]);
       if (closed) return live.stop();
-      live.addEventListener('ended', () => fail());
+      live.addEventListener('ended', onEnded);
       video.srcObject = stream;
       await video.play();
       if (closed) return;
@@ -73,6 +74,9 @@ export function Camera({ facing, cameraId, sound, torch, zoom, onReady, onError,
     return () => {
       closed = true;
       opened?.stop();
+      // A stream that is closed as it starts stays alive in its player, and would keep this whole screen with it.
+      opened?.removeEventListener('ended', onEnded);
+      video.srcObject = null;
       setTrack(null);
       report(null);
     };

@@ -57,6 +57,7 @@ export function startBrowserTake(video: MediaStreamTrack, sound: boolean, option
     video.addEventListener('ended', stop);
     made.start(PIECE_MS);
     await new Promise((resolve) => (made.onstop = resolve));
+    video.removeEventListener('ended', stop);
     return inTurn(async () => ({ name: storedBytes > 0 ? name : null, full }));
   }
 
