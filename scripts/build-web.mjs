@@ -26,7 +26,9 @@ function boot(route, scripts, links) {
   add('base', { href: location.origin + path });
   // Some hosts serve a folder's page at "/kit" without sending the browser on to "/kit/".
   const onerror = () =>
-    route || /(\/|\.html)$/.test(location.pathname) || location.replace(`${location.pathname}/${location.search}`);
+    route ||
+    /(\/|\.html)$/.test(location.pathname) ||
+    location.replace(`${location.origin}${location.pathname}/${location.search}`);
   for (const src of scripts) add('script', { src, async: false, onerror });
   for (const [rel, href] of links) add('link', { rel, href });
   // An update waits until every tab of the app has closed, so it never interrupts anything.
