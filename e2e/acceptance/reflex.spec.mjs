@@ -37,8 +37,10 @@ async function allowCamera(page) {
 }
 
 /** Freezes a frame and taps the iris. At first the picture's shorter side fills the view's. */
-async function freezeAndTap(page, { width, height, iris }) {
+async function freezeAndTap(page, { width, height, iris }, lastToAppear = 'Done') {
   await button(page, 'Estimate').click();
+  // The picture takes the room that the buttons leave.
+  await button(page, lastToAppear).waitFor();
   const frame = page.getByRole('img', { name: 'Frozen frame' });
   const box = await frame.boundingBox();
   const scale = Math.min(box.width, box.height) / Math.min(width, height);
@@ -183,7 +185,7 @@ test('an estimate follows the circle, and one that is attached shows in the play
   await open(page, '/reflex');
   await button(page, 'Record').click();
   await expect(page.getByRole('timer')).not.toHaveText('0:00');
-  await freezeAndTap(page, { width: 640, height: 480, iris: { cx: 320, cy: 240 } });
+  await freezeAndTap(page, { width: 640, height: 480, iris: { cx: 320, cy: 240 } }, 'Attach to recording');
   await field(page, 'Diameter').fill('180');
   await expect(page.getByText(/^≈ 4\.[56] mm/)).toBeVisible();
   // Attach is pressed before the search has caught up with the circle.
