@@ -6,7 +6,25 @@ const i18next = require('eslint-plugin-i18next');
 const globals = require('globals');
 
 /** The folders of src/. Each imports only from those after it. */
-const LAYERS = ['app', 'areas', 'tools', 'stimulus', 'capture', 'lock', 'ui', 'i18n', 'storage', 'device', 'optics'];
+const LAYERS = [
+  'app',
+  'areas',
+  'learn',
+  'tools',
+  'feature',
+  'setUp',
+  'stage',
+  'stimulus',
+  'presets',
+  'capture',
+  'lock',
+  'ui',
+  'time',
+  'i18n',
+  'storage',
+  'device',
+  'optics',
+];
 const TOOLS = readdirSync(`${__dirname}/src/tools`, { withFileTypes: true }).flatMap((entry) =>
   entry.isDirectory() ? [entry.name] : [],
 );

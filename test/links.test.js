@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 
-import { completePreset, partialSchema, presetFromLink, presetToLink } from '@/stimulus/presets';
+import { completePreset, partialSchema, presetFromLink, presetToLink } from '@/presets/presets';
 import { gazeRules } from '@/tools/gaze/preset';
 import { oknRules } from '@/tools/optokinetic/preset';
 import { targetRules } from '@/tools/target/preset';
 import { linkTo, parseLink } from '@/ui/links';
 
-import { anyField, anyPreset, SEEDED } from './support/arbitraries';
+import { anyGeometry, anyPreset, SEEDED } from './support/arbitraries';
 import { FIELDS } from './support/screens';
 
 const FIELD = { ...FIELDS[0], pxPerMm: 5 };
-const drumFrom = (query, field = FIELD) =>
-  presetFromLink(oknRules, parseLink(`https://example.org/kit/optokinetic/?${query}`).params, field);
+const drumFrom = (query, geometry = FIELD) =>
+  presetFromLink(oknRules, parseLink(`https://example.org/kit/optokinetic/?${query}`).params, geometry);
 
 describe.each([
   ['optokinetic', oknRules],
@@ -21,15 +21,15 @@ describe.each([
 ])('%s', (id, rules) => {
   test('a set-up survives its link', () => {
     fc.assert(
-      fc.property(anyPreset(rules), anyField, (drawn, field) => {
-        const preset = completePreset(rules, drawn, field);
+      fc.property(anyPreset(rules), anyGeometry, (drawn, geometry) => {
+        const preset = completePreset(rules, drawn, geometry);
         const { name, params } = parseLink(linkTo(id, presetToLink(rules, preset)));
         const near = Object.entries(preset).map(([key, value]) => [
           key,
           typeof value === 'number' ? expect.closeTo(value, key === 'speedPxS' ? 0 : 2) : value,
         ]);
         expect(name).toBe(id);
-        expect(presetFromLink(rules, params, field)).toEqual({ preset: Object.fromEntries(near), refused: [] });
+        expect(presetFromLink(rules, params, geometry)).toEqual({ preset: Object.fromEntries(near), refused: [] });
       }),
       { ...SEEDED, numRuns: 100 },
     );

@@ -1,23 +1,23 @@
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
-import { secondsAtFrame, withOrigin } from '@/stimulus/frameTime';
-import { completePreset } from '@/stimulus/presets';
+import { completePreset } from '@/presets/presets';
+import { secondsAtFrame, withOrigin } from '@/time/frameTime';
 import { drumPositionAt, planDrift } from '@/tools/optokinetic/drum';
 import { oknRules } from '@/tools/optokinetic/preset';
 import { planMotion, targetPositionAt } from '@/tools/target/motion';
 import { targetRules } from '@/tools/target/preset';
 
-const field = { widthPx: 1920, heightPx: 1080, insetXPx: 0, insetYPx: 0, pxPerMm: 5, calibrated: true, frameHz: 60 };
+const geometry = { widthPx: 1920, heightPx: 1080, insetXPx: 0, insetYPx: 0, pxPerMm: 5, calibrated: true, frameHz: 60 };
 const px = (deg) => 570 * Math.tan((deg * Math.PI) / 180) * 5;
 
 const drift = planDrift({
-  preset: completePreset(oknRules, { speedDegS: 30, distanceCm: 57, stripeWidthMm: 25, direction: 'R' }, field),
-  field,
+  preset: completePreset(oknRules, { speedDegS: 30, distanceCm: 57, stripeWidthMm: 25, direction: 'R' }, geometry),
+  geometry,
   inputs: [],
 });
 const target = (given) =>
-  planMotion(completePreset(targetRules, { distanceCm: 57, amplitudeDeg: 20, ...given }, field), field, 1);
+  planMotion(completePreset(targetRules, { distanceCm: 57, amplitudeDeg: 20, ...given }, geometry), geometry, 1);
 const [pursuit, saccades] = [target({ speedDegS: 16 }), target({ mode: 'saccade', intervalMs: 733 })];
 
 /** How far each stimulus is from its formula, when the frame clock says `shownS` and the true time is `trueS`. */

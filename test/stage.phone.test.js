@@ -6,11 +6,11 @@ import { engine } from 'expo-speech';
 import fc from 'fast-check';
 import { Linking, Platform } from 'react-native';
 
-import { completePreset } from '@/stimulus/presets';
-import { unitsFor } from '@/stimulus/useUnits';
-import { KITS } from '@/tools/kits';
+import { completePreset } from '@/presets/presets';
+import { unitsFor } from '@/presets/useUnits';
+import { TOOL_MODULES } from '@/tools/modules';
 
-import { anyField, anyPreset, SEEDED } from './support/arbitraries';
+import { anyGeometry, anyPreset, SEEDED } from './support/arbitraries';
 import { blobs, columnOf, risingEdges, rowOf } from './support/measure.mjs';
 import {
   ACCEPTED,
@@ -31,7 +31,7 @@ import { drawingPixels, stagePixels, stimulusOffset } from './support/phonePixel
 import { missingWorklets } from './support/worklets';
 
 const said = () => engine.spoken.map(({ text }) => text);
-const MOVING = Object.values(KITS).flatMap(({ stimulus }) => stimulus ?? []);
+const MOVING = Object.values(TOOL_MODULES).flatMap(({ stimulus }) => stimulus ?? []);
 
 async function start(link, settings) {
   await launch({ settings: { ...CALIBRATED, ...settings }, link });
@@ -41,8 +41,8 @@ async function start(link, settings) {
 describe('worklets', () => {
   test.each(MOVING)('all that $id calls each frame can run on the UI thread', (stimulus) => {
     fc.assert(
-      fc.property(anyPreset(stimulus), anyField, (preset, field) => {
-        expect(missingWorklets(stimulus.scene({ preset, field, seed: 1, inputs: [] }).positionAt)).toEqual([]);
+      fc.property(anyPreset(stimulus), anyGeometry, (preset, geometry) => {
+        expect(missingWorklets(stimulus.scene({ preset, geometry, seed: 1, inputs: [] }).positionAt)).toEqual([]);
       }),
       { ...SEEDED, numRuns: 5 },
     );
@@ -63,18 +63,18 @@ describe('worklets', () => {
 });
 
 describe('the figures shown equal what is drawn', () => {
-  const figure = (stimulus, preset, field, label) => {
-    const units = unitsFor(field, { distanceUnit: 'cm', speedUnit: 'degS' });
-    return parseFloat(stimulus.figures(preset, field, units).find((shown) => shown.label === label).value);
+  const figure = (stimulus, preset, geometry, label) => {
+    const units = unitsFor(geometry, { distanceUnit: 'cm', speedUnit: 'degS' });
+    return parseFloat(stimulus.figures(preset, geometry, units).find((shown) => shown.label === label).value);
   };
   const degrees = (px, { distanceCm }, { pxPerMm }) => (2 * Math.atan(px / pxPerMm / 20 / distanceCm) * 180) / Math.PI;
 
   test('stripe angle, speed and pairs a second, for every pattern and direction', () => {
-    const { stimulus } = KITS.optokinetic;
+    const { stimulus } = TOOL_MODULES.optokinetic;
     fc.assert(
-      fc.property(anyPreset(stimulus), anyField, (drawn, field) => {
-        const preset = completePreset(stimulus, { ...drawn, colorA: '#000000', colorB: '#FFFFFF' }, field);
-        const scene = stimulus.scene({ preset, field, seed: 1, inputs: [] });
+      fc.property(anyPreset(stimulus), anyGeometry, (drawn, geometry) => {
+        const preset = completePreset(stimulus, { ...drawn, colorA: '#000000', colorB: '#FFFFFF' }, geometry);
+        const scene = stimulus.scene({ preset, geometry, seed: 1, inputs: [] });
         const vertical = 'UD'.includes(preset.direction);
         const picture = drawingPixels(
           scene.drawing(vertical ? { widthPx: 4, heightPx: 1400 } : { widthPx: 1400, heightPx: 4 }),
@@ -83,29 +83,31 @@ describe('the figures shown equal what is drawn', () => {
         const periodPx = (edges.at(-1) - edges[0]) / (edges.length - 1);
         const speedPxS = Math.hypot(...Object.values(scene.positionAt(0.001))) * 1000;
 
-        const off = (label, measured) => Math.abs(figure(stimulus, preset, field, label) - measured);
-        expect(off('Stripe', degrees(periodPx / 2, preset, field))).toBeLessThan(0.06);
+        const off = (label, measured) => Math.abs(figure(stimulus, preset, geometry, label) - measured);
+        expect(off('Stripe', degrees(periodPx / 2, preset, geometry))).toBeLessThan(0.06);
         expect(off('Pairs/s', speedPxS / periodPx)).toBeLessThan(0.06);
-        expect(off('Speed', degrees(2 * speedPxS, preset, field) / 2)).toBeLessThan(0.051);
+        expect(off('Speed', degrees(2 * speedPxS, preset, geometry) / 2)).toBeLessThan(0.051);
       }),
       { ...SEEDED, numRuns: 120 },
     );
   });
 
   test('target size and amplitude, for every shape', () => {
-    const { stimulus } = KITS.target;
+    const { stimulus } = TOOL_MODULES.target;
     fc.assert(
-      fc.property(anyPreset(stimulus), anyField, (drawn, field) => {
+      fc.property(anyPreset(stimulus), anyGeometry, (drawn, geometry) => {
         const preset = { ...drawn, mode: 'saccade', path: 'h', randomPosition: false, color: '#FFFFFF' };
-        const scene = stimulus.scene({ preset, field, seed: 1, inputs: [] });
-        const parts = blobs(drawingPixels(scene.drawing(field)), (red) => red > 60);
+        const scene = stimulus.scene({ preset, geometry, seed: 1, inputs: [] });
+        const parts = blobs(drawingPixels(scene.drawing(geometry)), (red) => red > 60);
         const drawnPx = Math.max(...parts.flatMap(({ width, height }) => [width, height]));
-        const diameterPx = figure(stimulus, preset, field, 'Target') * field.pxPerMm;
+        const diameterPx = figure(stimulus, preset, geometry, 'Target') * geometry.pxPerMm;
 
         expect(drawnPx).toBeLessThan(diameterPx + 2);
         expect(drawnPx).toBeGreaterThan(diameterPx * (preset.shape === 'star' ? 0.93 : 1) - 2);
         expect(
-          Math.abs(figure(stimulus, preset, field, 'Amplitude') - degrees(-2 * scene.positionAt(0).x, preset, field)),
+          Math.abs(
+            figure(stimulus, preset, geometry, 'Amplitude') - degrees(-2 * scene.positionAt(0).x, preset, geometry),
+          ),
         ).toBeLessThan(0.051);
       }),
       { ...SEEDED, numRuns: 60 },
@@ -292,7 +294,7 @@ describe('calibration and storage', () => {
 
   test('a screen that fails offers the way back to Home', async () => {
     const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
-    const broken = jest.spyOn(KITS.gaze.stimulus, 'scene').mockImplementation(() => {
+    const broken = jest.spyOn(TOOL_MODULES.gaze.stimulus, 'scene').mockImplementation(() => {
       throw new Error('broken');
     });
     await launch({ settings: ACCEPTED, link: 'gaze' });

@@ -11,7 +11,7 @@ import { finishErasure, useErasure } from '@/storage/erasure';
 import { settings, useSettings } from '@/storage/settings';
 
 import { ErasureScreen } from './ErasureScreen';
-import { loadLaterScreens } from './laterScreens';
+import { loadLazyScreens } from './lazyScreens';
 import { Navigator } from './Navigator';
 import { TapShield } from './TapShield';
 
@@ -47,7 +47,7 @@ export function App(): ReactNode {
 
   useEffect(() => {
     if (!ready) return;
-    const preload = setTimeout(loadLaterScreens, PRELOAD_DELAY_MS);
+    const preload = setTimeout(loadLazyScreens, PRELOAD_DELAY_MS);
     const stopWatching = watchCalibration();
     return () => {
       clearTimeout(preload);

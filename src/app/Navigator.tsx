@@ -14,8 +14,8 @@ import type { Entry } from '@/ui/navigation';
 import { useColours, useScheme } from '@/ui/theme';
 
 import { ErrorScreen } from './ErrorScreen';
-import { LaterScreen } from './LaterScreen';
-import { LaterStage } from './LaterStage';
+import { LazyScreen } from './LazyScreen';
+import { LazyStage } from './LazyStage';
 import { linking, stateOfLink } from './linking';
 
 const Stack = createNativeStackNavigator();
@@ -29,7 +29,7 @@ const STAGE: NativeStackNavigationOptions = {
   autoHideHomeIndicator: true,
 };
 
-const LATER_ROUTES = [...TOOLS, ...AREAS].flatMap(({ id, routes }: Entry) =>
+const LAZY_ROUTES = [...TOOLS, ...AREAS].flatMap(({ id, routes }: Entry) =>
   Object.entries({ [id]: 'page', ...routes }),
 );
 
@@ -54,11 +54,11 @@ export function Navigator({ link }: { link: string | null }): ReactNode {
         <Stack.Screen name="settings" component={SettingsScreen} />
         <Stack.Screen name="notice" component={NoticeScreen} />
         <Stack.Screen name="calibration" component={CalibrationScreen} />
-        {LATER_ROUTES.map(([name, kind]) => (
+        {LAZY_ROUTES.map(([name, kind]) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={kind === 'stage' ? LaterStage : LaterScreen}
+            component={kind === 'stage' ? LazyStage : LazyScreen}
             options={kind === 'stage' ? STAGE : undefined}
           />
         ))}

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { learn } from '@/areas/learn/kit';
-import { recordings } from '@/areas/recordings/kit';
-import { KITS } from '@/tools/kits';
+import { recordings } from '@/areas/recordings/module';
+import { learn } from '@/learn/module';
+import { TOOL_MODULES } from '@/tools/modules';
 import type { Screens } from '@/ui/navigation';
 
-const kits = [...Object.values(KITS), learn, recordings];
-const screens: Screens = Object.assign({}, ...kits.map((kit) => kit.screens));
+const features = [...Object.values(TOOL_MODULES), learn, recordings];
+const screens: Screens = Object.assign({}, ...features.map((feature) => feature.screens));
 
-export async function loadKits(): Promise<void> {
-  await Promise.all(kits.map((kit) => kit.load?.()));
+export async function loadFeatures(): Promise<void> {
+  await Promise.all(features.map((feature) => feature.load?.()));
 }
 
 /** Each screen has its own gesture root, since a full-screen modal lies outside any other. */

@@ -1,6 +1,6 @@
+import { learn } from '@/learn/entry';
 import { TOOLS } from '@/tools/entries';
 
-import { learn } from './learn/entry';
 import { recordings } from './recordings/entry';
 
 /** The areas that Home lists under the tools. Like the tools, they load after Home. */

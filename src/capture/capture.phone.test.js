@@ -11,10 +11,10 @@ import { Camera } from '@/device/camera/Camera';
 import { files } from '@/device/files/files';
 import { readRecordingLog, recordings, removeRecording } from '@/storage/recordings';
 import { loadRecordings, rescueRecordings } from '@/storage/recordingsRecovery';
-import { createStageLog } from '@/storage/stageLog';
 import { CALIBRATED, gesture, launch, press, screen, setAppState, type, wait } from '@test/phone';
 
 import { createRecorder } from './recorder';
+import { createStageLog } from './stageLog';
 
 const PRIVATE = 'Documents/private/';
 const LABEL = 'Name or ID (optional)';

@@ -1,6 +1,7 @@
 import { createQueue } from '@/device/queue';
 import { type RecordingLog, writeRecordingLog } from '@/storage/recordings';
-import type { StageLog } from '@/storage/stageLog';
+
+import type { StageLog } from './stageLog';
 
 /** Events come in bursts, and a write for each would be wasted. */
 const GATHER_MS = 400;

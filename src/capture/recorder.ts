@@ -8,10 +8,10 @@ import { requestPersistence } from '@/device/files/persistence';
 import { speak } from '@/i18n/speech';
 import { logName, newRecordingId, type Recording, videoStem } from '@/storage/recordings';
 import { addThumbnail, listVideo, whileMaking } from '@/storage/recordingsRecovery';
-import type { StageLog } from '@/storage/stageLog';
 
 import { keepLog } from './keepLog';
 import { checkSpace } from './space';
+import type { StageLog } from './stageLog';
 
 /** Why there is no recording, or why it ended unasked. */
 export type Trouble = 'denied' | 'unavailable' | 'noSpace' | 'failed' | 'notListed' | 'full' | 'interrupted';

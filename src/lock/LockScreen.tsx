@@ -5,8 +5,8 @@ import { Circle, Path, Rect } from 'react-native-svg';
 
 import { authenticator } from '@/device/authenticator';
 import { Button } from '@/ui/Button';
+import { Illustration } from '@/ui/Illustration';
 import { Note } from '@/ui/Note';
-import { Plate } from '@/ui/Plate';
 import { Column, Footer, Header, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useLayout } from '@/ui/useLayout';
@@ -16,7 +16,7 @@ import { openGate, useGate } from './gate';
 import { useLockOn } from './lock';
 
 const Padlock = (): ReactNode => (
-  <Plate sizePx={88}>
+  <Illustration sizePx={88}>
     {({ accent }) => (
       <>
         <Rect x={10} y={21} width={28} height={21} rx={3} />
@@ -24,7 +24,7 @@ const Padlock = (): ReactNode => (
         <Circle cx={24} cy={31.5} r={3} fill={accent} stroke="none" />
       </>
     )}
-  </Plate>
+  </Illustration>
 );
 
 /** Stands in for a locked screen. With the lock off it is a bare page, for the moment that it takes to find that out. */

@@ -9,7 +9,7 @@ export interface Size {
 }
 
 /** The surface that a stimulus is shown on. A px is the layout unit: dp, pt or CSS px. */
-export interface Field extends Size {
+export interface ScreenGeometry extends Size {
   /** Kept clear on both the left and the right, so that the centre of the safe area is the centre of the screen. */
   insetXPx: number;
   insetYPx: number;
@@ -19,11 +19,11 @@ export interface Field extends Size {
   frameHz: number;
 }
 
-/** How far, in mm, the centre of a target can travel across and down the field while the target stays whole. */
-export function roomMm(field: Field, targetMm: number): Point {
+/** How far, in mm, the centre of a target can travel across and down the screen while the target stays whole. */
+export function roomMm(geometry: ScreenGeometry, targetMm: number): Point {
   return {
-    x: (field.widthPx - 2 * field.insetXPx) / field.pxPerMm - targetMm,
-    y: (field.heightPx - 2 * field.insetYPx) / field.pxPerMm - targetMm,
+    x: (geometry.widthPx - 2 * geometry.insetXPx) / geometry.pxPerMm - targetMm,
+    y: (geometry.heightPx - 2 * geometry.insetYPx) / geometry.pxPerMm - targetMm,
   };
 }
 

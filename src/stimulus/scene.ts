@@ -2,18 +2,18 @@ import type { ComponentType } from 'react';
 
 import type { Drawing } from '@/device/drawing/drawing';
 import type { Key, Phrase } from '@/i18n/language';
-import type { Field, Point, Size } from '@/optics/geometry';
-import type { Input } from '@/storage/stageLog';
-
-import type { PresetRules } from './presets';
-import type { Timed } from './sequence';
-import type { Preset } from './specs';
-import type { Units } from './useUnits';
+import type { ScreenGeometry, Point, Size } from '@/optics/geometry';
+import type { Form } from '@/presets/Control';
+import type { PresetRules } from '@/presets/presets';
+import type { Preset } from '@/presets/specs';
+import type { Units } from '@/presets/useUnits';
+import type { Input } from '@/storage/stageEvents';
+import type { Timed } from '@/time/sequence';
 
 /** Everything that decides what a stimulus draws, apart from the time. */
-export interface Showing<P> {
+export interface SceneInput<P> {
   preset: P;
-  field: Field;
+  geometry: ScreenGeometry;
   seed: number;
   /** How the examiner has steered it so far, in order. */
   inputs: readonly (Timed & { input: Input })[];
@@ -37,7 +37,7 @@ export interface Scene {
   /** A tap steps on, and a long press pauses. */
   tapSteps: boolean;
   /** Flicker or saturated red: it must not move until someone asks it to. */
-  harsh: boolean;
+  photosensitiveRisk: boolean;
   /** Its two colours are too alike for it to be seen. */
   blank: boolean;
   /** False when the screen has no room for it. */
@@ -53,22 +53,14 @@ export interface Figure {
   caution?: boolean;
 }
 
-export interface Form<P> {
-  rules: PresetRules<P>;
-  preset: P;
-  field: Field;
-  units: Units;
-  change(changed: Partial<P>, held?: keyof P): void;
-}
-
 /** All that a moving-stimulus tool supplies. The set-up, the stage, the replay and the lessons are built on it. */
 export interface Stimulus<P extends Preset = Preset> extends PresetRules<P> {
   id: string;
   name: Key;
-  scene(showing: Showing<P>): Scene;
+  scene(sceneInput: SceneInput<P>): Scene;
   /** Changes that make the preview move by itself. */
   previewAs?: Partial<P>;
-  figures(preset: P, field: Field, units: Units): Figure[];
+  figures(preset: P, geometry: ScreenGeometry, units: Units): Figure[];
   Controls: ComponentType<{ form: Form<P> }>;
   /** The controls under "More options". */
   MoreControls?: ComponentType<{ form: Form<P> }>;

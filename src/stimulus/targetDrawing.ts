@@ -1,8 +1,7 @@
 import type { Drawing, Pens } from '@/device/drawing/drawing';
 import { type SkCanvas, Skia } from '@/device/drawing/skia';
 import { contrast } from '@/optics/colour';
-
-import type { TargetLook } from './targetSpecs';
+import type { TargetLook } from '@/presets/targetSpecs';
 
 interface Palette {
   canvas: SkCanvas;

@@ -5,7 +5,7 @@ import { newId } from '@/device/ids';
 
 import { createCollection } from './collection';
 import { decode, encode, IsoDate } from './rows';
-import { StageEventSchema } from './stageLog';
+import { StageEventSchema } from './stageEvents';
 
 const Amount = v.pipe(v.number(), v.finite(), v.minValue(0));
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import { Plate } from './Plate';
+import { Illustration } from './Illustration';
 
 /** The app's emblem: an eye. */
 export function Mark({ sizePx }: { sizePx: number }): ReactNode {
   return (
-    <Plate sizePx={sizePx}>
+    <Illustration sizePx={sizePx}>
       {({ ink, accent }) => (
         <>
           <Path d="M2 24c6-9 13-13 22-13s16 4 22 13c-6 9-13 13-22 13S8 33 2 24z" />
@@ -14,6 +14,6 @@ export function Mark({ sizePx }: { sizePx: number }): ReactNode {
           <Circle cx={24} cy={24} r={4.5} fill={ink} stroke="none" />
         </>
       )}
-    </Plate>
+    </Illustration>
   );
 }

@@ -2,23 +2,23 @@ const { disk } = require('expo-file-system');
 
 /** `shared` lists what each sheet offered. A sheet closes at once, or when the promise in `closed` settles. */
 const sheet = {};
-let showing = false;
+let sceneInput = false;
 
 beforeEach(() => {
   Object.assign(sheet, { shared: [], closed: null });
-  showing = false;
+  sceneInput = false;
 });
 
 async function shareAsync(uri, { mimeType } = {}) {
   const file = disk.files.get(disk.pathOf(uri));
   if (!file) throw new Error(`You don't have access to ${uri}`);
-  if (showing) throw new Error('Another share request is being processed now.');
+  if (sceneInput) throw new Error('Another share request is being processed now.');
   sheet.shared.push({ name: disk.pathOf(uri).split('/').pop(), mimeType, bytes: file.bytes });
-  showing = true;
+  sceneInput = true;
   try {
     await sheet.closed;
   } finally {
-    showing = false;
+    sceneInput = false;
   }
 }
 

@@ -212,10 +212,10 @@ test('a drawing outlasts a write that is cut short and a lost row, and a half-de
 });
 
 test('a replay shows the cells that the screen held', () => {
-  const field = { widthPx: 360, heightPx: 780, insetXPx: 0, insetYPx: 0, pxPerMm: 5.46 };
+  const geometry = { widthPx: 360, heightPx: 780, insetXPx: 0, insetYPx: 0, pxPerMm: 5.46 };
   const lines = (whole) => {
     const preset = { pattern: 'grid', inverted: false, vertical: false, whole };
-    const picture = drawingPixels(still({ preset, field }, { widthPx: 720, heightPx: 1560 }));
+    const picture = drawingPixels(still({ preset, geometry }, { widthPx: 720, heightPx: 1560 }));
     return [rowOf(picture, 805), columnOf(picture, 385)].map((values) => risingEdges(values).length);
   };
   expect([lines(false), lines(true)]).toEqual([

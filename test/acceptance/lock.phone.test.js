@@ -12,7 +12,7 @@ import { RouteScreen } from '@/app/RouteScreen';
 import { recordings as area } from '@/areas/recordings/entry';
 import { files } from '@/device/files/files';
 import { LockOffer } from '@/lock/LockOffer';
-import { KITS } from '@/tools/kits';
+import { TOOL_MODULES } from '@/tools/modules';
 
 import { ACCEPTED, launch, press, restart, screen, setAppState, store, stored, type, wait } from '../support/phone';
 
@@ -129,9 +129,11 @@ describe('every way to a stored item', () => {
     amslerChart: { id: 'case-B' },
     amslerCompare: { ids: ['case-B', 'case-C'] },
   };
-  const shelfRoutes = Object.values(KITS).flatMap(({ shelf }) => (shelf ? [shelf.route, shelf.compareRoute] : []));
+  const itemRoutes = Object.values(TOOL_MODULES).flatMap(({ storedItems }) =>
+    storedItems ? [storedItems.route, storedItems.compareRoute] : [],
+  );
 
-  test.each([...Object.keys(area.routes), ...shelfRoutes])('%s, by a link or a restored navigation', async (name) => {
+  test.each([...Object.keys(area.routes), ...itemRoutes])('%s, by a link or a restored navigation', async (name) => {
     await launchLocked({ link: `${name}?id=${PARAMS[name].id}` });
     expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
     // Loads the lists, so that the items are there to be shown.

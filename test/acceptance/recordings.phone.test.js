@@ -14,7 +14,7 @@ import { SECTIONS } from '@/areas/recordings/sections';
 import { useProblems } from '@/storage/problems';
 import { newRecordingId } from '@/storage/recordings';
 import { useSettings } from '@/storage/settings';
-import { KITS } from '@/tools/kits';
+import { TOOL_MODULES } from '@/tools/modules';
 
 import { CALIBRATED, gesture, launch, press, screen, setAppState, store, stored, type, wait } from '../support/phone';
 import { stimulusOffset } from '../support/phonePixels';
@@ -285,7 +285,7 @@ test('the stored-data sample of format 1 opens whole, and nothing in it is chang
 
   expect(useSettings.getState()).toMatchObject(sample.rows['eyekit/settings'].data);
   for (const tool of ['optokinetic', 'target', 'gaze', 'reflex', 'amsler']) {
-    expect(KITS[tool].setUp.lastUsed()).toMatchObject(sample.rows[`eyekit/preset/${tool}`].data.preset);
+    expect(TOOL_MODULES[tool].setUp.lastUsed()).toMatchObject(sample.rows[`eyekit/preset/${tool}`].data.preset);
   }
 
   await press(/^Case A, .*Nine Gaze/);

@@ -4,9 +4,9 @@ import { FIELDS } from './screens';
 
 export const SEEDED = { seed: 20270106, numRuns: 400 };
 
-export const anyField = fc
+export const anyGeometry = fc
   .tuple(fc.constantFrom(...FIELDS), fc.constantFrom(60, 30, 24))
-  .map(([field, frameHz]) => ({ ...field, frameHz }));
+  .map(([geometry, frameHz]) => ({ ...geometry, frameHz }));
 
 /** Evenly spread, with both ends. `fc.double` crowds round zero. */
 export const between = (min, max) => fc.integer({ min: 0, max: 10_000 }).map((n) => min + ((max - min) * n) / 10_000);

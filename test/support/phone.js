@@ -5,7 +5,7 @@ import { AppState, Dimensions, Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '@/app/App';
-import { loadKits } from '@/app/RouteScreen';
+import { loadFeatures } from '@/app/RouteScreen';
 import { useProblems } from '@/storage/problems';
 
 export { screen };
@@ -68,7 +68,7 @@ export async function launch({ settings, link, display } = {}) {
   useProblems.setState([], true);
   Linking.getInitialURL = async () => (link ? `eyekit://${link}` : null);
   await setScreen(display);
-  await loadKits();
+  await loadFeatures();
   await render(<App />);
   await wait(320);
   await settle();

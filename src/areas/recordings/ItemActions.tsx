@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { discardExports } from '@/device/files/sharer';
-import type { LabelledItem } from '@/stimulus/kit';
+import type { LabelledItem } from '@/feature/featureModule';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { DetailsDialog } from '@/ui/DetailsDialog';

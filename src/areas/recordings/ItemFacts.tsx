@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { LabelledItem } from '@/stimulus/kit';
+import type { LabelledItem } from '@/feature/featureModule';
 import { Text } from '@/ui/Text';
 
 import { factsOf, headingOf, type ListSection, titleOf } from './sections';

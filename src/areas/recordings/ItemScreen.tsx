@@ -1,8 +1,8 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { LabelledItem } from '@/feature/featureModule';
 import { Locked } from '@/lock/Locked';
-import type { LabelledItem } from '@/stimulus/kit';
 import { useParams } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 import { Column, Header, Screen } from '@/ui/Screen';

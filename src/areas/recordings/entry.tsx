@@ -1,13 +1,13 @@
 import { Circle, Path, Rect } from 'react-native-svg';
 
+import { Illustration } from '@/ui/Illustration';
 import type { Entry } from '@/ui/navigation';
-import { Plate } from '@/ui/Plate';
 
 export const recordings = {
   id: 'recordings',
   routes: { recordingPlayer: 'page', legacyRecord: 'page' },
   Picture: () => (
-    <Plate>
+    <Illustration>
       {({ accent }) => (
         <>
           <Rect x={4} y={13} width={29} height={22} rx={3} />
@@ -15,6 +15,6 @@ export const recordings = {
           <Circle cx={18.5} cy={24} r={4.5} fill={accent} stroke="none" />
         </>
       )}
-    </Plate>
+    </Illustration>
   ),
 } as const satisfies Entry;

@@ -5,21 +5,21 @@ import ImageGlyph from 'lucide-react-native/icons/image';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { share } from '@/device/files/sharer';
+import type { LabelledItem, StoredItems } from '@/feature/featureModule';
 import { formatDate, formatTime } from '@/i18n/dates';
 import { formatDuration } from '@/i18n/numbers';
 import { formatBytes } from '@/i18n/sizes';
-import type { LabelledItem, Shelf } from '@/stimulus/kit';
 import { exportName } from '@/storage/exportName';
 import { extensionOf, legacy, type LegacyRecord, loadLegacy, removeLegacy } from '@/storage/legacy';
 import { type Recording, recordings, removeRecording } from '@/storage/recordings';
 import { loadRecordings } from '@/storage/recordingsRecovery';
 import { type ToolId, TOOLS } from '@/tools/entries';
-import { KITS } from '@/tools/kits';
+import { TOOL_MODULES } from '@/tools/modules';
 
 import { Thumbnail } from './Thumbnail';
 
 /** One of the lists in Recordings. */
-export interface ListSection<T extends LabelledItem = LabelledItem> extends Shelf<T> {
+export interface ListSection<T extends LabelledItem = LabelledItem> extends StoredItems<T> {
   id: string;
   /** Its items are kept as they came, and their time of day may be unknown. */
   readOnly?: boolean;
@@ -88,7 +88,7 @@ const general = <T extends LabelledItem>(section: ListSection<T>) => section as 
 
 export const SECTIONS: ListSection[] = [
   general(videoSection),
-  ...Object.entries(KITS).flatMap(([id, { shelf }]) => (shelf ? [{ ...shelf, id }] : [])),
+  ...Object.entries(TOOL_MODULES).flatMap(([id, { storedItems }]) => (storedItems ? [{ ...storedItems, id }] : [])),
   general(legacySection),
 ];
 

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LockOffer } from '@/lock/LockOffer';
-import { Control } from '@/stimulus/setUp/Control';
-import { LinkFaults, ShareSetUp } from '@/stimulus/setUp/presetLink';
-import { usePreset } from '@/stimulus/setUp/usePreset';
-import { useField } from '@/stimulus/useField';
+import { Control } from '@/presets/Control';
+import { LinkFaults, ShareSetUp } from '@/presets/presetLink';
+import { usePreset } from '@/presets/usePreset';
+import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
 import { useScale } from '@/storage/calibration';
 import { Button, IconButton } from '@/ui/Button';
 import { GuideButton } from '@/ui/GuideButton';
@@ -39,11 +39,11 @@ export function AmslerScreen(): ReactNode {
   const styles = useStyles();
   const navigator = useNavigator();
   const { widthPx, heightPx, textScale } = useLayout();
-  const field = useField('setUp');
-  const { preset, change } = usePreset(amslerRules, presetStore, field);
+  const geometry = useScreenGeometry('setUp');
+  const { preset, change } = usePreset(amslerRules, presetStore, geometry);
   const [area, onLayout] = useMeasured();
   const scale = useScale();
-  const layout = layOut(area ?? field, preset.whole, scale);
+  const layout = layOut(area ?? geometry, preset.whole, scale);
   const sketch = useSketch(preset, layout);
   const { draft, withheld, history } = sketch;
 
@@ -88,8 +88,8 @@ export function AmslerScreen(): ReactNode {
         <View style={[panelSize, across ? styles.beside : styles.below]}>
           {across && header}
           <Column>
-            <LinkFaults rules={amslerRules} field={field} />
-            <ChartStatus {...{ layout, field }} pattern={preset.pattern} brief={drawing && news.length > 0} />
+            <LinkFaults rules={amslerRules} geometry={geometry} />
+            <ChartStatus {...{ layout, geometry }} pattern={preset.pattern} brief={drawing && news.length > 0} />
             <LiveRegion text={news.join(' ')}>
               {news.map((sentence) => (
                 <Text key={sentence} variant="caption" tone="accent">

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Control } from '@/stimulus/setUp/Control';
-import { ScaleNote } from '@/stimulus/setUp/ScaleNote';
+import { Control } from '@/presets/Control';
+import { ScaleNote } from '@/setUp/ScaleNote';
 import { useScale } from '@/storage/calibration';
 import { Choice } from '@/ui/Choice';
 import type { Glyph } from '@/ui/Icon';

@@ -7,15 +7,15 @@ import { display } from '@/device/screen/display';
 import { formatNumber } from '@/i18n/numbers';
 import { formatIn } from '@/i18n/units';
 import { distanceForSpanCm } from '@/optics/angles';
-import type { Field } from '@/optics/geometry';
-import { useUnits } from '@/stimulus/useUnits';
+import type { ScreenGeometry } from '@/optics/geometry';
+import { useUnits } from '@/presets/useUnits';
 import { useScale } from '@/storage/calibration';
 import { Text } from '@/ui/Text';
 
-import { covers, type Layout, type Part, WHOLE } from './chart/layout';
+import { covers, type Layout, type ChartWindow, WHOLE } from './chart/layout';
 import type { Pattern } from './preset';
 
-function describePart(part: Part): string {
+function describePart(part: ChartWindow): string {
   if (covers(part, WHOLE)) return translate('amsler.allShown');
   return translate('amsler.partShown', { columns: formatNumber(part.columns), rows: formatNumber(part.rows) });
 }
@@ -23,17 +23,17 @@ function describePart(part: Part): string {
 interface Props {
   pattern: Pattern;
   layout: Layout;
-  field: Field;
+  geometry: ScreenGeometry;
   /** Leaves out the size of the cells, to make room for something else. */
   brief?: boolean;
 }
 
 /** Which chart it is, how much of it is shown, and from how far a cell is 1°. */
-export function ChartStatus({ pattern, layout, field, brief }: Props): ReactNode {
+export function ChartStatus({ pattern, layout, geometry, brief }: Props): ReactNode {
   const { t } = useTranslation();
   const { calibrated, projector, pxPerMm } = useScale();
   const zoomed = useSyncExternalStore(display.onChange, display.isPinchZoomed);
-  const { length, distance } = useUnits(field);
+  const { length, distance } = useUnits(geometry);
 
   const cellMm = layout.cellPx / pxPerMm;
   const trueSize = calibrated && !zoomed;

@@ -1,13 +1,13 @@
 import { Circle, Path, Rect } from 'react-native-svg';
 
+import { Illustration } from '@/ui/Illustration';
 import type { Entry } from '@/ui/navigation';
-import { Plate } from '@/ui/Plate';
 
 export const amsler = {
   id: 'amsler',
   routes: { amslerStage: 'stage', amslerChart: 'page', amslerCompare: 'page' },
   Picture: () => (
-    <Plate>
+    <Illustration>
       {({ accent }) => (
         <>
           <Rect x={6} y={6} width={36} height={36} />
@@ -15,6 +15,6 @@ export const amsler = {
           <Circle cx={24} cy={24} r={3.5} fill={accent} stroke="none" />
         </>
       )}
-    </Plate>
+    </Illustration>
   ),
 } as const satisfies Entry;

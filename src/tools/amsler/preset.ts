@@ -1,6 +1,7 @@
-import type { PresetRules } from '@/stimulus/presets';
-import { createPresetStore } from '@/stimulus/setUp/usePreset';
-import { choiceSpec, type PresetOf, toggleSpec } from '@/stimulus/specs';
+import type { Eye } from '@/optics/eye';
+import type { PresetRules } from '@/presets/presets';
+import { choiceSpec, type PresetOf, toggleSpec } from '@/presets/specs';
+import { createPresetStore } from '@/presets/usePreset';
 
 const specs = {
   /** The standard charts, 1 to 7. */
@@ -26,7 +27,6 @@ const specs = {
 };
 
 export type AmslerPreset = PresetOf<typeof specs>;
-export type Eye = AmslerPreset['eye'];
 export type Pattern = AmslerPreset['pattern'];
 
 /** Which chart it is, whoever looks at it and at whatever size. */

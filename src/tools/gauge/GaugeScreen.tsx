@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 
 import { KeepAwake } from '@/device/screen/KeepAwake';
-import type { StepProps } from '@/stimulus/kit';
-import { toggleSpec } from '@/stimulus/specs';
+import type { StepProps } from '@/feature/featureModule';
+import { toggleSpec } from '@/presets/specs';
 import { useScale } from '@/storage/calibration';
 import { createRowStore } from '@/storage/rowStore';
 import { Button, IconButton } from '@/ui/Button';

@@ -1,12 +1,12 @@
 import { Circle, Path } from 'react-native-svg';
 
+import { Illustration } from '@/ui/Illustration';
 import type { Entry } from '@/ui/navigation';
-import { Plate } from '@/ui/Plate';
 
 export const gauge = {
   id: 'gauge',
   Picture: () => (
-    <Plate>
+    <Illustration>
       {({ ink, accent }) => (
         <>
           <Circle cx={7} cy={20} r={2} fill={ink} stroke="none" />
@@ -15,6 +15,6 @@ export const gauge = {
           <Path d="M5 39h38M5 39v-5m9.5 5v-3m9.5 3v-5m9.5 5v-3m9.5 3v-5" />
         </>
       )}
-    </Plate>
+    </Illustration>
   ),
 } as const satisfies Entry;

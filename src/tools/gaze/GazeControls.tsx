@@ -2,16 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SECONDS } from '@/i18n/units';
-import type { Form } from '@/stimulus/scene';
-import { Control } from '@/stimulus/setUp/Control';
-import { TargetLookControls } from '@/stimulus/setUp/TargetLookControls';
+import { Control, type Form } from '@/presets/Control';
+import { TargetLookControls } from '@/setUp/TargetLookControls';
 import { Choice } from '@/ui/Choice';
 
 import type { GazePreset } from './preset';
 
 export function GazeControls({ form }: { form: Form<GazePreset> }): ReactNode {
   const { t } = useTranslation();
-  const { preset, field, units, change } = form;
+  const { preset, geometry, units, change } = form;
   const modes = [
     { value: true, label: t('gaze.auto') },
     { value: false, label: t('gaze.manual') },
@@ -27,7 +26,7 @@ export function GazeControls({ form }: { form: Form<GazePreset> }): ReactNode {
       />
       {preset.auto && <Control form={form} name="dwellS" unit={SECONDS} />}
       <Control form={form} name="moveDevice" detail={t('gaze.moveDeviceDetail')} />
-      {field.calibrated && !preset.moveDevice && <Control form={form} name="distanceCm" unit={units.distance} />}
+      {geometry.calibrated && !preset.moveDevice && <Control form={form} name="distanceCm" unit={units.distance} />}
       <TargetLookControls form={form} />
     </>
   );

@@ -1,7 +1,7 @@
 import { Circle } from 'react-native-svg';
 
+import { Illustration } from '@/ui/Illustration';
 import type { Entry } from '@/ui/navigation';
-import { Plate } from '@/ui/Plate';
 
 const STOPS = [10, 24, 38];
 
@@ -9,13 +9,13 @@ export const gaze = {
   id: 'gaze',
   routes: { gazeStage: 'stage' },
   Picture: () => (
-    <Plate>
+    <Illustration>
       {({ accent }) => (
         <>
           {STOPS.flatMap((y) => STOPS.map((x) => <Circle key={`${x} ${y}`} cx={x} cy={y} r={3.2} />))}
           <Circle cx={38} cy={10} r={5} fill={accent} stroke="none" />
         </>
       )}
-    </Plate>
+    </Illustration>
   ),
 } as const satisfies Entry;

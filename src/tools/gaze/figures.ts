@@ -2,16 +2,16 @@ import { t } from 'i18next';
 
 import { formatIn, SECONDS } from '@/i18n/units';
 import { spanDeg } from '@/optics/angles';
-import type { Field } from '@/optics/geometry';
+import type { ScreenGeometry } from '@/optics/geometry';
+import type { Units } from '@/presets/useUnits';
 import type { Figure } from '@/stimulus/scene';
-import type { Units } from '@/stimulus/useUnits';
 
 import { POSITIONS, reachMm } from './positions';
 import type { GazePreset } from './preset';
 
-export function gazeFigures(preset: GazePreset, field: Field, units: Units): Figure[] {
+export function gazeFigures(preset: GazePreset, geometry: ScreenGeometry, units: Units): Figure[] {
   const { distanceCm, dwellS, auto, moveDevice, sizeMm } = preset;
-  const reach = reachMm(preset, field);
+  const reach = reachMm(preset, geometry);
   const span = (mm: number) => formatIn(units.span(distanceCm), spanDeg(2 * Math.max(0, mm), distanceCm));
   const spans = [
     { label: t('gaze.across'), value: span(reach.x) },

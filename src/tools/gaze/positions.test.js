@@ -1,23 +1,23 @@
 import fc from 'fast-check';
 
-import { completePreset } from '@/stimulus/presets';
-import { anyField, anyPreset, between, SEEDED } from '@test/arbitraries';
+import { completePreset } from '@/presets/presets';
+import { anyGeometry, anyPreset, between, SEEDED } from '@test/arbitraries';
 import { FIELDS } from '@test/screens';
 
 import { gazePositionAt, planTour, stepAt, tourCues, tourEndS } from './positions';
 import { gazeRules } from './preset';
 
 const tourOf = (given, inputs = []) =>
-  planTour({ preset: completePreset(gazeRules, given, FIELDS[0]), field: FIELDS[0], inputs });
+  planTour({ preset: completePreset(gazeRules, given, FIELDS[0]), geometry: FIELDS[0], inputs });
 
 test('the whole target is always inside the safe area, and within 30° each way', () => {
   fc.assert(
-    fc.property(anyPreset(gazeRules), anyField, between(0, 9), (preset, field, dwells) => {
-      const { x, y } = gazePositionAt(planTour({ preset, field, inputs: [] }), dwells * preset.dwellS);
-      const radiusPx = (preset.sizeMm * field.pxPerMm) / 2;
-      expect(Math.abs(x) + radiusPx).toBeLessThan(field.widthPx / 2 - field.insetXPx);
-      expect(Math.abs(y) + radiusPx).toBeLessThan(field.heightPx / 2 - field.insetYPx);
-      expect(Math.max(Math.abs(x), Math.abs(y)) / field.pxPerMm / (10 * preset.distanceCm)).toBeLessThan(0.5774);
+    fc.property(anyPreset(gazeRules), anyGeometry, between(0, 9), (preset, geometry, dwells) => {
+      const { x, y } = gazePositionAt(planTour({ preset, geometry, inputs: [] }), dwells * preset.dwellS);
+      const radiusPx = (preset.sizeMm * geometry.pxPerMm) / 2;
+      expect(Math.abs(x) + radiusPx).toBeLessThan(geometry.widthPx / 2 - geometry.insetXPx);
+      expect(Math.abs(y) + radiusPx).toBeLessThan(geometry.heightPx / 2 - geometry.insetYPx);
+      expect(Math.max(Math.abs(x), Math.abs(y)) / geometry.pxPerMm / (10 * preset.distanceCm)).toBeLessThan(0.5774);
     }),
     SEEDED,
   );

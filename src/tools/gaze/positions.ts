@@ -1,8 +1,8 @@
 import type { Phrase } from '@/i18n/language';
 import { offsetMm } from '@/optics/angles';
-import { clamp, type Field, type Point, roomMm } from '@/optics/geometry';
-import type { Showing } from '@/stimulus/scene';
-import type { Timed } from '@/stimulus/sequence';
+import { clamp, type ScreenGeometry, type Point, roomMm } from '@/optics/geometry';
+import type { SceneInput } from '@/stimulus/scene';
+import type { Timed } from '@/time/sequence';
 
 import type { GazePreset } from './preset';
 
@@ -25,8 +25,8 @@ const MAX_REACH_DEG = 30;
 const RIM_MM = 1.5;
 
 /** How far the outer positions lie from the centre. Negative when the target does not fit. */
-export function reachMm({ sizeMm, distanceCm, moveDevice }: GazePreset, field: Field): Point {
-  const room = roomMm(field, sizeMm + 2 * RIM_MM);
+export function reachMm({ sizeMm, distanceCm, moveDevice }: GazePreset, geometry: ScreenGeometry): Point {
+  const room = roomMm(geometry, sizeMm + 2 * RIM_MM);
   const limitMm = moveDevice ? 0 : offsetMm(MAX_REACH_DEG, distanceCm);
   return { x: Math.min(room.x / 2, limitMm), y: Math.min(room.y / 2, limitMm) };
 }
@@ -47,9 +47,9 @@ export function stepAt({ step, sinceS, dwellS }: Tour, seconds: number): number 
   return Math.min(POSITIONS.length, step + dwells);
 }
 
-export function planTour({ preset, field, inputs }: Showing<GazePreset>): Tour {
-  const { x, y } = reachMm(preset, field);
-  const reachPx = { x: Math.max(0, x) * field.pxPerMm, y: Math.max(0, y) * field.pxPerMm };
+export function planTour({ preset, geometry, inputs }: SceneInput<GazePreset>): Tour {
+  const { x, y } = reachMm(preset, geometry);
+  const reachPx = { x: Math.max(0, x) * geometry.pxPerMm, y: Math.max(0, y) * geometry.pxPerMm };
   return inputs.reduce<Tour>(
     (tour, { atS, input }) => ({
       ...tour,

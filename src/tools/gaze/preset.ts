@@ -1,6 +1,6 @@
-import type { PresetRules } from '@/stimulus/presets';
-import { distanceSpec, numberSpec, type PresetOf, toggleSpec } from '@/stimulus/specs';
-import { targetLookSpecs } from '@/stimulus/targetSpecs';
+import type { PresetRules } from '@/presets/presets';
+import { distanceSpec, numberSpec, type PresetOf, toggleSpec } from '@/presets/specs';
+import { targetLookSpecs } from '@/presets/targetSpecs';
 
 const specs = {
   auto: toggleSpec('gaze.auto', true),

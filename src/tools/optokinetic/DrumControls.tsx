@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatIn, SECONDS } from '@/i18n/units';
+import { Control, type Form } from '@/presets/Control';
 import { ARROWS } from '@/stimulus/arrows';
-import type { Form } from '@/stimulus/scene';
-import { Control } from '@/stimulus/setUp/Control';
 import { Button } from '@/ui/Button';
 import { Note } from '@/ui/Note';
 
@@ -13,9 +12,9 @@ import type { OknPreset } from './preset';
 
 export function DrumControls({ form }: { form: Form<OknPreset> }): ReactNode {
   const { t } = useTranslation();
-  const { preset, field, units, change } = form;
+  const { preset, geometry, units, change } = form;
   const speedUnit = units.drumSpeed(preset.distanceCm);
-  const { held, speedDegS, pairsS } = planDrum(preset, field);
+  const { held, speedDegS, pairsS } = planDrum(preset, geometry);
   const { stripeWidthMm, distanceCm } = held ?? {};
   // Someone who works in px/s expects that figure to stay when the distance changes.
   const keepingPx = { ...form, change: (changed: Partial<OknPreset>) => change(changed, 'speedPxS') };
@@ -25,7 +24,7 @@ export function DrumControls({ form }: { form: Form<OknPreset> }): ReactNode {
       <Control form={form} name="direction" glyphs={ARROWS} hideLabel />
       <Control form={form} name="speedDegS" unit={speedUnit} />
       <Control form={form} name="stripeWidthMm" unit={units.length} />
-      {field.calibrated && (
+      {geometry.calibrated && (
         <Control form={units.speedInPx ? keepingPx : form} name="distanceCm" unit={units.distance} />
       )}
       {held && (

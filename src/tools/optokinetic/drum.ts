@@ -1,6 +1,6 @@
 import { centreSpeedDegS, offsetDeg, offsetMm, spanDeg } from '@/optics/angles';
-import { type Field, type Point, triangleWave } from '@/optics/geometry';
-import type { Showing } from '@/stimulus/scene';
+import { type ScreenGeometry, type Point, triangleWave } from '@/optics/geometry';
+import type { SceneInput } from '@/stimulus/scene';
 
 import { type OknPreset, oknRules } from './preset';
 
@@ -23,7 +23,10 @@ export interface Drum {
   held: { stripeWidthMm: number | null; distanceCm: number | null } | null;
 }
 
-export function planDrum({ speedDegS, stripeWidthMm, distanceCm }: OknPreset, { pxPerMm, frameHz }: Field): Drum {
+export function planDrum(
+  { speedDegS, stripeWidthMm, distanceCm }: OknPreset,
+  { pxPerMm, frameHz }: ScreenGeometry,
+): Drum {
   const askedMmS = offsetMm(speedDegS, distanceCm);
   const maxMmS = 2 * stripeWidthMm * Math.min(MAX_PAIRS_S, frameHz * MAX_PAIRS_PER_FRAME);
   const mmS = Math.min(askedMmS, maxMmS);
@@ -67,8 +70,8 @@ export function travelPxAt({ velocityPxS, sinceS, fromPx, reverseEveryS }: Drift
 }
 
 /** Each turn carries on from where the pattern stands, and starts the wait for an automatic reversal afresh. */
-export function planDrift({ preset, field, inputs }: Showing<OknPreset>): Drift {
-  const { speedPxS, stripePx } = planDrum(preset, field);
+export function planDrift({ preset, geometry, inputs }: SceneInput<OknPreset>): Drift {
+  const { speedPxS, stripePx } = planDrum(preset, geometry);
   const towards = (direction: string, sinceS: number, fromPx: number): Drift => ({
     vertical: direction === 'U' || direction === 'D',
     velocityPxS: direction === 'L' || direction === 'U' ? -speedPxS : speedPxS,

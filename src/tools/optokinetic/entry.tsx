@@ -1,13 +1,13 @@
 import { Path, Rect } from 'react-native-svg';
 
+import { Illustration } from '@/ui/Illustration';
 import type { Entry } from '@/ui/navigation';
-import { Plate } from '@/ui/Plate';
 
 export const optokinetic = {
   id: 'optokinetic',
   routes: { optokineticStage: 'stage' },
   Picture: () => (
-    <Plate>
+    <Illustration>
       {({ ink, accent }) => (
         <>
           <Rect x={5} y={7} width={38} height={26} rx={2} />
@@ -15,6 +15,6 @@ export const optokinetic = {
           <Path d="M35 40H13m4-3.5L13 40l4 3.5" stroke={accent} />
         </>
       )}
-    </Plate>
+    </Illustration>
   ),
 } as const satisfies Entry;

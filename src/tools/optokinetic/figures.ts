@@ -2,15 +2,15 @@ import { t } from 'i18next';
 
 import { formatNumber } from '@/i18n/numbers';
 import { DEGREES, DEGREES_A_SECOND, formatIn, PX_A_SECOND } from '@/i18n/units';
-import type { Field } from '@/optics/geometry';
+import type { ScreenGeometry } from '@/optics/geometry';
+import type { Units } from '@/presets/useUnits';
 import type { Figure } from '@/stimulus/scene';
-import type { Units } from '@/stimulus/useUnits';
 
 import { CAUTION_PAIRS_S, planDrum } from './drum';
 import type { OknPreset } from './preset';
 
-export function drumFigures(preset: OknPreset, field: Field, units: Units): Figure[] {
-  const drum = planDrum(preset, field);
+export function drumFigures(preset: OknPreset, geometry: ScreenGeometry, units: Units): Figure[] {
+  const drum = planDrum(preset, geometry);
   const inPx = formatIn(PX_A_SECOND, drum.speedPxS);
   const speed = { label: t('setUp.speed'), value: inPx, caution: drum.held !== null };
   const stripe = { label: t('optokinetic.stripe'), value: formatIn(units.length, preset.stripeWidthMm) };
@@ -19,7 +19,7 @@ export function drumFigures(preset: OknPreset, field: Field, units: Units): Figu
     value: formatNumber(drum.pairsS, 1),
     caution: drum.pairsS > CAUTION_PAIRS_S,
   };
-  if (!field.calibrated) return [speed, stripe, pairs];
+  if (!geometry.calibrated) return [speed, stripe, pairs];
 
   const inDegrees = formatIn(DEGREES_A_SECOND, drum.speedDegS);
   return [

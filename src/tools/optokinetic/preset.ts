@@ -1,7 +1,7 @@
 import { offsetDeg, offsetMm } from '@/optics/angles';
-import { clamp, type Field } from '@/optics/geometry';
-import type { PresetRules } from '@/stimulus/presets';
-import { choiceSpec, colourSpec, distanceSpec, numberSpec, type PresetOf, toggleSpec } from '@/stimulus/specs';
+import { clamp, type ScreenGeometry } from '@/optics/geometry';
+import type { PresetRules } from '@/presets/presets';
+import { choiceSpec, colourSpec, distanceSpec, numberSpec, type PresetOf, toggleSpec } from '@/presets/specs';
 
 const WIDTH_MM = { min: 2, max: 50, step: 1 };
 const SPEED_DEG_S = { min: 1, max: 60, step: 1 };
@@ -9,7 +9,7 @@ const SPEED_DEG_S = { min: 1, max: 60, step: 1 };
 /** More stripe pairs than this in view is the consensus limit for a pattern that drifts one way. */
 const PAIRS_IN_VIEW = 8;
 
-function defaultWidthMm({ widthPx, heightPx, pxPerMm }: Field): number {
+function defaultWidthMm({ widthPx, heightPx, pxPerMm }: ScreenGeometry): number {
   return clamp(Math.ceil(Math.max(widthPx, heightPx) / pxPerMm / (2 * PAIRS_IN_VIEW)), 20, WIDTH_MM.max);
 }
 
@@ -37,22 +37,22 @@ const specs = {
 
 export type OknPreset = PresetOf<typeof specs>;
 
-const degreesFromPx = (speedPxS: number, distanceCm: number, field: Field) =>
-  offsetDeg(speedPxS / field.pxPerMm, distanceCm);
+const degreesFromPx = (speedPxS: number, distanceCm: number, geometry: ScreenGeometry) =>
+  offsetDeg(speedPxS / geometry.pxPerMm, distanceCm);
 
 export const oknRules = {
   specs,
 
   /** The two speeds are one. Degrees win, unless px alone were set. */
-  settle(preset, changed, field) {
+  normalise(preset, changed, geometry) {
     const { distanceCm } = preset;
     const inPx = changed.speedPxS !== undefined && changed.speedDegS === undefined;
-    const asked = inPx ? degreesFromPx(preset.speedPxS, distanceCm, field) : preset.speedDegS;
+    const asked = inPx ? degreesFromPx(preset.speedPxS, distanceCm, geometry) : preset.speedDegS;
     const speedDegS = clamp(asked, SPEED_DEG_S.min, SPEED_DEG_S.max);
-    return { ...preset, speedDegS, speedPxS: offsetMm(speedDegS, distanceCm) * field.pxPerMm };
+    return { ...preset, speedDegS, speedPxS: offsetMm(speedDegS, distanceCm) * geometry.pxPerMm };
   },
 
-  misfits(preset, { speedPxS, speedDegS }) {
+  conflicts(preset, { speedPxS, speedDegS }) {
     const wasHeld = speedPxS !== undefined && speedDegS === undefined && Math.abs(speedPxS - preset.speedPxS) > 0.5;
     return wasHeld ? ['speedPxS'] : [];
   },

@@ -13,11 +13,19 @@ import { Note } from '@/ui/Note';
 
 import { useFreeze } from './estimate/useFreeze';
 import type { Lamp } from './light/source';
-import type { Light } from './light/useLight';
+import type { LightRun } from './light/useLight';
 import { MAX_LIT_S } from './preset';
 
 /** Steady light, Record and Estimate. */
-export function CameraActions({ recorder, lamp, light }: { recorder: Recorder; lamp: Lamp; light: Light }): ReactNode {
+export function CameraActions({
+  recorder,
+  lamp,
+  light,
+}: {
+  recorder: Recorder;
+  lamp: Lamp;
+  light: LightRun;
+}): ReactNode {
   const { t } = useTranslation();
   const { busy, failed, freeze } = useFreeze(recorder, light.stop);
   const canTakeStill = recorder.use((state) => state.camera?.canTakeStill);

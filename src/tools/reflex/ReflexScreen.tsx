@@ -10,14 +10,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CameraChoice } from '@/capture/CameraChoice';
 import { RecordingKeeper } from '@/capture/RecordingKeeper';
+import { createStageLog } from '@/capture/stageLog';
 import { useCameraAccess } from '@/capture/useCameraAccess';
 import { useRecording } from '@/capture/useRecording';
 import { useKeys } from '@/device/controls/useKeys';
 import { KeepAwake } from '@/device/screen/KeepAwake';
-import { LinkFaults, ShareSetUp } from '@/stimulus/setUp/presetLink';
-import { createPresetStore, usePreset } from '@/stimulus/setUp/usePreset';
-import { useField } from '@/stimulus/useField';
-import { createStageLog } from '@/storage/stageLog';
+import { LinkFaults, ShareSetUp } from '@/presets/presetLink';
+import { createPresetStore, usePreset } from '@/presets/usePreset';
+import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
 import { Button, IconButton } from '@/ui/Button';
 import { GuideButton } from '@/ui/GuideButton';
 import { Header, Screen } from '@/ui/Screen';
@@ -28,8 +28,8 @@ import { useLayout } from '@/ui/useLayout';
 import { Advice } from './Advice';
 import { CameraActions } from './CameraActions';
 import { Flash } from './light/Flash';
+import { SequenceTrace } from './light/SequenceTrace';
 import { useLamp } from './light/source';
-import { Timeline } from './light/Timeline';
 import { useLight } from './light/useLight';
 import { Panes } from './Panes';
 import { reflexRules } from './preset';
@@ -44,11 +44,11 @@ const TEST_LIGHT_S = 1;
 
 export function ReflexScreen(): ReactNode {
   const { t } = useTranslation();
-  const field = useField('stage');
+  const geometry = useScreenGeometry('stage');
   const focused = useIsFocused();
   const { bottom } = useSafeAreaInsets();
   const largeText = useLayout().textScale > 1.3;
-  const { preset, change, reset } = usePreset(reflexRules, presetStore, field);
+  const { preset, change, reset } = usePreset(reflexRules, presetStore, geometry);
   const planned = useMemo(() => phasesOf(preset), [preset]);
   const [dialog, setDialog] = useState<'settings' | 'share' | null>(null);
 
@@ -56,7 +56,7 @@ export function ReflexScreen(): ReactNode {
   const recorder = useRecording({ tool: 'reflex', log, facing: 'back' });
   const access = useCameraAccess();
   const lamp = useLamp(recorder, access.state);
-  const light = useLight(log, field);
+  const light = useLight(log, geometry);
   const { programme, stop } = light;
   const running = programme?.kind === 'sequence';
   const flashing = programme !== null && lamp.source === 'screen';
@@ -100,7 +100,7 @@ export function ReflexScreen(): ReactNode {
   );
   const controls = (
     <>
-      <LinkFaults rules={reflexRules} field={field} />
+      <LinkFaults rules={reflexRules} geometry={geometry} />
       {largeText && safety}
       <SequencePicker
         preset={preset}
@@ -126,7 +126,7 @@ export function ReflexScreen(): ReactNode {
         <View aria-hidden={flashing} style={styles.fill}>
           <Panes
             picture={<Viewfinder {...{ access, recorder, lamp, light }} advice={!largeText && advice} />}
-            caption={!flashing && <Timeline phases={programme?.phases ?? planned} clock={programme?.clock} />}
+            caption={!flashing && <SequenceTrace phases={programme?.phases ?? planned} clock={programme?.clock} />}
             footer={!flashing && footer}
           >
             {!flashing && controls}

@@ -1,25 +1,25 @@
 import { type ReactNode, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createStageLog } from '@/capture/stageLog';
 import { useCameraAccess } from '@/capture/useCameraAccess';
 import { useRecording } from '@/capture/useRecording';
-import type { StepProps } from '@/stimulus/kit';
-import { useField } from '@/stimulus/useField';
-import { createStageLog } from '@/storage/stageLog';
+import type { StepProps } from '@/feature/featureModule';
+import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
 import { Footer } from '@/ui/Screen';
 
 import { Cue } from './light/Cue';
 import { Flash } from './light/Flash';
+import { SequenceTrace } from './light/SequenceTrace';
 import { sourceStore, useLamp } from './light/source';
-import { Timeline } from './light/Timeline';
 import { TorchPreview } from './light/TorchPreview';
-import { type Light, useLight } from './light/useLight';
+import { type LightRun, useLight } from './light/useLight';
 import type { ReflexPreset } from './preset';
 
 /** Half a sequence shows nothing, so after a pause it starts again from its countdown. */
-function useSequence({ preset, paused, onEnd }: StepProps, ready: boolean): Light {
+function useSequence({ preset, paused, onEnd }: StepProps, ready: boolean): LightRun {
   const [log] = useState(createStageLog);
-  const light = useLight(log, useField('stage'), onEnd);
+  const light = useLight(log, useScreenGeometry('stage'), onEnd);
   const follow = useEffectEvent((running: boolean) => (running ? light.run(preset as ReflexPreset) : light.stop()));
   useLayoutEffect(() => follow(ready && !paused), [ready, paused]);
   return light;
@@ -46,7 +46,7 @@ function TorchStep(step: StepProps): ReactNode {
       ) : (
         light.programme && (
           <Footer>
-            <Timeline phases={light.programme.phases} clock={light.programme.clock} />
+            <SequenceTrace phases={light.programme.phases} clock={light.programme.clock} />
           </Footer>
         )
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '@/i18n/numbers';
 import { formatIn, MS_AS_SECONDS } from '@/i18n/units';
-import { Control } from '@/stimulus/setUp/Control';
+import { Control } from '@/presets/Control';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { useLayout } from '@/ui/useLayout';

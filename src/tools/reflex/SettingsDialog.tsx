@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatIn, MS_AS_SECONDS, SECONDS } from '@/i18n/units';
-import { Control } from '@/stimulus/setUp/Control';
+import { Control } from '@/presets/Control';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Dialog } from '@/ui/Dialog';

@@ -13,14 +13,14 @@ import { MARGIN_PX, themedStyles } from '@/ui/theme';
 import { Cue } from './light/Cue';
 import type { Lamp } from './light/source';
 import { TorchPreview } from './light/TorchPreview';
-import type { Light } from './light/useLight';
+import type { LightRun } from './light/useLight';
 import { Magnifier } from './Magnifier';
 
 interface Props {
   access: ReturnType<typeof useCameraAccess>;
   recorder: Recorder;
   lamp: Lamp;
-  light: Light;
+  light: LightRun;
   advice: ReactNode;
 }
 

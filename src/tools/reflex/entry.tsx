@@ -1,14 +1,14 @@
 import { Circle, Path } from 'react-native-svg';
 
+import { Illustration } from '@/ui/Illustration';
 import type { Entry } from '@/ui/navigation';
-import { Plate } from '@/ui/Plate';
 
 export const reflex = {
   id: 'reflex',
   routes: { reflexEstimate: 'page' },
 
   Picture: () => (
-    <Plate>
+    <Illustration>
       {({ ink, accent }) => (
         <>
           <Path d="M3 30c5-7 11-10 17-10s12 3 17 10c-5 7-11 10-17 10S8 37 3 30z" />
@@ -21,6 +21,6 @@ export const reflex = {
           />
         </>
       )}
-    </Plate>
+    </Illustration>
   ),
 } as const satisfies Entry;

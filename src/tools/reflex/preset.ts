@@ -1,5 +1,5 @@
-import type { PresetRules } from '@/stimulus/presets';
-import { choiceSpec, numberSpec, type PresetOf } from '@/stimulus/specs';
+import type { PresetRules } from '@/presets/presets';
+import { choiceSpec, numberSpec, type PresetOf } from '@/presets/specs';
 
 import { litS, phasesOf } from './sequence';
 
@@ -43,7 +43,7 @@ export const reflexRules: PresetRules<ReflexPreset> = {
   specs,
   litS: (preset) => litS(phasesOf(preset)),
 
-  settle(given, changed) {
+  normalise(given, changed) {
     const preset = { ...given };
     if (changed.type === 'alternating') {
       preset.onMs = changed.onMs ?? DEFAULT_PHASE_MS;
@@ -54,7 +54,7 @@ export const reflexRules: PresetRules<ReflexPreset> = {
     return { ...preset, cycles: Math.min(preset.cycles, maxCycles(preset)) };
   },
 
-  misfits: (preset, given) =>
+  conflicts: (preset, given) =>
     (['offMs', 'cycles', 'eye'] as const).filter((name) => (given[name] ?? preset[name]) !== preset[name]),
 };
 

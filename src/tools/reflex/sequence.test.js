@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { completePreset, presetFromLink } from '@/stimulus/presets';
+import { completePreset, presetFromLink } from '@/presets/presets';
 import { anyPreset, SEEDED } from '@test/arbitraries';
 
 import { reflexRules, rulesFor } from './preset';

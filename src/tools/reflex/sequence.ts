@@ -1,8 +1,6 @@
 import type { Phrase } from '@/i18n/language';
-import type { Timed } from '@/stimulus/sequence';
-
-/** The examined person's left and right. */
-type Eye = 'L' | 'R';
+import type { Eye } from '@/optics/eye';
+import type { Timed } from '@/time/sequence';
 
 export interface ReflexSequence {
   type: 'direct' | 'consensual' | 'alternating' | 'lightDark';

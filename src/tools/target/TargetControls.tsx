@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatIn, MILLISECONDS } from '@/i18n/units';
-import type { Form } from '@/stimulus/scene';
-import { Control } from '@/stimulus/setUp/Control';
-import { TargetLookControls } from '@/stimulus/setUp/TargetLookControls';
+import { Control, type Form } from '@/presets/Control';
+import { TargetLookControls } from '@/setUp/TargetLookControls';
 import { Button } from '@/ui/Button';
 import { Note } from '@/ui/Note';
 import { Text } from '@/ui/Text';
@@ -18,15 +17,15 @@ interface Props {
 }
 
 /** Says what the screen cannot deliver, and what would. */
-function Limits({ form: { preset, field, units, change } }: Props): ReactNode {
+function Limits({ form: { preset, geometry, units, change } }: Props): ReactNode {
   const { t } = useTranslation();
-  const { amplitudeDeg, limited } = planReach(preset, field);
-  const motion = planMotion(preset, field, 1);
+  const { amplitudeDeg, limited } = planReach(preset, geometry);
+  const motion = planMotion(preset, geometry, 1);
   if (amplitudeDeg === 0) return null;
 
   const span = units.span(preset.distanceCm);
   const amplitudes = { amplitude: formatIn(span, amplitudeDeg), asked: formatIn(span, preset.amplitudeDeg) };
-  const distanceCm = field.calibrated ? limited?.distanceCm : null;
+  const distanceCm = geometry.calibrated ? limited?.distanceCm : null;
   const advice = limited?.byRotating ? 'target.limitedRotate' : distanceCm ? 'target.limitedNearer' : 'target.limited';
   return (
     <>
@@ -51,7 +50,7 @@ function Limits({ form: { preset, field, units, change } }: Props): ReactNode {
 }
 
 export function TargetControls({ form }: Props): ReactNode {
-  const { preset, field, units } = form;
+  const { preset, geometry, units } = form;
   return (
     <>
       <Control form={form} name="mode" hideLabel />
@@ -62,7 +61,7 @@ export function TargetControls({ form }: Props): ReactNode {
         <Control key="interval" form={form} name="intervalMs" unit={MILLISECONDS} />
       )}
       <Control form={form} name="amplitudeDeg" unit={units.span(preset.distanceCm)} />
-      {field.calibrated && <Control form={form} name="distanceCm" unit={units.distance} />}
+      {geometry.calibrated && <Control form={form} name="distanceCm" unit={units.distance} />}
       <Limits form={form} />
       <TargetLookControls form={form} />
     </>

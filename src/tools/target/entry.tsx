@@ -1,13 +1,13 @@
 import { Circle, Path } from 'react-native-svg';
 
+import { Illustration } from '@/ui/Illustration';
 import type { Entry } from '@/ui/navigation';
-import { Plate } from '@/ui/Plate';
 
 export const target = {
   id: 'target',
   routes: { targetStage: 'stage' },
   Picture: () => (
-    <Plate>
+    <Illustration>
       {({ accent }) => (
         <>
           <Path d="M5 16c4-10 8-10 13 0s9 10 14 1" />
@@ -15,6 +15,6 @@ export const target = {
           <Path d="M5 42h10V32h12v10h11V32h5" />
         </>
       )}
-    </Plate>
+    </Illustration>
   ),
 } as const satisfies Entry;

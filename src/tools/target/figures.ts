@@ -3,16 +3,16 @@ import { t } from 'i18next';
 import { formatNumber } from '@/i18n/numbers';
 import { DEGREES, formatIn, MILLISECONDS } from '@/i18n/units';
 import { spanDeg } from '@/optics/angles';
-import type { Field } from '@/optics/geometry';
+import type { ScreenGeometry } from '@/optics/geometry';
+import type { Units } from '@/presets/useUnits';
 import type { Figure } from '@/stimulus/scene';
-import type { Units } from '@/stimulus/useUnits';
 
 import { planMotion } from './motion';
 import type { TargetPreset } from './preset';
 
-export function targetFigures(preset: TargetPreset, field: Field, units: Units): Figure[] {
+export function targetFigures(preset: TargetPreset, geometry: ScreenGeometry, units: Units): Figure[] {
   const { distanceCm, sizeMm } = preset;
-  const motion = planMotion(preset, field, 1);
+  const motion = planMotion(preset, geometry, 1);
   const span = units.span(distanceCm);
   const limited = motion.amplitudeDeg < preset.amplitudeDeg;
   const amplitude = {
@@ -24,7 +24,7 @@ export function targetFigures(preset: TargetPreset, field: Field, units: Units):
   const size = {
     label: t('setUp.target'),
     value: formatIn(units.length, sizeMm),
-    detail: field.calibrated ? formatIn(DEGREES, spanDeg(sizeMm, distanceCm)) : undefined,
+    detail: geometry.calibrated ? formatIn(DEGREES, spanDeg(sizeMm, distanceCm)) : undefined,
   };
 
   if (motion.mode === 'saccade') {

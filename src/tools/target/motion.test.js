@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { completePreset } from '@/stimulus/presets';
-import { anyField, anyPreset, between, SEEDED } from '@test/arbitraries';
+import { completePreset } from '@/presets/presets';
+import { anyGeometry, anyPreset, between, SEEDED } from '@test/arbitraries';
 import { FIELDS } from '@test/screens';
 
 import { jumpAt, jumpTimeS, planMotion, targetPositionAt } from './motion';
@@ -20,11 +20,11 @@ function degreesBetween(a, b, { distanceCm }, { pxPerMm }) {
 
 test('the whole target is always inside the safe area', () => {
   fc.assert(
-    fc.property(anyTarget, anyField, between(0, 600), (preset, field, seconds) => {
-      const { x, y } = targetPositionAt(planMotion(preset, field, 7), seconds);
-      const radiusPx = (preset.sizeMm * field.pxPerMm) / 2;
-      expect(Math.abs(x) + radiusPx).toBeLessThanOrEqual(field.widthPx / 2 - field.insetXPx + 1e-6);
-      expect(Math.abs(y) + radiusPx).toBeLessThanOrEqual(field.heightPx / 2 - field.insetYPx + 1e-6);
+    fc.property(anyTarget, anyGeometry, between(0, 600), (preset, geometry, seconds) => {
+      const { x, y } = targetPositionAt(planMotion(preset, geometry, 7), seconds);
+      const radiusPx = (preset.sizeMm * geometry.pxPerMm) / 2;
+      expect(Math.abs(x) + radiusPx).toBeLessThanOrEqual(geometry.widthPx / 2 - geometry.insetXPx + 1e-6);
+      expect(Math.abs(y) + radiusPx).toBeLessThanOrEqual(geometry.heightPx / 2 - geometry.insetYPx + 1e-6);
     }),
     { ...SEEDED, numRuns: 2000 },
   );
@@ -32,15 +32,15 @@ test('the whole target is always inside the safe area', () => {
 
 test('pursuit covers the stated amplitude at the stated speed, at most once a second', () => {
   fc.assert(
-    fc.property(anyTarget, anyField, between(0, 0.24), (drawn, field, cycle) => {
+    fc.property(anyTarget, anyGeometry, between(0, 0.24), (drawn, geometry, cycle) => {
       const preset = { ...drawn, mode: 'pursuit' };
-      const motion = planMotion(preset, field, 7);
+      const motion = planMotion(preset, geometry, 7);
       const at = (cycles, thenS = 0) => targetPositionAt(motion, cycles / motion.cyclesS + thenS);
       // A sinusoid has its stated speed at the centre only.
       const from = motion.sinusoidal ? 0 : cycle;
 
-      expect(degreesBetween(at(0.25), at(0.75), preset, field)).toBeCloseTo(motion.amplitudeDeg, 5);
-      expect(degreesBetween(at(from), at(from, 1e-4), preset, field) / 1e-4).toBeCloseTo(motion.speedDegS, 2);
+      expect(degreesBetween(at(0.25), at(0.75), preset, geometry)).toBeCloseTo(motion.amplitudeDeg, 5);
+      expect(degreesBetween(at(from), at(from, 1e-4), preset, geometry) / 1e-4).toBeCloseTo(motion.speedDegS, 2);
       expect(motion.cyclesS).toBeLessThanOrEqual(1);
       expect(motion.speedDegS === preset.speedDegS || motion.cyclesS === 1).toBe(true);
     }),
@@ -50,18 +50,18 @@ test('pursuit covers the stated amplitude at the stated speed, at most once a se
 
 test('the distance or rotation on offer gives the amplitude asked for', () => {
   fc.assert(
-    fc.property(anyTarget, anyField, (preset, field) => {
-      const { amplitudeDeg, limited } = planReach(preset, field);
+    fc.property(anyTarget, anyGeometry, (preset, geometry) => {
+      const { amplitudeDeg, limited } = planReach(preset, geometry);
       const turned = {
-        ...field,
-        widthPx: field.heightPx,
-        heightPx: field.widthPx,
-        insetXPx: field.insetYPx,
-        insetYPx: field.insetXPx,
+        ...geometry,
+        widthPx: geometry.heightPx,
+        heightPx: geometry.widthPx,
+        insetXPx: geometry.insetYPx,
+        insetYPx: geometry.insetXPx,
       };
       expect(amplitudeDeg < preset.amplitudeDeg).toBe(limited !== null);
       if (limited?.distanceCm)
-        expect(planReach({ ...preset, distanceCm: limited.distanceCm }, field).limited).toBeNull();
+        expect(planReach({ ...preset, distanceCm: limited.distanceCm }, geometry).limited).toBeNull();
       if (limited?.byRotating) expect(planReach(preset, turned).limited).toBeNull();
     }),
     SEEDED,
@@ -70,8 +70,8 @@ test('the distance or rotation on offer gives the amplitude asked for', () => {
 
 test('every saccade is a real jump, after a gap within the stated range, and none drifts', () => {
   fc.assert(
-    fc.property(anyTarget, anyField, fc.integer({ min: 1, max: 2000 }), (drawn, field, jump) => {
-      const motion = planMotion({ ...drawn, mode: 'saccade' }, field, 7);
+    fc.property(anyTarget, anyGeometry, fc.integer({ min: 1, max: 2000 }), (drawn, geometry, jump) => {
+      const motion = planMotion({ ...drawn, mode: 'saccade' }, geometry, 7);
       const atS = jumpTimeS(motion, jump);
       const gapMs = 1000 * (atS - jumpTimeS(motion, jump - 1));
 
@@ -100,10 +100,11 @@ test('a series number repeats its jumps, and 0 follows the run', () => {
 
 test.each(FIELDS)(
   'the default pursuit at $widthPx × $heightPx is at most 0.4 cycles a second, also once turned',
-  (field) => {
-    const preset = completePreset(targetRules, {}, field);
+  (geometry) => {
+    const preset = completePreset(targetRules, {}, geometry);
     for (const held of FIELDS.filter(
-      (other) => other.pxPerMm === field.pxPerMm && other.widthPx + other.heightPx === field.widthPx + field.heightPx,
+      (other) =>
+        other.pxPerMm === geometry.pxPerMm && other.widthPx + other.heightPx === geometry.widthPx + geometry.heightPx,
     )) {
       for (const path of ['h', 'v', 'circle'])
         expect(planMotion({ ...preset, path }, held, 1).cyclesS).toBeLessThanOrEqual(0.4);
@@ -112,6 +113,6 @@ test.each(FIELDS)(
 );
 
 test('a target as wide as the window has no room', () => {
-  const field = { ...FIELDS[0], widthPx: 120 };
-  expect(planReach(completePreset(targetRules, { sizeMm: 20 }, field), field).amplitudeDeg).toBe(0);
+  const geometry = { ...FIELDS[0], widthPx: 120 };
+  expect(planReach(completePreset(targetRules, { sizeMm: 20 }, geometry), geometry).amplitudeDeg).toBe(0);
 });

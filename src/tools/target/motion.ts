@@ -2,7 +2,7 @@ import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
 import { DEGREE, offsetMm } from '@/optics/angles';
-import { type Field, type Point, triangleWave } from '@/optics/geometry';
+import { type ScreenGeometry, type Point, triangleWave } from '@/optics/geometry';
 
 import { type TargetPreset, targetRules } from './preset';
 import { planReach } from './reach';
@@ -86,9 +86,9 @@ function planSaccades(
   return { ...track, mode: 'saccade', beatS: (shortestMs + longestMs) / 2000, shiftsS, shortestMs, longestMs, stops };
 }
 
-export function planMotion(preset: TargetPreset, field: Field, runSeed: number): Motion {
+export function planMotion(preset: TargetPreset, geometry: ScreenGeometry, runSeed: number): Motion {
   const { path, distanceCm } = preset;
-  const track = { path, distanceCm, amplitudeDeg: planReach(preset, field).amplitudeDeg, pxPerMm: field.pxPerMm };
+  const track = { path, distanceCm, amplitudeDeg: planReach(preset, geometry).amplitudeDeg, pxPerMm: geometry.pxPerMm };
   return preset.mode === 'pursuit' ? planPursuit(track, preset) : planSaccades(track, preset, preset.seed || runSeed);
 }
 

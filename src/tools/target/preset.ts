@@ -1,17 +1,17 @@
 import { spanDeg } from '@/optics/angles';
-import { clamp, type Field, roomMm } from '@/optics/geometry';
-import type { PresetRules } from '@/stimulus/presets';
-import { choiceSpec, distanceSpec, numberSpec, type PresetOf, toggleSpec } from '@/stimulus/specs';
-import { targetLookSpecs } from '@/stimulus/targetSpecs';
+import { clamp, type ScreenGeometry, roomMm } from '@/optics/geometry';
+import type { PresetRules } from '@/presets/presets';
+import { choiceSpec, distanceSpec, numberSpec, type PresetOf, toggleSpec } from '@/presets/specs';
+import { targetLookSpecs } from '@/presets/targetSpecs';
 
 const SPEED_DEG_S = { min: 2, max: 40, step: 1 };
 const DEFAULT_AMPLITUDE_DEG = 20;
 const DEFAULT_CYCLES_S = 0.4;
 
 /** Slow enough to stay a glide on every path, whichever way this screen is held. */
-function defaultSpeedDegS(field: Field): number {
-  const { x, y } = roomMm(field, targetLookSpecs.sizeMm.initial(field));
-  const amplitudeDeg = Math.min(DEFAULT_AMPLITUDE_DEG, spanDeg(Math.min(x, y), distanceSpec.initial(field)));
+function defaultSpeedDegS(geometry: ScreenGeometry): number {
+  const { x, y } = roomMm(geometry, targetLookSpecs.sizeMm.initial(geometry));
+  const amplitudeDeg = Math.min(DEFAULT_AMPLITUDE_DEG, spanDeg(Math.min(x, y), distanceSpec.initial(geometry)));
   // Held the other way, the short side may lose up to an eighth to the system's bars.
   return clamp(Math.floor(2 * amplitudeDeg * (7 / 8) * DEFAULT_CYCLES_S), SPEED_DEG_S.min, 12);
 }

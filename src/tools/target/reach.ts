@@ -1,5 +1,5 @@
 import { distanceForSpanCm, spanDeg } from '@/optics/angles';
-import { type Field, roomMm } from '@/optics/geometry';
+import { type ScreenGeometry, roomMm } from '@/optics/geometry';
 
 import { type TargetPreset, targetRules } from './preset';
 
@@ -14,8 +14,8 @@ export interface Reach {
   limited: { distanceCm: number | null; byRotating: boolean } | null;
 }
 
-export function planReach({ path, amplitudeDeg, distanceCm, sizeMm }: TargetPreset, field: Field): Reach {
-  const { x, y } = roomMm(field, sizeMm);
+export function planReach({ path, amplitudeDeg, distanceCm, sizeMm }: TargetPreset, geometry: ScreenGeometry): Reach {
+  const { x, y } = roomMm(geometry, sizeMm);
   const [alongMm, rotatedMm] = { h: [x, y], v: [y, x], circle: [Math.min(x, y), 0] }[path];
   const possibleDeg = alongMm >= MIN_ROOM_MM && Math.min(x, y) >= 0 ? spanDeg(alongMm, distanceCm) : 0;
   if (possibleDeg >= amplitudeDeg) return { amplitudeDeg, limited: null };

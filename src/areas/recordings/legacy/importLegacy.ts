@@ -4,7 +4,7 @@ import { picker } from '@/device/files/picker';
 import type { PickedFile } from '@/device/files/pickerTypes';
 import { contentOf, legacy, type LegacyRecord, newLegacyPlace, withLegacy, writeLegacyRow } from '@/storage/legacy';
 
-import { type Arrival, planImport, type Remark } from './planImport';
+import { type PlannedRecord, planImport, type Remark } from './planImport';
 
 export interface Report {
   added: number;
@@ -29,7 +29,7 @@ function createRegister(records: LegacyRecord[]) {
   const contents = new Set<string>();
   const indexed = new Set<string>();
   const bare = new Map<string, LegacyRecord>();
-  const keyOf = (content: string, { sourceId, label }: Arrival | LegacyRecord) =>
+  const keyOf = (content: string, { sourceId, label }: PlannedRecord | LegacyRecord) =>
     JSON.stringify([content, sourceId, label]);
   function add(record: LegacyRecord) {
     const content = contentOf(record.id);
@@ -41,34 +41,34 @@ function createRegister(records: LegacyRecord[]) {
   records.forEach(add);
   return {
     add,
-    has: (content: string, arrival: Arrival) =>
-      arrival.sourceId === null ? contents.has(content) : indexed.has(keyOf(content, arrival)),
+    has: (content: string, planned: PlannedRecord) =>
+      planned.sourceId === null ? contents.has(content) : indexed.has(keyOf(content, planned)),
     /** The same file, imported without its index. It takes the index's details, and is not stored twice. */
     bareCopy: (content: string) => bare.get(content),
   };
 }
 
 /** A picked file goes alone, since two entries may share it. Payloads are many and small, and go together. */
-function inBatches(arrivals: Arrival[]): Arrival[][] {
-  const batches: Arrival[][] = [];
-  for (const arrival of arrivals) {
+function inBatches(plannedRecords: PlannedRecord[]): PlannedRecord[][] {
+  const batches: PlannedRecord[][] = [];
+  for (const planned of plannedRecords) {
     const last = batches.at(-1) ?? [];
-    const joins = [last[0], arrival].every((each) => typeof each?.content === 'string');
-    if (joins && last.length < PAYLOADS_AT_ONCE) last.push(arrival);
-    else batches.push([arrival]);
+    const joins = [last[0], planned].every((each) => typeof each?.content === 'string');
+    if (joins && last.length < PAYLOADS_AT_ONCE) last.push(planned);
+    else batches.push([planned]);
   }
   return batches;
 }
 
-async function store(arrivals: Arrival[], records: LegacyRecord[], report: Report): Promise<void> {
+async function store(plannedRecords: PlannedRecord[], records: LegacyRecord[], report: Report): Promise<void> {
   const register = createRegister(records);
-  async function storeOne(arrival: Arrival) {
-    const { origin, content, ...details } = arrival;
+  async function storeOne(planned: PlannedRecord) {
+    const { origin, content, ...details } = planned;
     const file = typeof content === 'string' ? await picker.fromText('payload.txt', content) : content;
     const digest = await file.digest().catch(() => null);
     if (digest === null) {
       report.remarks.push({ ...origin, fault: 'unreadable' });
-    } else if (register.has(contentOf(digest), arrival)) {
+    } else if (register.has(contentOf(digest), planned)) {
       report.known++;
     } else {
       const copy = register.bareCopy(contentOf(digest));
@@ -82,10 +82,10 @@ async function store(arrivals: Arrival[], records: LegacyRecord[], report: Repor
   }
 
   let [done, shownMs] = [0, -Infinity];
-  for (const batch of inBatches(arrivals)) {
+  for (const batch of inBatches(plannedRecords)) {
     if (performance.now() - shownMs > PROGRESS_EVERY_MS) {
       shownMs = performance.now();
-      useImport.setState({ progress: { done, total: arrivals.length } });
+      useImport.setState({ progress: { done, total: plannedRecords.length } });
     }
     for (const result of await Promise.allSettled(batch.map(storeOne))) {
       if (result.status === 'rejected') throw result.reason;
@@ -96,9 +96,9 @@ async function store(arrivals: Arrival[], records: LegacyRecord[], report: Repor
 
 /** Never rejects. After a failure or a crash, importing the same files again finishes the work. */
 async function importFiles(picked: PickedFile[]): Promise<Report> {
-  const { arrivals, remarks } = await planImport(picked);
+  const { plannedRecords, remarks } = await planImport(picked);
   const report: Report = { added: 0, known: 0, remarks, stopped: false };
-  await withLegacy((records) => store(arrivals, records, report)).catch(() => (report.stopped = true));
+  await withLegacy((records) => store(plannedRecords, records, report)).catch(() => (report.stopped = true));
   await legacy.load();
   return report;
 }

@@ -30,7 +30,7 @@ export interface Remark extends Origin {
 }
 
 /** One record to be stored. */
-export interface Arrival {
+export interface PlannedRecord {
   origin: Origin;
   /** A file, or an index's payload. */
   content: PickedFile | string;
@@ -41,7 +41,7 @@ export interface Arrival {
 }
 
 interface Plan {
-  arrivals: Arrival[];
+  plannedRecords: PlannedRecord[];
   remarks: Remark[];
 }
 
@@ -81,7 +81,7 @@ function byBaseName<T>(things: Iterable<T>, nameOf: (thing: T) => string): Map<s
 
 /** Works out what the picked files hold, and what is wrong with any of it. It stores nothing. */
 export async function planImport(picked: PickedFile[]): Promise<Plan> {
-  const arrivals: Arrival[] = [];
+  const plannedRecords: PlannedRecord[] = [];
   const remarks: Remark[] = [];
   const { entries, others } = await sort(picked, remarks);
   const filesNamed = byBaseName(others, ({ name }) => name);
@@ -90,7 +90,7 @@ export async function planImport(picked: PickedFile[]): Promise<Plan> {
 
   for (const { origin, entry } of entries) {
     const details = { origin, sourceId: entry.id, label: entry.label || null, createdAt: entry.createdAt };
-    if (entry.payload) arrivals.push({ ...details, kind: 'metrics', content: entry.payload });
+    if (entry.payload) plannedRecords.push({ ...details, kind: 'metrics', content: entry.payload });
     if (!entry.fileUri) continue;
 
     const name = baseName(entry.fileUri);
@@ -100,7 +100,7 @@ export async function planImport(picked: PickedFile[]): Promise<Plan> {
     const ambiguous = twin || pathsNamed.get(name)!.length > 1;
     const fault = !file ? 'missingFile' : ambiguous ? 'ambiguousFile' : sizeFault(file, kind);
     if (fault) remarks.push({ ...origin, fault, value: entry.fileUri.slice(-80) });
-    else arrivals.push({ ...details, kind, content: file });
+    else plannedRecords.push({ ...details, kind, content: file });
     if (!ambiguous) unclaimed.delete(file);
   }
 
@@ -111,7 +111,7 @@ export async function planImport(picked: PickedFile[]): Promise<Plan> {
     const createdAt = new Date(file.modifiedMs || Date.now()).toISOString();
     const label = file.name.replace(/\.[^.]*$/, '') || null;
     if (!kind || fault) remarks.push({ ...origin, fault: fault ?? 'unsupported' });
-    else arrivals.push({ origin, content: file, sourceId: null, kind, label, createdAt });
+    else plannedRecords.push({ origin, content: file, sourceId: null, kind, label, createdAt });
   }
-  return { arrivals, remarks };
+  return { plannedRecords, remarks };
 }

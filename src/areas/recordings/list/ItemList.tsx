@@ -3,7 +3,7 @@ import { type ReactNode, useCallback, useDeferredValue, useEffect, useMemo, useR
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { LabelledItem } from '@/stimulus/kit';
+import type { LabelledItem } from '@/feature/featureModule';
 import { TOOLS } from '@/tools/entries';
 import { Loading } from '@/ui/Loading';
 import { useNavigator } from '@/ui/navigation';

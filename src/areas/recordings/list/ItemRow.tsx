@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { pressOnSpace } from '@/device/controls/access';
-import type { LabelledItem } from '@/stimulus/kit';
+import type { LabelledItem } from '@/feature/featureModule';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';

@@ -1,4 +1,4 @@
-import type { LabelledItem } from '@/stimulus/kit';
+import type { LabelledItem } from '@/feature/featureModule';
 
 import type { ListSection } from '../sections';
 

@@ -5,10 +5,10 @@ import { ScrollView, View } from 'react-native';
 
 import { useFileUri } from '@/device/files/useFileUri';
 import { Video } from '@/device/video/Video';
+import type { LabelledItem } from '@/feature/featureModule';
 import { usePresent } from '@/lock/Locked';
-import type { LabelledItem } from '@/stimulus/kit';
 import type { RecordingLog } from '@/storage/recordings';
-import { KITS } from '@/tools/kits';
+import { TOOL_MODULES } from '@/tools/modules';
 import { Button } from '@/ui/Button';
 import { Note } from '@/ui/Note';
 import { Column, Footer, Header } from '@/ui/Screen';
@@ -20,15 +20,15 @@ import { ItemActions } from '../ItemActions';
 import { ItemFacts } from '../ItemFacts';
 import { headingOf, type ListSection, toolOf } from '../sections';
 import { Zoomable } from '../Zoomable';
-import { cueOf, litSpans, momentsOf } from './moments';
+import { checkSceneInput } from './checkSceneInput';
 import { Pictures } from './Pictures';
+import { PlaybackButtons } from './PlaybackButtons';
 import { Replay } from './Replay';
+import { cueOf, litSpans, replayStatesOf } from './replayStates';
 import { RunSettings } from './RunSettings';
-import { checkShowing } from './shown';
-import { Timeline } from './Timeline';
-import { Transport } from './Transport';
-import { useMoment } from './useMoment';
+import { Scrubber } from './Scrubber';
 import { usePlayback } from './usePlayback';
+import { useReplayState } from './useReplayState';
 
 interface Props<T extends LabelledItem> {
   section: ListSection<T>;
@@ -48,14 +48,14 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
   const [presenting, setPresenting] = usePresent();
   const uri = useFileUri(item.fileUri);
   const playback = usePlayback(durationS);
-  const moments = useMemo(() => momentsOf(log), [log]);
-  const moment = useMoment(moments, playback.clock);
+  const replayStates = useMemo(() => replayStatesOf(log), [log]);
+  const replayState = useReplayState(replayStates, playback.clock);
 
   const tool = log && toolOf(log);
-  const kit = tool ? KITS[tool] : null;
+  const feature = tool ? TOOL_MODULES[tool] : null;
   // Before the first run the layout and the settings are already that run's, so that nothing jumps when it begins.
-  const logged = moment.showing ?? moments.find((later) => later.showing)?.showing ?? null;
-  const showing = useMemo(() => kit && checkShowing(kit, logged), [kit, logged]);
+  const logged = replayState.sceneInput ?? replayStates.find((later) => later.sceneInput)?.sceneInput ?? null;
+  const sceneInput = useMemo(() => feature && checkSceneInput(feature, logged), [feature, logged]);
 
   const title = presenting ? section.describe(item) : headingOf(section, item);
   const facts = !presenting && (
@@ -80,7 +80,7 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
     );
   }
 
-  const cue = cueOf(moment);
+  const cue = cueOf(replayState);
   const beside = wide && widthPx > heightPx;
   return (
     <>
@@ -96,13 +96,18 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
       <View style={[styles.fill, beside && styles.row]}>
         <View style={styles.fill}>
           <Pictures
-            shape={log && (logged?.field ?? { widthPx, heightPx })}
+            shape={log && (logged?.geometry ?? { widthPx, heightPx })}
             cue={cue ? t(cue.key, { count: cue.count }) : ''}
             video={<Zoomable label={t('legacy.kind.video')}>{uri && <Video uri={uri} {...playback.video} />}</Zoomable>}
             replay={
-              showing &&
-              (kit?.stimulus || kit?.still) && (
-                <Replay kit={kit} showing={moment.showing && showing} moment={moment} videoClock={playback.clock} />
+              sceneInput &&
+              (feature?.stimulus || feature?.still) && (
+                <Replay
+                  feature={feature}
+                  sceneInput={replayState.sceneInput && sceneInput}
+                  replayState={replayState}
+                  videoClock={playback.clock}
+                />
               )
             }
           />
@@ -115,7 +120,7 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
             contentContainerStyle={styles.details}
           >
             {facts}
-            {kit && showing && <RunSettings kit={kit} showing={showing} />}
+            {feature && sceneInput && <RunSettings feature={feature} sceneInput={sceneInput} />}
             {log && (
               <Text variant="caption" tone="muted">
                 {t('player.approximate')}
@@ -125,8 +130,8 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
           </ScrollView>
           <Footer>
             <View style={styles.transport}>
-              <Timeline playback={playback} lit={litSpans(moments, playback.durationS)} />
-              <Transport playback={playback} />
+              <Scrubber playback={playback} lit={litSpans(replayStates, playback.durationS)} />
+              <PlaybackButtons playback={playback} />
             </View>
           </Footer>
         </View>

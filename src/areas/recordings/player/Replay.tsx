@@ -3,57 +3,67 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Painting } from '@/device/drawing/Painting';
+import type { FeatureModule } from '@/feature/featureModule';
 import type { Size } from '@/optics/geometry';
-import { type Clock, createClock } from '@/stimulus/clock';
-import type { Kit } from '@/stimulus/kit';
-import type { Showing, Stimulus } from '@/stimulus/scene';
+import type { Preset } from '@/presets/specs';
+import type { SceneInput, Stimulus } from '@/stimulus/scene';
 import { SceneView } from '@/stimulus/SceneView';
-import type { Preset } from '@/stimulus/specs';
-import { useFrameSeconds } from '@/stimulus/useFrameSeconds';
+import { type Clock, createClock } from '@/time/clock';
+import { useFrameSeconds } from '@/time/useFrameSeconds';
 import { themedStyles } from '@/ui/theme';
 import { useMeasured } from '@/ui/useLayout';
 
-import { inLeadIn, type Moment, stimulusSeconds } from './moments';
+import { inLeadIn, type ReplayState, stimulusSeconds } from './replayStates';
 
 interface Props {
-  kit: Kit;
-  showing: Showing<Preset> | null;
-  moment: Moment;
+  feature: FeatureModule;
+  sceneInput: SceneInput<Preset> | null;
+  replayState: ReplayState;
   videoClock: Clock;
 }
 
-type MotionProps = Omit<Props, 'kit'> & { stimulus: Stimulus; showing: Showing<Preset>; size: Size };
+type MotionProps = Omit<Props, 'feature'> & { stimulus: Stimulus; sceneInput: SceneInput<Preset>; size: Size };
 
-function Motion({ stimulus, showing, moment, videoClock, size }: MotionProps): ReactNode {
-  const [clock] = useState(() => createClock(stimulusSeconds(moment, videoClock.now())));
+function Motion({ stimulus, sceneInput, replayState, videoClock, size }: MotionProps): ReactNode {
+  const [clock] = useState(() => createClock(stimulusSeconds(replayState, videoClock.now())));
   useEffect(() => {
     const follow = () =>
-      clock.set(moment.state === 'running' ? videoClock.rate() : 0, stimulusSeconds(moment, videoClock.now()));
+      clock.set(
+        replayState.state === 'running' ? videoClock.rate() : 0,
+        stimulusSeconds(replayState, videoClock.now()),
+      );
     follow();
     return videoClock.subscribe(follow);
-  }, [clock, moment, videoClock]);
+  }, [clock, replayState, videoClock]);
   const seconds = useFrameSeconds(clock);
-  const scene = useMemo(() => stimulus.scene(showing), [stimulus, showing]);
+  const scene = useMemo(() => stimulus.scene(sceneInput), [stimulus, sceneInput]);
   return (
-    <SceneView mirrored scene={scene} seconds={seconds} size={size} scale={size.widthPx / showing.field.widthPx} />
+    <SceneView
+      mirrored
+      scene={scene}
+      seconds={seconds}
+      size={size}
+      scale={size.widthPx / sceneInput.geometry.widthPx}
+    />
   );
 }
 
 /** A miniature of the screen that the person saw, drawn from the examiner's side so that it moves with their eyes. */
-export function Replay({ kit, showing, moment, videoClock }: Props): ReactNode {
+export function Replay({ feature, sceneInput, replayState, videoClock }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [room, onLayout] = useMeasured();
 
   function picture() {
-    if (!room || !showing || inLeadIn(moment)) return null;
-    const { field } = showing;
-    const scale = Math.min(room.widthPx / field.widthPx, room.heightPx / field.heightPx);
-    const size = { widthPx: field.widthPx * scale, heightPx: field.heightPx * scale };
-    if (kit.stimulus) return <Motion stimulus={kit.stimulus} {...{ showing, moment, videoClock, size }} />;
+    if (!room || !sceneInput || inLeadIn(replayState)) return null;
+    const { geometry } = sceneInput;
+    const scale = Math.min(room.widthPx / geometry.widthPx, room.heightPx / geometry.heightPx);
+    const size = { widthPx: geometry.widthPx * scale, heightPx: geometry.heightPx * scale };
+    if (feature.stimulus)
+      return <Motion stimulus={feature.stimulus} {...{ sceneInput, replayState, videoClock, size }} />;
     return (
       <View style={styles.mirrored}>
-        <Painting drawing={kit.still!(showing, size)} />
+        <Painting drawing={feature.still!(sceneInput, size)} />
       </View>
     );
   }

@@ -2,31 +2,37 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { FeatureModule } from '@/feature/featureModule';
 import { formatNumber } from '@/i18n/numbers';
 import { formatIn, SECONDS } from '@/i18n/units';
+import type { Preset, Spec } from '@/presets/specs';
+import { useUnits } from '@/presets/useUnits';
 import { Figures } from '@/stimulus/Figures';
-import type { Kit } from '@/stimulus/kit';
-import type { Showing } from '@/stimulus/scene';
-import type { Preset, Spec } from '@/stimulus/specs';
-import { useUnits } from '@/stimulus/useUnits';
+import type { SceneInput } from '@/stimulus/scene';
 import { Text } from '@/ui/Text';
 
 /** The settings that a run began with, and what the screen delivered. */
-export function RunSettings({ kit, showing: { preset, field } }: { kit: Kit; showing: Showing<Preset> }): ReactNode {
+export function RunSettings({
+  feature,
+  sceneInput: { preset, geometry },
+}: {
+  feature: FeatureModule;
+  sceneInput: SceneInput<Preset>;
+}): ReactNode {
   const { t } = useTranslation();
-  const units = useUnits(field);
+  const units = useUnits(geometry);
 
   /** Null for a setting that the picture or the figures already tell. */
   function valueOf(name: string, spec: Spec): string | null {
     const value = preset[name];
     if (spec.kind === 'choice') return t(spec.options[String(value)]);
     if (typeof value !== 'number') return null;
-    if (name === 'distanceCm') return field.calibrated ? formatIn(units.distance, value) : null;
-    if (kit.stimulus) return null;
+    if (name === 'distanceCm') return geometry.calibrated ? formatIn(units.distance, value) : null;
+    if (feature.stimulus) return null;
     return name.endsWith('Ms') ? formatIn(SECONDS, value / 1000) : formatNumber(value, 1);
   }
 
-  const settings = Object.entries<Spec>(kit.setUp!.rules.specs).flatMap(([name, spec]) => {
+  const settings = Object.entries<Spec>(feature.setUp!.rules.specs).flatMap(([name, spec]) => {
     const [label, value] = [t(spec.label), valueOf(name, spec)];
     if (spec.kind === 'toggle') return preset[name] ? [label] : [];
     if (value === null) return [];
@@ -35,7 +41,7 @@ export function RunSettings({ kit, showing: { preset, field } }: { kit: Kit; sho
   });
   return (
     <View>
-      {kit.stimulus && <Figures figures={kit.stimulus.figures(preset, field, units)} />}
+      {feature.stimulus && <Figures figures={feature.stimulus.figures(preset, geometry, units)} />}
       <Text variant="caption">{t('player.settings', { settings: settings.join(' · ') })}</Text>
     </View>
   );

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useOnBackground } from '@/device/useOnBackground';
 import type { VideoControl, VideoProps } from '@/device/video/Video';
 import { clamp } from '@/optics/geometry';
-import { type Clock, createClock } from '@/stimulus/clock';
+import { type Clock, createClock } from '@/time/clock';
 
 /** What cameras give unless asked for more. A browser does not tell a video's own rate. */
 const USUAL_FRAMES_S = 30;

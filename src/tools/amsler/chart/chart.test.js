@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { between, SEEDED } from '@test/arbitraries';
 import { FIELDS } from '@test/screens';
 
-import { cropped, holds, layOut, WHOLE, withPart } from './layout';
+import { cropped, holds, layOut, WHOLE, withWindow } from './layout';
 import { dotsOf, linesOf } from './patterns';
 import { coloursOf, strokeShape } from './shapes';
 import { finishStroke, isRubbed, runsWithin, strokeOf } from './strokes';
@@ -13,12 +13,12 @@ const point = (x, y) => ({ x, y });
 const anyPoint = fc.record({ x: between(-10, 10), y: between(-10, 10) });
 
 describe('size', () => {
-  test.each(FIELDS)('$widthPx × $heightPx has as many whole 5 mm cells as fit round the dot', (field) => {
-    const { cellPx, columns, rows } = layOut(field, false, field);
-    expect(cellPx / field.pxPerMm).toBeCloseTo(5);
+  test.each(FIELDS)('$widthPx × $heightPx has as many whole 5 mm cells as fit round the dot', (geometry) => {
+    const { cellPx, columns, rows } = layOut(geometry, false, geometry);
+    expect(cellPx / geometry.pxPerMm).toBeCloseTo(5);
     for (const [cells, px] of [
-      [columns, field.widthPx],
-      [rows, field.heightPx],
+      [columns, geometry.widthPx],
+      [rows, geometry.heightPx],
     ]) {
       expect(cells % 2).toBe(0);
       expect(cells * cellPx).toBeLessThan(px);
@@ -41,9 +41,9 @@ describe('size', () => {
       { columns: 12, rows: 16 },
       { columns: 14, rows: 12 },
     ];
-    const both = withPart(withPart([upright], across), upright);
+    const both = withWindow(withWindow([upright], across), upright);
     expect(both).toEqual([upright, across]);
-    expect(withPart(both, WHOLE)).toEqual([WHOLE]);
+    expect(withWindow(both, WHOLE)).toEqual([WHOLE]);
   });
 });
 

@@ -1,18 +1,18 @@
-import { clamp, type Field, type Point, type Size } from '@/optics/geometry';
+import { clamp, type ScreenGeometry, type Point, type Size } from '@/optics/geometry';
 
 export const CELLS = 20;
 export const CELL_MM = 5;
 
 /** A part of the chart, centred on the dot. Both counts are even. */
-export interface Part {
+export interface ChartWindow {
   columns: number;
   rows: number;
 }
 
-export const WHOLE: Part = { columns: CELLS, rows: CELLS };
+export const WHOLE: ChartWindow = { columns: CELLS, rows: CELLS };
 
 /** The chart in an area, with its dot at the centre. */
-export interface Layout extends Size, Part {
+export interface Layout extends Size, ChartWindow {
   cellPx: number;
 }
 
@@ -43,9 +43,9 @@ export function layOut(area: Size, whole: boolean, scale: Scale): Layout {
 }
 
 /** On a whole screen: clear of notches, with the dot at the centre. */
-export function onStage(field: Field, whole: boolean, scale: Scale): Layout {
-  const { widthPx, heightPx } = field;
-  const safeArea = { widthPx: widthPx - 2 * field.insetXPx, heightPx: heightPx - 2 * field.insetYPx };
+export function onStage(geometry: ScreenGeometry, whole: boolean, scale: Scale): Layout {
+  const { widthPx, heightPx } = geometry;
+  const safeArea = { widthPx: widthPx - 2 * geometry.insetXPx, heightPx: heightPx - 2 * geometry.insetYPx };
   return { ...layOut(safeArea, whole, scale), widthPx, heightPx };
 }
 
@@ -54,13 +54,14 @@ export function toCells({ widthPx, heightPx, cellPx }: Layout, { x, y }: Point):
   return { x: (x - widthPx / 2) / cellPx, y: (y - heightPx / 2) / cellPx };
 }
 
-export const holds = ({ columns, rows }: Part, { x, y }: Point): boolean =>
+export const holds = ({ columns, rows }: ChartWindow, { x, y }: Point): boolean =>
   Math.abs(x) <= columns / 2 && Math.abs(y) <= rows / 2;
 
-export const covers = (outer: Part, inner: Part): boolean => outer.columns >= inner.columns && outer.rows >= inner.rows;
+export const covers = (outer: ChartWindow, inner: ChartWindow): boolean =>
+  outer.columns >= inner.columns && outer.rows >= inner.rows;
 
 /** Adds a part to those shown so far. After a rotation they form a cross, whose corners were never seen. */
-export function withPart(shown: Part[], { columns, rows }: Part): Part[] {
+export function withWindow(shown: ChartWindow[], { columns, rows }: ChartWindow): ChartWindow[] {
   const part = { columns, rows };
   return shown.some((other) => covers(other, part)) ? shown : [...shown.filter((other) => !covers(part, other)), part];
 }

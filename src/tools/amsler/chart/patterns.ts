@@ -1,10 +1,10 @@
 import type { Point } from '@/optics/geometry';
 
 import type { Look } from '../preset';
-import { CELLS, holds, type Part } from './layout';
+import { CELLS, holds, type ChartWindow } from './layout';
 
 /** Chart 7's half-size cells cover 8° by 6°. */
-const FINE: Part = { columns: 8, rows: 6 };
+const FINE: ChartWindow = { columns: 8, rows: 6 };
 
 const steps = (from: number, to: number) => Array.from({ length: to - from + 1 }, (_, i) => from + i);
 const edges = (cells: number) => steps(-cells / 2, cells / 2);
@@ -18,7 +18,7 @@ const across = (ys: number[], columns: number) => ys.map((y) => line(-columns / 
 const down = (xs: number[], rows: number) => xs.map((x) => line(x, -rows / 2, x, rows / 2));
 
 /** The straight lines of a chart that fall in a part of it, in cells from the dot. */
-export function linesOf({ pattern, vertical }: Look, { columns, rows }: Part): Point[][] {
+export function linesOf({ pattern, vertical }: Look, { columns, rows }: ChartWindow): Point[][] {
   const horizontals = across(edges(rows), columns);
   const verticals = down(edges(columns), rows);
   const grid = [...horizontals, ...verticals];
@@ -59,5 +59,5 @@ function scatter(): Point[] {
 
 const SCATTERED = scatter();
 
-export const dotsOf = ({ pattern }: Look, part: Part): Point[] =>
+export const dotsOf = ({ pattern }: Look, part: ChartWindow): Point[] =>
   pattern === 'dots' ? SCATTERED.filter((dot) => holds(part, dot)) : [];

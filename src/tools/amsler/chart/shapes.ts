@@ -1,7 +1,7 @@
 import type { Point } from '@/optics/geometry';
 
 import type { Look } from '../preset';
-import { covers, type Part, WHOLE } from './layout';
+import { covers, type ChartWindow, WHOLE } from './layout';
 import { dotsOf, linesOf } from './patterns';
 import { type Stroke, widthCells } from './strokes';
 
@@ -15,7 +15,7 @@ export interface Shape {
 /** A chart with what was drawn on it. */
 export interface Marked extends Look {
   strokes: Stroke[];
-  shown: Part[];
+  shown: ChartWindow[];
 }
 
 const LINE_CELLS = 0.04;
@@ -47,7 +47,12 @@ export const linePixels = (pixelCells: number): number => Math.max(1, Math.round
  * A part of a blank chart. Given the size of a device pixel, lines fall on whole pixels: otherwise some would be
  * sharp and others blurred, on a chart that asks whether any area looks blurred.
  */
-export function patternShapes(look: Look, part: Part, pixelCells?: number, colour = coloursOf(look).ink): Shape[] {
+export function patternShapes(
+  look: Look,
+  part: ChartWindow,
+  pixelCells?: number,
+  colour = coloursOf(look).ink,
+): Shape[] {
   const snap = (cells: number) => (pixelCells ? Math.round(cells / pixelCells) * pixelCells : cells);
   const lines = linesOf(look, part).map((line) => line.map(({ x, y }) => ({ x: snap(x), y: snap(y) })));
   const dots = dotsOf(look, part).map((dot) => [dot]);

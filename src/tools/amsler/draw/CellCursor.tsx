@@ -8,11 +8,11 @@ import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 
 import { ArrowButtons } from '../ArrowButtons';
-import { CELLS, type Layout, type Part } from '../chart/layout';
+import { CELLS, type Layout, type ChartWindow } from '../chart/layout';
 import type { Nib, Touch } from './pen';
 
 /** The middle of the shown cell that is nearest to this one. */
-export const cellWithin = ({ columns, rows }: Part, { x, y }: Point): Point => ({
+export const cellWithin = ({ columns, rows }: ChartWindow, { x, y }: Point): Point => ({
   x: clamp(x, 0.5 - columns / 2, columns / 2 - 0.5),
   y: clamp(y, 0.5 - rows / 2, rows / 2 - 0.5),
 });

@@ -17,7 +17,7 @@ const FIRST_CELL = { x: 0.5, y: -0.5 };
 
 export function DrawControls({ sketch }: { sketch: Sketch }): ReactNode {
   const { t } = useTranslation();
-  const { sitting, history, draft, nib, cell } = sketch;
+  const { session, history, draft, nib, cell } = sketch;
   const edits = (
     <>
       <IconButton
@@ -25,14 +25,14 @@ export function DrawControls({ sketch }: { sketch: Sketch }): ReactNode {
         mirrors
         label={t('common.undo')}
         disabled={history.undo.length === 0}
-        onPress={() => undo(sitting.eye)}
+        onPress={() => undo(session.eye)}
       />
       <IconButton
         glyph={Redo2}
         mirrors
         label={t('amsler.draw.redo')}
         disabled={history.redo.length === 0}
-        onPress={() => redo(sitting.eye)}
+        onPress={() => redo(session.eye)}
       />
       <Button kind="quiet" label={t('amsler.draw.clear')} disabled={!draft} onPress={sketch.clear} />
     </>

@@ -17,14 +17,14 @@ interface Props {
 }
 
 /** The only part that renders as the finger moves. */
-function LiveMarks({ sketch: { live: useSteps, sitting }, layout }: Props): ReactNode {
-  return <Marks live look={sitting.look} layout={layout} strokes={useSteps()} />;
+function LiveMarks({ sketch: { live: useSteps, session }, layout }: Props): ReactNode {
+  return <Marks live look={session.look} layout={layout} strokes={useSteps()} />;
 }
 
 /** The chart with the chosen eye's drawing, which takes touches while `drawing`. */
 export function SketchArea({ sketch, layout, drawing }: Props & { drawing: boolean }): ReactNode {
-  const { sitting, draft, nib, cell } = sketch;
-  const { look, eye } = sitting;
+  const { session, draft, nib, cell } = sketch;
+  const { look, eye } = session;
   const live = drawing && <LiveMarks sketch={sketch} layout={layout} />;
   return (
     <>

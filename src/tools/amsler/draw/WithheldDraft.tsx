@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { FailureNote } from '@/lock/FailureNote';
 import { type LockFailure, passLock } from '@/lock/lock';
+import type { Eye } from '@/optics/eye';
 import { Button } from '@/ui/Button';
 import { Note } from '@/ui/Note';
 import { useAttempt } from '@/ui/useAttempt';
 
-import type { Eye } from '../preset';
 import { saveChart } from '../saved/charts';
 import { type Draft, dropDraft, resumeDraft } from './drafts';
 

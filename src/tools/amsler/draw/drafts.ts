@@ -4,12 +4,13 @@ import { create } from 'zustand';
 import { files } from '@/device/files/files';
 import { createQueue } from '@/device/queue';
 import { tabs } from '@/device/tabs';
+import type { Eye } from '@/optics/eye';
 import { clearProblems, reportProblem } from '@/storage/problems';
 import { decode, encode } from '@/storage/rows';
 
-import { type Part, withPart } from '../chart/layout';
+import { type ChartWindow, withWindow } from '../chart/layout';
 import { type Stroke, StrokeSchema } from '../chart/strokes';
-import { type Eye, EYES, type Look, lookOf } from '../preset';
+import { EYES, type Look, lookOf } from '../preset';
 import { SHEET_ENTRIES } from '../saved/charts';
 
 const DraftSchema = v.object({ ...SHEET_ENTRIES, strokes: v.array(StrokeSchema) });
@@ -85,22 +86,22 @@ function change(eye: Eye, next: (history: History) => Omit<History, 'earlier'>):
 }
 
 /** The eye that is being drawn for, and what it is being shown. */
-export interface Sitting {
+export interface DrawingSession {
   eye: Eye;
   look: Look;
-  part: Part;
+  part: ChartWindow;
 }
 
 /** What the full screen showed each eye in this visit, which may be more than fits beside the drawing controls. */
-const staged: Record<Eye, Part[]> = { L: [], R: [] };
+const staged: Record<Eye, ChartWindow[]> = { L: [], R: [] };
 
-export function noteStaged(eye: Eye, part: Part): void {
-  staged[eye] = withPart(staged[eye], part);
+export function noteStaged(eye: Eye, part: ChartWindow): void {
+  staged[eye] = withWindow(staged[eye], part);
 }
 
 /** Changes an eye's strokes. With `merge`, the change is undone together with the one before. Says if there was one. */
 export function editStrokes(
-  { eye, look, part }: Sitting,
+  { eye, look, part }: DrawingSession,
   edit: (strokes: Stroke[]) => Stroke[],
   merge = false,
 ): boolean {
@@ -108,7 +109,7 @@ export function editStrokes(
   const strokes = edit(before?.strokes ?? []);
   if (strokes.length === (before?.strokes.length ?? 0)) return false;
   const createdAt = before?.createdAt ?? new Date().toISOString();
-  const shown = [part, ...staged[eye]].reduce(withPart, before?.shown ?? []);
+  const shown = [part, ...staged[eye]].reduce(withWindow, before?.shown ?? []);
   const draft = { ...lookOf(look), strokes, shown, createdAt };
   change(eye, (history) => ({
     draft: strokes.length > 0 ? draft : null,

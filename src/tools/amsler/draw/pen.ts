@@ -4,7 +4,7 @@ import { clamp, type Point } from '@/optics/geometry';
 
 import { holds } from '../chart/layout';
 import { finishStroke, isRubbed, type Kind, type Stroke, strokeOf } from '../chart/strokes';
-import { editStrokes, type Sitting } from './drafts';
+import { editStrokes, type DrawingSession } from './drafts';
 
 export type Nib = Kind | 'erase';
 
@@ -25,12 +25,12 @@ export interface Touch {
 }
 
 /** All that the touch does goes to the eye that it began on, and is undone in one step. */
-export function beginTouch(sitting: Sitting, nib: Nib, live: LiveSteps): Touch {
-  const { columns, rows } = sitting.part;
+export function beginTouch(session: DrawingSession, nib: Nib, live: LiveSteps): Touch {
+  const { columns, rows } = session.part;
   let path: Point[] = [];
   let edited = false;
   const edit = (change: (strokes: Stroke[]) => Stroke[]) =>
-    void (edited = editStrokes(sitting, change, edited) || edited);
+    void (edited = editStrokes(session, change, edited) || edited);
 
   if (nib === 'erase') {
     return {
@@ -58,7 +58,7 @@ export function beginTouch(sitting: Sitting, nib: Nib, live: LiveSteps): Touch {
 
   return {
     moveTo(point) {
-      if (holds(sitting.part, point)) {
+      if (holds(session.part, point)) {
         if (path.length >= PIECE_POINTS) {
           const last = path.at(-1)!;
           finish();

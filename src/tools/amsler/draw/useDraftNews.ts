@@ -8,11 +8,11 @@ import { useDrafts } from './drafts';
 import type { Sketch } from './useSketch';
 
 /** What the examiner should know about drawings that are unsaved or out of sight, one sentence each. */
-export function useDraftNews({ sitting, draft, history }: Sketch): string[] {
+export function useDraftNews({ session, draft, history }: Sketch): string[] {
   const { t } = useTranslation();
-  const other = otherEye(sitting.eye);
+  const other = otherEye(session.eye);
   const otherUnsaved = useDrafts((drafts) => drafts[other].draft !== null);
-  const outside = draft?.strokes.some(({ points }) => points.some((point) => !holds(sitting.part, point)));
+  const outside = draft?.strokes.some(({ points }) => points.some((point) => !holds(session.part, point)));
   return [
     draft && history.earlier && t('amsler.draft.earlier', { date: formatDate(draft.createdAt) }),
     outside && t('amsler.draft.outside'),

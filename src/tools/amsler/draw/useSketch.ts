@@ -6,12 +6,12 @@ import type { Point } from '@/optics/geometry';
 import type { Layout } from '../chart/layout';
 import type { AmslerPreset } from '../preset';
 import { cellWithin } from './CellCursor';
-import { type Draft, editStrokes, type History, leaveDrafts, type Sitting, useDrafts } from './drafts';
+import { type Draft, editStrokes, type History, leaveDrafts, type DrawingSession, useDrafts } from './drafts';
 import { beginTouch, createLiveSteps, type LiveSteps, type Nib, type Touch } from './pen';
 
 /** The drawing for the chosen eye, and the means to change it. */
 export interface Sketch {
-  sitting: Sitting;
+  session: DrawingSession;
   history: History;
   /** The draft, unless the lock withholds it. */
   draft: Draft | null;
@@ -35,9 +35,9 @@ export function useSketch(preset: AmslerPreset, layout: Layout): Sketch {
   const [cell, setCell] = useState<Point | null>(null);
   useEffect(() => leaveDrafts, []);
 
-  const sitting = { eye: preset.eye, look: preset, part: layout };
+  const session = { eye: preset.eye, look: preset, part: layout };
   return {
-    sitting,
+    session,
     history,
     draft: withhold ? null : history.draft,
     withheld: withhold ? history.draft : null,
@@ -46,7 +46,7 @@ export function useSketch(preset: AmslerPreset, layout: Layout): Sketch {
     setNib,
     cell: cell && cellWithin(layout, cell),
     setCell,
-    begin: () => beginTouch(sitting, nib, live),
-    clear: () => void editStrokes(sitting, () => []),
+    begin: () => beginTouch(session, nib, live),
+    clear: () => void editStrokes(session, () => []),
   };
 }

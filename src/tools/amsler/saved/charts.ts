@@ -6,6 +6,7 @@ import { files } from '@/device/files/files';
 import { requestPersistence } from '@/device/files/persistence';
 import { discardExports } from '@/device/files/sharer';
 import { newId } from '@/device/ids';
+import type { Eye } from '@/optics/eye';
 import { createCollection } from '@/storage/collection';
 import { reportProblem } from '@/storage/problems';
 import { decode, encode, IsoDate } from '@/storage/rows';
@@ -15,7 +16,7 @@ import { CELLS } from '../chart/layout';
 import { markedDrawing } from '../chart/paint';
 import type { Marked } from '../chart/shapes';
 import { StrokeSchema } from '../chart/strokes';
-import { amslerRules, type Eye, lookOf } from '../preset';
+import { amslerRules, lookOf } from '../preset';
 
 const { eye, pattern, inverted, vertical } = amslerRules.specs;
 const Count = v.pipe(v.number(), v.multipleOf(2), v.minValue(2), v.maxValue(CELLS));

@@ -7,16 +7,16 @@ import { StyleSheet, View } from 'react-native';
 import { RecordButton } from '@/capture/RecordButton';
 import { RecordingCorner } from '@/capture/RecordingCorner';
 import { RecordingNotes, useRecordingCaution } from '@/capture/RecordingNotes';
+import { createStageLog } from '@/capture/stageLog';
 import { useRecording } from '@/capture/useRecording';
 import { useKeys } from '@/device/controls/useKeys';
 import { speaker } from '@/device/speaker';
 import { useOnBackground } from '@/device/useOnBackground';
-import { FadingPanel } from '@/stimulus/stage/FadingPanel';
-import { StageFrame, useStageExit } from '@/stimulus/stage/StageFrame';
-import { StageSurface } from '@/stimulus/stage/StageSurface';
-import { useField } from '@/stimulus/useField';
+import { FadingPanel } from '@/stage/FadingPanel';
+import { StageFrame, useStageExit } from '@/stage/StageFrame';
+import { StageSurface } from '@/stage/StageSurface';
+import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
 import { useScale } from '@/storage/calibration';
-import { createStageLog } from '@/storage/stageLog';
 import { Button, IconButton } from '@/ui/Button';
 import { useParams } from '@/ui/navigation';
 import { Text } from '@/ui/Text';
@@ -34,8 +34,8 @@ export function AmslerStage(): ReactNode {
   const { t } = useTranslation();
   const exit = useStageExit();
   const { preset } = useParams<{ preset: AmslerPreset }>();
-  const field = useField('stage');
-  const layout = onStage(field, preset.whole, useScale());
+  const geometry = useScreenGeometry('stage');
+  const layout = onStage(geometry, preset.whole, useScale());
   const { cellPx, columns, rows } = layout;
   useEffect(() => noteStaged(preset.eye, { columns, rows }), [preset.eye, columns, rows]);
 
@@ -45,9 +45,9 @@ export function AmslerStage(): ReactNode {
   useEffect(() => {
     const atS = log.nowMs() / 1000;
     // The chart's own scale, since a projected one does not follow the screen's.
-    const drawn = { atS, field: { ...field, pxPerMm: cellPx / CELL_MM } };
+    const drawn = { atS, field: { ...geometry, pxPerMm: cellPx / CELL_MM } };
     log.add(log.events.length === 0 ? { type: 'start', ...drawn, preset, seed: 0 } : { type: 'field', ...drawn });
-  }, [log, preset, field, cellPx]);
+  }, [log, preset, geometry, cellPx]);
 
   const { question, step, stop } = useQuestions(preset.eye, log);
   const [held, setHeld] = useState(false);
@@ -64,7 +64,7 @@ export function AmslerStage(): ReactNode {
   return (
     <StageFrame recorder={recorder}>
       <ChartArea look={preset} layout={layout} />
-      <QuestionBand text={question && t(question)} layout={layout} field={field} />
+      <QuestionBand text={question && t(question)} layout={layout} geometry={geometry} />
       <StageSurface
         label={t(tapAsks ? 'amsler.ask.next' : 'amsler.ask.controls')}
         onTap={tapAsks ? next : toggleControls}
@@ -73,7 +73,7 @@ export function AmslerStage(): ReactNode {
       />
       <FadingPanel held={held || caution}>
         <RecordingNotes recorder={recorder} />
-        {held && <ChartStatus pattern={preset.pattern} layout={layout} field={field} />}
+        {held && <ChartStatus pattern={preset.pattern} layout={layout} geometry={geometry} />}
         <Text variant="caption" tone="muted" centred={!held}>
           {t(held ? 'amsler.ask.hintAsking' : 'amsler.ask.hint')}
         </Text>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { StepProps } from '@/stimulus/kit';
-import { useField } from '@/stimulus/useField';
+import type { StepProps } from '@/feature/featureModule';
+import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
 import { useScale } from '@/storage/calibration';
 import { MARGIN_PX } from '@/ui/theme';
 import { useMeasured } from '@/ui/useLayout';
@@ -15,16 +15,16 @@ import type { AmslerPreset } from '../preset';
 /** A chart as a lesson's step, in whatever room the lesson gives it. */
 export function AmslerStep(props: StepProps): ReactNode {
   const preset = props.preset as AmslerPreset;
-  const field = useField('stage');
+  const geometry = useScreenGeometry('stage');
   const [area, onLayout] = useMeasured();
-  const layout = layOut(area ?? field, preset.whole, useScale());
+  const layout = layOut(area ?? geometry, preset.whole, useScale());
   return (
     <>
       <View style={styles.chart} onLayout={onLayout}>
         {area && <ChartArea look={preset} layout={layout} />}
       </View>
       <View style={styles.status}>
-        <ChartStatus pattern={preset.pattern} layout={layout} field={field} />
+        <ChartStatus pattern={preset.pattern} layout={layout} geometry={geometry} />
       </View>
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Field } from '@/optics/geometry';
+import type { ScreenGeometry } from '@/optics/geometry';
 import { LiveRegion } from '@/ui/LiveRegion';
 import { Text } from '@/ui/Text';
 import { RADIUS_PX, themedStyles } from '@/ui/theme';
@@ -13,14 +13,14 @@ const MIN_SIDE_PX = 100;
 export function QuestionBand({
   text,
   layout,
-  field,
+  geometry,
 }: {
   text: string | null;
   layout: Layout;
-  field: Field;
+  geometry: ScreenGeometry;
 }): ReactNode {
   const styles = useStyles();
-  const { insetXPx, insetYPx } = field;
+  const { insetXPx, insetYPx } = geometry;
   const besidePx = (layout.widthPx - layout.columns * layout.cellPx) / 2 - insetXPx;
   const underPx = (layout.heightPx - layout.rows * layout.cellPx) / 2 - insetYPx;
   const place =

@@ -2,8 +2,8 @@ import { PixelRatio } from 'react-native';
 
 import type { Drawing } from '@/device/drawing/drawing';
 import type { Size } from '@/optics/geometry';
-import type { Showing } from '@/stimulus/scene';
-import type { Preset } from '@/stimulus/specs';
+import type { Preset } from '@/presets/specs';
+import type { SceneInput } from '@/stimulus/scene';
 
 import { onStage } from '../chart/layout';
 import { patternDrawing } from '../chart/paint';
@@ -11,10 +11,10 @@ import { coloursOf } from '../chart/shapes';
 import type { AmslerPreset } from '../preset';
 
 /** Beside a recording: the screen in miniature, with as much of the chart as it held. */
-export function still({ preset, field }: Showing<Preset>, size: Size): Drawing {
+export function still({ preset, geometry }: SceneInput<Preset>, size: Size): Drawing {
   const look = preset as AmslerPreset;
-  const shown = onStage(field, look.whole, { pxPerMm: field.pxPerMm, projector: false });
-  const cellPx = (shown.cellPx * size.widthPx) / field.widthPx;
+  const shown = onStage(geometry, look.whole, { pxPerMm: geometry.pxPerMm, projector: false });
+  const cellPx = (shown.cellPx * size.widthPx) / geometry.widthPx;
   const lines = patternDrawing(look, { ...shown, ...size, cellPx }, PixelRatio.get());
   return {
     ...lines,

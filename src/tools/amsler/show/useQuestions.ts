@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
 
+import type { StageLog } from '@/capture/stageLog';
 import { speaker } from '@/device/speaker';
 import type { Key } from '@/i18n/language';
 import { speak } from '@/i18n/speech';
-import type { StageLog } from '@/storage/stageLog';
-
-import type { Eye } from '../preset';
+import type { Eye } from '@/optics/eye';
 
 const QUESTIONS = ['dot', 'corners', 'missing', 'straight', 'moving', 'where'] as const;
 

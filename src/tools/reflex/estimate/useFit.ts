@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { type Circle, detectPupil, type Picture } from '../detector/detectPupil';
 import { onPicture, pupilMm, viewFor, wholeView } from './circles';
 
-type Part = 'iris' | 'pupil';
+type CircleName = 'iris' | 'pupil';
 
 interface Result {
   iris: Circle;
@@ -13,8 +13,8 @@ interface Result {
 
 export interface Fit {
   /** The circle that gestures and buttons move. */
-  part: Part;
-  choose(part: Part): void;
+  part: CircleName;
+  choose(part: CircleName): void;
   iris: Circle;
   /** The outline to draw, if there is one. */
   pupil: Circle | null;
@@ -41,7 +41,7 @@ function resultOf(iris: Circle, pupil: Circle | null): Result | null {
 
 /** The two circles on a frozen frame, in its pixels, and the figure that follows from them. */
 export function useFit(picture: Picture): Fit {
-  const [part, choose] = useState<Part>('iris');
+  const [part, choose] = useState<CircleName>('iris');
   const [view, setView] = useState(() => wholeView(picture));
   const [guess] = useState({ ...view, r: Math.round(view.r / 3) });
   const [placed, setPlaced] = useState<Circle | null>(null);

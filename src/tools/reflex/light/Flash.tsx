@@ -10,11 +10,11 @@ import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 
 import { Cue } from './Cue';
-import { Timeline } from './Timeline';
-import type { Light } from './useLight';
+import { SequenceTrace } from './SequenceTrace';
+import type { LightRun } from './useLight';
 
 interface Props {
-  light: Light;
+  light: LightRun;
   bottomInsetPx?: number;
   /** Go in the footer, under the timeline. */
   children?: ReactNode;
@@ -40,7 +40,7 @@ export function Flash({ light, bottomInsetPx = 0, children }: Props): ReactNode 
       {programme && (
         <View style={[styles.footer, { paddingBottom: bottomInsetPx }]}>
           <Footer>
-            <Timeline phases={programme.phases} clock={programme.clock} />
+            <SequenceTrace phases={programme.phases} clock={programme.clock} />
             {children}
           </Footer>
         </View>

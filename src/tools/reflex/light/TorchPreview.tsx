@@ -6,12 +6,12 @@ import { CameraPreview } from '@/capture/CameraPreview';
 import type { Recorder } from '@/capture/recorder';
 
 import type { Lamp } from './source';
-import type { Light } from './useLight';
+import type { LightRun } from './useLight';
 
 interface Props {
   recorder: Recorder;
   lamp: Lamp;
-  light: Light;
+  light: LightRun;
   zoom?: number;
 }
 

@@ -1,15 +1,15 @@
 import { startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
+import type { StageLog } from '@/capture/stageLog';
 import { speaker } from '@/device/speaker';
 import { useOnBackground } from '@/device/useOnBackground';
 import type { Phrase } from '@/i18n/language';
 import { speak } from '@/i18n/speech';
-import type { Field } from '@/optics/geometry';
-import { type Clock, createClock } from '@/stimulus/clock';
-import { playSequence, type Timed } from '@/stimulus/sequence';
-import { countdown } from '@/stimulus/stage/useRun';
-import type { StageLog } from '@/storage/stageLog';
+import type { ScreenGeometry } from '@/optics/geometry';
+import { countdown } from '@/stage/useRun';
+import { type Clock, createClock } from '@/time/clock';
+import { playSequence, type Timed } from '@/time/sequence';
 
 import type { ReflexPreset } from '../preset';
 import { type Phase, phasesOf } from '../sequence';
@@ -29,7 +29,7 @@ interface State {
   cue: Phrase | null;
 }
 
-export interface Light extends State {
+export interface LightRun extends State {
   /** Whether it is on. It stands apart, so that a switch need not wait for the whole screen to render. */
   lit: StoreApi<boolean>;
   run(preset: ReflexPreset): void;
@@ -45,7 +45,7 @@ const IDLE: State = { programme: null, cue: null };
  * Decides when the light is on, whether it is a torch or a screen. Only a programme turns it on, and each ends dark:
  * by itself, on `stop`, when another begins, in the background and on unmounting.
  */
-export function useLight(log: StageLog, field: Field, onFinished?: () => void): Light {
+export function useLight(log: StageLog, geometry: ScreenGeometry, onFinished?: () => void): LightRun {
   const [state, setState] = useState(IDLE);
   const [lit] = useState(() => createStore<boolean>(() => false));
   const halt = useRef<(() => void) | null>(null);
@@ -83,7 +83,7 @@ export function useLight(log: StageLog, field: Field, onFinished?: () => void): 
   function run(preset: ReflexPreset) {
     stop();
     const phases = phasesOf(preset);
-    log.add({ type: 'start', atS: -COUNTDOWN_S, preset, field, seed: 0 });
+    log.add({ type: 'start', atS: -COUNTDOWN_S, preset, field: geometry, seed: 0 });
     play({ kind: 'sequence', phases, clock: createClock(-COUNTDOWN_S) }, [
       ...countdown(COUNTDOWN_S).map(({ atS, ...cue }) => ({ atS, on: false, cue })),
       ...phases,

@@ -1,0 +1,52 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import StepBack from 'lucide-react-native/icons/step-back';
+import StepForward from 'lucide-react-native/icons/step-forward';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useKeys } from '@/device/controls/useKeys';
+import { IconButton } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import { Direction } from '@/ui/Direction';
+
+import type { Playback } from './usePlayback';
+
+const RATES = [
+  { value: 0.25, label: '¼×' },
+  { value: 0.5, label: '½×' },
+  { value: 1, label: '1×' },
+];
+
+export function PlaybackButtons({ playback }: { playback: Playback }): ReactNode {
+  const { t } = useTranslation();
+  const { playing, toggle, step, rate, setRate } = playback;
+  const [back, forward] = [() => step(-1), () => step(1)];
+  useKeys({ ' ': toggle, ArrowLeft: back, ArrowRight: forward, PageUp: back, PageDown: forward });
+  return (
+    <Direction ltr style={styles.row}>
+      <View style={styles.buttons}>
+        <IconButton glyph={StepBack} label={t('player.frameBack')} onPress={back} />
+        <IconButton
+          kind="primary"
+          glyph={playing ? Pause : Play}
+          label={t(playing ? 'stage.pause' : 'player.play')}
+          onPress={toggle}
+          style={styles.play}
+        />
+        <IconButton glyph={StepForward} label={t('player.frameForward')} onPress={forward} />
+      </View>
+      <View style={styles.rates}>
+        <Choice hideLabel ltr label={t('setUp.speed')} options={RATES} value={rate} onChange={setRate} />
+      </View>
+    </Direction>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  buttons: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  play: { flexGrow: 1, minWidth: 56 },
+  rates: { flexGrow: 1 },
+});

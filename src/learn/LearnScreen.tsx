@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { TOOLS } from '@/tools/entries';
+import { useNavigator } from '@/ui/navigation';
+import { Row } from '@/ui/Row';
+import { Column, Header, Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { RADIUS_PX } from '@/ui/theme';
+import { useLayout, useMeasured } from '@/ui/useLayout';
+
+import { Face, FACE_ASPECT } from './drawing/Face';
+import { LessonsSection } from './lessons/LessonsSection';
+import { AT_REST } from './physiology/pose';
+import { PracticeSection } from './practice/PracticeSection';
+
+export function LearnScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const { wide } = useLayout();
+  const [picture, onLayout] = useMeasured();
+  const pose = useSharedValue(AT_REST);
+  const openModel = () => navigator.navigate('model');
+  return (
+    <Screen>
+      <Header title={t('learn.name')} />
+      <Column>
+        <View style={wide && styles.sideBySide}>
+          {/* The row beside it does the same, and is the one that a screen reader or a keyboard reaches. */}
+          <Pressable aria-hidden tabIndex={-1} onPress={openModel} style={[styles.picture, wide && styles.half]}>
+            <View style={styles.fill} onLayout={onLayout}>
+              {picture && <Face pose={pose} widthPx={picture.widthPx} />}
+            </View>
+          </Pressable>
+          <View style={wide && styles.half}>
+            <Row prominent label={t('model.name')} detail={t('model.summary')} onPress={openModel} />
+            <Text variant="caption" tone="muted" style={styles.disclaimer}>
+              {t('learn.disclaimer')}
+            </Text>
+          </View>
+        </View>
+        <Section title={t('learn.technique')}>
+          <View style={styles.cards}>
+            {TOOLS.map(({ id, Picture }) => (
+              <View key={id} style={wide ? styles.half : styles.whole}>
+                <Row
+                  prominent
+                  label={t(`${id}.name`)}
+                  leading={<Picture />}
+                  onPress={() => navigator.navigate('guide', { tool: id })}
+                />
+              </View>
+            ))}
+          </View>
+        </Section>
+        <LessonsSection />
+        <PracticeSection />
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row', justifyContent: 'space-between', alignItems: 'center' },
+  picture: { aspectRatio: FACE_ASPECT, borderRadius: RADIUS_PX, overflow: 'hidden' },
+  disclaimer: { marginTop: 8 },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  whole: { width: '100%' },
+  half: { width: '48%' },
+});

@@ -1,0 +1,94 @@
+import Play from 'lucide-react-native/icons/play';
+import { type ComponentProps, type ReactNode, useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { cameraAccess } from '@/device/camera/cameraAccess';
+import { speaker } from '@/device/speaker';
+import { formatIn, SECONDS } from '@/i18n/units';
+import { ScaleNote } from '@/setUp/ScaleNote';
+import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
+import { sourceStore } from '@/tools/reflex/light/source';
+import { Button } from '@/ui/Button';
+import { useNavigator } from '@/ui/navigation';
+import { Note } from '@/ui/Note';
+import { Column, Footer, Header, Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+import { type Lesson, type Step, textOf } from './lesson';
+import { lightOf } from './light';
+import { StepRow } from './StepRow';
+
+interface Props {
+  lesson: Lesson;
+  /** The header's buttons. */
+  actions?: ReactNode;
+  failed: boolean;
+  editing?: ComponentProps<typeof StepRow>['editing'];
+  /** Goes above the steps, and the children below them. */
+  lead?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A lesson's steps, and Start. */
+export function LessonPage({ lesson, actions, failed, editing, lead, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const geometry = useScreenGeometry('setUp');
+  const { steps } = lesson;
+  const light = useMemo(() => lightOf(steps, geometry), [steps, geometry]);
+  useEffect(() => void speaker.loadVoices(), []);
+
+  async function start() {
+    // The torch needs the camera. A prompt in mid-lesson would face the examined person, and end full screen.
+    if (light.totalS > 0 && sourceStore.use.getState().source === 'torch') await cameraAccess.ask('camera');
+    if (navigator.isFocused()) navigator.navigate('lessonStage', { lesson });
+  }
+
+  return (
+    <Screen>
+      <Header title={t('lessons.lesson')}>{actions}</Header>
+      <Column>
+        <Text role="heading" aria-level={2} variant="display">
+          {textOf(lesson.name)}
+        </Text>
+        <Text variant="caption" tone="muted" style={styles.about}>
+          {t('lessons.about')}
+        </Text>
+        <ScaleNote />
+        {light.totalS > 0 && <Note text={t('lessons.light', { total: formatIn(SECONDS, light.totalS) })} />}
+        {lead}
+        {steps.length === 0 ? (
+          <Note text={t('lessons.empty')} />
+        ) : (
+          <View role="list">
+            {steps.map((step: Step & { id?: string }, index) => (
+              <StepRow
+                key={step.id ?? index}
+                {...{ step, index, geometry, editing }}
+                last={index === steps.length - 1}
+                restsBefore={light.restsBefore[index]}
+              />
+            ))}
+          </View>
+        )}
+        {children}
+      </Column>
+      <Footer>
+        {failed && <Note caution text={t('storage.writeFailed')} />}
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
+          {t('setUp.safety')}
+        </Text>
+        <Button
+          kind="primary"
+          glyph={Play}
+          label={t('setUp.start')}
+          disabled={steps.length === 0}
+          onPress={() => void start()}
+        />
+      </Footer>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ about: { marginTop: 4, marginBottom: 8 } });

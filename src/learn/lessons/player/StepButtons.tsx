@@ -1,0 +1,91 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatNumber } from '@/i18n/numbers';
+import { Button, IconButton } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+import { themedStyles } from '@/ui/theme';
+import { useLayout } from '@/ui/useLayout';
+
+import type { Step } from '../lesson';
+
+/** A step's place in its lesson, and the ways out of it. */
+export interface LessonPosition {
+  step: Step;
+  index: number;
+  count: number;
+  previous(): void;
+  next(): void;
+  exit(): void;
+}
+
+/** One mark a step, and where the lesson stands in words. */
+export function Progress({ place: { step, index, count } }: { place: LessonPosition }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const words = { number: formatNumber(index + 1), total: formatNumber(count), tool: t(`${step.tool}.name`) };
+  return (
+    <View style={styles.progress}>
+      <View aria-hidden style={styles.marks}>
+        {Array.from({ length: count }, (_, i) => (
+          <View key={i} style={[styles.mark, i < index && styles.done, i === index && styles.current]} />
+        ))}
+      </View>
+      <Text role="heading" aria-level={1} variant="caption" tone="muted">
+        {t('lessons.place', words)}
+      </Text>
+    </View>
+  );
+}
+
+interface Props {
+  place: LessonPosition;
+  paused: boolean;
+  /** Missing when the step cannot be shown. */
+  onToggle?: () => void;
+}
+
+export function StepButtons({ place, paused, onToggle }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { cramped } = useLayout();
+  return (
+    <View style={styles.transport}>
+      <IconButton kind="outlined" glyph={X} label={t('stage.exit')} onPress={place.exit} />
+      <IconButton
+        kind="outlined"
+        glyph={SkipBack}
+        mirrors
+        label={t('lessons.previous')}
+        disabled={place.index === 0}
+        onPress={place.previous}
+      />
+      <Button
+        kind="primary"
+        glyph={paused ? Play : Pause}
+        label={t(paused ? 'stage.resume' : 'stage.pause')}
+        iconOnly={cramped}
+        disabled={!onToggle}
+        onPress={() => onToggle?.()}
+        style={styles.main}
+      />
+      <IconButton kind="outlined" glyph={SkipForward} mirrors label={t('lessons.next')} onPress={place.next} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  progress: { gap: 6 },
+  marks: { flexDirection: 'row', gap: 3 },
+  mark: { flex: 1, height: 3, backgroundColor: colours.rule },
+  done: { backgroundColor: colours.edge },
+  current: { backgroundColor: colours.accent },
+  transport: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  main: { flexGrow: 1 },
+}));

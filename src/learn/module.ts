@@ -1,0 +1,23 @@
+import type { FeatureModule } from '@/feature/featureModule';
+
+import { ModelScreen } from './demonstrations/ModelScreen';
+import { PresentationScreen } from './demonstrations/PresentationScreen';
+import { LearnScreen } from './LearnScreen';
+import { LessonScreen } from './lessons/LessonScreen';
+import { LessonStage } from './lessons/player/LessonStage';
+import { StepScreen } from './lessons/StepScreen';
+import { PracticeScreen } from './practice/PracticeScreen';
+import { CardScreen } from './technique/CardScreen';
+
+export const learn: FeatureModule = {
+  screens: {
+    learn: LearnScreen,
+    guide: CardScreen,
+    model: ModelScreen,
+    modelStage: PresentationScreen,
+    lesson: LessonScreen,
+    lessonStep: StepScreen,
+    lessonStage: LessonStage,
+    practice: PracticeScreen,
+  },
+};

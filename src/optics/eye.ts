@@ -1,0 +1,2 @@
+/** The examined person's left or right. */
+export type Eye = 'L' | 'R';

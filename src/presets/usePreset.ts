@@ -1,0 +1,68 @@
+import { useMemo, useRef } from 'react';
+import * as v from 'valibot';
+
+import { newId } from '@/device/ids';
+import type { ScreenGeometry } from '@/optics/geometry';
+import { createRowStore, type RowStore } from '@/storage/rowStore';
+import type { LinkParams } from '@/ui/links';
+import { useNavigator, useParams } from '@/ui/navigation';
+
+import { changePreset, completePreset, partialSchema, presetFromLink, type PresetRules } from './presets';
+import type { Preset } from './specs';
+
+/** A tool's last-used settings. Null means the defaults, which follow the screen. */
+export type PresetStore<P> = RowStore<{ id: string | null; preset: Partial<P> | null }>;
+
+export function createPresetStore<P>(toolId: string, rules: PresetRules<P>): PresetStore<P> {
+  const schema = v.object({ id: v.nullable(v.string()), preset: v.nullable(partialSchema(rules)) });
+  return createRowStore(`preset/${toolId}`, schema, { id: null, preset: null });
+}
+
+/** A tool's settings, and those last used, from which a teacher makes a lesson's step. */
+export interface ToolSetUp {
+  rules: PresetRules<Preset>;
+  lastUsed(): Partial<Preset>;
+}
+
+/** Callers reach a preset only through these same specs, so its own type can be forgotten. */
+export function setUpOf<P extends Preset>(rules: PresetRules<P>, store: PresetStore<P>): ToolSetUp {
+  return { rules: rules as unknown as PresetRules<Preset>, lastUsed: () => store.use.getState().preset ?? {} };
+}
+
+interface Editable<P> {
+  preset: P;
+  /** Also keeps a link's settings as the last used. `held` stays, where it would otherwise follow what changed. */
+  change(changed: Partial<P>, held?: keyof P): void;
+  reset(): void;
+}
+
+/** The settings of a set-up screen: those of the link that opened it, until one is changed, or else the last used. */
+export function usePreset<P>(rules: PresetRules<P>, store: PresetStore<P>, geometry: ScreenGeometry): Editable<P> {
+  const navigator = useNavigator();
+  const params = useParams<LinkParams>();
+  const { id, preset: stored } = store.use();
+  const linked = useMemo(() => presetFromLink(rules, params, geometry), [rules, params, geometry]);
+  const preset = useMemo(
+    () => linked?.preset ?? completePreset(rules, stored ?? {}, geometry),
+    [linked, rules, stored, geometry],
+  );
+
+  function keep(next: P | null) {
+    void store.update({ id: id ?? newId(), preset: next });
+    if (Object.keys(params).length > 0) navigator.replaceParams({});
+  }
+
+  // Changes in a row to one setting all start from the same preset, or the "20" on the way to "200" would leave its
+  // mark on the settings that depend on it.
+  const series = useRef<{ names: string; from: P; last: P }>(null);
+  function change(changed: Partial<P>, held?: keyof P) {
+    const names = Object.keys(changed).join();
+    const from =
+      !linked && series.current?.names === names && series.current.last === stored ? series.current.from : preset;
+    const last = changePreset(rules, from, held ? { ...changed, [held]: from[held] } : changed, geometry);
+    series.current = { names, from, last };
+    keep(last);
+  }
+
+  return { preset, change, reset: () => keep(null) };
+}

@@ -1,0 +1,127 @@
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Play from 'lucide-react-native/icons/play';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useArming } from '@/capture/useArming';
+import { speaker } from '@/device/speaker';
+import { LinkFaults, ShareSetUp } from '@/presets/presetLink';
+import type { Preset } from '@/presets/specs';
+import { type PresetStore, usePreset } from '@/presets/usePreset';
+import { useUnits } from '@/presets/useUnits';
+import { Figures } from '@/stimulus/Figures';
+import type { Stimulus } from '@/stimulus/scene';
+import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
+import { Button, IconButton } from '@/ui/Button';
+import { GuideButton } from '@/ui/GuideButton';
+import { useNavigator } from '@/ui/navigation';
+import { Note } from '@/ui/Note';
+import { Column, Footer, Header, Screen } from '@/ui/Screen';
+import { Fold } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { MARGIN_PX, themedStyles } from '@/ui/theme';
+import { useKeyboardOpen, useLayout } from '@/ui/useLayout';
+
+import { LastRun } from './LastRun';
+import { LeadInChoice } from './LeadInChoice';
+import { Preview } from './Preview';
+import { ScaleNote } from './ScaleNote';
+
+interface Props<P extends Preset> {
+  stimulus: Stimulus<P>;
+  store: PresetStore<P>;
+}
+
+/** The set-up of any stimulus: preview, delivered figures, controls and Start. */
+export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigator = useNavigator();
+  const { wide, widthPx, heightPx, textScale } = useLayout();
+  const geometry = useScreenGeometry('setUp');
+  const units = useUnits(geometry);
+  const { preset, change, reset } = usePreset(stimulus, store, geometry);
+  const [sharing, setSharing] = useState(false);
+  const arming = useArming();
+  useEffect(() => void speaker.loadVoices(), []);
+
+  const scene = useMemo(
+    () => stimulus.scene({ preset: { ...preset, ...stimulus.previewAs }, geometry, seed: 1, inputs: [] }),
+    [stimulus, preset, geometry],
+  );
+  const form = { rules: stimulus, preset, geometry, units, change };
+
+  function start() {
+    change({});
+    navigator.navigate(`${stimulus.id}Stage`, { preset, record: arming.armed });
+  }
+
+  // Where height is short, the controls keep it and the rest scrolls with them or steps aside.
+  const typing = useKeyboardOpen() && !wide;
+  const largeText = textScale > 1.3 && heightPx < 1000;
+  const figures = <Figures figures={stimulus.figures(preset, geometry, units)} />;
+  const safety = (
+    <Text variant="caption" tone="muted">
+      {t('setUp.safety')}
+    </Text>
+  );
+
+  return (
+    <Screen>
+      <Header title={t(stimulus.name)}>
+        <GuideButton tool={stimulus.id} />
+        <IconButton glyph={RotateCcw} label={t('setUp.reset')} onPress={reset} />
+        <IconButton glyph={QrCode} label={t('setUp.share')} onPress={() => setSharing(true)} />
+      </Header>
+      <View style={[styles.body, wide && styles.sideBySide]}>
+        <View
+          aria-hidden={typing}
+          style={[wide ? styles.body : { height: heightPx * (largeText ? 0.16 : 0.37) }, typing && styles.hidden]}
+        >
+          <Preview scene={scene} />
+          {!largeText && <View style={styles.figures}>{figures}</View>}
+        </View>
+        <View style={wide ? [styles.panel, { width: Math.min(420 * textScale, widthPx * 0.52) }] : styles.body}>
+          <Column>
+            <LinkFaults rules={stimulus} geometry={geometry} />
+            {largeText && safety}
+            {largeText && figures}
+            <ScaleNote />
+            <stimulus.Controls form={form} />
+            {arming.control}
+            <Fold title={t('setUp.more')}>
+              {stimulus.MoreControls && <stimulus.MoreControls form={form} />}
+              <LeadInChoice />
+            </Fold>
+            <LastRun stimulus={stimulus} />
+          </Column>
+          <Footer>
+            {scene.blank && <Note caution text={t('setUp.sameColours')} />}
+            {!scene.fits && <Note caution text={t('setUp.noRoom')} />}
+            {!largeText && !typing && safety}
+            <Button
+              kind="primary"
+              glyph={arming.armed ? CircleDot : Play}
+              label={t('setUp.start')}
+              disabled={!scene.fits}
+              onPress={start}
+            />
+          </Footer>
+        </View>
+      </View>
+      {sharing && <ShareSetUp tool={stimulus.id} rules={stimulus} preset={preset} onClose={() => setSharing(false)} />}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  body: { flex: 1 },
+  sideBySide: { flexDirection: 'row', borderTopWidth: 1, borderColor: colours.rule },
+  panel: { borderStartWidth: 1, borderColor: colours.rule },
+  // With `display: 'none'` iOS would drop the canvas, and Skia its picture.
+  hidden: { height: 0, overflow: 'hidden' },
+  figures: { paddingHorizontal: MARGIN_PX, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colours.rule },
+}));

@@ -1,0 +1,115 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Recorder } from '@/capture/recorder';
+import { RecordingCorner } from '@/capture/RecordingCorner';
+import { RecordingNotes, useRecordingCaution } from '@/capture/RecordingNotes';
+import { createStageLog } from '@/capture/stageLog';
+import { useRecording } from '@/capture/useRecording';
+import type { Preset } from '@/presets/specs';
+import { useUnits } from '@/presets/useUnits';
+import { Figures } from '@/stimulus/Figures';
+import type { Stimulus } from '@/stimulus/scene';
+import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
+import { useSettings } from '@/storage/settings';
+import { useParams } from '@/ui/navigation';
+import { Text } from '@/ui/Text';
+
+import { FadingPanel } from './FadingPanel';
+import { hintFor } from './hint';
+import { useLastRuns } from './lastRuns';
+import { CameraStarting, useRecordFirst } from './recordFirst';
+import { RunView } from './RunView';
+import { StageButtons } from './StageButtons';
+import { StageFrame, useStageExit } from './StageFrame';
+import { Steering } from './Steering';
+import { type RunOptions, useRun } from './useRun';
+
+interface RoundProps<P extends Preset> extends RunOptions<P> {
+  recorder: Recorder;
+  /** While nothing moves, the camera's preview can be large enough to aim by. */
+  onAiming: (aiming: boolean) => void;
+  onAgain: () => void;
+  onExit: () => void;
+}
+
+function Round<P extends Preset>({ recorder, onAiming, onAgain, onExit, ...options }: RoundProps<P>): ReactNode {
+  const { t } = useTranslation();
+  const { stimulus, preset, geometry } = options;
+  const run = useRun(options);
+  const units = useUnits(geometry);
+  const stopped = run.paused || run.phase === 'ended';
+  const caution = useRecordingCaution(recorder);
+  const aiming = stopped || run.phase === 'leadIn';
+  useEffect(() => onAiming(aiming), [aiming, onAiming]);
+
+  // The dialog that follows a recording covers the stimulus, which should not run on behind it.
+  const saved = recorder.use((state) => state.askLabel);
+  const pause = useEffectEvent(() => run.pause());
+  useEffect(() => void (saved && pause()), [saved]);
+
+  const main =
+    run.phase === 'ended'
+      ? { glyph: Play, label: t('stage.again'), onPress: onAgain }
+      : run.paused
+        ? { glyph: Play, label: t('stage.resume'), onPress: run.resume }
+        : { glyph: Pause, label: t('stage.pause'), onPress: run.pause };
+
+  return (
+    <>
+      <RunView run={run} size={geometry} onExit={onExit} />
+      <FadingPanel held={stopped || caution}>
+        <RecordingNotes recorder={recorder} />
+        {stopped ? (
+          <>
+            <Figures figures={stimulus.figures(preset, geometry, units)} />
+            <Steering run={run} />
+          </>
+        ) : (
+          <Text variant="caption" tone="muted" centred>
+            {t(hintFor(run.scene))}
+          </Text>
+        )}
+        <StageButtons recorder={recorder} main={main} onExit={onExit} />
+      </FadingPanel>
+    </>
+  );
+}
+
+/** Shows a stimulus on the whole screen, with the settings that its set-up passes. */
+export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus<P> }): ReactNode {
+  const exit = useStageExit();
+  const { preset, record = false } = useParams<{ preset: P; record?: boolean }>();
+  const geometry = useScreenGeometry('stage');
+  const leadInS = useSettings((state) => state.leadInS);
+  const [log] = useState(createStageLog);
+  const [round, setRound] = useState(0);
+  const recorder = useRecording({ tool: stimulus.id, facing: 'front', log });
+  const { waiting, cancelled } = useRecordFirst(recorder, record);
+  const [roams] = useState(() => stimulus.scene({ preset, geometry, seed: 1, inputs: [] }).extent !== null);
+  const [aiming, setAiming] = useState(true);
+  useEffect(
+    () => () => void (log.events.length > 0 && useLastRuns.setState({ [stimulus.id]: log.events })),
+    [log, stimulus],
+  );
+
+  return (
+    <StageFrame recorder={recorder}>
+      {waiting ? (
+        <CameraStarting onExit={exit} />
+      ) : (
+        <Round
+          key={round}
+          {...{ stimulus, preset, geometry, log, leadInS, recorder }}
+          startPaused={cancelled && round === 0}
+          onAiming={setAiming}
+          onAgain={() => setRound(round + 1)}
+          onExit={exit}
+        />
+      )}
+      <RecordingCorner recorder={recorder} large={aiming} freeCorner={roams} />
+    </StageFrame>
+  );
+}

@@ -1,0 +1,39 @@
+import { stimulusModule } from '@/feature/stimulusModule';
+import { areAlike, isSaturatedRed } from '@/optics/colour';
+
+import { CAUTION_PAIRS_S, drumPositionAt, planDrift, planDrum } from './drum';
+import { DrumControls, MoreDrumControls } from './DrumControls';
+import { drumDrawing } from './drumDrawing';
+import { drumFigures } from './figures';
+import { type OknPreset, oknRules } from './preset';
+
+export const optokinetic = stimulusModule<OknPreset>({
+  id: 'optokinetic',
+  name: 'optokinetic.name',
+  ...oknRules,
+  figures: drumFigures,
+  Controls: DrumControls,
+  MoreControls: MoreDrumControls,
+
+  scene(sceneInput) {
+    const { preset, geometry } = sceneInput;
+    const drift = planDrift(sceneInput);
+    return {
+      background: preset.colorB,
+      drawing: (view) => drumDrawing(preset, drift, view),
+      positionAt: (seconds) => {
+        'worklet';
+        return drumPositionAt(drift, seconds);
+      },
+      extent: null,
+      cues: [],
+      endS: null,
+      steering: 'turn',
+      tapSteps: false,
+      photosensitiveRisk:
+        planDrum(preset, geometry).pairsS > CAUTION_PAIRS_S || [preset.colorA, preset.colorB].some(isSaturatedRed),
+      blank: areAlike(preset.colorA, preset.colorB),
+      fits: true,
+    };
+  },
+});

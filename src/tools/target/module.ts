@@ -1,0 +1,43 @@
+import { stimulusModule } from '@/feature/stimulusModule';
+import { spanMm } from '@/optics/angles';
+import { areAlike, isSaturatedRed } from '@/optics/colour';
+import { targetDrawing } from '@/stimulus/targetDrawing';
+
+import { targetFigures } from './figures';
+import { planMotion, targetPositionAt } from './motion';
+import { type TargetPreset, targetRules } from './preset';
+import { MoreTargetControls, TargetControls } from './TargetControls';
+
+export const target = stimulusModule<TargetPreset>({
+  id: 'target',
+  name: 'target.name',
+  ...targetRules,
+  figures: targetFigures,
+  Controls: TargetControls,
+  MoreControls: MoreTargetControls,
+
+  scene({ preset, geometry, seed }) {
+    const motion = planMotion(preset, geometry, seed);
+    const targetPx = preset.sizeMm * geometry.pxPerMm;
+    const travelPx = spanMm(motion.amplitudeDeg, preset.distanceCm) * geometry.pxPerMm;
+    return {
+      background: preset.bg,
+      drawing: () => targetDrawing(preset, geometry.pxPerMm),
+      positionAt: (seconds) => {
+        'worklet';
+        return targetPositionAt(motion, seconds);
+      },
+      extent: {
+        widthPx: targetPx + (preset.path === 'v' ? 0 : travelPx),
+        heightPx: targetPx + (preset.path === 'h' ? 0 : travelPx),
+      },
+      cues: [],
+      endS: null,
+      steering: null,
+      tapSteps: false,
+      photosensitiveRisk: [preset.color, preset.bg].some(isSaturatedRed),
+      blank: areAlike(preset.color, preset.bg),
+      fits: motion.amplitudeDeg > 0,
+    };
+  },
+});
