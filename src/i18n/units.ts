@@ -16,6 +16,7 @@ export function unit(name: Unit['name'], decimals = 0, factor = 1): Unit {
   return { name, decimals, toShown: (value) => value * factor, fromShown: (shown) => shown / factor };
 }
 
+export const COUNT = unit('count');
 export const PX = unit('px');
 export const MM = unit('mm', 1);
 export const DEGREES = unit('deg', 1);

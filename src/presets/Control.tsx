@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Unit, unit as plainUnit } from '@/i18n/units';
 import type { ScreenGeometry } from '@/optics/geometry';
+import { useScale } from '@/storage/calibration';
 import { Choice } from '@/ui/Choice';
 import { ColourControl } from '@/ui/ColourControl';
 import type { Glyph } from '@/ui/Icon';
 import { NumberControl } from '@/ui/NumberControl';
 import { Toggle } from '@/ui/Toggle';
 
-import type { PresetRules } from './presets';
+import { type PresetRules, unitOf } from './presets';
 import type { Preset, Spec } from './specs';
-import type { Units } from './useUnits';
+import { type Units, useUnits } from './useUnits';
 
 /** A preset while its controls are on screen. */
 export interface Form<P> {
@@ -25,8 +25,6 @@ export interface Form<P> {
 interface Props<P> {
   form: Pick<Form<P>, 'rules' | 'preset' | 'change'>;
   name: keyof P & string;
-  /** For a number. */
-  unit?: Unit;
   /** For a choice of directions, which keeps its order in every language. */
   glyphs?: Record<string, Glyph>;
   hideLabel?: boolean;
@@ -36,16 +34,9 @@ interface Props<P> {
 }
 
 /** The control that a setting's spec calls for. */
-export function Control<P extends Preset>({
-  form,
-  name,
-  unit,
-  glyphs,
-  hideLabel,
-  columns,
-  detail,
-}: Props<P>): ReactNode {
+export function Control<P extends Preset>({ form, name, glyphs, hideLabel, columns, detail }: Props<P>): ReactNode {
   const { t } = useTranslation();
+  const units = useUnits(useScale());
   const spec: Spec = form.rules.specs[name];
   const value = form.preset[name];
   const shared = {
@@ -61,7 +52,7 @@ export function Control<P extends Preset>({
         <NumberControl
           {...shared}
           {...{ min, max, step, whole, orZero }}
-          unit={unit ?? plainUnit('count')}
+          unit={unitOf(spec, form.preset, units)}
           value={value as number}
         />
       );

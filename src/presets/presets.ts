@@ -1,10 +1,12 @@
 import * as v from 'valibot';
 
+import type { Unit } from '@/i18n/units';
 import type { ScreenGeometry } from '@/optics/geometry';
 import type { Schema } from '@/storage/rows';
 import type { LinkParams } from '@/ui/links';
 
-import type { Preset, Spec, Specs } from './specs';
+import type { NumberSpec, Preset, Spec, Specs } from './specs';
+import type { Units } from './useUnits';
 
 /** A tool's settings, with the rules that tie one to another. */
 export interface PresetRules<P> {
@@ -13,11 +15,19 @@ export interface PresetRules<P> {
   normalise?(preset: P, changed: Partial<P>, geometry: ScreenGeometry): P;
   /** Names the settings of a link that are within their own limits but not within those that the others set. */
   conflicts?(preset: P, given: Partial<P>, geometry: ScreenGeometry): (keyof P)[];
+  /** The specs narrowed to what this preset allows, so that a control offers nothing that would be taken back. */
+  narrowed?(preset: P): PresetRules<P>;
   /** For how long one run shines a light into the eyes. */
   litS?(preset: P): number;
 }
 
 const entriesOf = <P>(specs: Specs<P>) => Object.entries(specs) as [keyof P & string, Spec][];
+
+/** The unit that a number is shown in. An angle's may be px, at the preset's viewing distance. */
+export function unitOf({ unit }: NumberSpec, preset: Preset, units: Units): Unit {
+  const chosen = typeof unit === 'string' ? units[unit] : unit;
+  return typeof chosen === 'function' ? chosen(preset.distanceCm as number) : chosen;
+}
 
 /** Checks any subset of the settings, so that a preset stored before a setting existed still opens. */
 export function partialSchema<P>({ specs }: PresetRules<P>): Schema<Partial<P>> {

@@ -2,9 +2,12 @@ import * as v from 'valibot';
 
 import type { Key } from '@/i18n/language';
 import { parseNumber } from '@/i18n/numbers';
+import type { Unit } from '@/i18n/units';
 import { parseColour } from '@/optics/colour';
 import type { ScreenGeometry } from '@/optics/geometry';
 import type { Schema } from '@/storage/rows';
+
+import type { Quantity } from './useUnits';
 
 /** One setting: its limits and default, written once for its control, its link and its stored form. */
 interface Base<T> {
@@ -17,6 +20,8 @@ interface Base<T> {
 }
 
 interface Limits {
+  /** How it is shown and typed: a fixed unit, or a quantity whose unit follows the screen and Settings. */
+  unit: Unit | Quantity;
   min: number;
   max: number;
   step: number;
@@ -76,4 +81,4 @@ export function toggleSpec(label: Key, initial: boolean): Spec & { kind: 'toggle
   return { kind: 'toggle', label, schema: v.boolean(), initial: () => initial, fromText };
 }
 
-export const distanceSpec = numberSpec('setUp.distance', { min: 20, max: 200, step: 1 }, 40);
+export const distanceSpec = numberSpec('setUp.distance', { unit: 'distance', min: 20, max: 200, step: 1 }, 40);

@@ -2,7 +2,7 @@ import { choiceSpec, colourSpec, numberSpec, type PresetOf } from './specs';
 
 /** The settings of a small target, which more than one tool has. */
 export const targetLookSpecs = {
-  sizeMm: numberSpec('setUp.targetSize', { min: 2, max: 20, step: 0.5 }, 6),
+  sizeMm: numberSpec('setUp.targetSize', { unit: 'length', min: 2, max: 20, step: 0.5 }, 6),
   shape: choiceSpec(
     'setUp.shape',
     { dot: 'shape.dot', star: 'shape.star', face: 'shape.face', ladybird: 'shape.ladybird', flower: 'shape.flower' },

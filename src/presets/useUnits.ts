@@ -18,9 +18,12 @@ export interface Units {
   speedInPx: boolean;
 }
 
+export type Quantity = Exclude<keyof Units, 'speedInPx'>;
+
+type Scale = Pick<ScreenGeometry, 'pxPerMm' | 'calibrated'>;
 type Choices = Pick<Settings, 'distanceUnit' | 'speedUnit'>;
 
-export function unitsFor({ pxPerMm, calibrated }: ScreenGeometry, { distanceUnit, speedUnit }: Choices): Units {
+export function unitsFor({ pxPerMm, calibrated }: Scale, { distanceUnit, speedUnit }: Choices): Units {
   const speedInPx = !calibrated || speedUnit === 'pxS';
   const inPx = (name: Unit['name'], toMm: typeof spanMm, toDeg: typeof spanDeg, distanceCm: number): Unit => ({
     name,
@@ -39,8 +42,8 @@ export function unitsFor({ pxPerMm, calibrated }: ScreenGeometry, { distanceUnit
   };
 }
 
-export function useUnits(geometry: ScreenGeometry): Units {
+export function useUnits(scale: Scale): Units {
   const distanceUnit = useSettings((state) => state.distanceUnit);
   const speedUnit = useSettings((state) => state.speedUnit);
-  return unitsFor(geometry, { distanceUnit, speedUnit });
+  return unitsFor(scale, { distanceUnit, speedUnit });
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatNumber, parseNumber } from '@/i18n/numbers';
@@ -15,6 +15,8 @@ export interface NumberRule {
   /** Also takes 0, though it is under `min`. */
   orZero?: boolean;
   onChange: (value: number) => void;
+  /** For a form with a Save: why what was typed is not the value, or null when it is. */
+  onRefusal?: (reason: string | null) => void;
 }
 
 interface NumberText {
@@ -32,7 +34,7 @@ interface NumberText {
  * The props of an input for a number. A good value applies as it is typed, so no "Done" is needed. A bad one is
  * refused with the range named, and the value from before the typing stays.
  */
-export function useNumberText({ value, min, max, unit, whole, orZero, onChange }: NumberRule): NumberText {
+export function useNumberText({ value, min, max, unit, whole, orZero, onChange, onRefusal }: NumberRule): NumberText {
   const { t } = useTranslation();
   const [typing, setTyping] = useState<{ text: string; before: number; applied: number } | null>(null);
   const [refusedAt, setRefusedAt] = useState<number | null>(null);
@@ -65,6 +67,13 @@ export function useNumberText({ value, min, max, unit, whole, orZero, onChange }
 
   const rule = orZero ? 'common.zeroOrRange' : whole ? 'common.wholeRange' : 'common.range';
   const range = { min: formatIn(unit, min), max: formatIn(unit, max) };
+  const refusal = refusedAt === value || (typed && !isGood(parseNumber(typed.text))) ? t(rule, range) : null;
+  const report = useEffectEvent((reason: string | null) => onRefusal?.(reason));
+  useEffect(() => {
+    report(refusal);
+    return () => report(null);
+  }, [refusal]);
+
   return {
     value: typed?.text ?? formatNumber(unit.toShown(value), unit.decimals),
     error: refusedAt === value ? t(rule, range) : null,

@@ -72,7 +72,9 @@ export function StepSetUp({ tool, preset, geometry, onTakeCurrent }: Props): Rea
           <Preview key={tool} scene={scene} />
         </View>
       )}
-      <Figures figures={stimulus?.figures(preset, geometry, units) ?? plainFigures({ tool, preset }, geometry)} />
+      <Figures
+        figures={stimulus?.figures(preset, geometry, units) ?? plainFigures({ tool, preset }, geometry, units)}
+      />
       {caution && <Note caution text={caution} />}
       <View style={styles.buttons}>
         <Button

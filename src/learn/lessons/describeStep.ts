@@ -1,7 +1,9 @@
 import { t } from 'i18next';
 
-import { formatIn, MS_AS_SECONDS, SECONDS, unit } from '@/i18n/units';
+import { formatIn, SECONDS } from '@/i18n/units';
 import type { ScreenGeometry } from '@/optics/geometry';
+import { unitOf } from '@/presets/presets';
+import type { Units } from '@/presets/useUnits';
 import type { Figure, Scene } from '@/stimulus/scene';
 import { MAX_LIT_S } from '@/tools/reflex/preset';
 
@@ -16,13 +18,14 @@ export function describeSetUp(step: Pick<Step, 'tool' | 'preset'>, geometry: Scr
   });
 }
 
-/** The numbers of a set-up, for a tool that states no figures of its own. A setting's name ends in its unit. */
-export function plainFigures(step: Pick<Step, 'tool' | 'preset'>, geometry: ScreenGeometry): Figure[] {
+/** The numbers of a set-up, for a tool that states no figures of its own. */
+export function plainFigures(step: Pick<Step, 'tool' | 'preset'>, geometry: ScreenGeometry, units: Units): Figure[] {
   const preset = presetOn(step, geometry);
-  return Object.entries(rulesOf(step.tool).specs).flatMap(([name, { kind, label }]) => {
-    const shownIn = name.endsWith('Ms') ? MS_AS_SECONDS : unit('count');
-    return kind === 'number' ? { label: t(label), value: formatIn(shownIn, preset[name] as number) } : [];
-  });
+  return Object.entries(rulesOf(step.tool).specs).flatMap(([name, spec]) =>
+    spec.kind === 'number'
+      ? { label: t(spec.label), value: formatIn(unitOf(spec, preset, units), preset[name] as number) }
+      : [],
+  );
 }
 
 export function describeStep(step: Step, geometry: ScreenGeometry): string {

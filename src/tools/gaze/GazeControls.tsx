@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SECONDS } from '@/i18n/units';
 import { Control, type Form } from '@/presets/Control';
 import { TargetLookControls } from '@/setUp/TargetLookControls';
 import { Choice } from '@/ui/Choice';
@@ -10,7 +9,7 @@ import type { GazePreset } from './preset';
 
 export function GazeControls({ form }: { form: Form<GazePreset> }): ReactNode {
   const { t } = useTranslation();
-  const { preset, geometry, units, change } = form;
+  const { preset, geometry, change } = form;
   const modes = [
     { value: true, label: t('gaze.auto') },
     { value: false, label: t('gaze.manual') },
@@ -24,9 +23,9 @@ export function GazeControls({ form }: { form: Form<GazePreset> }): ReactNode {
         value={preset.auto}
         onChange={(auto) => change({ auto })}
       />
-      {preset.auto && <Control form={form} name="dwellS" unit={SECONDS} />}
+      {preset.auto && <Control form={form} name="dwellS" />}
       <Control form={form} name="moveDevice" detail={t('gaze.moveDeviceDetail')} />
-      {geometry.calibrated && !preset.moveDevice && <Control form={form} name="distanceCm" unit={units.distance} />}
+      {geometry.calibrated && !preset.moveDevice && <Control form={form} name="distanceCm" />}
       <TargetLookControls form={form} />
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatIn, SECONDS } from '@/i18n/units';
+import { formatIn } from '@/i18n/units';
 import { Control, type Form } from '@/presets/Control';
 import { ARROWS } from '@/stimulus/arrows';
 import { Button } from '@/ui/Button';
@@ -22,11 +22,9 @@ export function DrumControls({ form }: { form: Form<OknPreset> }): ReactNode {
   return (
     <>
       <Control form={form} name="direction" glyphs={ARROWS} hideLabel />
-      <Control form={form} name="speedDegS" unit={speedUnit} />
-      <Control form={form} name="stripeWidthMm" unit={units.length} />
-      {geometry.calibrated && (
-        <Control form={units.speedInPx ? keepingPx : form} name="distanceCm" unit={units.distance} />
-      )}
+      <Control form={form} name="speedDegS" />
+      <Control form={form} name="stripeWidthMm" />
+      {geometry.calibrated && <Control form={units.speedInPx ? keepingPx : form} name="distanceCm" />}
       {held && (
         <Note
           caution
@@ -61,7 +59,7 @@ export function MoreDrumControls({ form }: { form: Form<OknPreset> }): ReactNode
   return (
     <>
       <Control form={form} name="reverse" />
-      {form.preset.reverse && <Control form={form} name="reverseEveryS" unit={SECONDS} />}
+      {form.preset.reverse && <Control form={form} name="reverseEveryS" />}
     </>
   );
 }

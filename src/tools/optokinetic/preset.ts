@@ -1,3 +1,4 @@
+import { PX_A_SECOND, SECONDS } from '@/i18n/units';
 import { offsetDeg, offsetMm } from '@/optics/angles';
 import { clamp, type ScreenGeometry } from '@/optics/geometry';
 import type { PresetRules } from '@/presets/presets';
@@ -24,15 +25,15 @@ const specs = {
     { L: 'direction.L', R: 'direction.R', U: 'direction.U', D: 'direction.D' },
     'L',
   ),
-  speedDegS: numberSpec('setUp.speed', SPEED_DEG_S, 15),
+  speedDegS: numberSpec('setUp.speed', { unit: 'drumSpeed', ...SPEED_DEG_S }, 15),
   // The same speed on this screen. Its real limits are those of speedDegS.
-  speedPxS: numberSpec('setUp.speed', { min: 0, max: Number.MAX_SAFE_INTEGER, step: 1 }, 0),
-  stripeWidthMm: numberSpec('optokinetic.stripeWidth', WIDTH_MM, defaultWidthMm),
+  speedPxS: numberSpec('setUp.speed', { unit: PX_A_SECOND, min: 0, max: Number.MAX_SAFE_INTEGER, step: 1 }, 0),
+  stripeWidthMm: numberSpec('optokinetic.stripeWidth', { unit: 'length', ...WIDTH_MM }, defaultWidthMm),
   distanceCm: distanceSpec,
   colorA: colourSpec('optokinetic.colourA', '#000000'),
   colorB: colourSpec('optokinetic.colourB', '#FFFFFF'),
   reverse: toggleSpec('optokinetic.reverse', false),
-  reverseEveryS: numberSpec('optokinetic.reverseEvery', { min: 5, max: 60, step: 1 }, 10),
+  reverseEveryS: numberSpec('optokinetic.reverseEvery', { unit: SECONDS, min: 5, max: 60, step: 1 }, 10),
 };
 
 export type OknPreset = PresetOf<typeof specs>;

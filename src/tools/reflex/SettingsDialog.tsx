@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatIn, MS_AS_SECONDS, SECONDS } from '@/i18n/units';
+import { formatIn, SECONDS } from '@/i18n/units';
 import { Control } from '@/presets/Control';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -38,8 +38,8 @@ export function SettingsDialog({ preset, change, lamp, onTest, onClose, children
   return (
     <Dialog title={t(`reflex.type.${preset.type}`)} onClose={onClose} actions={actions}>
       <View>
-        <Control form={form} name="onMs" unit={MS_AS_SECONDS} />
-        <Control form={form} name="offMs" unit={MS_AS_SECONDS} />
+        <Control form={form} name="onMs" />
+        <Control form={form} name="offMs" />
         <Control form={form} name="cycles" />
         <Text variant="caption" tone="muted">
           {t('reflex.limit', { limit: formatIn(SECONDS, MAX_LIT_S) })}

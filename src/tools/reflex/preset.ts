@@ -1,3 +1,4 @@
+import { COUNT, MS_AS_SECONDS } from '@/i18n/units';
 import type { PresetRules } from '@/presets/presets';
 import { choiceSpec, numberSpec, type PresetOf } from '@/presets/specs';
 
@@ -22,9 +23,13 @@ const specs = {
     },
     'direct',
   ),
-  onMs: numberSpec('reflex.onTime', { min: MIN_PHASE_MS, max: 10_000, step: 500 }, DEFAULT_PHASE_MS),
-  offMs: numberSpec('reflex.offTime', { min: 0, max: 10_000, step: 500 }, DEFAULT_PHASE_MS),
-  cycles: numberSpec('reflex.cycles', { min: 1, max: 10, step: 1, whole: true }, 3),
+  onMs: numberSpec(
+    'reflex.onTime',
+    { unit: MS_AS_SECONDS, min: MIN_PHASE_MS, max: 10_000, step: 500 },
+    DEFAULT_PHASE_MS,
+  ),
+  offMs: numberSpec('reflex.offTime', { unit: MS_AS_SECONDS, min: 0, max: 10_000, step: 500 }, DEFAULT_PHASE_MS),
+  cycles: numberSpec('reflex.cycles', { unit: COUNT, min: 1, max: 10, step: 1, whole: true }, 3),
   eye: choiceSpec('reflex.eye', { ...SIDES, both: 'reflex.lit.both' }, 'L'),
 };
 
@@ -41,6 +46,7 @@ const allowsOffMs = ({ type }: ReflexPreset, offMs: number) =>
 
 export const reflexRules: PresetRules<ReflexPreset> = {
   specs,
+  narrowed: rulesFor,
   litS: (preset) => litS(phasesOf(preset)),
 
   normalise(given, changed) {

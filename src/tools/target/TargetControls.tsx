@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatIn, MILLISECONDS } from '@/i18n/units';
+import { formatIn } from '@/i18n/units';
 import { Control, type Form } from '@/presets/Control';
 import { TargetLookControls } from '@/setUp/TargetLookControls';
 import { Button } from '@/ui/Button';
@@ -50,18 +50,18 @@ function Limits({ form: { preset, geometry, units, change } }: Props): ReactNode
 }
 
 export function TargetControls({ form }: Props): ReactNode {
-  const { preset, geometry, units } = form;
+  const { preset, geometry } = form;
   return (
     <>
       <Control form={form} name="mode" hideLabel />
       <Control form={form} name="path" hideLabel />
       {preset.mode === 'pursuit' ? (
-        <Control key="speed" form={form} name="speedDegS" unit={units.targetSpeed(preset.distanceCm)} />
+        <Control key="speed" form={form} name="speedDegS" />
       ) : (
-        <Control key="interval" form={form} name="intervalMs" unit={MILLISECONDS} />
+        <Control key="interval" form={form} name="intervalMs" />
       )}
-      <Control form={form} name="amplitudeDeg" unit={units.span(preset.distanceCm)} />
-      {geometry.calibrated && <Control form={form} name="distanceCm" unit={units.distance} />}
+      <Control form={form} name="amplitudeDeg" />
+      {geometry.calibrated && <Control form={form} name="distanceCm" />}
       <Limits form={form} />
       <TargetLookControls form={form} />
     </>

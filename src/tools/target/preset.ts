@@ -1,3 +1,4 @@
+import { COUNT, MILLISECONDS } from '@/i18n/units';
 import { spanDeg } from '@/optics/angles';
 import { clamp, type ScreenGeometry, roomMm } from '@/optics/geometry';
 import type { PresetRules } from '@/presets/presets';
@@ -19,16 +20,16 @@ function defaultSpeedDegS(geometry: ScreenGeometry): number {
 const specs = {
   mode: choiceSpec('target.mode', { pursuit: 'target.pursuit', saccade: 'target.saccade' }, 'pursuit'),
   path: choiceSpec('target.path', { h: 'target.horizontal', v: 'target.vertical', circle: 'target.circular' }, 'h'),
-  speedDegS: numberSpec('setUp.speed', SPEED_DEG_S, defaultSpeedDegS),
-  intervalMs: numberSpec('target.interval', { min: 300, max: 3000, step: 50 }, 1000),
-  amplitudeDeg: numberSpec('target.amplitude', { min: 5, max: 40, step: 1 }, DEFAULT_AMPLITUDE_DEG),
+  speedDegS: numberSpec('setUp.speed', { unit: 'targetSpeed', ...SPEED_DEG_S }, defaultSpeedDegS),
+  intervalMs: numberSpec('target.interval', { unit: MILLISECONDS, min: 300, max: 3000, step: 50 }, 1000),
+  amplitudeDeg: numberSpec('target.amplitude', { unit: 'span', min: 5, max: 40, step: 1 }, DEFAULT_AMPLITUDE_DEG),
   distanceCm: distanceSpec,
   ...targetLookSpecs,
   sinusoidal: toggleSpec('target.sinusoidal', false),
   randomTiming: toggleSpec('target.randomTiming', false),
   randomPosition: toggleSpec('target.randomPosition', false),
   // 0 draws a new seed for each run.
-  seed: numberSpec('target.seed', { min: 0, max: 99, step: 1, whole: true }, 0),
+  seed: numberSpec('target.seed', { unit: COUNT, min: 0, max: 99, step: 1, whole: true }, 0),
 };
 
 export type TargetPreset = PresetOf<typeof specs>;

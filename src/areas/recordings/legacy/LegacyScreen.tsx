@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { useFileUri } from '@/device/files/useFileUri';
+import { ItemActions } from '@/feature/ItemActions';
 import type { LegacyRecord } from '@/storage/legacy';
 import { Note } from '@/ui/Note';
 import { Footer, Header } from '@/ui/Screen';
 import { MARGIN_PX } from '@/ui/theme';
 
-import { ItemActions } from '../ItemActions';
 import { ItemFacts } from '../ItemFacts';
 import { ItemScreen } from '../ItemScreen';
 import { Player } from '../player/Player';

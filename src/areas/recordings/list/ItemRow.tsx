@@ -8,12 +8,12 @@ import { View } from 'react-native';
 
 import { pressOnSpace } from '@/device/controls/access';
 import type { LabelledItem } from '@/feature/featureModule';
+import { ItemActions } from '@/feature/ItemActions';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { COLUMN, RADIUS_PX, themedStyles, TOUCH_PX } from '@/ui/theme';
 
-import { ItemActions } from '../ItemActions';
 import { factsOf, type ListSection, titleOf } from '../sections';
 
 const THUMBNAIL_PX = 60;

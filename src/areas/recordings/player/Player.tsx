@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { useFileUri } from '@/device/files/useFileUri';
 import { Video } from '@/device/video/Video';
 import type { LabelledItem } from '@/feature/featureModule';
+import { ItemActions } from '@/feature/ItemActions';
 import { usePresent } from '@/lock/Locked';
 import type { RecordingLog } from '@/storage/recordings';
 import { TOOL_MODULES } from '@/tools/modules';
@@ -16,7 +17,6 @@ import { Text } from '@/ui/Text';
 import { MARGIN_PX, themedStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
-import { ItemActions } from '../ItemActions';
 import { ItemFacts } from '../ItemFacts';
 import { headingOf, type ListSection, toolOf } from '../sections';
 import { Zoomable } from '../Zoomable';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FeatureModule } from '@/feature/featureModule';
-import { formatNumber } from '@/i18n/numbers';
-import { formatIn, SECONDS } from '@/i18n/units';
+import { formatIn } from '@/i18n/units';
+import { unitOf } from '@/presets/presets';
 import type { Preset, Spec } from '@/presets/specs';
 import { useUnits } from '@/presets/useUnits';
 import { Figures } from '@/stimulus/Figures';
@@ -26,10 +26,9 @@ export function RunSettings({
   function valueOf(name: string, spec: Spec): string | null {
     const value = preset[name];
     if (spec.kind === 'choice') return t(spec.options[String(value)]);
-    if (typeof value !== 'number') return null;
-    if (name === 'distanceCm') return geometry.calibrated ? formatIn(units.distance, value) : null;
-    if (feature.stimulus) return null;
-    return name.endsWith('Ms') ? formatIn(SECONDS, value / 1000) : formatNumber(value, 1);
+    if (spec.kind !== 'number') return null;
+    const stated = spec.unit === 'distance' ? geometry.calibrated : !feature.stimulus;
+    return stated ? formatIn(unitOf(spec, preset, units), value as number) : null;
   }
 
   const settings = Object.entries<Spec>(feature.setUp!.rules.specs).flatMap(([name, spec]) => {

@@ -6,17 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { discardExports } from '@/device/files/sharer';
-import type { LabelledItem } from '@/feature/featureModule';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { DetailsDialog } from '@/ui/DetailsDialog';
 import { ExportDialog } from '@/ui/ExportDialog';
 import { useNavigator } from '@/ui/navigation';
 
-import { type ListSection, titleOf } from './sections';
+import type { LabelledItem, StoredItems } from './featureModule';
 
 interface Props<T extends LabelledItem> {
-  section: ListSection<T>;
+  section: StoredItems<T> & { readOnly?: boolean };
   item: T;
   /** The screen shows this item alone, and is left when it is deleted. */
   opened?: boolean;
@@ -60,7 +59,7 @@ export function ItemActions<T extends LabelledItem>({ section, item, opened }: P
       )}
       {asking === 'delete' && (
         <ConfirmDialog
-          title={t('recordings.deleteTitle', { name: titleOf(section, item) })}
+          title={t('recordings.deleteTitle', { name: item.label ?? section.describe(item) })}
           text={t('recordings.deleteText')}
           confirm={t('common.delete')}
           onConfirm={remove}
