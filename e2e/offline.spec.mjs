@@ -184,13 +184,13 @@ test.describe('installed', () => {
   });
 });
 
-test('Home works without CanvasKit, another language or any later code, and a failed download can be retried', async ({
+test('Home works without another language or any later code, and a failed download can be retried', async ({
   page,
   site,
 }) => {
   const later = readdirSync(`${site.folder}/_expo/static/js/web`).filter((file) => !/^(index|__)/.test(file));
   await page.route(
-    ({ pathname }) => pathname.endsWith('.wasm') || later.some((file) => pathname.endsWith(file)),
+    ({ pathname }) => later.some((file) => pathname.endsWith(file)),
     (route) => route.abort(),
   );
   await open(page, '');

@@ -142,7 +142,7 @@ test('a double tap on the notice does not start the stripes of a link', async ({
   await page.clock.install();
   await page.goto('/optokinetic');
   const { x, y, width, height } = await button(page, 'I understand').boundingBox();
-  await page.waitForFunction(() => window.CanvasKit);
+  await page.waitForLoadState('networkidle');
   await freezeTime(page);
   const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
   await tap();

@@ -46,7 +46,7 @@ function pageFor(route, exported) {
   const code = `(${boot})(...${JSON.stringify([route, scripts, links])})`.replaceAll('\r', '');
   const policy = [
     "default-src 'self'",
-    `script-src 'self' 'wasm-unsafe-eval' 'sha256-${createHash('sha256').update(code).digest('base64')}'`,
+    `script-src 'self' 'sha256-${createHash('sha256').update(code).digest('base64')}'`,
     "style-src 'self' 'unsafe-inline'",
     "img-src 'self' blob: data:",
     "media-src 'self' blob:",
@@ -97,7 +97,7 @@ await generateSW({
   swDest: 'dist/sw.js',
   globDirectory: 'dist',
   globPatterns: ['**/*'],
-  maximumFileSizeToCacheInBytes: 20e6,
+  maximumFileSizeToCacheInBytes: 10e6,
   ignoreURLParametersMatching: [/./],
   navigateFallback: 'index.html',
   // Only the app's own links: other pages may share its folder.

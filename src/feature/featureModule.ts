@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { Drawing } from '@/device/drawing/drawing';
+import type { Drawing } from '@/device/drawing/painter';
 import type { Key } from '@/i18n/language';
 import type { Size } from '@/optics/geometry';
 import type { Preset } from '@/presets/specs';

@@ -7,6 +7,13 @@ export function parseColour(typed: string): string | null {
 
 const channelsOf = (colour: string) => [1, 3, 5].map((at) => parseInt(colour.slice(at, at + 2), 16) / 255);
 
+/** A share from 0 to 1 as a colour's two digits. */
+export const hexByte = (share: number): string =>
+  Math.round(255 * share)
+    .toString(16)
+    .padStart(2, '0')
+    .toUpperCase();
+
 const toLight = (channel: number) => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4);
 const fromLight = (light: number) => (light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055);
 
@@ -31,8 +38,9 @@ export function contrast(a: string, b: string): number {
   return Math.max(first, second) / Math.min(first, second);
 }
 
-/** Mixes two colours as light mixes, so that a sine grating is sinusoidal in luminance. Channels run from 0 to 1. */
-export function mixLight(a: string, b: string, shareOfB: number): number[] {
+/** Mixes two colours as light mixes, so that a sine grating is sinusoidal in luminance. */
+export function mixLight(a: string, b: string, shareOfB: number): string {
   const to = channelsOf(b);
-  return channelsOf(a).map((from, i) => fromLight(toLight(from) * (1 - shareOfB) + toLight(to[i]) * shareOfB));
+  const mixed = channelsOf(a).map((from, i) => fromLight(toLight(from) * (1 - shareOfB) + toLight(to[i]) * shareOfB));
+  return `#${mixed.map(hexByte).join('')}`;
 }

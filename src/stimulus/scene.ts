@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { Drawing } from '@/device/drawing/drawing';
+import type { Drawing } from '@/device/drawing/painter';
 import type { Key, Phrase } from '@/i18n/language';
 import type { ScreenGeometry, Point, Size } from '@/optics/geometry';
 import type { Form } from '@/presets/Control';
@@ -28,6 +28,8 @@ export interface Scene {
   positionAt(seconds: number): Point;
   /** The area that the motion covers, which a smaller view shrinks to fit. Null for a pattern, which is cropped. */
   extent: Size | null;
+  /** A target's diameter, and the only places where it stands, if it has few. The stage keeps clear of it. */
+  target?: { sizePx: number; stops?: Point[] };
   /** What is said and written, from the last input on. */
   cues: (Timed & Phrase)[];
   /** When it is over. Null if it runs until the examiner leaves. */
@@ -61,6 +63,8 @@ export interface Stimulus<P extends Preset = Preset> extends PresetRules<P> {
   /** Changes that make the preview move by itself. */
   previewAs?: Partial<P>;
   figures(preset: P, geometry: ScreenGeometry, units: Units): Figure[];
+  /** The figures that change during a run. */
+  figuresAt?(sceneInput: SceneInput<P>, seconds: number): Figure[];
   Controls: ComponentType<{ form: Form<P> }>;
   /** The controls under "More options". */
   MoreControls?: ComponentType<{ form: Form<P> }>;

@@ -1,15 +1,12 @@
-import type { Drawing, Pens } from '@/device/drawing/drawing';
-import { type SkCanvas, Skia } from '@/device/drawing/skia';
+import type { Drawing, Painter } from '@/device/drawing/painter';
 import { contrast } from '@/optics/colour';
 import type { TargetLook } from '@/presets/targetSpecs';
 
 interface Palette {
-  canvas: SkCanvas;
-  pens: Pens;
+  painter: Painter;
   colour: string;
   /** Black or white, whichever shows on the colour. */
   ink: string;
-  path(svg: string): ReturnType<typeof Skia.Path.MakeFromSVGString> & object;
 }
 
 const around = (count: number, radius: number, from = 0) =>
@@ -18,15 +15,15 @@ const around = (count: number, radius: number, from = 0) =>
     return [radius * Math.sin(angle), -radius * Math.cos(angle)];
   });
 
-function paintFace({ canvas, pens, ink, path }: Palette, size: number) {
-  canvas.scale(size, size);
-  for (const x of [-34, 34]) canvas.drawCircle(x, -22, 12, pens.fill(ink));
-  canvas.drawPath(path('M-48 22Q0 78 48 22'), pens.stroke(ink, 11));
+function paintFace({ painter, ink }: Palette, size: number) {
+  painter.scale(size, size);
+  for (const x of [-34, 34]) painter.fill({ cx: x, cy: -22, r: 12 }, ink);
+  painter.stroke('M-48 22Q0 78 48 22', ink, 11);
 }
 
 /** Each fills a circle of radius 100 round the origin, and never leaves it. */
 const SHAPES: Record<TargetLook['shape'], (palette: Palette) => void> = {
-  dot: ({ canvas, pens, colour }) => canvas.drawCircle(0, 0, 100, pens.fill(colour)),
+  dot: ({ painter, colour }) => painter.fill({ cx: 0, cy: 0, r: 100 }, colour),
 
   face(palette) {
     SHAPES.dot(palette);
@@ -35,33 +32,31 @@ const SHAPES: Record<TargetLook['shape'], (palette: Palette) => void> = {
 
   star(palette) {
     const valleys = around(5, 48, 0.5);
-    const outline = palette.path(
-      `M${around(5, 91)
-        .flatMap((tip, i) => [...tip, ...valleys[i]])
-        .join(' ')}Z`,
-    );
-    palette.canvas.drawPath(outline, palette.pens.fill(palette.colour));
-    palette.canvas.drawPath(outline, palette.pens.stroke(palette.colour, 18));
+    const outline = `M${around(5, 91)
+      .flatMap((tip, i) => [...tip, ...valleys[i]])
+      .join(' ')}Z`;
+    palette.painter.fill(outline, palette.colour);
+    palette.painter.stroke(outline, palette.colour, 18);
     paintFace(palette, 0.48);
   },
 
   flower(palette) {
-    const { canvas, pens, colour, ink } = palette;
-    for (const [x, y] of around(6, 64)) canvas.drawCircle(x, y, 36, pens.fill(colour));
-    canvas.drawCircle(0, 0, 48, pens.fill(ink));
+    const { painter, colour, ink } = palette;
+    for (const [x, y] of around(6, 64)) painter.fill({ cx: x, cy: y, r: 36 }, colour);
+    painter.fill({ cx: 0, cy: 0, r: 48 }, ink);
     paintFace({ ...palette, ink: colour }, 0.46);
   },
 
   ladybird(palette) {
-    const { canvas, pens, colour, ink, path } = palette;
+    const { painter, colour, ink } = palette;
     SHAPES.dot(palette);
-    canvas.drawPath(path('M-80-44A91 91 0 0 1 80-44Q0-22-80-44Z'), pens.fill(ink));
-    canvas.drawLine(0, -36, 0, 92, pens.stroke(ink, 6));
+    painter.fill('M-80-44A91 91 0 0 1 80-44Q0-22-80-44Z', ink);
+    painter.stroke('M0-36V92', ink, 6);
     for (const side of [-1, 1]) {
-      canvas.drawCircle(side * 26, -60, 12, pens.fill(colour));
-      canvas.drawCircle(side * 26, -59, 5, pens.fill(ink));
-      canvas.drawCircle(side * 54, 6, 17, pens.fill(ink));
-      canvas.drawCircle(side * 34, 56, 14, pens.fill(ink));
+      painter.fill({ cx: side * 26, cy: -60, r: 12 }, colour);
+      painter.fill({ cx: side * 26, cy: -59, r: 5 }, ink);
+      painter.fill({ cx: side * 54, cy: 6, r: 17 }, ink);
+      painter.fill({ cx: side * 34, cy: 56, r: 14 }, ink);
     }
   },
 };
@@ -77,11 +72,11 @@ export function targetDrawing({ shape, sizeMm, color }: TargetLook, pxPerMm: num
     key: `${shape} ${diameterPx} ${color}`,
     widthPx: sidePx,
     heightPx: sidePx,
-    paint(canvas, pens) {
-      canvas.translate(sidePx / 2, sidePx / 2);
-      canvas.scale(diameterPx / 200, diameterPx / 200);
+    paint(painter) {
+      painter.translate(sidePx / 2, sidePx / 2);
+      painter.scale(diameterPx / 200, diameterPx / 200);
       const ink = contrast(color, '#000000') > 3 ? '#000000' : '#FFFFFF';
-      SHAPES[shape]({ canvas, pens, colour: color, ink, path: (svg) => pens.keep(Skia.Path.MakeFromSVGString(svg)!) });
+      SHAPES[shape]({ painter, colour: color, ink });
     },
   };
 }

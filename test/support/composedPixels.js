@@ -35,7 +35,7 @@ function compose(canvas, view, outer) {
     paint.setColor(Skia.Color(style.backgroundColor));
     canvas.drawRect({ x: 0, y: 0, width, height }, paint);
   }
-  if (view.props.picture) canvas.drawPicture(view.props.picture);
+  if (view.props.picture) canvas.drawPicture(view.props.picture());
   for (const child of view.children) compose(canvas, child, { width, height });
   canvas.restore();
   paint.dispose();

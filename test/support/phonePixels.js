@@ -3,7 +3,7 @@ import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { Dimensions, StyleSheet } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { paintOn } from '@/device/drawing/drawing';
+import { skiaPainter } from '@/device/drawing/skiaPainter';
 
 import { screen } from './phone';
 
@@ -24,13 +24,18 @@ export function rasterise(width, height, paint) {
 
 /** A Drawing, on black. */
 export const drawingPixels = (drawing) =>
-  rasterise(drawing.widthPx, drawing.heightPx, (canvas) => paintOn(canvas, drawing));
+  rasterise(drawing.widthPx, drawing.heightPx, (canvas) => drawing.paint(skiaPainter(canvas)));
 
 /** The Skia pictures inside a rendered element, on black and shifted by `offset`. */
 export function pixelsOf(element, width, height, offset = { x: 0, y: 0 }) {
   return rasterise(width, height, (canvas) => {
     canvas.translate(offset.x, offset.y);
-    for (const node of element.queryAll((child) => child.props.picture)) canvas.drawPicture(node.props.picture);
+    for (const node of element.queryAll((child) => child.props.picture)) {
+      // Each has a surface of its own.
+      canvas.saveLayer();
+      canvas.drawPicture(node.props.picture());
+      canvas.restore();
+    }
   });
 }
 

@@ -14,6 +14,8 @@ jest.mock('react-native-gesture-handler', () =>
   require('./worklets').withGestureCheck(jest.requireActual('react-native-gesture-handler')),
 );
 
+require('./skia').install(require('@shopify/react-native-skia'));
+
 require('react-native-reanimated').setUpTests();
 // Jest loads the browser's version of it. The phone's is a worklet.
 require('react-native-worklets').scheduleOnRN.__workletHash = 1;
@@ -30,19 +32,6 @@ beforeAll(async () => {
 });
 
 beforeEach(() => jest.advanceTimersByTime(untilNextFrame()));
-
-// CanvasKit lives outside Jest's sandbox, and takes a gradient's colours only in an array of its own.
-const { Shader, Color } = globalThis.CanvasKit;
-const isColourList = (value) => Array.isArray(value) && ArrayBuffer.isView(value[0]);
-for (const name of Object.keys(Shader).filter((key) => /^Make.*Gradient$/.test(key))) {
-  const make = Shader[name];
-  Shader[name] = (...args) =>
-    make(
-      ...args.map((arg) =>
-        isColourList(arg) ? Color(0, 0, 0).constructor.from(arg.flatMap((colour) => [...colour])) : arg,
-      ),
-    );
-}
 
 // React takes a stack trace for every element that it makes, until this count is high. That is a fifth of a test's time.
 const internals = require('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE;

@@ -2,9 +2,8 @@ import { type ReactNode, useMemo } from 'react';
 
 import type { Size } from '@/optics/geometry';
 
-import type { Pens } from './drawing';
+import type { Box, Painter } from './painter';
 import { Painting } from './Painting';
-import type { SkCanvas, SkRect } from './skia';
 
 /** A picture made of items that come and go, such as strokes. They must give the same picture in any order. */
 export interface Layer<T> extends Size {
@@ -13,9 +12,9 @@ export interface Layer<T> extends Size {
   /** Told apart by identity. */
   items: readonly T[];
   /** Paints some or all of the items. Given an `area`, in px, whatever lies outside it may be left out. */
-  paint(canvas: SkCanvas, pens: Pens, items: readonly T[], area?: SkRect): void;
+  paint(painter: Painter, items: readonly T[], area?: Box): void;
   /** In px. Nothing of the item is painted outside. */
-  boundsOf(item: T): SkRect;
+  boundsOf(item: T): Box;
 }
 
 let versions = 0;
@@ -24,11 +23,7 @@ let versions = 0;
 export function LayerPainting<T>({ layer }: { layer: Layer<T> }): ReactNode {
   const { key, items, widthPx, heightPx, paint } = layer;
   const version = useMemo(() => `${items.length} ${versions++}`, [items]);
-  // Items blend with each other, and never with what lies under the layer.
-  const paintApart = (canvas: SkCanvas, pens: Pens) => {
-    canvas.saveLayer();
-    paint(canvas, pens, items);
-    canvas.restore();
-  };
-  return <Painting drawing={{ key: `${key} ${version}`, widthPx, heightPx, paint: paintApart }} />;
+  return (
+    <Painting drawing={{ key: `${key} ${version}`, widthPx, heightPx, paint: (painter) => paint(painter, items) }} />
+  );
 }

@@ -1,19 +1,17 @@
-import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
+import { createPicture } from '@shopify/react-native-skia';
 import { type ReactNode, useMemo } from 'react';
 
-import { type Drawing, paintOn } from './drawing';
+import type { Drawing } from './painter';
+import { PictureView } from './PictureView';
+import { skiaPainter } from './skiaPainter';
 
-/** Shows a drawing at the screen's full resolution, in sRGB. Move it with a transform; do not repaint it. */
+/** Shows a drawing at the screen's full resolution. Move it with a transform; do not repaint it. */
 export function Painting({ drawing }: { drawing: Drawing }): ReactNode {
-  const { key, widthPx: width, heightPx: height } = drawing;
+  const { key, widthPx, heightPx } = drawing;
   const picture = useMemo(
-    () => createPicture((canvas) => paintOn(canvas, drawing), { width, height }),
+    () => createPicture((canvas) => drawing.paint(skiaPainter(canvas)), { width: widthPx, height: heightPx }),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- the key stands for the drawing
-    [key, width, height],
+    [key, widthPx, heightPx],
   );
-  return (
-    <Canvas colorSpace="srgb" style={{ width, height, pointerEvents: 'none' }}>
-      <Picture picture={picture} />
-    </Canvas>
-  );
+  return <PictureView {...{ picture, widthPx, heightPx }} version={picture} />;
 }

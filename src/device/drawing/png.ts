@@ -1,6 +1,7 @@
 import { Skia, TextDirection } from '@shopify/react-native-skia';
 
-import { type Drawing, paintOn } from './drawing';
+import type { Drawing } from './painter';
+import { skiaPainter } from './skiaPainter';
 
 /** One line of black text, centred under a point and shrunk if it is wider than `maxWidthPx`. */
 export interface Caption {
@@ -18,7 +19,9 @@ const UNBOUNDED_PX = 100_000;
 export async function encodePng(drawing: Omit<Drawing, 'key'>, captions: Caption[] = []): Promise<Uint8Array> {
   const surface = Skia.Surface.Make(drawing.widthPx, drawing.heightPx)!;
   const canvas = surface.getCanvas();
-  paintOn(canvas, drawing);
+  canvas.save();
+  drawing.paint(skiaPainter(canvas));
+  canvas.restore();
 
   for (const { text, x, y, sizePx, maxWidthPx, direction } of captions) {
     const textDirection = direction === 'rtl' ? TextDirection.RTL : TextDirection.LTR;

@@ -1,16 +1,14 @@
 import { SANS } from '../controls/look';
-import { paintOn } from './drawing';
+import { canvasPainter } from './canvasPainter.web';
 import type { encodePng as encodeOnPhone } from './png';
-import { createRaster } from './raster.web';
 
-/** Skia has no fonts in a browser, so a plain canvas adds the captions. */
 export const encodePng: typeof encodeOnPhone = async (drawing, captions = []) => {
   const { widthPx: width, heightPx: height } = drawing;
   const element = Object.assign(document.createElement('canvas'), { width, height });
   const context = element.getContext('2d', { willReadFrequently: true })!;
-  const raster = createRaster(width, height);
-  paintOn(raster.canvas, drawing);
-  raster.moveTo(context);
+  context.save();
+  drawing.paint(canvasPainter(context));
+  context.restore();
 
   for (const { text, x, y, sizePx, maxWidthPx, direction } of captions) {
     Object.assign(context, { font: `${sizePx}px ${SANS}`, textAlign: 'center', textBaseline: 'top', direction });

@@ -29,14 +29,14 @@ export const IRIS: FaceLayer = {
   name: 'iris',
   box: [-6.6, -6.6, 6.6, 6.6],
   paint(brush) {
-    const { canvas, rings, fill, line, glow, random } = brush;
+    const { painter, rings, fill, line, glow, random } = brush;
     const stroma = rings([
       [2.4, '#6F7B5C'],
       [3.7, '#5F8A8C'],
       [4.9, '#4C7686'],
       [IRIS_RADIUS_MM, '#34505F'],
     ]);
-    canvas.drawCircle(0, 0, IRIS_RADIUS_MM, stroma);
+    painter.fill({ cx: 0, cy: 0, r: IRIS_RADIUS_MM }, stroma);
     fibres(brush, 150, [2, 5.7], ['#1E3A4866', '#27465244'], 0.1);
     for (let i = 0; i < 17; i++) {
       const angle = (2 * Math.PI * (i + random(0, 0.8))) / 17;
@@ -61,7 +61,7 @@ export const IRIS: FaceLayer = {
       [6.1, '#7C8A9640'],
       [6.5, '#8C98A400'],
     ]);
-    canvas.drawCircle(0, 0, 6.5, limbus);
+    painter.fill({ cx: 0, cy: 0, r: 6.5 }, limbus);
   },
 };
 
@@ -86,14 +86,14 @@ export const COLLARETTE: FaceLayer = {
 export const PUPIL: FaceLayer = {
   name: 'pupil',
   box: [-4.2, -4.2, 4.2, 4.2],
-  paint({ canvas, rings }) {
+  paint({ painter, rings }) {
     // The brown ruff lies inside the stated diameter, so that the dark disc is its true size.
     const radius = PAINTED_PUPIL_MM / 2;
     const paint = rings([
       [radius - 0.35, '#060608'],
       [radius, '#24150B'],
     ]);
-    canvas.drawCircle(0, 0, radius, paint);
+    painter.fill({ cx: 0, cy: 0, r: radius }, paint);
   },
 };
 

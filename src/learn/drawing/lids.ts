@@ -1,7 +1,5 @@
 // The parts round the eyeball, for an eye whose nose is to the right. The origin of each lies on the line between the
 // eye's corners, so a lid that is stretched up or down stays joined to them.
-import { ClipOp } from '@/device/drawing/skia';
-
 import { type Brush, hair, type FaceLayer } from './part';
 
 export const SKIN = '#DDB092';
@@ -23,10 +21,10 @@ const lowerEdge = (k = 1) =>
 export const SCLERA: FaceLayer = {
   name: 'sclera',
   box: [-15, -9.5, 15.5, 7.5],
-  paint({ canvas, path, fill, line, glow, random }) {
+  paint({ painter, fill, line, glow, random }) {
     // As far as the lids ever open.
     const opening = `${upperEdge(1.6)}Z${lowerEdge(1.65)}Z`;
-    canvas.clipPath(path(opening), ClipOp.Intersect, true);
+    painter.clip(opening);
     fill('M-15-11H16V9H-15Z', '#F6F2EE');
     glow(-15, 0, 10, 13, '#9C8583CC');
     glow(14, 0, 8.5, 12, '#B58C88CC');
@@ -50,16 +48,16 @@ export const SCLERA: FaceLayer = {
 export const LOWER_LID: FaceLayer = {
   name: 'lowerLid',
   box: [-16.5, -0.6, 16.5, 14],
-  paint({ canvas, path, fill, line, glow, along, random }) {
+  paint({ painter, fill, line, glow, along, random }) {
     const lid = `${lowerEdge()}H16.5V14H-16.5V0Z`;
     line(lowerEdge(), '#6B4A4659', 0.7, 0.25);
     fill(lid, SKIN);
-    canvas.save();
-    canvas.clipPath(path(`M-16.5-1H-14V0${lowerEdge().slice(6)}V-1H16.5V14H-16.5Z`), ClipOp.Intersect, true);
+    painter.save();
+    painter.clip(`M-16.5-1H-14V0${lowerEdge().slice(6)}V-1H16.5V14H-16.5Z`);
     line(lowerEdge(1.3), '#A56A5473', 1, 0.45);
     line('M-9 5.2Q-1.5 8.6 7 5.2', '#F3D2B866', 1, 0.6);
     line('M-11.5 5.6Q-2 11.5 10.5 4.8', '#9A624A30', 0.7, 0.6);
-    canvas.restore();
+    painter.restore();
     // The wet margin, between the eyeball and the lashes.
     fill(`${lowerEdge()}C14.3 1.5 13 1.4 11.7 1.9C8.5 3.4 4 5.1-1.5 5.1C-7 5.1-11.8 3.1-14 0Z`, '#E7AFA2', 0.05);
     line(lowerEdge(), '#B0706866', 0.12);
@@ -97,17 +95,17 @@ export const UPPER_LID: FaceLayer = {
   // Tall enough to cover the eyeball when it is pressed flat in downgaze.
   box: [-17, -29, 17, 3],
   paint(brush) {
-    const { canvas, path, fill, line } = brush;
-    canvas.save();
-    canvas.clipPath(path(`${upperEdge()}Q11 .3 5 1.8H-7Z`), ClipOp.Intersect, true);
+    const { painter, fill, line } = brush;
+    painter.save();
+    painter.clip(`${upperEdge()}Q11 .3 5 1.8H-7Z`);
     line(upperEdge(), '#33201C8C', 2, 0.65);
-    canvas.restore();
+    painter.restore();
     const lid = `${upperEdge()}H17V-29H-17V0Z`;
     fill(lid, SKIN);
-    canvas.save();
-    canvas.clipPath(path(lid), ClipOp.Intersect, true);
+    painter.save();
+    painter.clip(lid);
     line(upperEdge(1.08), '#A5675080', 1.3, 0.5);
-    canvas.restore();
+    painter.restore();
     paintLashes(brush, 1, 1);
   },
 };

@@ -61,8 +61,9 @@ export const BEAM: FaceLayer = {
   name: 'beam',
   box: [-FACE_MM.width, -FACE_MM.above - 2, FACE_MM.width, FACE_MM.below + 2],
   soft: true,
-  paint({ canvas, rings }) {
-    canvas.drawPaint(
+  paint({ painter, rings }) {
+    painter.fill(
+      { cx: 0, cy: 0, r: 2 * FACE_MM.width },
       rings([
         [3, '#FFF2C800'],
         [11, '#FFF2C82E'],

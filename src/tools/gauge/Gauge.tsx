@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Drawing } from '@/device/drawing/drawing';
+import type { Drawing } from '@/device/drawing/painter';
 import { Painting } from '@/device/drawing/Painting';
 import { formatNumber } from '@/i18n/numbers';
 import type { Size } from '@/optics/geometry';
@@ -47,11 +47,10 @@ export function Gauge({ size, upright, discs, textScale }: Props): ReactNode {
   const drawing: Drawing = {
     ...size,
     key: JSON.stringify([ink, upright, discs]),
-    paint(canvas, pens) {
-      const paint = pens.fill(ink);
+    paint(painter) {
       for (const { atPx, diameterPx } of discs) {
         for (const line of lines)
-          canvas.drawCircle(upright ? line : atPx, upright ? atPx : line, diameterPx / 2, paint);
+          painter.fill({ cx: upright ? line : atPx, cy: upright ? atPx : line, r: diameterPx / 2 }, ink);
       }
     },
   };

@@ -1,12 +1,20 @@
-import type { Drawing } from '@/device/drawing/drawing';
-import { Skia, TileMode } from '@/device/drawing/skia';
+import { type Drawing, type Ink, wholeOf } from '@/device/drawing/painter';
 import { mixLight } from '@/optics/colour';
 import type { Size } from '@/optics/geometry';
 
 import type { Drift } from './drum';
 import type { OknPreset } from './preset';
 
-const SINE_STOPS = 32;
+const SINE_STOPS = 64;
+
+/** One period, from the middle of a stripe of colour B to the next. */
+function sineInk(colorA: string, colorB: string, periodPx: number): Ink {
+  const stops = Array.from({ length: SINE_STOPS + 1 }, (_, i) => {
+    const at = i / SINE_STOPS;
+    return [at, mixLight(colorA, colorB, (1 + Math.cos(2 * Math.PI * at)) / 2)] as const;
+  });
+  return { from: { x: 0, y: 0 }, to: { x: periodPx, y: 0 }, stops };
+}
 
 /** The pattern, one period longer than the view. Stripes lie across the motion, and one of colour A starts at the centre. */
 export function drumDrawing(
@@ -19,32 +27,31 @@ export function drumDrawing(
   const acrossPx = Math.ceil(vertical ? view.widthPx : view.heightPx);
   return {
     key: `${pattern} ${colorA} ${colorB} ${periodPx} ${vertical}`,
-    sameAlong: pattern === 'checker' ? undefined : vertical ? 'x' : 'y',
     widthPx: vertical ? acrossPx : alongPx,
     heightPx: vertical ? alongPx : acrossPx,
-    paint(canvas, pens) {
-      canvas.translate(this.widthPx / 2, this.heightPx / 2);
-      if (vertical) canvas.rotate(90, 0, 0);
-      const paint = pens.fill(colorA);
+    paint(painter) {
+      painter.fill(wholeOf(this), colorB);
+      painter.translate(this.widthPx / 2, this.heightPx / 2);
+      if (vertical) painter.rotate(Math.PI / 2);
+      const pairs = Math.ceil(alongPx / 2 / periodPx) + 1;
 
       if (pattern === 'sine') {
-        const stops = Array.from({ length: SINE_STOPS + 1 }, (_, i) =>
-          Float32Array.of(...mixLight(colorA, colorB, (1 - Math.cos((Math.PI * i) / SINE_STOPS)) / 2), 1),
-        );
-        const [from, to] = [stripePx / 2, stripePx * 1.5].map((x) => ({ x, y: 0 }));
-        paint.setShader(pens.keep(Skia.Shader.MakeLinearGradient(from, to, stops, null, TileMode.Mirror)));
-        canvas.drawPaint(paint);
+        const ink = sineInk(colorA, colorB, periodPx);
+        for (let pair = -pairs; pair <= pairs; pair++) {
+          painter.save();
+          painter.translate(pair * periodPx - stripePx / 2, 0);
+          painter.fill({ x: 0, y: -acrossPx, width: periodPx, height: 2 * acrossPx }, ink);
+          painter.restore();
+        }
         return;
       }
 
-      canvas.drawColor(Skia.Color(colorB));
       const cellPx = pattern === 'checker' ? stripePx : 2 * acrossPx;
       const rows = pattern === 'checker' ? Math.ceil(acrossPx / periodPx + 0.5) : 0;
-      const pairs = Math.ceil(alongPx / 2 / periodPx) + 1;
       for (let row = -rows; row <= rows; row++) {
         for (let pair = -pairs; pair <= pairs; pair++) {
           const x = pair * periodPx + (row & 1) * stripePx;
-          canvas.drawRect({ x, y: (row - 0.5) * cellPx, width: stripePx, height: cellPx }, paint);
+          painter.fill({ x, y: (row - 0.5) * cellPx, width: stripePx, height: cellPx }, colorA);
         }
       }
     },

@@ -1,5 +1,4 @@
-import type { Drawing, Pens } from '@/device/drawing/drawing';
-import { BlendMode, ClipOp, type SkCanvas, Skia } from '@/device/drawing/skia';
+import { type Drawing, type Painter, wholeOf } from '@/device/drawing/painter';
 import type { Point, Size } from '@/optics/geometry';
 import { WHOLE as UNZOOMED, type ZoomView } from '@/optics/zoom';
 
@@ -7,17 +6,13 @@ import type { Look } from '../preset';
 import { fitted, type Layout } from './layout';
 import { coloursOf, linePixels, type Marked, markedShapes, patternShapes, type Shape } from './shapes';
 
-/** Paints shapes round the dot, on a canvas that is in px. With `under` they go beneath what is there. */
-export function paintShapes(canvas: SkCanvas, pens: Pens, shapes: Shape[], place: Place, under = false): void {
-  canvas.save();
-  canvas.translate(place.dot.x, place.dot.y);
-  canvas.scale(place.cellPx, place.cellPx);
-  for (const { path, colour, width } of shapes) {
-    const pen = pens.stroke(colour, width);
-    if (under) pen.setBlendMode(BlendMode.DstOver);
-    canvas.drawPath(pens.keep(Skia.Path.MakeFromSVGString(path)!), pen);
-  }
-  canvas.restore();
+/** Paints shapes round the dot, with a painter that is in px. With `under` they go beneath what is there. */
+export function paintShapes(painter: Painter, shapes: Shape[], place: Place, under = false): void {
+  painter.save();
+  painter.translate(place.dot.x, place.dot.y);
+  painter.scale(place.cellPx, place.cellPx);
+  for (const { path, colour, width } of shapes) painter.stroke(path, colour, width, { under });
+  painter.restore();
 }
 
 export interface Place {
@@ -45,7 +40,7 @@ export function patternDrawing(look: Look, layout: Layout, ratio: number): Drawi
     key: keyOf(look, layout, ratio),
     widthPx: layout.widthPx,
     heightPx: layout.heightPx,
-    paint: (canvas, pens) => paintShapes(canvas, pens, patternShapes(look, layout, place.pixelCells), place),
+    paint: (painter) => paintShapes(painter, patternShapes(look, layout, place.pixelCells), place),
   };
 }
 
@@ -62,12 +57,12 @@ export function markedDrawing(
   return {
     ...size,
     key: [chart.id, keyOf(chart, layout, ratio), x, y].join(),
-    paint(canvas, pens) {
-      canvas.save();
-      canvas.clipRect(Skia.XYWHRect(0, 0, size.widthPx, size.heightPx), ClipOp.Intersect, false);
-      canvas.drawPaint(pens.fill(coloursOf(chart).ground));
-      paintShapes(canvas, pens, markedShapes(chart, place.pixelCells), place);
-      canvas.restore();
+    paint(painter) {
+      painter.save();
+      painter.clip(wholeOf(size));
+      painter.fill(wholeOf(size), coloursOf(chart).ground);
+      paintShapes(painter, markedShapes(chart, place.pixelCells), place);
+      painter.restore();
     },
   };
 }

@@ -33,14 +33,14 @@ export function Marks({ look, layout, strokes, live }: Props): ReactNode {
     widthPx: layout.widthPx,
     heightPx: layout.heightPx,
     items: strokes,
-    paint(canvas, pens, items, area) {
+    paint(painter, items, area) {
       const corners = area && [inCells(area.x, area.y), inCells(area.x + area.width, area.y + area.height)];
       for (const stroke of live ? joined(items) : items) {
         const shape = strokeShape(look, stroke, corners && runsWithin(stroke, corners[0], corners[1]));
         if (!shape.path) continue;
         // A short step is no tap. Shading always goes under the lines, so the order of strokes does not matter.
         const width = live ? widthCells(stroke) : shape.width;
-        paintShapes(canvas, pens, [{ ...shape, width }], place, stroke.kind === 'missing');
+        paintShapes(painter, [{ ...shape, width }], place, stroke.kind === 'missing');
       }
     },
     boundsOf(stroke) {

@@ -1,6 +1,6 @@
 import i18next, { t } from 'i18next';
 
-import type { Drawing } from '@/device/drawing/drawing';
+import { type Drawing, wholeOf } from '@/device/drawing/painter';
 import { type Caption, encodePng } from '@/device/drawing/png';
 import { share } from '@/device/files/sharer';
 import { exportName } from '@/storage/exportName';
@@ -27,16 +27,17 @@ function pictureOf(charts: AmslerChart[]): Promise<Uint8Array> {
   const captionsTop = STRIDE_PX + 28;
   const footTop = captionsTop + Math.max(...underEach.map(({ length }) => length)) * LINE_PX + 20;
 
-  const paint: Drawing['paint'] = (canvas, pens) => {
-    canvas.drawPaint(pens.fill('#FFFFFF'));
+  const size = { widthPx, heightPx: footTop + underAll.length * LINE_PX + 20 };
+  const paint: Drawing['paint'] = (painter) => {
+    painter.fill(wholeOf(size), '#FFFFFF');
     charts.forEach((chart, index) => {
-      canvas.save();
-      canvas.translate(MARGIN_PX + index * STRIDE_PX, MARGIN_PX);
-      markedDrawing(chart, SQUARE, 1).paint(canvas, pens);
-      canvas.restore();
+      painter.save();
+      painter.translate(MARGIN_PX + index * STRIDE_PX, MARGIN_PX);
+      markedDrawing(chart, SQUARE, 1).paint(painter);
+      painter.restore();
     });
   };
-  return encodePng({ widthPx, heightPx: footTop + underAll.length * LINE_PX + 20, paint }, [
+  return encodePng({ ...size, paint }, [
     ...underEach.flatMap((texts, index) =>
       lines(texts, MARGIN_PX + index * STRIDE_PX + SQUARE.widthPx / 2, captionsTop, 36, SQUARE.widthPx),
     ),

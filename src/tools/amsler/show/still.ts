@@ -1,6 +1,6 @@
 import { PixelRatio } from 'react-native';
 
-import type { Drawing } from '@/device/drawing/drawing';
+import { type Drawing, wholeOf } from '@/device/drawing/painter';
 import type { Size } from '@/optics/geometry';
 import type { Preset } from '@/presets/specs';
 import type { SceneInput } from '@/stimulus/scene';
@@ -18,9 +18,9 @@ export function still({ preset, geometry }: SceneInput<Preset>, size: Size): Dra
   const lines = patternDrawing(look, { ...shown, ...size, cellPx }, PixelRatio.get());
   return {
     ...lines,
-    paint(canvas, pens) {
-      canvas.drawPaint(pens.fill(coloursOf(look).ground));
-      lines.paint(canvas, pens);
+    paint(painter) {
+      painter.fill(wholeOf(size), coloursOf(look).ground);
+      lines.paint(painter);
     },
   };
 }

@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { MOVING } from '@/device/controls/look';
-import type { Drawing } from '@/device/drawing/drawing';
+import type { Drawing } from '@/device/drawing/painter';
 import { Painting } from '@/device/drawing/Painting';
-import { Skia } from '@/device/drawing/skia';
 import { clamp } from '@/optics/geometry';
 
 import type { Circle } from '../detector/detectPupil';
@@ -21,13 +20,12 @@ function ringDrawing(radiusPx: number, colour: string, dashed: boolean): Drawing
     key: `${radiusPx} ${colour} ${dashed}`,
     widthPx: 2 * halfPx,
     heightPx: 2 * halfPx,
-    paint(canvas, pens) {
-      const dashPx = (Math.PI * radiusPx) / DASHES;
+    paint(painter) {
+      const ring = { cx: halfPx, cy: halfPx, r: radiusPx };
+      const dash = dashed ? (Math.PI * radiusPx) / DASHES : undefined;
       // The dark edge keeps it visible on the white of the eye.
-      for (const pen of [pens.stroke('#00000099', 2 * LINE_PX), pens.stroke(colour, LINE_PX)]) {
-        if (dashed) pen.setPathEffect(pens.keep(Skia.PathEffect.MakeDash([dashPx, dashPx])));
-        canvas.drawCircle(halfPx, halfPx, radiusPx, pen);
-      }
+      painter.stroke(ring, '#00000099', 2 * LINE_PX, { dash });
+      painter.stroke(ring, colour, LINE_PX, { dash });
     },
   };
 }
