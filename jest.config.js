@@ -27,7 +27,7 @@ const phone = (platform) => ({
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|react-error-boundary))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|react-error-boundary|@noble))',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
   setupFiles: ['@shopify/react-native-skia/jestSetup.js', 'react-native-gesture-handler/jestSetup.js'],
@@ -45,6 +45,7 @@ module.exports = {
       displayName: 'logic',
       transform: transform('ios'),
       testMatch: ['**/*.test.js', '!**/*.phone.test.js'],
+      transformIgnorePatterns: ['/node_modules/(?!@noble)'],
     },
     phone('ios'),
     phone('android'),

@@ -13,8 +13,14 @@ const disk = {
   fault: null,
   /** The paths of the files that were read whole into JavaScript. */
   reads: [],
+  /** Other apps' documents, by `content:` address. A `stream` cannot be read from the middle. */
+  outside: new Map(),
+  /** The handles that have not been closed. */
+  handles: new Set(),
   reset() {
     disk.files.clear();
+    disk.outside.clear();
+    disk.handles.clear();
     disk.folders = new Set(['Documents', 'Caches']);
     Object.assign(disk, { container: 'file:///containers/A/', freeBytes: 8e9, fault: null, reads: [] });
   },
@@ -82,15 +88,53 @@ class Directory extends Entry {
   }
 }
 
-class File extends Entry {
-  get exists() {
-    return disk.files.has(this.path);
+const FileMode = { ReadWrite: 'rw', ReadOnly: 'r', WriteOnly: 'w', Append: 'wa', Truncate: 'wt' };
+
+class FileHandle {
+  constructor(file, mode) {
+    Object.assign(this, { file, mode, entry: file.volume.get(file.path) });
+    if (mode === FileMode.Truncate) this.entry.bytes = Buffer.alloc(0);
+    this.offset = mode === FileMode.Append ? this.size : 0;
+    disk.handles.add(this);
   }
   get size() {
-    return disk.files.get(this.path)?.bytes.length ?? 0;
+    return this.entry.bytes.length;
+  }
+  async readBytes(length) {
+    await null;
+    this.file.step('readBytes', { mustExist: false });
+    check(disk.handles.has(this) && this.mode.includes('r'), 'The handle is closed or write-only');
+    check(!this.entry.stream, 'Illegal seek');
+    const bytes = new Uint8Array(this.entry.bytes.subarray(this.offset, this.offset + length));
+    this.offset += bytes.length;
+    return bytes;
+  }
+  async writeBytes(bytes) {
+    await null;
+    this.file.step('writeBytes', { mustExist: false });
+    check(disk.handles.has(this) && this.mode.includes('w'), 'The handle is closed or read-only');
+    const [before, end] = [this.entry.bytes, this.offset + bytes.length];
+    check(this.file.volume === disk.outside || end <= (disk.freeBytes ?? Infinity), 'No space left on device');
+    this.entry.bytes = Buffer.concat([before.subarray(0, this.offset), bytes, before.subarray(end)]);
+    this.offset = end;
+  }
+  close() {
+    disk.handles.delete(this);
+  }
+}
+
+class File extends Entry {
+  get volume() {
+    return this.uri.startsWith('content:') ? disk.outside : disk.files;
+  }
+  get exists() {
+    return this.volume.has(this.path);
+  }
+  get size() {
+    return this.volume.get(this.path)?.bytes.length ?? 0;
   }
   get lastModified() {
-    return disk.files.get(this.path)?.createdMs ?? null;
+    return this.volume.get(this.path)?.createdMs ?? null;
   }
   get extension() {
     return posix.extname(this.path);
@@ -111,7 +155,7 @@ class File extends Entry {
   async bytes() {
     this.step('read');
     disk.reads.push(this.path);
-    return new Uint8Array(disk.files.get(this.path).bytes);
+    return new Uint8Array(this.volume.get(this.path).bytes);
   }
   async text() {
     return Buffer.from(await this.bytes()).toString();
@@ -119,9 +163,13 @@ class File extends Entry {
   async base64() {
     return Buffer.from(await this.bytes()).toString('base64');
   }
+  open(mode = FileMode.ReadWrite) {
+    this.step('open');
+    return new FileHandle(this, mode);
+  }
   async digest(algorithm) {
     this.step('digest');
-    return createHash(algorithm.replace('-', '')).update(disk.files.get(this.path).bytes).digest('hex');
+    return createHash(algorithm.replace('-', '')).update(this.volume.get(this.path).bytes).digest('hex');
   }
   async copy(destination, options) {
     await null;
@@ -130,7 +178,7 @@ class File extends Entry {
   async move(destination, options) {
     await null;
     const target = this.place('move', destination, options);
-    disk.files.delete(this.path);
+    this.volume.delete(this.path);
     this.uri = target.uri;
   }
   place(operation, destination, { overwrite } = {}) {
@@ -143,12 +191,12 @@ class File extends Entry {
       disk.files.delete(target.path);
       this.step('replace');
     }
-    disk.files.set(target.path, { ...disk.files.get(this.path) });
+    disk.files.set(target.path, { ...this.volume.get(this.path) });
     return target;
   }
   delete() {
     this.step('delete');
-    disk.files.delete(this.path);
+    this.volume.delete(this.path);
   }
 }
 
@@ -167,4 +215,4 @@ const Paths = {
 disk.reset();
 beforeEach(disk.reset);
 
-module.exports = { disk, Directory, File, Paths };
+module.exports = { disk, Directory, File, FileMode, Paths };
