@@ -17,4 +17,5 @@ function formatter(options: Intl.DateTimeFormatOptions): (isoDate: string) => st
 }
 
 export const formatDate = formatter({ year: 'numeric', month: 'short', day: 'numeric' });
+export const formatLongDate = formatter({ year: 'numeric', month: 'long', day: 'numeric' });
 export const formatTime = formatter({ hour: 'numeric', minute: '2-digit' });

@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { share } from '@/device/files/sharer';
 import type { LabelledItem, StoredItems } from '@/feature/featureModule';
 import { formatDate, formatTime } from '@/i18n/dates';
+import { plainLabel, shortLabel } from '@/i18n/labels';
 import { formatDuration } from '@/i18n/numbers';
 import { formatBytes } from '@/i18n/sizes';
 import { exportName } from '@/storage/exportName';
@@ -92,18 +93,19 @@ export const SECTIONS: ListSection[] = [
   general(legacySection),
 ];
 
+/** The whole label, or else what it is. */
+export const fullTitleOf = <T extends LabelledItem>(section: ListSection<T>, item: T): string =>
+  plainLabel(item.label ?? '') || section.describe(item);
+
+/** Short enough for a row or a question. */
 export const titleOf = <T extends LabelledItem>(section: ListSection<T>, item: T): string =>
-  item.label ?? section.describe(item);
+  shortLabel(fullTitleOf(section, item));
 
 const HEADING_LENGTH = 24;
 
-/** The title, cut so that a long label leaves room for the picture under it. */
-export function headingOf<T extends LabelledItem>(section: ListSection<T>, item: T): string {
-  const characters = [...(item.label ?? '')];
-  return characters.length > HEADING_LENGTH
-    ? `${characters.slice(0, HEADING_LENGTH - 1).join('')}…`
-    : titleOf(section, item);
-}
+/** Shorter still, so that a long label leaves room for the picture under it. */
+export const headingOf = <T extends LabelledItem>(section: ListSection<T>, item: T): string =>
+  shortLabel(item.label ?? '', HEADING_LENGTH) || section.describe(item);
 
 /** Two lines: when, then what, how long and how large. */
 export function factsOf<T extends LabelledItem>(section: ListSection<T>, item: T): string[] {

@@ -1,25 +1,97 @@
 import type { LabelledItem } from '@/feature/featureModule';
+import { formatDate, formatLongDate } from '@/i18n/dates';
 
 import type { ListSection } from '../sections';
 
-/** Case, accents, full-width forms and spacing make no difference to a search. */
+/** Case, accents, full-width forms, Arabic-Indic digits and invisible marks make no difference to a search. */
 const folded = (text: string) =>
   text
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f\u064b-\u065f]|\s/g, '')
+    .replace(/[\u0300-\u036f\u064b-\u065f\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) & 15))
     .toLowerCase();
 
-/** The items whose label or kind holds the query, and that were made with `tool`, if one is given. */
+const wordsOf = (text: string) => text.split(/[\s,.;:/()[\]_·，、،–-]+/).filter(Boolean);
+const unspaced = (text: string) => text.replace(/\s/g, '');
+const withoutZeros = (word: string) => word.replace(/^0+(?=\d)/, '');
+
+/** A letter or two is inside most words, so it has to start one. A Chinese or Japanese character is a word. */
+const isLong = (wanted: string) => wanted.length > 2 || wanted > '\u2e80';
+const isIn = (word: string, wanted: string) => (isLong(wanted) ? word.includes(wanted) : word.startsWith(wanted));
+
+/** The wanted words that are left once each of `words` has answered for one. */
+function unanswered(wanted: string[], words: string[]): string[] {
+  const free = [...words];
+  return wanted.filter((each) => {
+    const at = free.findIndex((word) => isIn(word, each));
+    if (at >= 0) free[at] = free[at].replace(each, ' ');
+    return at < 0;
+  });
+}
+
+interface Day {
+  /** Year, month and day, in the orders in which people write them with figures, such as "2023-5-4" and "4-5". */
+  figures: string[];
+  /** The words and figures of its written forms. */
+  words: string[];
+}
+
+/** A list holds far fewer days than items, and a date is slow to format. */
+function createDays(): (isoDate: string) => Day {
+  const days = new Map<string, Day>();
+  return (isoDate) => {
+    const date = new Date(isoDate);
+    const [year, month, day] = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
+    const key = `${year}-${month}-${day}`;
+    if (!days.has(key)) {
+      const endings = [`${day}-${month}`, `${month}-${day}`].flatMap((start) =>
+        ['', `-${year}`, `-${year % 100}`].map((end) => start + end),
+      );
+      days.set(key, {
+        figures: [key, `${year}-${month}`, `${month}-${year}`, `${year * 1e4 + month * 100 + day}`, ...endings],
+        words: wordsOf(folded(`${formatDate(isoDate)} ${formatLongDate(isoDate)}`)),
+      });
+    }
+    return days.get(key)!;
+  };
+}
+
+const DATE_IN_FIGURES = /(?:^|\s)(\d+(?:[-/.]\d+){1,2}|\d{8})\.?(?=\s|$)/;
+
+/** A small number alone is more likely part of a label, so a written date needs a month or a year. */
+const namesDay = (wanted: string[], { words }: Day) =>
+  wanted.some((each) => each.length > 2 || /\d\D/.test(each)) &&
+  wanted.every((each) => words.some((word) => (/^\d\d?$/.test(each) ? word === withoutZeros(each) : isIn(word, each))));
+
+/**
+ * The items that were made with `tool`, if one is given, and whose label, kind and date hold every word of the query,
+ * in any order.
+ */
 export function search(
   section: ListSection,
   items: LabelledItem[],
   query: string,
   tool: string | null,
 ): LabelledItem[] {
-  const wanted = folded(query);
-  const holds = (text: string | null) => text !== null && folded(text).includes(wanted);
-  return items.filter(
-    (item) =>
-      (!tool || section.toolOf?.(item) === tool) && (!wanted || holds(item.label) || holds(section.describe(item))),
-  );
+  const ofTool = tool ? items.filter((item) => section.toolOf?.(item) === tool) : items;
+  const text = folded(query).trim();
+  if (!text) return ofTool;
+
+  const longestFirst = (words: string[]) => words.sort((a, b) => b.length - a.length);
+  const [phrase, wanted] = [unspaced(text), longestFirst(wordsOf(text))];
+  const figures = DATE_IN_FIGURES.exec(text)?.[1];
+  const date = figures && wordsOf(figures).map(withoutZeros).join('-');
+  const besideDate = figures ? longestFirst(wordsOf(text.replace(figures, ''))) : [];
+  const dayOf = createDays();
+
+  return ofTool.filter((item) => {
+    const [label, kind] = [folded(item.label ?? ''), folded(section.describe(item))];
+    if (unspaced(label).includes(phrase) || unspaced(kind).includes(phrase)) return true;
+    const missing = (words: string[]) =>
+      unanswered(words, wordsOf(label)).filter((each) => !(isLong(each) && kind.includes(each)));
+    const day = dayOf(item.createdAt);
+    if (date && day.figures.includes(date)) return missing(besideDate).length === 0;
+    const rest = missing(wanted);
+    return wanted.length > 0 && (rest.length === 0 || (!date && namesDay(rest, day)));
+  });
 }
