@@ -35,16 +35,20 @@ interface Props extends TextProps {
   variant?: keyof typeof TYPE;
   tone?: keyof Colours;
   centred?: boolean;
+  /** Enlarges it for a projector. */
+  zoom?: number;
 }
 
-export function Text({ variant = 'body', tone = 'ink', centred, style, ...rest }: Props): ReactNode {
+export function Text({ variant = 'body', tone = 'ink', centred, zoom, style, ...rest }: Props): ReactNode {
   const color = useColours()[tone];
+  const { fontSize, lineHeight } = TYPE[variant];
+  const zoomed = zoom ? { fontSize: fontSize * zoom, lineHeight: lineHeight * zoom } : null;
   return (
     <>
       <PlainText
-        maxFontSizeMultiplier={maxScale(TYPE[variant].fontSize)}
+        maxFontSizeMultiplier={maxScale(fontSize)}
         {...rest}
-        style={[TYPE[variant], { color }, centred && styles.centred, style]}
+        style={[TYPE[variant], { color }, zoomed, centred && styles.centred, style]}
       />
       {rest['aria-live'] && typeof rest.children === 'string' && <Announcement text={rest.children} />}
     </>
