@@ -3,15 +3,11 @@ import { writeFileSync } from 'node:fs';
 
 import { launchOptions } from '../scripts/chromium.mjs';
 import { button, expect, open, test } from './support/app.mjs';
+import { storedRows } from './support/storage.mjs';
 
 test.use({ launchOptions: launchOptions('--use-fake-device-for-media-stream'), permissions: ['camera', 'microphone'] });
 
-const rows = (page) =>
-  page.evaluate(() =>
-    Object.entries(localStorage).flatMap(([key, text]) =>
-      key.startsWith('eyekit/recording/') ? [JSON.parse(text).data] : [],
-    ),
-  );
+const rows = (page) => storedRows(page, 'recording/');
 
 /** Leaves a private file in `window.file`. */
 const fetchFile = (page, name) =>

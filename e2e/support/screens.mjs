@@ -13,10 +13,10 @@ export const WITH_CAMERA = {
 const SAMPLE = 'test/samples/format-1';
 const TYPES = { '.mp4': 'video/mp4', '.jpg': 'image/jpeg', '.png': 'image/png' };
 
-/** Stores files, given as `[name, type, base64]`, as the app does. */
+/** Stores files, given as `[name, type, base64]`, as the app does. A new database is one of format 1. */
 const putFiles = (page, files) =>
   page.evaluate(async (list) => {
-    const opening = indexedDB.open('eyekit', 1);
+    const opening = indexedDB.open('eyekit');
     opening.onupgradeneeded = () => ['files', 'pieces'].forEach((name) => opening.result.createObjectStore(name));
     await new Promise((resolve) => (opening.onsuccess = resolve));
     const changing = opening.result.transaction(['files', 'pieces'], 'readwrite');

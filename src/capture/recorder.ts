@@ -4,10 +4,10 @@ import { cameraAccess } from '@/device/camera/cameraAccess';
 import type { CameraHandle, Facing, TakeResult } from '@/device/camera/cameraTypes';
 import { withDeadline } from '@/device/deadline';
 import { files } from '@/device/files/files';
-import { requestPersistence } from '@/device/files/persistence';
 import { speak } from '@/i18n/speech';
-import { logName, newRecordingId, type Recording, videoStem } from '@/storage/recordings';
-import { addThumbnail, listVideo, whileMaking } from '@/storage/recordingsRecovery';
+import { newItemId } from '@/storage/itemKind';
+import { describeVideo, logName, type Recording, recordings, videoStem } from '@/storage/recordings';
+import { addThumbnail, whileMaking } from '@/storage/recordingsRecovery';
 
 import { keepLog } from './keepLog';
 import { checkSpace } from './space';
@@ -119,10 +119,11 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
       use.setState({ trouble: full ? 'noSpace' : 'failed' });
       return files.remove(logName(id));
     }
-    const last = await listVideo(name, beganMs && (performance.now() - beganMs) / 1000);
+    const durationS = beganMs && (performance.now() - beganMs) / 1000;
+    const last = { ...(await describeVideo(id, name)), durationS };
+    await recordings.put(last);
     use.setState({ last, askLabel: true, trouble: full ? 'full' : stopAsked ? null : 'interrupted' });
     void addThumbnail(last);
-    void requestPersistence();
   }
 
   async function run(): Promise<void> {
@@ -141,7 +142,7 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
     const { camera } = use.getState();
     if (stopAsked) return;
     if (!camera?.canRecord) return use.setState({ trouble: 'unavailable' });
-    const id = newRecordingId(Date.now());
+    const id = newItemId();
     await whileMaking(id, () => make(camera, id, roomBytes));
   }
 

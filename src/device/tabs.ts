@@ -1,5 +1,5 @@
-/** Tells the app's other open copies that something they hold has changed. A phone has no others. */
+/** Tells the app's other open copies that something they hold has changed, and the names of what. A phone has no others. */
 export const tabs = {
-  tell(_news: string): void {},
-  on(_news: string, _listener: () => void): void {},
+  tell(_news: string, _names: string[] = []): void {},
+  on(_news: string, _listener: (names: string[]) => void): void {},
 };

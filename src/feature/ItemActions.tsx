@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { discardExports } from '@/device/files/sharer';
+import { shortLabel } from '@/i18n/labels';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { DetailsDialog } from '@/ui/DetailsDialog';
@@ -28,9 +28,7 @@ export function ItemActions<T extends LabelledItem>({ section, item, opened }: P
   const [asking, ask] = useState<'rename' | 'export' | 'delete' | null>(null);
   const close = () => ask(null);
   async function remove() {
-    // A phone may still hold the copy that it last exported.
-    await discardExports();
-    await section.remove(item);
+    await section.collection.remove(item.id);
     if (opened) navigator.goBack();
   }
   return (
@@ -46,7 +44,7 @@ export function ItemActions<T extends LabelledItem>({ section, item, opened }: P
         <DetailsDialog
           title={t('recordings.rename')}
           initial={item}
-          onSave={(details) => section.collection.update(item.id, details as Partial<T>)}
+          onSave={(_, changed) => section.collection.update(item.id, changed as Partial<T>)}
           onClose={close}
         />
       )}
@@ -59,7 +57,7 @@ export function ItemActions<T extends LabelledItem>({ section, item, opened }: P
       )}
       {asking === 'delete' && (
         <ConfirmDialog
-          title={t('recordings.deleteTitle', { name: item.label ?? section.describe(item) })}
+          title={t('recordings.deleteTitle', { name: shortLabel(item.label ?? '') || section.describe(item) })}
           text={t('recordings.deleteText')}
           confirm={t('common.delete')}
           onConfirm={remove}

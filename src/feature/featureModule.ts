@@ -40,10 +40,10 @@ export interface StoredItems<T extends LabelledItem = LabelledItem> {
   title: Key;
   /** What to do when there are none. */
   empty: Key;
-  /** Label and date are changed through this. */
+  /** Items are changed and deleted through this. */
   collection: Collection<T>;
   /** Reads the collection, and brings it into line with the files. Never rejects. */
-  load(): Promise<void>;
+  load(): Promise<unknown>;
   /** What an item is, such as "Left eye". */
   describe(item: T): string;
   sizeBytes(item: T): number;
@@ -53,7 +53,5 @@ export interface StoredItems<T extends LabelledItem = LabelledItem> {
   route: string;
   /** The route that shows two side by side, given `{ ids }`. */
   compareRoute?: string;
-  /** Deletes it with its files. */
-  remove(item: T): Promise<void>;
   share(item: T, options: { withLabel: boolean }): Promise<void>;
 }

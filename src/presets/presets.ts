@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { Unit } from '@/i18n/units';
 import type { ScreenGeometry } from '@/optics/geometry';
-import type { Schema } from '@/storage/rows';
+import type { Schema } from '@/storage/format';
 import type { LinkParams } from '@/ui/links';
 
 import type { NumberSpec, Preset, Spec, Specs } from './specs';

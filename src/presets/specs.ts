@@ -5,7 +5,7 @@ import { parseNumber } from '@/i18n/numbers';
 import type { Unit } from '@/i18n/units';
 import { parseColour } from '@/optics/colour';
 import type { ScreenGeometry } from '@/optics/geometry';
-import type { Schema } from '@/storage/rows';
+import type { Schema } from '@/storage/format';
 
 import type { Quantity } from './useUnits';
 

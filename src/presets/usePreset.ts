@@ -1,8 +1,8 @@
 import { useMemo, useRef } from 'react';
-import * as v from 'valibot';
 
 import { newId } from '@/device/ids';
 import type { ScreenGeometry } from '@/optics/geometry';
+import { PRESET_PREFIX, presetRowSchema } from '@/storage/presetRows';
 import { createRowStore, type RowStore } from '@/storage/rowStore';
 import type { LinkParams } from '@/ui/links';
 import { useNavigator, useParams } from '@/ui/navigation';
@@ -14,8 +14,7 @@ import type { Preset } from './specs';
 export type PresetStore<P> = RowStore<{ id: string | null; preset: Partial<P> | null }>;
 
 export function createPresetStore<P>(toolId: string, rules: PresetRules<P>): PresetStore<P> {
-  const schema = v.object({ id: v.nullable(v.string()), preset: v.nullable(partialSchema(rules)) });
-  return createRowStore(`preset/${toolId}`, schema, { id: null, preset: null });
+  return createRowStore(PRESET_PREFIX + toolId, presetRowSchema(partialSchema(rules)), { id: null, preset: null });
 }
 
 /** A tool's settings, and those last used, from which a teacher makes a lesson's step. */

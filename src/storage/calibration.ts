@@ -25,7 +25,22 @@ export function watchCalibration(): () => void {
     else if (otherMonitor) void clearCalibration('otherMonitor');
   };
   check({ otherMonitor: false });
-  return display.onChange(check);
+  const stopChecking = display.onChange(check);
+  // A tab on another screen has calibrated. That holds there, so here it is only ignored.
+  const stopFollowing = useSettings.subscribe(({ calibratedScreen }, before) => {
+    if (!calibratedScreen || calibratedScreen === before.calibratedScreen) return;
+    if (!isSameScreen(calibratedScreen, display.screen()))
+      useSettings.setState({
+        pxPerMm: null,
+        calibratedAt: null,
+        calibratedScreen: null,
+        calibrationLost: 'screenChanged',
+      });
+  });
+  return () => {
+    stopChecking();
+    stopFollowing();
+  };
 }
 
 /** The scale to draw at. Unless `calibrated`, it is not the true one, and no mm or degree may be stated. */

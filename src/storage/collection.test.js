@@ -2,23 +2,23 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
 import { createCollection } from './collection';
-import { newRecordingId, timeOfId } from './recordings';
+import { newItemId, timeOfId } from './itemKind';
 
 const Schema = v.object({ id: v.string(), createdAt: v.string(), label: v.optional(v.string()) });
 
 function seeded(count) {
   const items = Array.from({ length: count }, (_, i) => {
     const atMs = Date.UTC(2027, 0, 1) + i * 60_000;
-    return { id: newRecordingId(atMs), createdAt: new Date(atMs).toISOString() };
+    return { id: newItemId(atMs), createdAt: new Date(atMs).toISOString() };
   });
   for (const data of items) AsyncStorage.rows.set(`eyekit/item/${data.id}`, JSON.stringify({ format: 1, data }));
-  return { newest: items.reverse(), collection: createCollection('item', Schema, { idsSortByDate: true }) };
+  return { newest: items.reverse(), collection: createCollection({ name: 'item', schema: Schema }) };
 }
 
 const firstPage = (collection) => new Promise((resolve) => collection.use.subscribe(resolve));
 
 test('an id is a UUID that tells when it was made', () => {
-  const id = newRecordingId(1_799_000_000_123);
+  const id = newItemId(1_799_000_000_123);
   expect(id).toMatch(/^[\da-f]{8}-[\da-f]{4}-7[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/);
   expect(timeOfId(id)).toBe(1_799_000_000_123);
 });
@@ -39,7 +39,7 @@ test('what is put, changed or removed during a load is not undone by it', async 
   const loading = collection.load();
   await firstPage(collection);
   const added = { id: 'new', createdAt: '2028-01-01T00:00:00.000Z' };
-  await collection.put(added);
+  await collection.add(added);
   await collection.remove(newest[0].id);
   await collection.update(newest[1].id, { label: 'A' });
   expect(await loading).toEqual([added, { ...newest[1], label: 'A' }, ...newest.slice(2)]);

@@ -1,119 +1,165 @@
-import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { claims } from '@/device/files/claims';
+import { files } from '@/device/files/files';
+import { requestPersistence } from '@/device/files/persistence';
+import { discardExports } from '@/device/files/sharer';
+import { rowTable } from '@/device/rows/rowTable';
 
-import { createQueue } from '@/device/queue';
+import { type NewFiles, storeNewItem } from './addItem';
+import { takeBackRows } from './asideRows';
+import { isMainFile, isUnfinished, type Item, type ItemKind, type KindFiles, listFiles } from './itemKind';
+import { createItemList, type ItemList } from './itemList';
+import { clearWriteFailure, reportProblem } from './problems';
+import { changeRow, hasRow, readRow } from './rows';
 
-import { reportProblem } from './problems';
-import { listRows, readRow, readRows, removeRows, type Schema, writeRow } from './rows';
+export type { Item };
 
-export interface Item {
-  id: string;
-  createdAt: string;
-}
-
-interface Loaded<T> {
-  /** Null until `load` has read some. */
-  items: T[] | null;
-  /** These are only the newest, and the rest are on their way. */
-  partial: boolean;
-}
-
-/** Stored items of one kind, one small row each. Screens read them from memory, newest first. */
-export interface Collection<T extends Item> {
-  use: UseBoundStore<StoreApi<Loaded<T>>>;
-  /** Reads every row. Call it when the items are about to be shown, not at start-up. Never rejects. */
+/** The stored items of one kind. A write resolves once it is on the disk, and rejects if storage fails. */
+export interface Collection<T extends Item> extends Pick<ItemList<T>, 'use' | 'inBulk'> {
+  kind: ItemKind<T>;
+  /** Reads every row, and mends what a crash left. Rejects rather than give an incomplete list. */
+  readAll(): Promise<T[]>;
+  /** Like `readAll`, for items that are about to be shown. Never rejects: trouble is reported. */
   load(): Promise<T[]>;
   /** Reads one from storage, whether or not the rest are loaded. */
   get(id: string): Promise<T | null>;
-  /** Adds or replaces an item. Memory changes only once storage has. Rejects if storage fails. */
-  put(item: T): Promise<void>;
+  /** Stores a new item whole or not at all. If it exists, nothing is read or changed, and this resolves to false. */
+  add(item: T, files?: NewFiles): Promise<boolean>;
   /** Changes fields of what is stored now. Resolves to null if it has been deleted, as by another tab. */
-  update(id: string, patch: Partial<T>): Promise<T | null>;
-  remove(id: string): Promise<void>;
+  update(id: string, patch: Partial<T> | ((stored: T) => Partial<T>)): Promise<T | null>;
+  /** Deletes one or many, with every file that they have. */
+  remove(ids: string | string[]): Promise<void>;
+  /** Runs a job that writes an item's files in place. Recovery leaves them alone meanwhile, in every tab. */
+  whileWriting<R>(id: string, job: () => Promise<R>): Promise<R>;
+  /** Stores the row of an item whose main file has been written in place. */
+  put(item: T): Promise<void>;
+  /** Calls back for each item that this tab adds or removes. */
+  onAddOrRemove(listener: (id: string) => void): void;
 }
 
-const FIRST_PAGE_ROWS = 30;
-/** Few enough to check between two frames. */
-const PAGE_ROWS = 100;
-/** Reading on at once would hold up the drawing of the first page. */
-const FIRST_PAGE_DRAWN_MS = 100;
+const REMOVED_AT_ONCE = 200;
 
-const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+/** Registers a kind of item. The order of saving and deleting, and recovery after a crash, are the same for all. */
+export function createCollection<T extends Item>(kind: ItemKind<T>): Collection<T> {
+  const { name, schema } = kind;
+  const list = createItemList(kind);
+  const rowOf = (id: string) => `${name}/${id}`;
+  const listeners: ((id: string) => void)[] = [];
 
-const newestFirst = (a: Item, b: Item) => (a.createdAt < b.createdAt ? 1 : a.createdAt > b.createdAt ? -1 : 0);
+  /** Items whose lost row could not be stored again, as on a full disk. They can still be opened and deleted. */
+  const rowless = new Map<string, T>();
 
-/** Where `idsSortByDate`, a first page is shown before the rest is read, so the wait does not grow with the list. */
-export function createCollection<T extends Item>(
-  kind: string,
-  schema: Schema<T>,
-  { idsSortByDate = false } = {},
-): Collection<T> {
-  const use = create<Loaded<T>>(() => ({ items: null, partial: false }));
-  const nameOf = (id: string) => `${kind}/${id}`;
-  const get = (id: string) => readRow(nameOf(id), schema);
-
-  /** For each load under way, what has been put or removed since it began. That overrides what it read. */
-  const loads = new Set<Map<string, T | null>>();
-  const withChanges = (items: T[], changes: Map<string, T | null>) =>
-    [...changes.values(), ...items.filter(({ id }) => !changes.has(id))]
-      .filter((item) => item !== null)
-      .sort(newestFirst);
-
-  function changed(id: string, item: T | null) {
-    loads.forEach((changes) => changes.set(id, item));
-    use.setState(({ items }) => ({ items: items && withChanges(items, new Map([[id, item]])) }));
+  function publish(ids: string[], item: T | null) {
+    for (const id of ids) rowless.delete(id);
+    list.publish(new Map(ids.map((id) => [id, item])));
   }
 
-  const inTurn = createQueue();
-
-  async function write(item: T): Promise<void> {
-    await writeRow(nameOf(item.id), schema, item);
-    changed(item.id, item);
+  async function put(item: T): Promise<void> {
+    await changeRow(rowOf(item.id), schema, () => item);
+    publish([item.id], item);
+    void requestPersistence();
   }
 
-  async function readAll(showFirstPage: (items: T[]) => void): Promise<T[]> {
-    const names = await listRows(nameOf(''));
-    if (!idsSortByDate) return readRows(names, schema);
-    const items = await readRows(names.sort().splice(-FIRST_PAGE_ROWS), schema);
-    if (names.length > 0 && use.getState().items === null) {
-      showFirstPage(items);
-      await pause(FIRST_PAGE_DRAWN_MS);
+  /** Main files go first: while one exists its item would come back, and once it has gone the rest is swept up. */
+  async function removeItems(ids: string[], filesById: Map<string, string[]>): Promise<void> {
+    const names = ids.flatMap((id) => filesById.get(id) ?? []);
+    if (names.length > 0) await files.remove(...names);
+    await rowTable.remove(ids.map(rowOf));
+    publish(ids, null);
+  }
+
+  /** Looks again, under a claim, since a save, a deletion or another tab may have got there first. */
+  async function mend(rules: KindFiles<T>, id: string, seen: string[]): Promise<void> {
+    const stored = await readRow(rowOf(id), schema);
+    // It is from a newer version, whose files may follow other rules.
+    if (!stored && (await hasRow(rowOf(id)))) return;
+    const isWhole = async (names: string[]) =>
+      names.length > 0 && isMainFile(rules, names[0]) && (await files.sizeBytes(names[0])) !== null;
+    const names = (await isWhole(seen)) ? seen : ((await listFiles(rules, id)).get(id) ?? []);
+    if (!(await isWhole(names))) {
+      if (stored || !rules.awaitsMainFiles?.()) await removeItems([id], new Map([[id, names]]));
+      return;
     }
-    while (names.length > 0) {
-      await pause(0);
-      items.push(...(await readRows(names.splice(-PAGE_ROWS), schema)));
-    }
-    return items;
+    if (names.some(isUnfinished)) await files.remove(...names.filter(isUnfinished));
+    const found = stored ? null : await rules.rowFor(id, names[0]);
+    if (!found) return;
+    await put(found).catch((error: unknown) => {
+      publish([id], found);
+      rowless.set(id, found);
+      throw error;
+    });
   }
+
+  async function recover(rules: KindFiles<T>): Promise<void> {
+    const listed = new Set(list.use.getState().items!.map(({ id }) => id));
+    const filesById = await listFiles(rules);
+    let failed = false;
+    for (const id of new Set([...filesById.keys(), ...listed])) {
+      const names = filesById.get(id) ?? [];
+      if (listed.has(id) && isMainFile(rules, names[0] ?? '') && !names.some(isUnfinished)) continue;
+      // One that cannot be mended must not keep the rest from being listed.
+      await claims.ifFree(rowOf(id), () => mend(rules, id, names)).catch(() => (failed = true));
+    }
+    if (failed) reportProblem({ kind: 'writeFailed', name, retry: load });
+    else clearWriteFailure(name);
+  }
+
+  async function readAll(): Promise<T[]> {
+    rowless.clear();
+    await list.read();
+    // If it fails, the next load tries again.
+    if (await takeBackRows().catch(() => false)) await list.read();
+    if (kind.files) await list.inBulk(() => recover(kind.files!));
+    return list.use.getState().items!;
+  }
+
+  const load = (): Promise<T[]> =>
+    readAll().catch(() => {
+      reportProblem({ kind: 'unreadable', name });
+      list.use.setState(({ items }) => ({ items: items ?? [], partial: false }));
+      return list.use.getState().items!;
+    });
 
   return {
-    use,
-    get,
-    async load() {
-      const changes = new Map<string, T | null>();
-      const show = (items: T[], partial: boolean) => use.setState({ items: withChanges(items, changes), partial });
-      loads.add(changes);
-      try {
-        show(await readAll((items) => show(items, true)), false);
-      } catch {
-        reportProblem({ kind: 'unreadable', name: kind });
-        show(use.getState().items ?? [], false);
-      }
-      loads.delete(changes);
-      return use.getState().items ?? [];
+    kind,
+    use: list.use,
+    inBulk: list.inBulk,
+    readAll,
+    load,
+    put,
+    get: async (id) => (await readRow(rowOf(id), schema)) ?? rowless.get(id) ?? null,
+
+    async add(item, newFiles = []) {
+      if (!(await claims.during(rowOf(item.id), () => storeNewItem(kind, item, newFiles)))) return false;
+      publish([item.id], item);
+      listeners.forEach((listener) => listener(item.id));
+      void requestPersistence();
+      return true;
     },
-    put: (item) => inTurn(() => write(item)),
-    update: (id, patch) =>
-      inTurn(async () => {
-        const stored = await get(id);
-        const item = stored && { ...stored, ...patch };
-        if (item) await write(item);
-        else changed(id, null);
-        return item;
-      }),
-    remove: (id) =>
-      inTurn(async () => {
-        await removeRows([nameOf(id)]);
-        changed(id, null);
-      }),
+
+    async update(id, patch) {
+      const item = await changeRow(rowOf(id), schema, (stored) => {
+        const now = stored ?? rowless.get(id);
+        return now ? { ...now, ...(typeof patch === 'function' ? patch(now) : patch) } : null;
+      });
+      publish([id], item);
+      return item;
+    },
+
+    async remove(oneOrMany) {
+      const ids = [oneOrMany].flat();
+      // A phone may still hold the copy that it last exported.
+      if (kind.personal) await discardExports();
+      const filesById = await listFiles(kind.files, ids.length === 1 ? ids[0] : undefined);
+      await list.inBulk(async () => {
+        for (let at = 0; at < ids.length; at += REMOVED_AT_ONCE) {
+          const some = ids.slice(at, at + REMOVED_AT_ONCE);
+          await removeItems(some, filesById);
+          some.forEach((id) => listeners.forEach((listener) => listener(id)));
+        }
+      });
+    },
+
+    whileWriting: (id, job) => claims.during(rowOf(id), job),
+    onAddOrRemove: (listener) => void listeners.push(listener),
   };
 }

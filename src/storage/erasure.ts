@@ -3,9 +3,11 @@ import { create } from 'zustand';
 
 import { files } from '@/device/files/files';
 import { restartApp } from '@/device/restart';
+import { rowTable } from '@/device/rows/rowTable';
 
+import { encode } from './format';
 import { LOCK_MARKER, lockMarker } from './lockMarker';
-import { hasRow, listRows, removeRows, writeRow } from './rows';
+import { hasRow } from './rows';
 
 /** While this row exists, "Delete all data" has been confirmed and has not finished. */
 const INTENT = 'erasing';
@@ -13,7 +15,7 @@ const INTENT = 'erasing';
 /** Unless it is null, nothing else of the app may run: what it stored would be deleted. */
 export const useErasure = create<'working' | 'failed' | null>(() => null);
 
-const writeIntent = () => writeRow(INTENT, v.literal(true), true);
+const writeIntent = () => rowTable.change([], () => [[INTENT, encode(v.boolean(), true)]]);
 
 async function isIntended(): Promise<boolean> {
   try {
@@ -21,15 +23,15 @@ async function isIntended(): Promise<boolean> {
   } catch {
     // The app is about to run, so the row must not wait for a later start and delete what is made now. A storage
     // that fails altogether is reported when the settings are read.
-    await removeRows([INTENT]).catch(() => {});
+    await rowTable.remove([INTENT]).catch(() => {});
     return false;
   }
 }
 
 /** Files go before rows, or a video would be adopted again. What is left stays locked, since the marker goes last. */
 async function wipe(): Promise<void> {
-  await files.wipe([LOCK_MARKER]);
-  await removeRows((await listRows('')).filter((name) => name !== INTENT));
+  await files.wipe(LOCK_MARKER);
+  await rowTable.removeAllBut(INTENT);
   await lockMarker.remove();
 }
 
@@ -56,7 +58,7 @@ export async function finishErasure(): Promise<boolean> {
   useErasure.setState('working', true);
   try {
     await wipe();
-    await removeRows([INTENT]);
+    await rowTable.remove([INTENT]);
     useErasure.setState(null, true);
   } catch {
     useErasure.setState('failed', true);
@@ -66,6 +68,6 @@ export async function finishErasure(): Promise<boolean> {
 
 /** The way out when storage keeps refusing. */
 export async function abandonErasure(): Promise<void> {
-  await removeRows([INTENT]);
+  await rowTable.remove([INTENT]);
   await restartApp();
 }

@@ -5,8 +5,7 @@ import { newId } from '@/device/ids';
 import { createQueue } from '@/device/queue';
 
 import { createCollection } from './collection';
-import { reportProblem } from './problems';
-import { IsoDate, removeRows, writeRow } from './rows';
+import { IsoDate } from './format';
 
 /** Names both the rows and the folder. */
 const LEGACY = 'legacy';
@@ -15,7 +14,24 @@ export const LEGACY_KINDS = ['video', 'photo', 'metrics'] as const;
 export type LegacyKind = (typeof LEGACY_KINDS)[number];
 
 const EXTENSIONS: Record<LegacyKind, string[]> = {
-  video: ['mp4', 'm4v', 'mov', 'webm', '3gp', 'mkv', 'avi'],
+  video: [
+    'mp4',
+    'm4v',
+    'mov',
+    'webm',
+    '3gp',
+    'mkv',
+    'avi',
+    'wmv',
+    'mpg',
+    'mpeg',
+    'mts',
+    'm2ts',
+    'flv',
+    'ogv',
+    '3g2',
+    'asf',
+  ],
   photo: ['jpg', 'jpeg', 'png', 'heic', 'heif', 'webp', 'gif', 'bmp', 'tif', 'tiff'],
   metrics: ['txt', 'csv', 'tsv', 'json', 'xml', 'log'],
 };
@@ -31,6 +47,8 @@ const LegacyRecordSchema = v.object({
   id: v.string(),
   /** Its id in the index that it came from. Null for a file that came by itself. */
   sourceId: v.nullable(v.string()),
+  /** The name of the file that it came from. Null for an index's `payload`, and where it was not recorded. */
+  sourceName: v.nullish(v.string(), null),
   kind: v.picklist(LEGACY_KINDS),
   label: v.nullable(v.string()),
   /** A name for `files`. An index's `payload` is a file too, since rows must stay small. */
@@ -40,8 +58,6 @@ const LegacyRecordSchema = v.object({
 });
 
 export type LegacyRecord = v.InferOutput<typeof LegacyRecordSchema>;
-
-export const legacy = createCollection(LEGACY, LegacyRecordSchema);
 
 const DIGEST_LENGTH = 24;
 
@@ -54,41 +70,22 @@ export function newLegacyPlace(digest: string, fileName: string): Pick<LegacyRec
   return { id, fileUri: `${LEGACY}/${id}.${extensionOf(fileName).replace(/^part$/, 'bin')}` };
 }
 
-/** Leaves memory alone, since sorting the list again for each of 10,000 records would take minutes. */
-export const writeLegacyRow = (record: LegacyRecord): Promise<void> =>
-  writeRow(`${LEGACY}/${record.id}`, LegacyRecordSchema, record);
-
-async function adopt(fileUri: string): Promise<void> {
-  const id = fileUri.slice(LEGACY.length + 1).split('.')[0];
-  const sizeBytes = await files.sizeBytes(fileUri);
-  if (sizeBytes === null || (await legacy.get(id))) return;
+async function rowFor(id: string, fileUri: string): Promise<LegacyRecord> {
+  const sizeBytes = (await files.sizeBytes(fileUri)) ?? 0;
   const createdAt = new Date().toISOString();
   const kind = kindOf(fileUri) ?? 'metrics';
-  await writeLegacyRow({ id, sourceId: null, kind, label: null, fileUri, createdAt, sizeBytes });
+  return { id, sourceId: null, sourceName: null, kind, label: null, fileUri, createdAt, sizeBytes };
 }
 
-/** The file is the truth: it is stored before its row and deleted before it. */
-async function reconcile(): Promise<LegacyRecord[]> {
-  const records = await legacy.load();
-  const unclaimed = new Set(await files.list(LEGACY));
-  const empty = records.filter(({ fileUri }) => !unclaimed.delete(fileUri));
-  if (empty.length === 0 && unclaimed.size === 0) return records;
-  if (empty.length > 0) await removeRows(empty.map(({ id }) => `${LEGACY}/${id}`));
-  for (const fileUri of unclaimed) await adopt(fileUri);
-  return legacy.load();
-}
+export const legacy = createCollection<LegacyRecord>({
+  name: LEGACY,
+  schema: LegacyRecordSchema,
+  personal: true,
+  files: { folders: [LEGACY], id: /./, main: /^legacy\/[^.]+\.\w+$/, namedBy: ({ fileUri }) => [fileUri], rowFor },
+});
 
 const inTurn = createQueue();
 
-/** Runs a job on the records as they are stored. Jobs take turns, so none sees another's work half done. */
-export function withLegacy<R>(job: (records: LegacyRecord[]) => Promise<R>): Promise<R> {
-  return inTurn(() => reconcile().then(job));
-}
-
-export const loadLegacy = (): Promise<void> =>
-  withLegacy(async () => {}).catch(() => reportProblem({ kind: 'unreadable', name: LEGACY }));
-
-export async function removeLegacy({ id, fileUri }: LegacyRecord): Promise<void> {
-  await files.remove(fileUri);
-  await legacy.remove(id);
-}
+/** Runs a job that adds many, on the records as they are stored. Jobs take turns, so none sees another's work half done. */
+export const withLegacy = <R>(job: (records: LegacyRecord[]) => Promise<R>): Promise<R> =>
+  inTurn(() => legacy.inBulk(() => legacy.readAll().then(job)));

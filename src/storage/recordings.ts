@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 
+import { strayVideos } from '@/device/camera/cameraCache';
 import { files } from '@/device/files/files';
-import { newId } from '@/device/ids';
 
 import { createCollection } from './collection';
-import { decode, encode, IsoDate } from './rows';
+import { decode, encode, IsoDate } from './format';
+import { timeOfId } from './itemKind';
 import { StageEventSchema } from './stageEvents';
 
 const Amount = v.pipe(v.number(), v.finite(), v.minValue(0));
@@ -12,6 +13,8 @@ const Amount = v.pipe(v.number(), v.finite(), v.minValue(0));
 const PupilEstimateSchema = v.object({
   id: v.string(),
   recordingId: v.nullable(v.string()),
+  /** Null for one from before the eye was recorded. */
+  eye: v.nullable(v.picklist(['L', 'R'])),
   irisPx: Amount,
   pupilPx: Amount,
   assumedIrisMm: Amount,
@@ -33,7 +36,8 @@ const RecordingSchema = v.object({
   sizeBytes: Amount,
   /** It would not play here. It is kept, and can be exported. */
   damaged: v.optional(v.boolean(), false),
-  estimate: v.nullish(PupilEstimateSchema, null),
+  /** At most one for each eye. */
+  estimates: v.optional(v.array(PupilEstimateSchema), []),
 });
 
 /** Written before the video begins and kept up to date, so that it can also stand in for a row that is missing. */
@@ -45,27 +49,15 @@ const RecordingLogSchema = v.object({
   events: v.array(StageEventSchema),
 });
 
+export type PupilEstimate = v.InferOutput<typeof PupilEstimateSchema>;
 export type Recording = v.InferOutput<typeof RecordingSchema>;
 export type RecordingLog = v.InferOutput<typeof RecordingLogSchema>;
-
-export const recordings = createCollection('recording', RecordingSchema, { idsSortByDate: true });
 
 /** A recording's files are named by its id, each kind in a folder of its own. */
 export const FOLDERS = { videos: 'videos', logs: 'logs', thumbnails: 'thumbnails' };
 export const videoStem = (id: string): string => `${FOLDERS.videos}/${id}`;
 export const logName = (id: string): string => `${FOLDERS.logs}/${id}.json`;
 export const thumbnailName = (id: string): string => `${FOLDERS.thumbnails}/${id}.jpg`;
-
-/** A version 7 UUID: it starts with the time, so ids sort by date and a bare video still tells when it was made. */
-export function newRecordingId(atMs: number): string {
-  const time = Math.floor(atMs).toString(16).padStart(12, '0');
-  return `${time.slice(0, 8)}-${time.slice(8)}-7${newId().slice(15)}`;
-}
-
-export function timeOfId(id: string): number | null {
-  const parts = /^([\da-f]{8})-([\da-f]{4})-7/.exec(id);
-  return parts && parseInt(parts[1] + parts[2], 16);
-}
 
 export const writeRecordingLog = async (id: string, log: RecordingLog): Promise<void> =>
   files.write(logName(id), encode(RecordingLogSchema, log));
@@ -77,8 +69,32 @@ export async function readRecordingLog(id: string): Promise<RecordingLog | null>
   return log && 'data' in log ? log.data : null;
 }
 
-/** The video goes first: while it exists it would be adopted again, and once it has gone the rest is swept up. */
-export async function removeRecording({ id, fileUri }: Pick<Recording, 'id' | 'fileUri'>): Promise<void> {
-  await files.remove(fileUri, thumbnailName(id), logName(id));
-  await recordings.remove(id);
+/** What a video and its log say of themselves. Its length and thumbnail follow once it has been opened. */
+export async function describeVideo(id: string, fileUri: string): Promise<Recording> {
+  return {
+    id,
+    tool: (await readRecordingLog(id).catch(() => null))?.tool ?? null,
+    label: null,
+    fileUri,
+    thumbUri: null,
+    durationS: 0,
+    createdAt: new Date(timeOfId(id) ?? Date.now()).toISOString(),
+    sizeBytes: (await files.sizeBytes(fileUri)) ?? 0,
+    damaged: false,
+    estimates: [],
+  };
 }
+
+export const recordings = createCollection<Recording>({
+  name: 'recording',
+  schema: RecordingSchema,
+  personal: true,
+  files: {
+    folders: Object.values(FOLDERS),
+    id: /./,
+    main: /^videos\/[^.]+\.\w+$/,
+    namedBy: ({ fileUri, thumbUri }) => (thumbUri ? [fileUri, thumbUri] : [fileUri]),
+    rowFor: describeVideo,
+    awaitsMainFiles: () => strayVideos().length > 0,
+  },
+});

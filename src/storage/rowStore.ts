@@ -2,15 +2,17 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import { createQueue } from '@/device/queue';
 
-import { clearProblems, reportProblem } from './problems';
-import { readRow, type Schema, writeRow } from './rows';
+import type { Schema } from './format';
+import { createSaver, reportProblem } from './problems';
+import { onRowsChanged, tellOtherTabs } from './rowNews';
+import { changeRow, readRow } from './rows';
 
-/** One small stored row, held in memory for screens to read at once. */
+/** One small stored row, held in memory for screens to read at once. It follows other tabs. */
 export interface RowStore<T> {
   use: UseBoundStore<StoreApi<T>>;
   /** Reads the row from storage. Never rejects: a failure is reported, and the initial value stands. */
   load(): Promise<void>;
-  /** Changes memory at once, then storage. Resolves to whether it was stored; a failure is reported. */
+  /** Changes these fields in memory at once, then in storage. Resolves to whether they were stored; a failure is reported. */
   update(patch: Partial<T>): Promise<boolean>;
 }
 
@@ -19,32 +21,29 @@ export function createRowStore<T extends object>(name: string, schema: Schema<T>
   let unsaved: Partial<T> | null = null;
   const inTurn = createQueue();
 
-  /** Reads before it writes, so that another tab's changes are kept and a row that it cannot read is not replaced. */
-  async function flush(): Promise<boolean> {
+  async function write(): Promise<void> {
     const patch = unsaved;
-    if (!patch) return true;
-    try {
-      await writeRow(name, schema, { ...((await readRow(name, schema)) ?? use.getState()), ...patch });
-      if (unsaved === patch) unsaved = null;
-      clearProblems((problem) => problem.name === name && problem.kind === 'writeFailed');
-      return true;
-    } catch {
-      reportProblem({ kind: 'writeFailed', name, retry: () => void inTurn(flush) });
-      return false;
-    }
+    if (!patch) return;
+    await changeRow(name, schema, (stored) => ({ ...(stored ?? use.getState()), ...patch }));
+    if (unsaved === patch) unsaved = null;
+    tellOtherTabs([name]);
   }
+  const save = createSaver(name, write, inTurn);
+
+  const load = (fallback: T) =>
+    inTurn(async () => {
+      const stored = await readRow(name, schema).catch(() => reportProblem({ kind: 'unreadable', name }));
+      use.setState({ ...(stored ?? fallback), ...unsaved }, true);
+    });
+  onRowsChanged((names) => names.includes(name) && void load(use.getState()));
 
   return {
     use,
-    load: () =>
-      inTurn(async () => {
-        const stored = await readRow(name, schema).catch(() => reportProblem({ kind: 'unreadable', name }));
-        use.setState({ ...(stored ?? initial), ...unsaved }, true);
-      }),
+    load: () => load(initial),
     update(patch) {
       unsaved = { ...unsaved, ...patch };
       use.setState(patch);
-      return inTurn(flush);
+      return save();
     },
   };
 }

@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 
+import { rowTable } from '@/device/rows/rowTable';
 import { PX_PER_MM } from '@/optics/card';
 
-import { IsoDate } from './rows';
+import { takeBackRows } from './asideRows';
+import { IsoDate, isLaterThanFormat1 } from './format';
 import { createRowStore } from './rowStore';
 
 export const LANGUAGES = ['en', 'es', 'pt', 'fr', 'de', 'it', 'zh', 'ja', 'ar', 'ru'] as const;
@@ -11,7 +13,7 @@ export type Language = (typeof LANGUAGES)[number];
 export const LEAD_INS_S = [0, 3, 5] as const;
 
 /** Every field has a default, so that a row written before a field existed still opens. */
-const SettingsSchema = v.object({
+export const SettingsSchema = v.object({
   /** Null follows the device. */
   language: v.nullish(v.picklist(LANGUAGES), null),
   lockEnabled: v.optional(v.boolean(), false),
@@ -32,5 +34,18 @@ const SettingsSchema = v.object({
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
-export const settings = createRowStore('settings', SettingsSchema, v.parse(SettingsSchema, {}));
-export const useSettings = settings.use;
+const store = createRowStore('settings', SettingsSchema, v.parse(SettingsSchema, {}));
+
+/** If version 1.0 has been run since this one, the settings are its own, and it has moved newer rows aside. */
+async function load(): Promise<void> {
+  try {
+    const [row] = await rowTable.read(['settings']);
+    if (!row || !isLaterThanFormat1(row[1])) await takeBackRows();
+  } catch {
+    // Each list tries again when it is opened.
+  }
+  await store.load();
+}
+
+export const settings = { ...store, load };
+export const useSettings = store.use;

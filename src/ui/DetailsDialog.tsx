@@ -25,8 +25,11 @@ interface Props {
   initial: Details;
   /** Names the button that leaves without saving. "Cancel" unless given. */
   cancel?: string;
-  /** If it rejects, the dialog stays, with what was typed, and says so. Otherwise `onClose` follows. */
-  onSave: (details: Details) => Promise<unknown>;
+  /**
+   * If it rejects, the dialog stays, with what was typed, and says so. Otherwise `onClose` follows. For a stored item,
+   * write only what the user `changed`, since another tab may have changed the rest.
+   */
+  onSave: (details: Details, changed: Partial<Details>) => Promise<unknown>;
   onClose: () => void;
   /** Shown above the fields. */
   children?: ReactNode;
@@ -42,10 +45,11 @@ function onDay(isoDate: string, day: Date): string {
 }
 
 /** Asks for a stored item's optional label and its date. */
-export function DetailsDialog({ title, initial, cancel, onSave, onClose, children }: Props): ReactNode {
+export function DetailsDialog({ title, initial: given, cancel, onSave, onClose, children }: Props): ReactNode {
   const { t, i18n } = useTranslation();
   const colours = useColours();
   const scheme = useScheme();
+  const [initial] = useState(given);
   const [typed, setTyped] = useState(initial.label ?? '');
   const [createdAt, setCreatedAt] = useState(initial.createdAt);
   const [dateValid, setDateValid] = useState(true);
@@ -60,7 +64,11 @@ export function DetailsDialog({ title, initial, cancel, onSave, onClose, childre
   function save() {
     if (!dateValid) return;
     run(async () => {
-      await onSave({ label, createdAt });
+      const changed = {
+        ...(label !== initial.label && { label }),
+        ...(createdAt !== initial.createdAt && { createdAt }),
+      };
+      await onSave({ label, createdAt }, changed);
       onClose();
     });
   }

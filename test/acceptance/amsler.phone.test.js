@@ -11,7 +11,7 @@ import { engine } from 'expo-speech';
 import { PNG } from 'pngjs';
 import { Dimensions, Platform, StyleSheet } from 'react-native';
 
-import { charts, loadCharts } from '@/tools/amsler/saved/charts';
+import { charts } from '@/storage/charts';
 import { still } from '@/tools/amsler/show/still';
 
 import { FIRST, markedCells, SECOND } from '../support/amslerCells.mjs';
@@ -203,11 +203,9 @@ test('a drawing outlasts a write that is cut short and a lost row, and a half-de
   await save('Lost');
   const [row] = await charts.load();
   await AsyncStorage.removeItem(`eyekit/chart/${row.id}`);
-  await loadCharts();
   expect(await charts.load()).toEqual([{ ...row, label: null }]);
 
   disk.files.delete(`Documents/private/charts/${row.id}.json`);
-  await loadCharts();
   expect([await charts.load(), disk.paths('Documents/private/charts')]).toEqual([[], []]);
 });
 
@@ -346,7 +344,7 @@ test('a drawing is saved with the chart that it was made on, and with all that t
   await press('Right eye', 'radio');
   await press('Draw');
   await save('Case A');
-  await loadCharts();
+  await charts.load();
   expect(charts.use.getState().items).toMatchObject([
     { eye: 'R', pattern: 'grid', shown: [{ columns: 14, rows: 20 }] },
   ]);

@@ -11,8 +11,8 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { useImport } from '@/areas/recordings/legacy/importLegacy';
 import { SECTIONS } from '@/areas/recordings/sections';
+import { newItemId } from '@/storage/itemKind';
 import { useProblems } from '@/storage/problems';
-import { newRecordingId } from '@/storage/recordings';
 import { useSettings } from '@/storage/settings';
 import { TOOL_MODULES } from '@/tools/modules';
 
@@ -39,7 +39,7 @@ async function scrubTo(atS) {
 }
 
 function seed(label, changes = {}) {
-  const id = newRecordingId(MARCH_5.getTime());
+  const id = newItemId(MARCH_5.getTime());
   const fileUri = `videos/${id}.mp4`;
   disk.put(`Documents/private/${fileUri}`, `video of ${label}`);
   const createdAt = MARCH_5.toISOString();

@@ -344,12 +344,12 @@ describe('estimate', () => {
     await press('Skip');
     await freeze();
     await recordings.load();
-    const [{ id, estimate }] = recordings.use.getState().items;
-    expect(estimate).toBeNull();
+    const [{ id, estimates }] = recordings.use.getState().items;
+    expect(estimates).toEqual([]);
 
     await press('Attach to recording');
     expect(screen.getByRole('button', { name: 'Attached' })).toBeDisabled();
-    const attached = stored(`recording/${id}`).estimate;
+    const [attached] = stored(`recording/${id}`).estimates;
     expect(attached).toMatchObject({ recordingId: id, irisPx: 200, assumedIrisMm: 11.7 });
     expect(attached.pupilPx).toBeCloseTo(70, 0);
     for (const { x, y } of attached.outline) expect(Math.abs(Math.hypot(x - 300, y - 400) - 35)).toBeLessThan(1);

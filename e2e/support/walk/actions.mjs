@@ -68,19 +68,11 @@ export const grant = (walker, permissions) =>
     await walker.page.context().grantPermissions(permissions);
   });
 
-/** Rows really run out of room. The probe sees the ballast, and refuses files too. */
+/** The probe sees the mark, which outlasts a reload, and refuses rows and files. */
 export function fillStorage(walker, full) {
   walker.device.full = full;
   return walker.act(full ? 'fill the storage' : 'free the storage', () =>
-    walker.page.evaluate((filling) => {
-      localStorage.removeItem('ballast');
-      for (let length = 0, more = 2 ** 22; filling && more >= 1; more /= 2) {
-        try {
-          localStorage.setItem('ballast', 'x'.repeat(length + more));
-          length += more;
-        } catch {}
-      }
-    }, full),
+    walker.page.evaluate((filling) => (filling ? (localStorage.full = 'yes') : delete localStorage.full), full),
   );
 }
 

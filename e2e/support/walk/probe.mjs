@@ -10,7 +10,7 @@ export function installProbe({ confirmations, lockedRoutes }) {
     ariaLabel ?? textContent.replace(captions?.[0]?.textContent ?? '', '');
   const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
 
-  const isFull = () => 'ballast' in localStorage;
+  const isFull = () => 'full' in localStorage;
 
   let authenticated = false;
   for (const method of ['create', 'get']) {
@@ -40,7 +40,7 @@ export function installProbe({ confirmations, lockedRoutes }) {
     latestId = /^logs\/(.+)\.json$/.exec(key)?.[1] ?? latestId;
     const request = put.call(this, value, key);
     // Chromium takes up to 30 s to notice a lowered quota. This fails as it then does: at the transaction's end.
-    if (isFull() && this.name === 'files') {
+    if (isFull() && ['files', 'rows'].includes(this.name)) {
       Object.defineProperty(this.transaction, 'error', { value: new DOMException('Full', 'QuotaExceededError') });
       request.addEventListener('success', () => {
         try {
@@ -74,19 +74,24 @@ export function installProbe({ confirmations, lockedRoutes }) {
   }
 
   let database;
-  async function storedFiles() {
+  async function readStorage() {
     // Opening it before the app has would make it without its stores.
-    if (!database && (await indexedDB.databases()).length === 0) return [];
+    while (!database && !(await indexedDB.databases()).some(({ version }) => version >= 2));
     database ??= await result(indexedDB.open('eyekit'));
-    return result(database.transaction('files').objectStore('files').getAllKeys());
+    const reading = database.transaction(['files', 'rows']);
+    const table = reading.objectStore('rows');
+    const [files, names, records] = await Promise.all(
+      [reading.objectStore('files').getAllKeys(), table.getAllKeys(), table.getAll()].map(result),
+    );
+    const dataOf = (name) => JSON.parse(records[names.indexOf(name)]?.text ?? '{}').data;
+    const rows = names
+      .filter((name) => /^(recording|chart|legacy|lesson)\//.test(name))
+      .map((row) => {
+        const { label, name } = dataOf(row);
+        return { key: `eyekit/${row}`, label, title: label ?? name };
+      });
+    return { files, rows, settings: dataOf('settings') };
   }
-
-  const storedRows = () =>
-    Object.keys(localStorage).flatMap((key) => {
-      if (!/^eyekit\/(recording|chart|legacy|lesson)\//.test(key)) return [];
-      const { label, name } = JSON.parse(localStorage.getItem(key)).data;
-      return [{ key, label, title: label ?? name }];
-    });
 
   /** Fields that were already there at an earlier look, and so hold what the walk typed or was allowed to see. */
   const knownFields = new WeakSet();
@@ -106,8 +111,7 @@ export function installProbe({ confirmations, lockedRoutes }) {
   window.probe = {
     async look() {
       await new Promise(requestAnimationFrame);
-      const files = await storedFiles();
-      const rows = storedRows();
+      const { files, rows, settings } = await readStorage();
       const root = document.getElementById('root') ?? {};
       const container = root[Object.keys(root).find((key) => key.startsWith('__reactContainer'))];
       const state = navigationState(container?.stateNode.current);
@@ -115,7 +119,7 @@ export function installProbe({ confirmations, lockedRoutes }) {
       const route = routes.at(-1);
       if (!lockedRoutes.includes(route)) authenticated = false;
 
-      const lockOn = files.includes('lock') || /"lockEnabled":true/.test(localStorage.getItem('eyekit/settings'));
+      const lockOn = files.includes('lock') || settings?.lockEnabled === true;
       const exposed = lockOn && !authenticated ? privateThings(rows, routes) : [];
       if (exposed.length === 0) all('input').forEach((input) => knownFields.add(input));
       for (const id of begun) {

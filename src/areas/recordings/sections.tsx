@@ -11,8 +11,8 @@ import { plainLabel, shortLabel } from '@/i18n/labels';
 import { formatDuration } from '@/i18n/numbers';
 import { formatBytes } from '@/i18n/sizes';
 import { exportName } from '@/storage/exportName';
-import { extensionOf, legacy, type LegacyRecord, loadLegacy, removeLegacy } from '@/storage/legacy';
-import { type Recording, recordings, removeRecording } from '@/storage/recordings';
+import { extensionOf, legacy, type LegacyRecord } from '@/storage/legacy';
+import { type Recording, recordings } from '@/storage/recordings';
 import { loadRecordings } from '@/storage/recordingsRecovery';
 import { type ToolId, TOOLS } from '@/tools/entries';
 import { TOOL_MODULES } from '@/tools/modules';
@@ -61,7 +61,6 @@ export const videoSection: ListSection<Recording> = {
   Thumbnail: ({ item, sizePx }) => (
     <Thumbnail name={item.thumbUri} glyph={item.damaged ? TriangleAlert : Film} sizePx={sizePx} />
   ),
-  remove: removeRecording,
   share: (item, { withLabel }) => shareFile(toolOf(item) ?? 'recording', item, withLabel),
 };
 
@@ -74,13 +73,12 @@ export const legacySection: ListSection<LegacyRecord> = {
   route: 'legacyRecord',
   readOnly: true,
   collection: legacy,
-  load: loadLegacy,
+  load: legacy.load,
   describe: ({ kind }) => t(`legacy.kind.${kind}`),
   sizeBytes: (item) => item.sizeBytes,
   Thumbnail: ({ item: { kind, fileUri }, sizePx }) => (
     <Thumbnail name={kind === 'photo' ? fileUri : null} glyph={LEGACY_GLYPHS[kind]} sizePx={sizePx} />
   ),
-  remove: removeLegacy,
   share: (item, { withLabel }) => shareFile(`legacy-${item.kind}`, item, withLabel),
 };
 

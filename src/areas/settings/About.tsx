@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { listRowsSetAside } from '@/storage/rows';
+import { listRowsSetAside } from '@/storage/asideRows';
 import { Note } from '@/ui/Note';
 import { Text } from '@/ui/Text';
 

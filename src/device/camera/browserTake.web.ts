@@ -1,4 +1,4 @@
-import { appendBlob, putBlob } from '../files/fileDatabase.web';
+import { files } from '../files/files';
 import { createQueue } from '../queue';
 import type { Take, TakeOptions, TakeResult } from './cameraTypes';
 
@@ -36,7 +36,8 @@ export function startBrowserTake(video: MediaStreamTrack, sound: boolean, option
       // Nothing after a gap would play.
       if (broken || piece.size === 0) return;
       try {
-        await (storedBytes === 0 ? putBlob(name, new Blob([piece], { type })) : appendBlob(name, piece));
+        const bytes = new Uint8Array(await piece.arrayBuffer());
+        await (storedBytes === 0 ? files.write(name, bytes) : files.append(name, bytes));
         storedBytes += piece.size;
         full ||= storedBytes >= options.maxBytes;
       } catch (error) {

@@ -1,9 +1,9 @@
-import type { claims as PhoneClaims } from './claims';
+import { type Claims, createLocalClaims } from './localClaims';
 
-export const claims: typeof PhoneClaims = {
-  // Plain HTTP has no locks, and no camera either, so there nothing is ever being recorded.
-  during: async (name, job) =>
-    navigator.locks
-      ? navigator.locks.request(name, { ifAvailable: true }, (lock) => (lock ? job() : undefined))
-      : job(),
-};
+/** Plain HTTP has no locks. */
+export const claims: Claims = navigator.locks
+  ? {
+      during: async (name, job) => navigator.locks.request(name, job),
+      ifFree: (name, job) => navigator.locks.request(name, { ifAvailable: true }, (lock) => lock && job()),
+    }
+  : createLocalClaims();

@@ -1,26 +1,179 @@
-import { database, deleteBlobs, getBlob, putBlob } from './fileDatabase.web';
-import type { Files } from './filesTypes';
+import { createCommitter, database, type Piece, startingWith, type Transaction } from '../database.web';
+import { type Files, PIECE_BYTES, UNFINISHED } from './filesTypes';
+import { mimeTypeOf } from './mimeTypes';
+
+/** Up to here a piece is stored as bytes, and beyond it as a Blob, which opening the file does not read. */
+const INLINE_BYTES = 64 << 10;
+/** How much of a staged file is gathered for one write. */
+const GATHER_BYTES = 8 << 20;
+
+type Changing = Transaction<['files', 'pieces']>;
+
+const commit = createCommitter('files', 'pieces');
+
+const piecesOf = (name: string) => IDBKeyRange.bound([name, 0], [name, Infinity]);
+const sizeOf = (piece: Piece) => (piece instanceof Blob ? piece.size : piece.length);
+
+function pieceOf(parts: Uint8Array[]): Piece {
+  const sizeBytes = parts.reduce((sum, { length }) => sum + length, 0);
+  if (sizeBytes > INLINE_BYTES) return new Blob(parts as BlobPart[]);
+  const bytes = new Uint8Array(sizeBytes);
+  parts.reduce((at, part) => (bytes.set(part, at), at + part.length), 0);
+  return bytes;
+}
+
+async function* slicesOf(blob: Blob): AsyncIterable<Uint8Array<ArrayBuffer>> {
+  for (let at = 0; at < blob.size; at += PIECE_BYTES) {
+    yield new Uint8Array(await blob.slice(at, at + PIECE_BYTES).arrayBuffer());
+  }
+}
+
+/** A private window of WebKit stores no Blob. */
+let storesBlobs = true;
+
+/** Hands `store` the piece, or where a Blob is refused, its bytes. */
+async function storePiece(piece: Piece, store: (pieces: Piece[]) => Promise<void>): Promise<void> {
+  if (!(piece instanceof Blob)) return store([piece]);
+  try {
+    if (storesBlobs) return await store([piece]);
+  } catch (error) {
+    if (!(error instanceof DOMException) || error.name === 'QuotaExceededError') throw error;
+  }
+  const slices: Piece[] = [];
+  for await (const slice of slicesOf(piece)) slices.push(slice);
+  await store(slices);
+  storesBlobs = false;
+}
+
+/** A staged file's pieces are already under its name. Only its entry in `files` says that it is unfinished. */
+const deleteFile = (changing: Changing, name: string) =>
+  Promise.all([
+    changing.objectStore('files').delete(name),
+    changing.objectStore('files').delete(name + UNFINISHED),
+    changing.objectStore('pieces').delete(piecesOf(name)),
+  ]);
+
+async function putPieces(
+  changing: Changing,
+  name: string,
+  entry: string,
+  pieces: Piece[],
+  file = { type: '', sizeBytes: 0 },
+) {
+  let { sizeBytes } = file;
+  for (const piece of pieces) {
+    await changing.objectStore('pieces').put(piece, [name, sizeBytes]);
+    sizeBytes += sizeOf(piece);
+  }
+  await changing.objectStore('files').put({ ...file, sizeBytes }, entry);
+}
+
+function begin(name: string, entry: string, piece: Piece, durable = true): Promise<void> {
+  const file = { type: piece instanceof Blob ? piece.type : '', sizeBytes: 0 };
+  return storePiece(piece, (pieces) =>
+    commit((changing) => Promise.all([deleteFile(changing, name), putPieces(changing, name, entry, pieces, file)]), {
+      durable,
+    }),
+  );
+}
+
+/** Throws if it has gone, so that a file deleted from another tab does not come back without its beginning. */
+async function entryOf(changing: Changing, entry: string) {
+  const file = await changing.objectStore('files').get(entry);
+  if (!file) throw new Error(`${entry} has been deleted.`);
+  return file;
+}
+
+const extend = (name: string, entry: string, piece: Piece) =>
+  storePiece(piece, (pieces) =>
+    commit(async (changing) => putPieces(changing, name, entry, pieces, await entryOf(changing, entry))),
+  );
+
+async function blobOf(name: string): Promise<Blob | null> {
+  const reading = (await database()).transaction(['files', 'pieces']);
+  const [file, pieces] = await Promise.all([
+    reading.objectStore('files').get(name),
+    reading.objectStore('pieces').getAll(piecesOf(name)),
+  ]);
+  return file ? new Blob(pieces, { type: mimeTypeOf(name) ?? (file.type || 'application/octet-stream') }) : null;
+}
 
 export const files: Files = {
   write: (name, content) =>
-    putBlob(name, typeof content === 'string' ? new TextEncoder().encode(content) : content.slice()),
+    begin(name, name, typeof content === 'string' ? new TextEncoder().encode(content) : pieceOf([content])),
 
-  readText: async (name) => (await getBlob(name))?.text() ?? null,
+  append: (name, piece) => extend(name, name, pieceOf([piece])),
 
-  adopt: (source, name) => putBlob(name, source as Blob),
+  async stage(name, pieces) {
+    const entry = name + UNFINISHED;
+    const gathered: Uint8Array[] = [];
+    let gatheredBytes = 0;
+    let writing: Promise<void> | undefined;
+    // One write runs while the next is gathered.
+    async function flush() {
+      const piece = pieceOf(gathered.splice(0));
+      gatheredBytes = 0;
+      await writing;
+      // Bytes reach the disk with the commit. A Blob's own file does only if its transaction is durable.
+      writing = writing ? extend(name, entry, piece) : begin(name, entry, piece, piece instanceof Blob);
+      writing.catch(() => {});
+    }
+    try {
+      for await (const piece of pieces) {
+        gathered.push(piece);
+        gatheredBytes += piece.length;
+        if (gatheredBytes >= GATHER_BYTES) await flush();
+      }
+      if (gatheredBytes > 0 || !writing) await flush();
+      await writing;
+    } catch (error) {
+      await Promise.allSettled([writing]);
+      await files.remove(entry);
+      throw error;
+    }
+  },
+
+  commit: (...names) =>
+    commit(async (changing) => {
+      const entries = changing.objectStore('files');
+      for (const name of names) {
+        const file = await entryOf(changing, name + UNFINISHED);
+        await Promise.all([entries.put(file, name), entries.delete(name + UNFINISHED)]);
+      }
+    }),
+
+  adopt: (source, name) => begin(name, name, source as Blob),
+
+  async *read(name) {
+    const blob = await blobOf(name);
+    if (!blob) throw new Error(`${name} does not exist.`);
+    yield* slicesOf(blob);
+  },
+
+  readText: async (name) => (await blobOf(name))?.text() ?? null,
 
   async open(name) {
-    const blob = await getBlob(name);
-    if (!blob) return null;
-    const uri = URL.createObjectURL(blob);
-    return { uri, release: () => URL.revokeObjectURL(uri) };
+    const source = await blobOf(name);
+    if (!source) return null;
+    const uri = URL.createObjectURL(source);
+    return { uri, source, release: () => URL.revokeObjectURL(uri) };
   },
 
   sizeBytes: async (name) => (await (await database()).get('files', name))?.sizeBytes ?? null,
 
-  list: async (folder) => (await database()).getAllKeys('files', IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`)),
+  list: async (folder, stem = '') => (await database()).getAllKeys('files', startingWith(`${folder}/${stem}`)),
 
-  remove: (...names) => deleteBlobs(names),
+  remove: (...names) =>
+    commit((changing) =>
+      Promise.all(
+        names.map(async (name) => {
+          if (!name.endsWith(UNFINISHED)) return deleteFile(changing, name);
+          // Unless it has been committed since it was listed.
+          if (await changing.objectStore('files').get(name))
+            await deleteFile(changing, name.slice(0, -UNFINISHED.length));
+        }),
+      ),
+    ),
 
   async freeBytes() {
     // Missing on plain HTTP.
@@ -28,8 +181,13 @@ export const files: Files = {
     return quota === undefined ? null : quota - usage;
   },
 
-  async wipe(keep = []) {
-    const names = await (await database()).getAllKeys('files');
-    await deleteBlobs(names.filter((name) => !keep.includes(name)));
-  },
+  wipe: (kept) =>
+    commit((changing) =>
+      Promise.all([
+        changing.objectStore('files').delete(IDBKeyRange.upperBound(kept, true)),
+        changing.objectStore('files').delete(IDBKeyRange.lowerBound(kept, true)),
+        changing.objectStore('pieces').delete(IDBKeyRange.upperBound([kept, 0], true)),
+        changing.objectStore('pieces').delete(IDBKeyRange.lowerBound([kept, Infinity], true)),
+      ]),
+    ),
 };

@@ -1,4 +1,5 @@
-export async function requestPersistence(): Promise<boolean> {
-  // Missing on plain HTTP.
-  return (await navigator.storage?.persist?.().catch(() => false)) ?? false;
-}
+let answer: Promise<boolean> | undefined;
+
+/** Asks once while the page is open, since Firefox puts the question to the user. Plain HTTP has nobody to ask. */
+export const requestPersistence = (): Promise<boolean> =>
+  (answer ??= navigator.storage?.persist?.().catch(() => false) ?? Promise.resolve(false));

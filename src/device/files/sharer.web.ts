@@ -1,4 +1,5 @@
-import { getBlob } from './fileDatabase.web';
+import { files } from './files';
+import type { OpenFile } from './filesTypes';
 import { mimeTypeOf } from './mimeTypes';
 import type { Shared } from './sharer';
 
@@ -8,11 +9,15 @@ const LINK_LIFE_MS = 60_000;
 /** A download leaves no copy with the app. */
 export async function discardExports(): Promise<void> {}
 
+function openData(data: Uint8Array | string, fileName: string): OpenFile {
+  const source = new Blob([data as BlobPart], { type: mimeTypeOf(fileName) ?? 'application/octet-stream' });
+  const uri = URL.createObjectURL(source);
+  return { uri, source, release: () => URL.revokeObjectURL(uri) };
+}
+
 export async function share(shared: Shared, fileName: string): Promise<void> {
-  const content = 'data' in shared ? shared.data : await getBlob(shared.file);
-  if (content === null) throw new Error(`The file for ${fileName} does not exist.`);
-  const blob = new Blob([content as BlobPart], { type: mimeTypeOf(fileName) ?? 'application/octet-stream' });
-  const link = Object.assign(document.createElement('a'), { href: URL.createObjectURL(blob), download: fileName });
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), LINK_LIFE_MS);
+  const file = 'data' in shared ? openData(shared.data, fileName) : await files.open(shared.file);
+  if (!file) throw new Error(`The file for ${fileName} does not exist.`);
+  Object.assign(document.createElement('a'), { href: file.uri, download: fileName }).click();
+  setTimeout(file.release, LINK_LIFE_MS);
 }

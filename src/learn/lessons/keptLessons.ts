@@ -1,10 +1,12 @@
 import i18next from 'i18next';
 import * as v from 'valibot';
+import { create } from 'zustand';
 
 import { newId } from '@/device/ids';
-import { createQueue } from '@/device/queue';
-import { createCollection, type Item } from '@/storage/collection';
-import { IsoDate } from '@/storage/rows';
+import type { Item } from '@/storage/collection';
+import { IsoDate } from '@/storage/format';
+import { lessons, type StoredLesson } from '@/storage/lessons';
+import { reportProblem } from '@/storage/problems';
 import type { Language } from '@/storage/settings';
 
 import { LanguageSchema, type Lesson, MAX_STEPS, NameSchema, type Step, StepSchema, textOf } from './lesson';
@@ -24,7 +26,25 @@ const KeptLessonSchema = v.object({
   steps: v.pipe(v.array(v.intersect([v.object({ id: v.string() }), StepSchema])), v.maxLength(MAX_STEPS)),
 });
 
-export const keptLessons = createCollection<KeptLesson>('lesson', KeptLessonSchema);
+/** Throws for a step that its tool would refuse. */
+const checked = (lesson: unknown) => v.parse(KeptLessonSchema, lesson) as KeptLesson & StoredLesson;
+
+const usable = new WeakMap<StoredLesson, KeptLesson[]>();
+
+/** A lesson from a backup or another version may hold settings that no tool here allows. It is kept, and not shown. */
+function ifUsable(lesson: StoredLesson): KeptLesson[] {
+  if (!usable.has(lesson)) {
+    const { success, output } = v.safeParse(KeptLessonSchema, lesson);
+    if (!success) reportProblem({ kind: 'unreadable', name: `lesson/${lesson.id}` });
+    usable.set(lesson, success ? [output] : []);
+  }
+  return usable.get(lesson)!;
+}
+
+const usableNow = () => ({ items: lessons.use.getState().items?.flatMap(ifUsable) ?? null });
+
+export const keptLessons = { use: create(usableNow), load: lessons.load, remove: lessons.remove };
+lessons.use.subscribe(() => keptLessons.use.setState(usableNow()));
 
 export const useKeptLesson = (id: string | undefined): KeptLesson | undefined =>
   keptLessons.use(({ items }) => items?.find((lesson) => lesson.id === id));
@@ -32,28 +52,26 @@ export const useKeptLesson = (id: string | undefined): KeptLesson | undefined =>
 /** Stores a new lesson, and resolves to its id. Built-in words become the teacher's own, in the current language. */
 export async function keepLesson({ name, steps, language }: Lesson): Promise<string> {
   const id = newId();
-  await keptLessons.put({
-    id,
-    createdAt: new Date().toISOString(),
-    name: textOf(name),
-    language: language ?? (i18next.language as Language),
-    steps: steps.map((step) => ({ ...step, id: newId(), instruction: textOf(step.instruction) })),
-  });
+  await lessons.add(
+    checked({
+      id,
+      createdAt: new Date().toISOString(),
+      name: textOf(name),
+      language: language ?? (i18next.language as Language),
+      steps: steps.map((step) => ({ ...step, id: newId(), instruction: textOf(step.instruction) })),
+    }),
+  );
   return id;
 }
 
-const inTurn = createQueue();
-
-/** Changes wait their turn, so that each of several quick taps works on the result of the one before. */
-export function changeLesson(id: string, change: (lesson: KeptLesson) => Partial<KeptLesson>): Promise<void> {
-  return inTurn(() => {
-    const lesson = keptLessons.use.getState().items!.find((item) => item.id === id)!;
-    return keptLessons.put({ ...lesson, ...change(lesson) });
-  });
+/** `change` is given the lesson as it is stored at that moment, and may be called twice. A deleted lesson stays deleted. */
+export async function changeLesson(id: string, change: (lesson: KeptLesson) => Partial<KeptLesson>): Promise<void> {
+  await lessons.update(id, (stored) => checked({ ...stored, ...change(checked(stored)) }));
 }
 
 export function withStepMoved(steps: KeptStep[], stepId: string, by: 1 | -1): KeptStep[] {
   const from = steps.findIndex(({ id }) => id === stepId);
-  const neighbour = steps[from + by];
+  // Another tab may have deleted it.
+  const neighbour = from >= 0 && steps[from + by];
   return neighbour ? steps.map((step, i) => (i === from ? neighbour : i === from + by ? steps[from] : step)) : steps;
 }

@@ -6,7 +6,7 @@ import type { ScreenGeometry } from '@/optics/geometry';
 import { completePreset, partialSchema, type PresetRules } from '@/presets/presets';
 import type { Preset } from '@/presets/specs';
 import type { Scene } from '@/stimulus/scene';
-import type { Schema } from '@/storage/rows';
+import type { Schema } from '@/storage/format';
 import { type Language, LANGUAGES } from '@/storage/settings';
 import { type ToolId, TOOLS } from '@/tools/entries';
 import { TOOL_MODULES } from '@/tools/modules';

@@ -3,13 +3,12 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as v from 'valibot';
 
 import { KeepAwake } from '@/device/screen/KeepAwake';
 import type { StepProps } from '@/feature/featureModule';
 import { toggleSpec } from '@/presets/specs';
+import { createPresetStore } from '@/presets/usePreset';
 import { useScale } from '@/storage/calibration';
-import { createRowStore } from '@/storage/rowStore';
 import { Button, IconButton } from '@/ui/Button';
 import { GuideButton } from '@/ui/GuideButton';
 import { useNavigator } from '@/ui/navigation';
@@ -22,14 +21,12 @@ import { GaugeView } from './GaugeView';
 const DARK_AT_FIRST = true;
 
 export const gaugeRules = { specs: { dark: toggleSpec('gauge.dark', DARK_AT_FIRST) } };
-export const gaugeLook = createRowStore<{ dark: boolean }>('preset/gauge', v.object({ dark: v.boolean() }), {
-  dark: DARK_AT_FIRST,
-});
+export const presetStore = createPresetStore<{ dark: boolean }>('gauge', gaugeRules);
 
 export function GaugeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { dark } = gaugeLook.use();
+  const dark = presetStore.use(({ preset }) => preset?.dark ?? DARK_AT_FIRST);
   const { calibrated } = useScale();
   return (
     <FixedScheme value={dark ? 'dark' : 'light'}>
@@ -40,7 +37,7 @@ export function GaugeScreen(): ReactNode {
           <IconButton
             glyph={dark ? Sun : Moon}
             label={t(dark ? 'gauge.light' : 'gauge.dark')}
-            onPress={() => void gaugeLook.update({ dark: !dark })}
+            onPress={() => void presetStore.update({ preset: { dark: !dark } })}
           />
         </Header>
         <GaugeView>

@@ -1,10 +1,11 @@
 import type { FeatureModule } from '@/feature/featureModule';
+import { setUpOf } from '@/presets/usePreset';
 
-import { gaugeLook, gaugeRules, GaugeScreen, GaugeStep } from './GaugeScreen';
+import { gaugeRules, GaugeScreen, GaugeStep, presetStore } from './GaugeScreen';
 
 export const gauge: FeatureModule = {
   screens: { gauge: GaugeScreen },
-  load: gaugeLook.load,
-  setUp: { rules: gaugeRules, lastUsed: gaugeLook.use.getState },
+  load: presetStore.load,
+  setUp: setUpOf(gaugeRules, presetStore),
   Step: GaugeStep,
 };

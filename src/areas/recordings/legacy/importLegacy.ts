@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { picker } from '@/device/files/picker';
 import type { PickedFile } from '@/device/files/pickerTypes';
-import { contentOf, legacy, type LegacyRecord, newLegacyPlace, withLegacy, writeLegacyRow } from '@/storage/legacy';
+import { contentOf, legacy, type LegacyRecord, newLegacyPlace, withLegacy } from '@/storage/legacy';
 
 import { type PlannedRecord, planImport, type Remark } from './planImport';
 
@@ -72,11 +72,17 @@ async function store(plannedRecords: PlannedRecord[], records: LegacyRecord[], r
       report.known++;
     } else {
       const copy = register.bareCopy(contentOf(digest));
-      const record = { ...(copy ?? newLegacyPlace(digest, file.name)), ...details, sizeBytes: file.sizeBytes };
+      const record = {
+        ...(copy ?? newLegacyPlace(digest, file.name)),
+        ...details,
+        sourceName: null,
+        sizeBytes: file.sizeBytes,
+      };
       // Before it is written, so that a twin in the same batch sees it. A failure ends the import.
       register.add(record);
-      if (!copy) await file.keepAs(record.fileUri);
-      await writeLegacyRow(record);
+      await (copy
+        ? legacy.update(record.id, record)
+        : legacy.add(record, [{ name: record.fileUri, put: file.keepAs }]));
       report.added++;
     }
   }
@@ -99,7 +105,6 @@ async function importFiles(picked: PickedFile[]): Promise<Report> {
   const { plannedRecords, remarks } = await planImport(picked);
   const report: Report = { added: 0, known: 0, remarks, stopped: false };
   await withLegacy((records) => store(plannedRecords, records, report)).catch(() => (report.stopped = true));
-  await legacy.load();
   return report;
 }
 

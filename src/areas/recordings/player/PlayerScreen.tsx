@@ -13,7 +13,8 @@ import { Player } from './Player';
 
 function Viewer({ item }: { item: Recording }): ReactNode {
   const { t } = useTranslation();
-  const { id, durationS, estimate } = item;
+  const { id, durationS, estimates } = item;
+  const [estimate] = estimates;
   const [log, setLog] = useState<RecordingLog | null>();
   useEffect(() => void readRecordingLog(id).then(setLog, () => setLog(null)), [id]);
 

@@ -1,6 +1,7 @@
 import { clamp, type ScreenGeometry, type Point, type Size } from '@/optics/geometry';
+import { CELLS } from '@/storage/chartFormat';
 
-export const CELLS = 20;
+export { CELLS };
 export const CELL_MM = 5;
 
 /** A part of the chart, centred on the dot. Both counts are even. */

@@ -1,27 +1,14 @@
 import simplify from 'simplify-js';
-import * as v from 'valibot';
 
 import { clamp, type Point } from '@/optics/geometry';
+import { REFERENCE_CELL_PX, type Stroke } from '@/storage/chartFormat';
 
-import { CELLS } from './layout';
-
-/** A stroke's `widthPx` is its width where a cell has this size, so that it scales with the chart. */
-const REFERENCE_CELL_PX = 25;
 const WIDTHS_PX = { distorted: 4, missing: 25 };
 /** A tenth of a millimetre, which no finger means. */
 const TOLERANCE_CELLS = 0.02;
 const ERASER_CELLS = 0.35;
 
-const Coordinate = v.pipe(v.number(), v.minValue(-CELLS / 2), v.maxValue(CELLS / 2));
-
-export const StrokeSchema = v.object({
-  kind: v.picklist(['distorted', 'missing']),
-  widthPx: v.pipe(v.number(), v.gtValue(0), v.maxValue(CELLS * REFERENCE_CELL_PX)),
-  /** In cells from the dot, right and down as the examined person sees them. */
-  points: v.pipe(v.array(v.object({ x: Coordinate, y: Coordinate })), v.nonEmpty()),
-});
-
-export type Stroke = v.InferOutput<typeof StrokeSchema>;
+export type { Stroke };
 export type Kind = Stroke['kind'];
 
 export const strokeOf = (kind: Kind, points: Point[]): Stroke => ({ kind, widthPx: WIDTHS_PX[kind], points });

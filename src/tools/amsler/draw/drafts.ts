@@ -1,22 +1,14 @@
-import * as v from 'valibot';
 import { create } from 'zustand';
 
-import { files } from '@/device/files/files';
-import { createQueue } from '@/device/queue';
-import { tabs } from '@/device/tabs';
 import type { Eye } from '@/optics/eye';
-import { clearProblems, reportProblem } from '@/storage/problems';
-import { decode, encode } from '@/storage/rows';
+import { type Draft, onDraftChanged, readDraft, writeDraft } from '@/storage/drafts';
+import { createSaver } from '@/storage/problems';
 
 import { type ChartWindow, withWindow } from '../chart/layout';
-import { type Stroke, StrokeSchema } from '../chart/strokes';
+import type { Stroke } from '../chart/strokes';
 import { EYES, type Look, lookOf } from '../preset';
-import { SHEET_ENTRIES } from '../saved/charts';
 
-const DraftSchema = v.object({ ...SHEET_ENTRIES, strokes: v.array(StrokeSchema) });
-
-/** An eye's unsaved drawing. It has at least one stroke. */
-export type Draft = v.InferOutput<typeof DraftSchema>;
+export type { Draft };
 
 export interface History {
   draft: Draft | null;
@@ -27,62 +19,23 @@ export interface History {
 }
 
 const fresh = (draft: Draft | null): History => ({ draft, undo: [], redo: [], earlier: draft !== null });
-const fileOf = (eye: Eye) => `charts/draft-${eye}.json`;
 
 export const useDrafts = create<Record<Eye, History>>(() => ({ L: fresh(null), R: fresh(null) }));
-
-async function readDraft(eye: Eye): Promise<Draft | null> {
-  const name = fileOf(eye);
-  try {
-    const text = await files.readText(name);
-    if (text === null) return null;
-    const file = decode(DraftSchema, text);
-    if ('data' in file) return file.data;
-    reportProblem({ kind: file.problem, name });
-    await files.write(`charts/aside-${Date.now()}-${eye}.json`, text);
-    await files.remove(name);
-  } catch {
-    reportProblem({ kind: 'unreadable', name });
-  }
-  return null;
-}
 
 export async function loadDrafts(): Promise<void> {
   useDrafts.setState({ L: fresh(await readDraft('L')), R: fresh(await readDraft('R')) });
 }
 
 // A tab that kept its own idea of a draft would write it over the other's strokes.
-for (const eye of EYES) {
-  tabs.on(fileOf(eye), async () => useDrafts.setState({ [eye]: fresh(await readDraft(eye)) }));
-}
+onDraftChanged(async (eye) => useDrafts.setState({ [eye]: fresh(await readDraft(eye)) }));
 
-const waiting = new Set<Eye>();
-const inTurn = createQueue();
-
-async function write(eye: Eye): Promise<void> {
-  waiting.delete(eye);
-  const name = fileOf(eye);
-  const { draft } = useDrafts.getState()[eye];
-  try {
-    // Checking every point again after each stroke would hold up the next one.
-    await (draft ? files.write(name, encode(v.unknown(), draft)) : files.remove(name));
-    tabs.tell(name);
-    clearProblems((problem) => problem.name === name && problem.kind === 'writeFailed');
-  } catch {
-    reportProblem({ kind: 'writeFailed', name, retry: () => keep(eye) });
-  }
-}
-
-/** Writes at once, since an app can be ended without notice. Changes made during a write share the next one. */
-function keep(eye: Eye): void {
-  if (waiting.has(eye)) return;
-  waiting.add(eye);
-  void inTurn(() => write(eye));
-}
+const saverFor = (eye: Eye) => createSaver(`draft/${eye}`, () => writeDraft(eye, useDrafts.getState()[eye].draft));
+/** Called for each change, since an app can be ended without notice. */
+const save = { L: saverFor('L'), R: saverFor('R') };
 
 function change(eye: Eye, next: (history: History) => Omit<History, 'earlier'>): void {
   useDrafts.setState((drafts) => ({ [eye]: { ...next(drafts[eye]), earlier: false } }));
-  keep(eye);
+  void save[eye]();
 }
 
 /** The eye that is being drawn for, and what it is being shown. */

@@ -6,6 +6,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Locked } from '@/lock/Locked';
+import { charts } from '@/storage/charts';
 import { Button, IconButton } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
 import { type Details, DetailsDialog } from '@/ui/DetailsDialog';
@@ -18,7 +19,7 @@ import { Column, Header, Screen } from '@/ui/Screen';
 import { shareCharts } from '../export/picture';
 import { PrintDialog } from '../export/PrintDialog';
 import { lookOf } from '../preset';
-import { type AmslerChart, charts, readChart, removeChart } from './charts';
+import { type AmslerChart, readChart } from './charts';
 import { ChartViewer } from './ChartViewer';
 
 /** Oldest first, whichever was picked first. */
@@ -62,8 +63,8 @@ function Saved({ ids }: { ids: string[] }): ReactNode {
   }
 
   const [chart] = state;
-  async function rename(details: Details) {
-    const row = await charts.update(chart.id, details);
+  async function rename(_: Details, changed: Partial<Details>) {
+    const row = await charts.update(chart.id, changed);
     setState(row ? [{ ...chart, ...row }] : 'failed');
   }
   return (
@@ -95,7 +96,7 @@ function Saved({ ids }: { ids: string[] }): ReactNode {
           title={t('recordings.deleteTitle', { name: chart.label ?? t(`amsler.eye.${chart.eye}`) })}
           text={t('recordings.deleteText')}
           confirm={t('common.delete')}
-          onConfirm={() => removeChart(chart).then(() => navigator.goBack())}
+          onConfirm={() => charts.remove(chart.id).then(() => navigator.goBack())}
           onClose={close}
         />
       )}

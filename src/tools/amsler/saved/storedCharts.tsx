@@ -4,10 +4,11 @@ import { Image, View } from 'react-native';
 
 import { useFileUri } from '@/device/files/useFileUri';
 import type { StoredItems } from '@/feature/featureModule';
+import { type ChartRow, charts, thumbnailFile } from '@/storage/charts';
 
 import { coloursOf } from '../chart/shapes';
 import { shareCharts } from '../export/picture';
-import { type ChartRow, charts, loadCharts, readChart, removeChart, thumbnailFile } from './charts';
+import { readChart } from './charts';
 
 function Thumbnail({ item, sizePx }: { item: ChartRow; sizePx: number }): ReactNode {
   const uri = useFileUri(thumbnailFile(item.id));
@@ -23,12 +24,11 @@ export const storedItems: StoredItems<ChartRow> = {
   title: 'amsler.shelf.title',
   empty: 'amsler.shelf.empty',
   collection: charts,
-  load: loadCharts,
+  load: charts.load,
   describe: ({ eye }) => t(`amsler.eye.${eye}`),
   sizeBytes: ({ sizeBytes }) => sizeBytes,
   Thumbnail,
   route: 'amslerChart',
   compareRoute: 'amslerCompare',
-  remove: removeChart,
   share: async (row, { withLabel }) => shareCharts([await readChart(row)], withLabel),
 };

@@ -25,16 +25,19 @@ export function Attach({ recordingId, fit }: { recordingId: string; fit: Fit }):
     if (!result) return;
     const { iris, pupil, mm } = result;
     const updated = await recordings.update(recordingId, {
-      estimate: {
-        id: newId(),
-        recordingId,
-        irisPx: 2 * iris.r,
-        pupilPx: 2 * pupil.r,
-        assumedIrisMm: ASSUMED_IRIS_MM,
-        estimateMm: mm,
-        outline: outlineOf(pupil),
-        createdAt: new Date().toISOString(),
-      },
+      estimates: [
+        {
+          eye: null,
+          id: newId(),
+          recordingId,
+          irisPx: 2 * iris.r,
+          pupilPx: 2 * pupil.r,
+          assumedIrisMm: ASSUMED_IRIS_MM,
+          estimateMm: mm,
+          outline: outlineOf(pupil),
+          createdAt: new Date().toISOString(),
+        },
+      ],
     });
     if (!updated) throw new Error('The recording has been deleted.');
     setAttachedMm(mm);
