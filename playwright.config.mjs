@@ -17,6 +17,12 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   webServer: { command: `node scripts/serve.mjs ${port}`, url: `http://localhost:${port}` },
+  // The tags are those of e2e/support/engines/test.mjs.
+  projects: [
+    { name: 'chromium', grepInvert: /@only-/ },
+    { name: 'firefox', grep: /@every-engine|@only-firefox/, use: { browserName: 'firefox' } },
+    { name: 'webkit', grep: /@every-engine|@only-webkit/, use: { browserName: 'webkit' } },
+  ],
   use: {
     baseURL: `http://localhost:${port}`,
     launchOptions: launchOptions(),

@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const onPath = process.env.PATH.split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)));
-  const found = process.env.CHROMIUM ?? onPath.find(existsSync);
-  if (!found) throw new Error('The browser tests need Chromium. Put it on PATH, or set CHROMIUM to its full path.');
+/** The path in the environment variable `setting`, or else the first of `names` on PATH. */
+export function findProgram(setting, names) {
+  const onPath = process.env.PATH.split(delimiter).flatMap((folder) => names.map((name) => join(folder, name)));
+  const found = process.env[setting] ?? onPath.find(existsSync);
+  if (!found)
+    throw new Error(`The browser tests need ${names[0]}. Put it on PATH, or set ${setting} to its full path.`);
   return found;
 }
 
@@ -24,7 +24,7 @@ const FEATURES_OFF = [
 
 /** Playwright's launch options for this machine's Chromium, with any further flags. */
 export const launchOptions = (...args) => ({
-  executablePath: findChromium(),
+  executablePath: findProgram('CHROMIUM', ['chromium', 'chromium-browser', 'google-chrome']),
   args: [
     '--disable-gpu',
     '--disable-quic',

@@ -1,87 +1,28 @@
-import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
-
-import { PNG } from 'pngjs';
-
 import { FIRST, markedCells, SECOND } from '../../test/support/amslerCells.mjs';
-import { columnOf, risingEdges, rowOf } from '../../test/support/measure.mjs';
-import { button, drag, expect, field, open, pixels, radio, stored, test } from '../support/app.mjs';
+import { cellsOf, draw, exported, panes, PHONE, save, startDrawing } from '../support/amsler.mjs';
+import { button, EVERY_ENGINE, expect, pixels, test } from '../support/app.mjs';
 
-const PHONE = { viewport: { width: 360, height: 780 }, deviceScaleFactor: 2 };
-const TABLET = { viewport: { width: 820, height: 1180 }, deviceScaleFactor: 2 };
-const PX_PER_MM = 5.46;
-const LABEL = '<b>&"../';
+test.use(PHONE);
 
-const dialog = (page) => page.getByRole('dialog');
-const panes = (page) => page.getByTestId('amsler-viewer').getByRole('img');
-const cellsOf = async (pane) => markedCells(await pixels(pane));
-
-/** From cells to places on the page. */
-async function onPad(page, path) {
-  const { x, y, width, height } = await page.getByTestId('amsler-pad').boundingBox();
-  return path.map(([column, row]) => [x + width / 2 + column * 5 * PX_PER_MM, y + height / 2 + row * 5 * PX_PER_MM]);
-}
-
-async function draw(page, { strokes }) {
-  for (const [nib, path] of strokes) {
-    await radio(page, nib).click();
-    await drag(page, await onPad(page, path));
+/** A pinch on one enlarges both: their marks leave their places. */
+async function pinchAndReset(page) {
+  const { x, y, width } = await panes(page).first().boundingBox();
+  const session = await page.context().newCDPSession(page);
+  for (const gap of [15, 25, 35, 45, 60, 75]) {
+    const touchPoints = [-1, 1].map((side, id) => ({ id, x: x + width / 2 + side * gap, y: y + width / 2 }));
+    await session.send('Input.dispatchTouchEvent', { type: gap === 15 ? 'touchStart' : 'touchMove', touchPoints });
   }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect(button(page, 'Zoom out')).toBeEnabled();
+  expect(await cellsOf(panes(page).first())).not.toContain('distorted 3.5,1.5');
+  expect(await cellsOf(panes(page).last())).not.toContain('distorted 2.5,-3.5');
+  while (await button(page, 'Zoom out').isEnabled()) await button(page, 'Zoom out').click();
 }
 
-async function save(page, label) {
-  await button(page, 'Save').click();
-  await field(page, 'Name or ID (optional)').fill(label);
-  await button(dialog(page), 'Save').click();
-  await expect(page.getByText('Saved in Recordings.')).toBeVisible();
-}
-
-async function startDrawing(page) {
-  await open(page, '/amsler', { pxPerMm: PX_PER_MM, lockOffered: true });
-  await radio(page, 'Left eye').click();
-  await button(page, 'Draw').click();
-}
-
-async function cellsOnPad(page) {
-  const picture = await pixels(page.getByTestId('amsler-chart'));
-  const side = (2 * 100 * PX_PER_MM) / 0.97;
-  const found = markedCells(picture, { x: (picture.width - side) / 2, y: (picture.height - side) / 2, side });
-  // Beyond the 12 columns of a phone, the picture wraps round to its other side.
-  return found.filter((cell) => Math.abs(parseFloat(cell.split(' ')[1])) < 6);
-}
-
-async function exported(page, { withLabel }) {
-  await button(page, 'Export').click();
-  if (withLabel) await page.getByRole('switch').click();
-  const [download] = await Promise.all([page.waitForEvent('download'), button(dialog(page), 'Export').click()]);
-  return { name: download.suggestedFilename(), picture: PNG.sync.read(readFileSync(await download.path())) };
-}
-
-/** The page that the app hands to the browser's print window. */
-async function printed(page) {
-  await page.evaluate(() =>
-    document.addEventListener(
-      'load',
-      ({ target }) => target.srcdoc && (target.contentWindow.print = () => (window.printed = target.srcdoc)),
-      true,
-    ),
-  );
-  await button(page, 'Print').click();
-  await button(dialog(page), 'Print').click();
-  return (await page.waitForFunction(() => window.printed)).jsonValue();
-}
-
-/** From the first line to the last of the 21 that a row or column of pixels crosses. */
-function gridSpanPx(values) {
-  const edges = risingEdges(values);
-  expect(edges).toHaveLength(21);
-  return edges[20] - edges[0];
-}
-
-test.describe('on a phone', () => {
-  test.use(PHONE);
-
-  test('check 12, Amsler compare: two left-eye charts stand side by side after a restart', async ({ page }) => {
+test(
+  'check 12, Amsler compare: two left-eye charts stand side by side after a restart',
+  EVERY_ENGINE,
+  async ({ page, browserName }) => {
     await startDrawing(page);
     await draw(page, FIRST);
     await save(page, 'Before');
@@ -93,8 +34,10 @@ test.describe('on a phone', () => {
     for (const name of [/^After/, /^Before/]) await page.getByRole('checkbox', { name }).click();
     await button(page, 'Compare').click();
 
-    for (const viewport of [{ width: 780, height: 360 }, PHONE.viewport]) {
-      await page.setViewportSize(viewport);
+    // WebKit's virtual screen cannot be turned.
+    const turned = browserName === 'webkit' ? [] : [{ width: 780, height: 360 }];
+    for (const viewport of [...turned, PHONE.viewport]) {
+      if (turned.length > 0) await page.setViewportSize(viewport);
       await expect(async () => {
         const [left, right] = [await panes(page).first().boundingBox(), await panes(page).last().boundingBox()];
         expect(right).toEqual({ ...left, x: left.x + left.width + 8 });
@@ -111,18 +54,7 @@ test.describe('on a phone', () => {
     expect(name).toMatch(/^amsler-comparison-[\d-]+\.png$/);
     expect([48, 1296].map((x) => markedCells(picture, { x, y: 48, side: 1200 }))).toEqual([FIRST.cells, SECOND.cells]);
 
-    // A pinch on one enlarges both: their marks leave their places.
-    const { x, y, width } = await panes(page).first().boundingBox();
-    const session = await page.context().newCDPSession(page);
-    for (const gap of [15, 25, 35, 45, 60, 75]) {
-      const touchPoints = [-1, 1].map((side, id) => ({ id, x: x + width / 2 + side * gap, y: y + width / 2 }));
-      await session.send('Input.dispatchTouchEvent', { type: gap === 15 ? 'touchStart' : 'touchMove', touchPoints });
-    }
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    await expect(button(page, 'Zoom out')).toBeEnabled();
-    expect(await cellsOf(panes(page).first())).not.toContain('distorted 3.5,1.5');
-    expect(await cellsOf(panes(page).last())).not.toContain('distorted 2.5,-3.5');
-    while (await button(page, 'Zoom out').isEnabled()) await button(page, 'Zoom out').click();
+    if (browserName === 'chromium') await pinchAndReset(page);
 
     // Twice the size and moved to the corner, both show their upper left quarter.
     for (const step of ['Zoom in', 'Move left', 'Move left', 'Move up', 'Move up']) await button(page, step).click();
@@ -131,129 +63,8 @@ test.describe('on a phone', () => {
       const cells = markedCells(zoomed, { x: 0, y: 0, side: 2 * zoomed.width });
       return cells.filter((cell) => / -.*,-/.test(cell));
     };
-    expect([await quarter(panes(page).first()), await quarter(panes(page).last())]).toEqual([
-      FIRST.cells.slice(0, 3),
-      [],
-    ]);
-  });
-
-  test('a mouse draws too, undo and erase clear their pixels, and a draft reaches a second tab and outlasts a reload', async ({
-    page,
-  }) => {
-    await startDrawing(page);
-    const other = await page.context().newPage();
-    await other.goto('/amsler?eye=L');
-    await button(other, 'Draw').click();
-    await draw(page, SECOND);
-    await expect(button(other, 'Save')).toBeEnabled();
-    await other.close();
-    const [from, to] = await onPad(page, [
-      [-3.5, 1.5],
-      [-3.5, 3.5],
-    ]);
-    await radio(page, 'Distorted').click();
-    await page.mouse.move(...from);
-    await page.mouse.down();
-    await page.mouse.move(...to, { steps: 5 });
-    const crossed = [...SECOND.cells.slice(0, 2), 'distorted -3.5,1.5', 'distorted -3.5,2.5', 'distorted -3.5,3.5'];
-    expect(await cellsOnPad(page)).toEqual(crossed);
-    await page.mouse.up();
-    expect(await cellsOnPad(page)).toEqual(crossed);
-
-    await button(page, 'Undo').click();
-    await expect.poll(() => cellsOnPad(page)).toEqual(SECOND.cells);
-    for (const name of ['Clear', 'Undo']) await button(page, name).click();
-    await expect.poll(() => cellsOnPad(page)).toEqual(SECOND.cells);
-    await draw(page, {
-      strokes: [
-        [
-          'Erase',
-          [
-            [-5.5, 2.5],
-            [5.5, 2.5],
-          ],
-        ],
-      ],
-    });
-    await expect.poll(() => cellsOnPad(page)).toEqual(SECOND.cells.slice(0, 2));
-
-    await page.reload();
-    await expect(page.getByText(/^Unsaved drawing from/)).toBeVisible();
-    await expect.poll(() => cellsOnPad(page)).toEqual(SECOND.cells.slice(0, 2));
-  });
-
-  test('a chart keeps its cells in an export, on a tablet and in Arabic, and its label stays text', async ({
-    page,
-  }) => {
-    await startDrawing(page);
-    await draw(page, FIRST);
-    await save(page, LABEL);
-
-    await page.setViewportSize(TABLET.viewport);
-    await button(page, 'Compare').click();
-    await button(page, /^<b>/).click();
-    await expect.poll(() => cellsOf(panes(page))).toEqual(FIRST.cells);
-
-    const { name, picture } = await exported(page, { withLabel: true });
-    expect(name).toMatch(/^amsler-[\d-]+-b\.png$/);
-    expect(markedCells(picture, { x: 48, y: 48, side: 1200 })).toEqual(FIRST.cells);
-
-    const paper = await page.context().newPage();
-    await paper.setContent(await printed(page));
-    await expect(paper.getByText(LABEL, { exact: true })).toBeVisible();
-    await expect(paper.getByText(/not a medical device/)).toBeVisible();
-    await expect(paper.locator('b')).toHaveCount(0);
-    await paper.close();
-
-    const data = { ...(await stored(page, 'settings')), language: 'ar' };
-    await page.evaluate((row) => localStorage.setItem('eyekit/settings', row), JSON.stringify({ format: 1, data }));
-    await page.goto('/recordings?section=amsler');
-    await button(page, /^<b>/).click();
-    await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
-    await expect.poll(() => cellsOf(panes(page))).toEqual(FIRST.cells);
-  });
-});
-
-test.describe('on a calibrated tablet', () => {
-  test.use(TABLET);
-
-  test('the chart measures 100 mm, beside its controls and alone', async ({ page }) => {
-    await open(page, '/amsler', { pxPerMm: 5.2 });
-    await expect(page.getByText('All 20 × 20 cells')).toBeVisible();
-    for (const alone of [false, true]) {
-      if (alone) {
-        await button(page, 'Show chart').click();
-        await button(page, 'Exit').waitFor();
-        await button(page, 'Exit').waitFor({ state: 'hidden' });
-      }
-      const picture = await pixels(page.getByTestId('amsler-chart').last());
-      for (const values of [rowOf(picture, picture.height / 2 + 78), columnOf(picture, picture.width / 2 + 78)]) {
-        expect(Math.abs(gridSpanPx(values) / 2 / 5.2 - 100)).toBeLessThan(0.3);
-      }
-    }
-  });
-
-  test('the printed chart and its ruler measure 100 mm on one page of A4 and of Letter', async ({ page }) => {
-    await open(page, '/amsler');
-    await page.setContent(await printed(page));
-    const pxPerMm = 10;
-    for (const format of ['A4', 'Letter']) {
-      const input = await page.pdf({ format });
-      expect(input.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
-      const args = ['-png', '-r', String(25.4 * pxPerMm), '-'];
-      const picture = PNG.sync.read(execFileSync('pdftoppm', args, { input, maxBuffer: 1e8 }));
-
-      // The black ground is 108 mm square, and the ruler's ticks hang from 10 mm under it.
-      const middle = picture.width / 2;
-      const border = columnOf(picture, middle - 52 * pxPerMm);
-      const top = border.findIndex((_, y) => border.slice(y, y + 50).every((value) => value < 0.5));
-      const across = rowOf(picture, top + 6.5 * pxPerMm).slice(middle - 53 * pxPerMm, middle + 53 * pxPerMm);
-      const down = columnOf(picture, middle + 2.5 * pxPerMm).slice(top + pxPerMm, top + 107 * pxPerMm);
-      const ticks = risingEdges(rowOf(picture, top + 119 * pxPerMm));
-      expect(ticks).toHaveLength(101);
-      for (const spanPx of [gridSpanPx(across), gridSpanPx(down), ticks[100] - ticks[0]]) {
-        expect(Math.abs(spanPx / pxPerMm - 100)).toBeLessThan(0.3);
-      }
-    }
-  });
-});
+    await expect
+      .poll(async () => [await quarter(panes(page).first()), await quarter(panes(page).last())])
+      .toEqual([FIRST.cells.slice(0, 3), []]);
+  },
+);

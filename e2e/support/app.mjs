@@ -1,8 +1,9 @@
 // What the browser tests share: starting the app in a known state, stepping time, touching, and reading pixels.
-import { test as base, expect } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-export { expect };
+import { test as base, expect } from './engines/test.mjs';
+
+export { EVERY_ENGINE, expect, FIREFOX, WEBKIT } from './engines/test.mjs';
 
 /** Fails a test if the page throws, or asks anything of another origin. */
 export const test = base.extend({
@@ -62,17 +63,27 @@ export async function listen(page, languages = ['en-GB']) {
   await page.addInitScript((langs) => {
     window.spoken = [];
     window.SpeechSynthesisUtterance = class {};
-    speechSynthesis.getVoices = () => langs.map((lang) => ({ lang, voiceURI: lang, name: lang, localService: true }));
-    speechSynthesis.speak = ({ text, lang }) => window.spoken.push({ text, lang, atMs: performance.now() });
+    const speech = Object.getPrototypeOf(speechSynthesis);
+    speech.getVoices = () => langs.map((lang) => ({ lang, voiceURI: lang, name: lang, localService: true }));
+    speech.speak = ({ text, lang }) => window.spoken.push({ text, lang, atMs: performance.now() });
   }, languages);
   return () => page.evaluate(() => window.spoken);
 }
 
+/** With a finger, or outside Chromium with the mouse. */
+export const tap = (page, x, y) => (page.touchscreen ? page.touchscreen.tap(x, y) : page.mouse.click(x, y));
+
 /** One for each page, and never detached: that would also remove the page's virtual authenticator. */
 const touchSessions = new WeakMap();
 
-/** Draws one finger through a list of `[x, y]` with real touch events. */
+/** Draws one finger through a list of `[x, y]` with real touch events. Outside Chromium it is the mouse. */
 export async function drag(page, points) {
+  if (!page.context) {
+    await page.mouse.move(...points[0]);
+    await page.mouse.down();
+    for (const point of points.slice(1)) await page.mouse.move(...point);
+    return page.mouse.up();
+  }
   if (!touchSessions.has(page)) touchSessions.set(page, await page.context().newCDPSession(page));
   const session = touchSessions.get(page);
   for (const [index, [x, y]] of points.entries()) {

@@ -1,6 +1,7 @@
-// Chromium's fake camera, showing a drawn eye.
+// Cameras that show a drawn eye.
 import { writeFileSync } from 'node:fs';
 
+import { PNG } from 'pngjs';
 import { require } from 'tsx/cjs/api';
 
 // It is written for Jest, which Node cannot load as it is.
@@ -30,6 +31,27 @@ export function writeCameraFile(path, eye) {
   }
   const header = `YUV4MPEG2 W${width} H${height} F5:1 Ip A1:1 C420jpeg\nFRAME\n`;
   writeFileSync(path, Buffer.concat([Buffer.from(header), planes]));
+}
+
+/** Only Chromium can film a file. In any engine, this makes the camera a canvas that shows a drawn eye. */
+export function filmEye(page, eye) {
+  const { width, height, rgba } = drawEye(eye);
+  const png = PNG.sync.write({ width, height, data: Buffer.from(rgba) }, { filterType: 1, deflateLevel: 1 });
+  return page.addInitScript(
+    (src) => {
+      MediaDevices.prototype.getUserMedia = async () => {
+        const image = Object.assign(new Image(), { src });
+        await image.decode();
+        const canvas = Object.assign(document.createElement('canvas'), { width: image.width, height: image.height });
+        const context = canvas.getContext('2d');
+        const stream = canvas.captureStream();
+        // A stream gets a frame only when its canvas is drawn on.
+        setInterval(() => stream.active && context.drawImage(image, 0, 0), 200);
+        return stream;
+      };
+    },
+    `data:image/png;base64,${png.toString('base64')}`,
+  );
 }
 
 /**
