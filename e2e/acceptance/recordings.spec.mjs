@@ -36,7 +36,7 @@ test(
 
     await page.goto('/recordings');
     // Firefox is still asking the user whether to keep the data.
-  if (browserName !== 'firefox') await expect(page.getByText(/may clear stored data/)).toBeVisible();
+    if (browserName !== 'firefox') await expect(page.getByText(/may clear stored data/)).toBeVisible();
     await button(page, /^Case A, .*Optokinetic · 0:\d\d/).click();
     await radio(page, '½×').click();
     await button(page, 'Play').click();

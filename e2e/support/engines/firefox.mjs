@@ -1,6 +1,6 @@
 // The installed Firefox, driven by WebDriver BiDi, which is built into it.
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import WebSocket from 'ws';
@@ -17,6 +17,7 @@ const preferences = ({ permissions, locale, firefoxPrefs }) => ({
   'permissions.default.microphone': permissions.includes('microphone') ? ALLOW : BLOCK,
   'full-screen-api.transition-duration.enter': '0 0',
   'full-screen-api.transition-duration.leave': '0 0',
+  'toolkit.legacyUserProfileCustomizations.stylesheets': true,
   // Spare processes only cost time.
   'dom.ipc.processPrelaunch.enabled': false,
   'browser.newtab.preload': false,
@@ -48,11 +49,17 @@ async function connect(address) {
 export async function startFirefox(programs, options) {
   const lines = Object.entries(preferences(options)).map((pair) => `user_pref(${JSON.stringify(pair).slice(1, -1)});`);
   writeFileSync(join(programs.folder, 'user.js'), lines.join('\n'));
+  // The window would otherwise stay wider than a phone, in full screen too.
+  mkdirSync(join(programs.folder, 'chrome'));
+  writeFileSync(join(programs.folder, 'chrome/userChrome.css'), '* { min-width: 0 !important; }');
   const { viewport, deviceScaleFactor } = options;
   const [, address] = await programs.start(
     findProgram('FIREFOX', ['firefox-esr', 'firefox']),
     ['--headless', '--no-remote', '--remote-debugging-port=0', '--profile', programs.folder, 'about:blank'],
-    { env: { MOZ_HEADLESS_WIDTH: viewport.width, MOZ_HEADLESS_HEIGHT: viewport.height }, ready: /BiDi listening on (ws:\S+)\s/ },
+    {
+      env: { MOZ_HEADLESS_WIDTH: viewport.width, MOZ_HEADLESS_HEIGHT: viewport.height },
+      ready: /BiDi listening on (ws:\S+)\s/,
+    },
   );
   const send = await connect(`${address}/session`);
   await send('session.new', { capabilities: {} });
