@@ -12,13 +12,23 @@ export interface LivePaintingProps<T> extends Size {
   value: DerivedValue<T>;
   /** A worklet, which may capture plain data and sprites. Keep it from one render to the next. */
   paint: (painter: Painter, value: T) => void;
+  /** What lies under it and seldom changes. `keyOf` names all of the value that its `paint`, a worklet too, depends on. */
+  background?: { paint: (painter: Painter, value: T) => void; keyOf: (value: T) => string };
 }
 
 /** A picture that is painted again, on the UI thread, in every frame in which its value changes. */
-export function LivePainting<T>({ value, paint, widthPx, heightPx }: LivePaintingProps<T>): ReactNode {
+export function LivePainting<T>({ value, paint, background, widthPx, heightPx }: LivePaintingProps<T>): ReactNode {
+  const paintBackground = background?.paint;
   const picture = useDerivedValue(() => {
     const now = value.get();
-    return createPicture((canvas) => paint(skiaPainter(canvas), now), { width: widthPx, height: heightPx });
+    return createPicture(
+      (canvas) => {
+        const painter = skiaPainter(canvas);
+        paintBackground?.(painter, now);
+        paint(painter, now);
+      },
+      { width: widthPx, height: heightPx },
+    );
   });
   return <PictureView {...{ picture, widthPx, heightPx }} version={paint} />;
 }

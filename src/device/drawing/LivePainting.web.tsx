@@ -5,7 +5,11 @@ import { canvasPainter } from './canvasPainter.web';
 import type { LivePaintingProps } from './LivePainting';
 import { useCanvas } from './useCanvas.web';
 
-export function LivePainting<T>({ value, paint, ...size }: LivePaintingProps<T>): ReactNode {
+interface LayerProps<T> extends Omit<LivePaintingProps<T>, 'background'> {
+  keyOf?: (value: T) => string;
+}
+
+function Layer<T>({ value, paint, keyOf, ...size }: LayerProps<T>): ReactNode {
   const element = useRef<HTMLCanvasElement>(null);
   const { props, scale } = useCanvas(size);
   const { width, height } = props;
@@ -13,7 +17,11 @@ export function LivePainting<T>({ value, paint, ...size }: LivePaintingProps<T>)
   useLayoutEffect(() => {
     const context = element.current!.getContext('2d')!;
     const painter = canvasPainter(context);
+    let painted: string | undefined;
     function repaint() {
+      const key = keyOf?.(value.get());
+      if (key !== undefined && key === painted) return;
+      painted = key;
       context.clearRect(0, 0, width, height);
       painter.save();
       painter.scale(scale, scale);
@@ -23,7 +31,20 @@ export function LivePainting<T>({ value, paint, ...size }: LivePaintingProps<T>)
     repaint();
     const mapper = startMapper(repaint, [value]);
     return () => stopMapper(mapper);
-  }, [value, paint, width, height, scale]);
+  }, [value, paint, keyOf, width, height, scale]);
 
   return <canvas ref={element} {...props} />;
+}
+
+/** Without a GPU a canvas is slow to stretch pixels, so a background has a canvas of its own and is left alone. */
+export function LivePainting<T>({ background, ...props }: LivePaintingProps<T>): ReactNode {
+  if (!background) return <Layer {...props} />;
+  return (
+    <div style={{ position: 'relative' }}>
+      <Layer {...props} {...background} />
+      <div style={{ position: 'absolute', left: 0, top: 0 }}>
+        <Layer {...props} />
+      </div>
+    </div>
+  );
 }
