@@ -1,11 +1,11 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { buildSync } from 'esbuild';
 
-/** The screens that have an address: each tool and area with an entry, and three more. Each names its catalogue section. */
-export const LINKS = [
-  ...['src/tools', 'src/areas'].flatMap((folder) =>
-    readdirSync(folder).filter((name) => existsSync(`${folder}/${name}/entry.tsx`)),
-  ),
-  'learn',
-  'calibration',
-  'settings',
-];
+const [{ text }] = buildSync({ entryPoints: ['src/routes/routes.ts'], bundle: true, format: 'esm', write: false }).outputFiles;
+const { ROUTES } = await import(`data:text/javascript,${encodeURIComponent(text)}`);
+const pages = Object.values(ROUTES).filter(({ address }) => address);
+
+/** Every page's address but Home's. */
+export const ADDRESSES = pages.map(({ address }) => address);
+
+/** Those that lie straight above Home. Each names its section of the catalogues. */
+export const LINKS = pages.flatMap(({ address, parent }) => (parent ? [] : address));

@@ -3,7 +3,9 @@ import { Linking } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FirstRunNotice } from '@/areas/notice/NoticeScreen';
+import { withDeadline } from '@/device/deadline';
 import { discardExports } from '@/device/files/sharer';
+import { watchDownloads } from '@/device/watchDownloads';
 import { applyLanguage } from '@/i18n/language';
 import { checkLock } from '@/lock/lock';
 import { watchCalibration } from '@/storage/calibration';
@@ -11,20 +13,22 @@ import { finishErasure, useErasure } from '@/storage/erasure';
 import { settings, useSettings } from '@/storage/settings';
 
 import { ErasureScreen } from './ErasureScreen';
-import { loadLazyScreens } from './lazyScreens';
+import { loadScreens } from './lazyScreens';
 import { Navigator } from './Navigator';
-import { TapShield } from './TapShield';
 
-/** Long enough for Home to be drawn and answer a first tap before the rest starts loading. */
+/** Long enough for Home to be drawn and answer a first tap before the tools start loading. */
 const PRELOAD_DELAY_MS = 200;
+
+/** The app opens in English if its language takes longer than this to arrive, and changes when it does. */
+const LANGUAGE_WAIT_MS = 3000;
+
+watchDownloads();
 
 export function App(): ReactNode {
   const [ready, setReady] = useState(false);
   const [link, setLink] = useState<string | null>(null);
   const erasure = useErasure();
   const accepted = useSettings((state) => state.disclaimerAcceptedAt !== null);
-  const [noticeShown, setNoticeShown] = useState(false);
-  if (ready && !accepted && !noticeShown) setNoticeShown(true);
 
   useEffect(() => {
     async function start() {
@@ -33,7 +37,7 @@ export function App(): ReactNode {
       // A copy that will not go now goes with the next export.
       discardExports().catch(() => {});
       await settings.load();
-      await applyLanguage();
+      await withDeadline(LANGUAGE_WAIT_MS, applyLanguage()).catch(() => {});
     }
     void start().finally(() => setReady(true));
   }, []);
@@ -47,7 +51,7 @@ export function App(): ReactNode {
 
   useEffect(() => {
     if (!ready) return;
-    const preload = setTimeout(loadLazyScreens, PRELOAD_DELAY_MS);
+    const preload = setTimeout(() => loadScreens('tools'), PRELOAD_DELAY_MS);
     const stopWatching = watchCalibration();
     return () => {
       clearTimeout(preload);
@@ -59,7 +63,6 @@ export function App(): ReactNode {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {erasure && <ErasureScreen failed={erasure === 'failed'} />}
       {!erasure && ready && (accepted ? <Navigator link={link} /> : <FirstRunNotice />)}
-      {accepted && noticeShown && <TapShield />}
     </SafeAreaProvider>
   );
 }

@@ -3,6 +3,7 @@ import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DownloadError } from '@/device/downloads';
 import { Button } from '@/ui/Button';
 import { useNavigator } from '@/ui/navigation';
 import { Column, Footer, Screen } from '@/ui/Screen';
@@ -12,17 +13,18 @@ import { Text } from '@/ui/Text';
 export function ErrorScreen({ error, resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const offline = error instanceof DownloadError;
   return (
     <Screen>
       <Column>
         <View role="alert" style={{ paddingTop: 48, gap: 12 }}>
           <Text role="heading" aria-level={1} variant="display">
-            {t('error.title')}
+            {t(offline ? 'error.downloadTitle' : 'error.title')}
           </Text>
-          <Text>{t('error.text')}</Text>
-          <Text variant="caption" tone="muted" selectable>
+          <Text>{t(offline ? 'error.download' : 'error.text')}</Text>
+          {!offline && <Text variant="caption" tone="muted" selectable>
             {String(error)}
-          </Text>
+          </Text>}
         </View>
       </Column>
       <Footer>

@@ -1,26 +1,42 @@
-import { useRoute } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useDownloadProgress } from '@/device/downloads';
+import { ROUTES } from '@/routes/routes';
 import { Loading } from '@/ui/Loading';
+import type { RouteName } from '@/ui/navigation';
 import { Header, Screen } from '@/ui/Screen';
 
-import { loadLazyScreens, useLazyScreens } from './lazyScreens';
+import type { LazyGroup } from './importFeatures';
+import { loadScreens, useLazyScreens } from './lazyScreens';
 
-/** Shows a route whose code loads after Home. Suspense would hold it back for 300 ms. */
-export function LazyScreen(): ReactNode {
+function Downloading({ group }: { group: LazyGroup }): ReactNode {
   const { t } = useTranslation();
-  const { name } = useRoute();
   const { showBoundary } = useErrorBoundary();
-  const later = useLazyScreens();
-  useEffect(() => void loadLazyScreens().catch(showBoundary), [showBoundary]);
-
-  if (later) return <later.RouteScreen name={name} />;
+  const progress = useDownloadProgress();
+  useEffect(() => void loadScreens(group).catch(showBoundary), [group, showBoundary]);
   return (
     <Screen>
       <Header title={t('common.loading')} />
-      <Loading />
+      <Loading progress={progress} />
     </Screen>
   );
+}
+
+/** Shows a route whose code loads after Home. Suspense would hold it back for 300 ms. */
+export function LazyScreen({ name, group }: { name: RouteName; group: LazyGroup }): ReactNode {
+  const Loaded = useLazyScreens(({ screens }) => screens[name]);
+  const GestureRoot = useLazyScreens((state) => state.GestureRoot);
+  if (!Loaded || !GestureRoot) return <Downloading group={group} />;
+
+  // A stage is a full-screen modal, which lies outside any other gesture root. iOS also takes what lies under it off
+  // the screen, so the app's own provider would miss a rotation.
+  const screen = (
+    <GestureRoot>
+      <Loaded />
+    </GestureRoot>
+  );
+  return ROUTES[name].address === null ? <SafeAreaProvider>{screen}</SafeAreaProvider> : screen;
 }

@@ -1,22 +1,20 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
 import { CalibrationScreen } from '@/areas/calibration/CalibrationScreen';
-import { AREAS } from '@/areas/entries';
 import { HomeScreen } from '@/areas/home/HomeScreen';
 import { NoticeScreen } from '@/areas/notice/NoticeScreen';
 import { SettingsScreen } from '@/areas/settings/SettingsScreen';
-import { TOOLS } from '@/tools/entries';
-import type { Entry } from '@/ui/navigation';
+import { ROUTE_GROUPS, type RouteGroup, ROUTES } from '@/routes/routes';
+import type { RouteName } from '@/ui/navigation';
 import { useColours, useScheme } from '@/ui/theme';
 
 import { ErrorScreen } from './ErrorScreen';
 import { LazyScreen } from './LazyScreen';
-import { LazyStage } from './LazyStage';
-import { linking, stateOfLink } from './linking';
+import { useLinks } from './useLinks';
 
 const Stack = createNativeStackNavigator();
 
@@ -29,19 +27,32 @@ const STAGE: NativeStackNavigationOptions = {
   autoHideHomeIndicator: true,
 };
 
-const LAZY_ROUTES = [...TOOLS, ...AREAS].flatMap(({ id, routes }: Entry) =>
-  Object.entries({ [id]: 'page', ...routes }),
+const START_SCREENS: Record<keyof typeof ROUTE_GROUPS.start, ComponentType> = {
+  home: HomeScreen,
+  settings: SettingsScreen,
+  notice: NoticeScreen,
+  calibration: CalibrationScreen,
+};
+
+const SCREENS = (Object.keys(ROUTE_GROUPS) as RouteGroup[]).flatMap((group) =>
+  (Object.keys(ROUTE_GROUPS[group]) as RouteName[]).map((name) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={group === 'start' ? START_SCREENS[name as keyof typeof START_SCREENS] : () => <LazyScreen name={name} group={group} />}
+      options={ROUTES[name].address === null ? STAGE : undefined}
+    />
+  )),
 );
 
-/** `link` takes the place of the one that the app was opened with, which a phone remembers across a restart. */
+/** `link` takes the place of the one that the app was opened with. */
 export function Navigator({ link }: { link: string | null }): ReactNode {
   const { t, i18n } = useTranslation();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: useColours().paper } };
   return (
     <NavigationContainer
-      linking={linking}
-      initialState={link === null ? undefined : stateOfLink(link)}
+      {...useLinks(link)}
       direction={i18n.dir()}
       theme={theme}
       documentTitle={{ formatter: () => t('app.name') }}
@@ -50,18 +61,7 @@ export function Navigator({ link }: { link: string | null }): ReactNode {
         screenOptions={PAGE}
         screenLayout={({ children }) => <ErrorBoundary FallbackComponent={ErrorScreen}>{children}</ErrorBoundary>}
       >
-        <Stack.Screen name="home" component={HomeScreen} />
-        <Stack.Screen name="settings" component={SettingsScreen} />
-        <Stack.Screen name="notice" component={NoticeScreen} />
-        <Stack.Screen name="calibration" component={CalibrationScreen} />
-        {LAZY_ROUTES.map(([name, kind]) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={kind === 'stage' ? LazyStage : LazyScreen}
-            options={kind === 'stage' ? STAGE : undefined}
-          />
-        ))}
+        {SCREENS}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -7,7 +7,7 @@ import type { Preset } from '@/presets/specs';
 import type { ToolSetUp } from '@/presets/usePreset';
 import type { SceneInput, Stimulus } from '@/stimulus/scene';
 import type { Collection, Item } from '@/storage/collection';
-import type { Screens } from '@/ui/navigation';
+import type { ItemRoute, RouteTaking, Screens } from '@/ui/navigation';
 
 /** The part of a tool or an area that loads after Home. */
 export interface FeatureModule {
@@ -49,9 +49,9 @@ export interface StoredItems<T extends LabelledItem = LabelledItem> {
   sizeBytes(item: T): number;
   /** Fills a square. It must be cheap, since a list shows many. */
   Thumbnail: ComponentType<{ item: T; sizePx: number }>;
-  /** The route that shows one, given `{ id }`. */
-  route: string;
-  /** The route that shows two side by side, given `{ ids }`. */
-  compareRoute?: string;
+  /** The page that shows one. */
+  route: ItemRoute;
+  /** The page that shows two side by side. */
+  compareRoute?: RouteTaking<{ ids: string[] }>;
   share(item: T, options: { withLabel: boolean }): Promise<void>;
 }

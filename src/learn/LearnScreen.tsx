@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { TOOLS } from '@/tools/entries';
 import { useNavigator } from '@/ui/navigation';
+import { Pressable } from '@/ui/Pressable';
 import { Row } from '@/ui/Row';
 import { Column, Header, Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';

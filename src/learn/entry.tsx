@@ -5,15 +5,6 @@ import type { Entry } from '@/ui/navigation';
 
 export const learn = {
   id: 'learn',
-  routes: {
-    guide: 'page',
-    model: 'page',
-    modelStage: 'stage',
-    lesson: 'page',
-    lessonStep: 'page',
-    lessonStage: 'stage',
-    practice: 'page',
-  },
   Picture: () => (
     <Illustration>
       {({ accent }) => (

@@ -3,6 +3,7 @@ import type { FeatureModule } from '@/feature/featureModule';
 import { ModelScreen } from './demonstrations/ModelScreen';
 import { PresentationScreen } from './demonstrations/PresentationScreen';
 import { LearnScreen } from './LearnScreen';
+import { keptLessons } from './lessons/keptLessons';
 import { LessonScreen } from './lessons/LessonScreen';
 import { LessonStage } from './lessons/player/LessonStage';
 import { StepScreen } from './lessons/StepScreen';
@@ -20,4 +21,5 @@ export const learn: FeatureModule = {
     lessonStage: LessonStage,
     practice: PracticeScreen,
   },
+  load: async () => void (await keptLessons.load()),
 };

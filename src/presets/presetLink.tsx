@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenGeometry } from '@/optics/geometry';
-import { type LinkParams, linkTo } from '@/ui/links';
-import { useParams } from '@/ui/navigation';
+import { linkTo } from '@/ui/links';
+import { type SetUpRoute, useParams } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 import { ShareLink } from '@/ui/ShareLink';
 
@@ -20,7 +20,7 @@ interface Props<P> {
 /** Names what the link that opened this set-up asked for and did not get. */
 export function LinkFaults<P extends Preset>({ rules, geometry }: Props<P>): ReactNode {
   const { t } = useTranslation();
-  const params = useParams<LinkParams>();
+  const params = useParams<SetUpRoute>();
   const refused = presetFromLink(rules, params, geometry)?.refused ?? [];
   const bad = refused.map((name) => `${t(rules.specs[name].label)} (${String(name)})`).join(', ');
   const unknown = Object.keys(params)

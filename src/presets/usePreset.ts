@@ -4,8 +4,7 @@ import { newId } from '@/device/ids';
 import type { ScreenGeometry } from '@/optics/geometry';
 import { PRESET_PREFIX, presetRowSchema } from '@/storage/presetRows';
 import { createRowStore, type RowStore } from '@/storage/rowStore';
-import type { LinkParams } from '@/ui/links';
-import { useNavigator, useParams } from '@/ui/navigation';
+import { type SetUpRoute, useNavigator, useParams } from '@/ui/navigation';
 
 import { changePreset, completePreset, partialSchema, presetFromLink, type PresetRules } from './presets';
 import type { Preset } from './specs';
@@ -38,7 +37,7 @@ interface Editable<P> {
 /** The settings of a set-up screen: those of the link that opened it, until one is changed, or else the last used. */
 export function usePreset<P>(rules: PresetRules<P>, store: PresetStore<P>, geometry: ScreenGeometry): Editable<P> {
   const navigator = useNavigator();
-  const params = useParams<LinkParams>();
+  const params = useParams<SetUpRoute>();
   const { id, preset: stored } = store.use();
   const linked = useMemo(() => presetFromLink(rules, params, geometry), [rules, params, geometry]);
   const preset = useMemo(

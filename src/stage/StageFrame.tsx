@@ -2,6 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { type HostInstance, StyleSheet } from 'react-native';
 
 import type { Recorder } from '@/capture/recorder';
+import { DoubleTapCover } from '@/device/controls/doubleTap';
 import { useScreenFocus } from '@/device/controls/focus';
 import { useKeys } from '@/device/controls/useKeys';
 import { FullScreen } from '@/device/screen/FullScreen';
@@ -31,6 +32,7 @@ export function StageFrame({ recorder, children }: { recorder?: Recorder; childr
         <KeepAwake />
         {children}
       </Direction>
+      <DoubleTapCover />
     </FixedScheme>
   );
 }

@@ -11,7 +11,7 @@ import { useRecording } from '@/capture/useRecording';
 import type { Preset } from '@/presets/specs';
 import { useUnits } from '@/presets/useUnits';
 import { Figures } from '@/stimulus/Figures';
-import type { Stimulus } from '@/stimulus/scene';
+import type { Stimulus, StimulusId } from '@/stimulus/scene';
 import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
 import { useSettings } from '@/storage/settings';
 import { useParams } from '@/ui/navigation';
@@ -81,7 +81,8 @@ function Round<P extends Preset>({ recorder, onAiming, onAgain, onExit, ...optio
 /** Shows a stimulus on the whole screen, with the settings that its set-up passes. */
 export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus<P> }): ReactNode {
   const exit = useStageExit();
-  const { preset, record = false } = useParams<{ preset: P; record?: boolean }>();
+  const { record, ...params } = useParams<`${StimulusId}Stage`>();
+  const preset = params.preset as P;
   const geometry = useScreenGeometry('stage');
   const leadInS = useSettings((state) => state.leadInS);
   const [log] = useState(createStageLog);

@@ -26,7 +26,7 @@ export function Steering({ run }: { run: Run }): ReactNode {
           <IconButton
             key={input}
             kind="outlined"
-            glyph={glyph}
+            repeats glyph={glyph}
             mirrors={!turns}
             label={t(`stage.input.${input}`)}
             onPress={() => run.steer(input)}

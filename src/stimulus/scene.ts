@@ -9,6 +9,7 @@ import type { Preset } from '@/presets/specs';
 import type { Units } from '@/presets/useUnits';
 import type { Input } from '@/storage/stageEvents';
 import type { Timed } from '@/time/sequence';
+import type { RouteTaking } from '@/ui/navigation';
 
 /** Everything that decides what a stimulus draws, apart from the time. */
 export interface SceneInput<P> {
@@ -55,9 +56,14 @@ export interface Figure {
   caution?: boolean;
 }
 
+type ToolOfStage<Stage> = Stage extends `${infer Tool}Stage` ? Tool : never;
+
+/** A tool whose stage shows a moving stimulus. */
+export type StimulusId = ToolOfStage<RouteTaking<{ preset: Preset; record: boolean }>>;
+
 /** All that a moving-stimulus tool supplies. The set-up, the stage, the replay and the lessons are built on it. */
 export interface Stimulus<P extends Preset = Preset> extends PresetRules<P> {
-  id: string;
+  id: StimulusId;
   name: Key;
   scene(sceneInput: SceneInput<P>): Scene;
   /** Changes that make the preview move by itself. */

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable, type ViewProps } from 'react-native';
+import { type ViewProps } from 'react-native';
 
 import { type Glyph, Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { RADIUS_PX, themedStyles, TOUCH_PX } from './theme';
 
@@ -15,6 +16,8 @@ export interface ButtonProps {
   iconOnly?: boolean;
   mirrors?: boolean;
   disabled?: boolean;
+  /** For stepping: each tap counts, however quick. */
+  repeats?: boolean;
   style?: ViewProps['style'];
 }
 
@@ -26,6 +29,7 @@ export function Button({
   iconOnly,
   mirrors,
   disabled,
+  repeats,
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
@@ -35,7 +39,8 @@ export function Button({
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      repeats={repeats}
+      onPress={onPress}
       style={({ pressed, hovered }) => [
         styles.button,
         styles[kind],

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { pressOnSpace } from '@/device/controls/access';
 
 import { Direction } from './Direction';
 import { type Glyph, Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { RADIUS_PX, themedStyles, TOUCH_PX } from './theme';
 

@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { pressOnSpace } from '@/device/controls/access';
 import { contrast, parseColour } from '@/optics/colour';
 
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { FieldError, Input } from './TextField';
 import { themedStyles, TOUCH_PX } from './theme';

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 
+import { DoubleTapCover } from '@/device/controls/doubleTap';
 import { useFocusReturn } from '@/device/controls/focus';
 
 import { Direction } from './Direction';
+import { useCloseOnBack } from './openDialogs';
 import { Text } from './Text';
 import { MARGIN_PX, themedStyles } from './theme';
 import { useKeyboardOpen, useLayout } from './useLayout';
 
 interface Props {
   title: string;
-  /** Esc, or Android's back. A tap outside does not close it, so typed text is not lost by accident. */
+  /** Esc, or the system's Back. A tap outside does not close it, so typed text is not lost by accident. */
   onClose: () => void;
   /** Its buttons, the main one last. */
   actions: ReactNode;
@@ -22,6 +24,7 @@ export function Dialog({ title, onClose, actions, children }: Props): ReactNode 
   const styles = useStyles();
   const { heightPx, cramped } = useLayout();
   useFocusReturn();
+  useCloseOnBack(onClose);
   // The buttons stay in view, unless a keyboard leaves so little height that they would hide the field.
   const pinned = !(useKeyboardOpen() && (heightPx < 500 || cramped));
   const buttons = <View style={[cramped ? styles.stacked : styles.actions, pinned && styles.pinned]}>{actions}</View>;
@@ -46,6 +49,7 @@ export function Dialog({ title, onClose, actions, children }: Props): ReactNode 
           {pinned && buttons}
         </Direction>
       </KeyboardAvoidingView>
+      <DoubleTapCover />
     </Modal>
   );
 }

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from './Button';
-import { useNavigator } from './navigation';
+import { type SetUpRoute, useNavigator } from './navigation';
 
 /** Opens a tool's technique card from the tool's own header. */
-export function GuideButton({ tool }: { tool: string }): ReactNode {
+export function GuideButton({ tool }: { tool: SetUpRoute }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   return (

@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useId } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
 
 import { captionedProps } from '@/device/controls/access';
 
 import { Direction } from './Direction';
 import { Icon } from './Icon';
+import { Pressable, type PressableProps } from './Pressable';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { useLayout } from './useLayout';

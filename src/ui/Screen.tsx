@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type HostInstance, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DoubleTapCover } from '@/device/controls/doubleTap';
 import { useScreenFocus } from '@/device/controls/focus';
 import { SystemBars } from '@/device/screen/SystemBars';
 
@@ -32,6 +33,7 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
         <Problems />
         {children}
       </Direction>
+      <DoubleTapCover />
     </KeyboardAvoidingView>
   );
 }

@@ -5,7 +5,7 @@ import { AppState, Dimensions, Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '@/app/App';
-import { loadFeatures } from '@/app/RouteScreen';
+import { IMPORT_FEATURES } from '@/app/importFeatures';
 import { useProblems } from '@/storage/problems';
 
 export { screen };
@@ -68,7 +68,8 @@ export async function launch({ settings, link, display } = {}) {
   useProblems.setState([], true);
   Linking.getInitialURL = async () => (link ? `eyekit://${link}` : null);
   await setScreen(display);
-  await loadFeatures();
+  // The app reads these once, but one test file starts it many times.
+  for (const feature of await IMPORT_FEATURES.tools()) await feature.load?.();
   await render(<App />);
   await wait(320);
   await settle();

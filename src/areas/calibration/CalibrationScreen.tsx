@@ -121,7 +121,7 @@ export function CalibrationScreen(): ReactNode {
         >
           <IconButton
             kind="outlined"
-            glyph={Minus}
+            repeats glyph={Minus}
             label={t('calibration.shorter')}
             onPress={() => resize(lengthPx - 1)}
           />
@@ -133,7 +133,7 @@ export function CalibrationScreen(): ReactNode {
           </View>
           <IconButton
             kind="outlined"
-            glyph={Plus}
+            repeats glyph={Plus}
             label={t('calibration.longer')}
             onPress={() => resize(lengthPx + 1)}
           />

@@ -3,7 +3,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useSettings } from '@/storage/settings';
 import { TOOLS } from '@/tools/entries';
@@ -11,6 +11,7 @@ import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Mark } from '@/ui/Mark';
 import { useNavigator } from '@/ui/navigation';
+import { Pressable } from '@/ui/Pressable';
 import { Row } from '@/ui/Row';
 import { Column, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';

@@ -1,13 +1,13 @@
+import { CommonActions } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { routesOfLink } from '@/routes/addresses';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
-import { parseLink } from '@/ui/links';
 import { useNavigator } from '@/ui/navigation';
 import { TextField } from '@/ui/TextField';
 
-import { LINKED } from '../entries';
 
 /** Opens a pasted link, which may come from a copy of the app at another address. */
 export function OpenLink({ onClose }: { onClose: () => void }): ReactNode {
@@ -17,11 +17,11 @@ export function OpenLink({ onClose }: { onClose: () => void }): ReactNode {
   const [refused, setRefused] = useState(false);
 
   function open() {
-    const { name, params } = parseLink(text);
-    setRefused(!LINKED.includes(name));
-    if (!LINKED.includes(name)) return;
+    const routes = routesOfLink(text);
+    setRefused(routes.length === 0);
+    if (routes.length === 0) return;
     onClose();
-    navigator.navigate(name, params);
+    for (const { name, params } of routes) navigator.dispatch(CommonActions.navigate(name, params));
   }
 
   const actions = (

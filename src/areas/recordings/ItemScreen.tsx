@@ -1,9 +1,10 @@
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LabelledItem } from '@/feature/featureModule';
 import { Locked } from '@/lock/Locked';
-import { useParams } from '@/ui/navigation';
+import { Loading } from '@/ui/Loading';
+import { type ItemRoute, useParams } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 import { Column, Header, Screen } from '@/ui/Screen';
 
@@ -16,9 +17,12 @@ interface Props<T extends LabelledItem> {
 
 function Opened<T extends LabelledItem>({ section, Viewer }: Props<T>): ReactNode {
   const { t } = useTranslation();
-  const { id } = useParams<{ id: string }>();
+  const { id } = useParams<ItemRoute>();
   const useItems = section.collection.use;
   const item = useItems(({ items }) => items?.find((candidate) => candidate.id === id));
+  // A reload opens this page before its list.
+  const loading = useItems(({ items }) => items === null);
+  useEffect(() => void (loading && section.load()), [loading, section]);
   return (
     <Screen>
       {item ? (
@@ -26,9 +30,9 @@ function Opened<T extends LabelledItem>({ section, Viewer }: Props<T>): ReactNod
       ) : (
         <>
           <Header title={t(section.title)} />
-          <Column>
+          {loading ? <Loading /> : <Column>
             <Note text={t('recordings.gone')} />
-          </Column>
+          </Column>}
         </>
       )}
     </Screen>

@@ -5,7 +5,6 @@ import type { Entry } from '@/ui/navigation';
 
 export const recordings = {
   id: 'recordings',
-  routes: { recordingPlayer: 'page', legacyRecord: 'page' },
   Picture: () => (
     <Illustration>
       {({ accent }) => (

@@ -59,14 +59,14 @@ export function DemoButtons({ player }: Props): ReactNode {
         <>
           <IconButton
             kind="outlined"
-            glyph={ChevronLeft}
+            repeats glyph={ChevronLeft}
             mirrors
             label={t('stage.input.previous')}
             onPress={() => step(-1)}
           />
           <IconButton
             kind="outlined"
-            glyph={ChevronRight}
+            repeats glyph={ChevronRight}
             mirrors
             label={t('stage.input.next')}
             onPress={() => step(1)}

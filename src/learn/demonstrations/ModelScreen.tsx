@@ -15,7 +15,7 @@ import { useLayout, useMeasured } from '@/ui/useLayout';
 import { DemoChoice, TorchChoice, DemoButtons } from './Controls';
 import { DEMOS } from './demo';
 import { DemoView } from './DemoView';
-import { type Playing, useDemoPlayback } from './useDemoPlayback';
+import { useDemoPlayback } from './useDemoPlayback';
 
 /** What an upright screen keeps free of the picture, for the choice of examination and the explanation. */
 const WORDS_PX = 190;
@@ -25,7 +25,7 @@ export function ModelScreen(): ReactNode {
   const styles = useStyles();
   const navigator = useNavigator();
   const { wide, widthPx, heightPx } = useLayout();
-  const player = useDemoPlayback(useParams<Partial<Playing>>());
+  const player = useDemoPlayback(useParams<'model'>());
   const { id, rate } = player;
   const [room, onLayout] = useMeasured();
 

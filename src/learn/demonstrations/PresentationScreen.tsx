@@ -14,7 +14,7 @@ import { useLayout, useMeasured } from '@/ui/useLayout';
 
 import { DemoChoice, TorchChoice, DemoButtons } from './Controls';
 import { DemoView } from './DemoView';
-import { type Playing, useDemoPlayback } from './useDemoPlayback';
+import { useDemoPlayback } from './useDemoPlayback';
 
 /** The model eyes on the whole screen. The controls can be put away, and are at first where height is short. */
 export function PresentationScreen(): ReactNode {
@@ -22,7 +22,7 @@ export function PresentationScreen(): ReactNode {
   const exit = useStageExit();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { wide, cramped, heightPx, textScale } = useLayout();
-  const player = useDemoPlayback(useParams<Playing>());
+  const player = useDemoPlayback(useParams<'modelStage'>());
   const [size, onLayout] = useMeasured();
   const [wanted, setWanted] = useState<boolean | null>(null);
   const controls = wanted ?? heightPx > 500 * textScale;

@@ -28,12 +28,13 @@ function GivenLesson({ lesson }: { lesson: Lesson }): ReactNode {
 /** The lesson with this `id`, or the one that was `linked`. */
 export function LessonScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id, linked } = useParams<{ id?: string; linked?: Lesson }>();
+  const params = useParams<'lesson'>();
+  const id = 'id' in params ? params.id : undefined;
   const own = useKeptLesson(id);
-  const given = linked ?? BUILT_IN.find((lesson) => lesson.id === id);
+  const given = 'linked' in params ? params.linked : BUILT_IN.find((lesson) => lesson.id === id);
   if (own) return <OwnLesson lesson={own} />;
   if (given) return <GivenLesson lesson={given} />;
-  // A browser's Forward can lead to a lesson that has been deleted.
+  // An address can lead to a lesson that has been deleted.
   return (
     <Screen>
       <Header title={t('lessons.lesson')} />

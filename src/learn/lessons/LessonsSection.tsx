@@ -40,7 +40,7 @@ function Linked({ code }: { code: string }): ReactNode {
   const navigator = useNavigator();
   const [field] = useState(useScreenGeometry('setUp'));
   const lesson = useMemo(() => lessonFromCode(code, field), [code, field]);
-  const open = () => navigator.navigate('lesson', { linked: lesson });
+  const open = () => void ('steps' in lesson && navigator.navigate('lesson', { linked: lesson }));
   const arrive = useEffectEvent(() => {
     if ('reason' in lesson) return;
     open();
@@ -57,10 +57,9 @@ function Linked({ code }: { code: string }): ReactNode {
 export function LessonsSection(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { lesson: code } = useParams<{ lesson?: string }>();
+  const { lesson: code } = useParams<'learn'>();
   const { items } = keptLessons.use();
   const [naming, setNaming] = useState(false);
-  useEffect(() => void keptLessons.load(), []);
 
   const open = (id: string) => navigator.navigate('lesson', { id });
   return (

@@ -41,7 +41,7 @@ export function StepScreen(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const geometry = useScreenGeometry('setUp');
-  const { id, stepId } = useParams<{ id: string; stepId?: string }>();
+  const { id, stepId } = useParams<'lessonStep'>();
   const [initial] = useState<Draft>(useKeptLesson(id)?.steps.find((step) => step.id === stepId) ?? BLANK);
   const [draft, setDraft] = useState(initial);
   const change = (changed: Partial<Draft>) => setDraft((before) => ({ ...before, ...changed }));

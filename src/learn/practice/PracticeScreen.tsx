@@ -11,6 +11,6 @@ export const EXERCISES = { size: SizeExercise, beat: BeatExercise, muscles: Musc
 export type ExerciseId = keyof typeof EXERCISES;
 
 export function PracticeScreen(): ReactNode {
-  const Chosen = EXERCISES[useParams<{ exercise: ExerciseId }>().exercise];
+  const Chosen = EXERCISES[useParams<'practice'>().exercise];
   return <Chosen />;
 }

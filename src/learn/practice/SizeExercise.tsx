@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { pressOnSpace } from '@/device/controls/access';
 import { formatNumber } from '@/i18n/numbers';
@@ -8,6 +8,7 @@ import { formatIn, MM } from '@/i18n/units';
 import { useScale } from '@/storage/calibration';
 import { SIZES_MM } from '@/tools/gauge/layout';
 import { Direction } from '@/ui/Direction';
+import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
 import { COLOURS, FixedScheme, RADIUS_PX, TOUCH_PX } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ToolId } from '@/tools/entries';
 import { Button } from '@/ui/Button';
 import { Mark } from '@/ui/Mark';
 import { useNavigator, useParams } from '@/ui/navigation';
@@ -21,7 +20,7 @@ const PARTS = ['position', 'say', 'watch', 'normal', 'mistakes'] as const;
 export function CardScreen(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { tool } = useParams<{ tool: ToolId }>();
+  const { tool } = useParams<'guide'>();
   const { demo, flickers, sources } = CARDS[tool];
   return (
     <Screen>

@@ -5,7 +5,6 @@ import type { Entry } from '@/ui/navigation';
 
 export const amsler = {
   id: 'amsler',
-  routes: { amslerStage: 'stage', amslerChart: 'page', amslerCompare: 'page' },
   Picture: () => (
     <Illustration>
       {({ accent }) => (

@@ -7,7 +7,6 @@ const STOPS = [10, 24, 38];
 
 export const gaze = {
   id: 'gaze',
-  routes: { gazeStage: 'stage' },
   Picture: () => (
     <Illustration>
       {({ accent }) => (

@@ -5,7 +5,6 @@ import type { Entry } from '@/ui/navigation';
 
 export const optokinetic = {
   id: 'optokinetic',
-  routes: { optokineticStage: 'stage' },
   Picture: () => (
     <Illustration>
       {({ ink, accent }) => (

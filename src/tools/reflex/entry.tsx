@@ -5,7 +5,6 @@ import type { Entry } from '@/ui/navigation';
 
 export const reflex = {
   id: 'reflex',
-  routes: { reflexEstimate: 'page' },
 
   Picture: () => (
     <Illustration>

@@ -5,7 +5,6 @@ import type { Entry } from '@/ui/navigation';
 
 export const target = {
   id: 'target',
-  routes: { targetStage: 'stage' },
   Picture: () => (
     <Illustration>
       {({ accent }) => (

@@ -31,7 +31,7 @@ function Pager({
   return (
     <View style={styles.pager}>
       <IconButton
-        glyph={ChevronLeft}
+        repeats glyph={ChevronLeft}
         mirrors
         label={t('legacy.previousPage')}
         disabled={page === 1}
@@ -54,7 +54,7 @@ function Pager({
         </Text>
       </View>
       <IconButton
-        glyph={ChevronRight}
+        repeats glyph={ChevronRight}
         mirrors
         label={t('legacy.nextPage')}
         disabled={page === count}

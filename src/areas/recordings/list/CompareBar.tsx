@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/ui/Button';
-import { useNavigator } from '@/ui/navigation';
+import { type RouteTaking, useNavigator } from '@/ui/navigation';
 import { Footer } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
 interface Props {
-  route: string;
+  route: RouteTaking<{ ids: string[] }>;
   /** The ids picked so far, oldest first. Null until picking begins. */
   picked: string[] | null;
   onChange: (picked: string[] | null) => void;

@@ -18,7 +18,7 @@ function Lists(): ReactNode {
   const navigator = useNavigator();
   const { wide, widthPx, heightPx } = useLayout();
   // In the route, so that it outlasts the lock closing.
-  const params = useParams<{ section?: string; compare?: string }>();
+  const params = useParams<'recordings'>();
   const section = SECTIONS.find(({ id }) => id === (params.compare ?? params.section)) ?? SECTIONS[0];
 
   useEffect(() => {

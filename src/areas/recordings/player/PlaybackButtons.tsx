@@ -27,7 +27,7 @@ export function PlaybackButtons({ playback }: { playback: Playback }): ReactNode
   return (
     <Direction ltr style={styles.row}>
       <View style={styles.buttons}>
-        <IconButton glyph={StepBack} label={t('player.frameBack')} onPress={back} />
+        <IconButton repeats glyph={StepBack} label={t('player.frameBack')} onPress={back} />
         <IconButton
           kind="primary"
           glyph={playing ? Pause : Play}
@@ -35,7 +35,7 @@ export function PlaybackButtons({ playback }: { playback: Playback }): ReactNode
           onPress={toggle}
           style={styles.play}
         />
-        <IconButton glyph={StepForward} label={t('player.frameForward')} onPress={forward} />
+        <IconButton repeats glyph={StepForward} label={t('player.frameForward')} onPress={forward} />
       </View>
       <View style={styles.rates}>
         <Choice hideLabel ltr label={t('setUp.speed')} options={RATES} value={rate} onChange={setRate} />

@@ -88,7 +88,7 @@ function Finished({ name, onAgain, onExit }: { name: string; onAgain: () => void
 /** Plays a lesson on the whole screen. */
 export function LessonStage(): ReactNode {
   const exit = useStageExit();
-  const { name, steps, language = i18next.language } = useParams<{ lesson: Lesson }>().lesson;
+  const { name, steps, language = i18next.language } = useParams<'lessonStage'>().lesson;
   const [index, setIndex] = useState(0);
 
   const place: LessonPosition = {

@@ -106,7 +106,7 @@ function Saved({ ids }: { ids: string[] }): ReactNode {
 
 /** One saved chart, given `{ id }`, or two, given `{ ids }`. */
 export function SavedScreen(): ReactNode {
-  const params = useParams<{ id: string } | { ids: string[] }>();
+  const params = useParams<'amslerChart' | 'amslerCompare'>();
   const [ids] = useState('ids' in params ? params.ids : [params.id]);
   return (
     <Locked>

@@ -25,7 +25,6 @@ import { ChartArea } from '../chart/ChartArea';
 import { CELL_MM, onStage } from '../chart/layout';
 import { ChartStatus } from '../ChartStatus';
 import { noteStaged } from '../draw/drafts';
-import type { AmslerPreset } from '../preset';
 import { QuestionBand } from './QuestionBand';
 import { useQuestions } from './useQuestions';
 
@@ -33,7 +32,7 @@ import { useQuestions } from './useQuestions';
 export function AmslerStage(): ReactNode {
   const { t } = useTranslation();
   const exit = useStageExit();
-  const { preset } = useParams<{ preset: AmslerPreset }>();
+  const { preset } = useParams<'amslerStage'>();
   const geometry = useScreenGeometry('stage');
   const layout = onStage(geometry, preset.whole, useScale());
   const { cellPx, columns, rows } = layout;

@@ -81,7 +81,7 @@ export function EstimateScreen(): ReactNode {
   const [{ frozen }] = useState(useHandedOver.getState);
   useEffect(() => {
     useHandedOver.setState({ frozen: null });
-    // A browser's Forward button can come back here.
+    // A reload or a browser's Forward button can come back here.
     if (!frozen) navigator.goBack();
   }, [frozen, navigator]);
   return <FixedScheme value="dark">{frozen && <Editor frozen={frozen} />}</FixedScheme>;

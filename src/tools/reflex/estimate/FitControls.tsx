@@ -53,7 +53,7 @@ export function FitControls({ fit, extent }: { fit: Fit; extent: Extent }): Reac
       />
       <Direction ltr style={styles.steps}>
         {steps.map(({ key, ...step }) => (
-          <Button key={key} iconOnly {...step} style={styles.step} />
+          <Button key={key} iconOnly repeats {...step} style={styles.step} />
         ))}
       </Direction>
     </>

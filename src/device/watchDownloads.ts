@@ -1,0 +1,4 @@
+/** A phone's bundle holds the whole app. */
+export function watchDownloads(): void {}
+
+export function storeForOfflineUse(): void {}

@@ -1,0 +1,109 @@
+// Every screen, with its address and its parameters. The site's build reads this too, so it imports only types from the app.
+import * as v from 'valibot';
+
+import type { Lesson } from '@/learn/lessons/lesson';
+import type { Preset } from '@/presets/specs';
+import type { AmslerPreset } from '@/tools/amsler/preset';
+import type { LinkParams } from '@/ui/links';
+
+export interface Route<Params = unknown> {
+  /** The last part of its address. A stage has none, so no link, reload or Forward starts a stimulus. */
+  address: string | null;
+  /** The page that Back leads to after a link. Home lies under them all. */
+  parent?: string;
+  /** Reads the parameters in an address. It drops any other, so they never reach the address bar either. */
+  query: v.GenericSchema<unknown, Params>;
+}
+
+const NO_QUERY: v.GenericSchema = v.pipe(
+  v.unknown(),
+  v.transform(() => undefined),
+);
+
+const page = <Params = undefined, const Parent extends string = never>(
+  address: string,
+  options: { parent?: Parent; query?: v.GenericSchema<unknown, Params> } = {},
+) => ({ address, query: NO_QUERY as v.GenericSchema<unknown, Params>, ...options });
+
+/** Covers the whole screen, and has no back swipe. */
+const stage = <Params>() => ({ address: null, query: v.never() as v.GenericSchema<unknown, Params> });
+
+/** A tool checks its link's settings itself, so that it can name a bad one. */
+const setUp = (address: string) => page<LinkParams>(address, { query: v.record(v.string(), v.string()) });
+
+const optionalText = v.optional(v.string());
+const itemPage = (address: string) => page(address, { parent: 'recordings', query: v.object({ id: v.string() }) });
+const stimulusStage = stage<{ preset: Preset; record: boolean }>();
+
+const SET_UPS = {
+  optokinetic: setUp('optokinetic'),
+  target: setUp('target'),
+  gaze: setUp('gaze'),
+  reflex: setUp('reflex'),
+  gauge: setUp('gauge'),
+  amsler: setUp('amsler'),
+};
+
+const Tool = v.picklist(Object.keys(SET_UPS) as (keyof typeof SET_UPS)[]);
+const Demonstration = v.picklist(['optokinetic', 'pursuit', 'saccade', 'gaze', 'pupils']);
+const Exercise = v.picklist(['size', 'beat', 'muscles', 'rhythm']);
+const IdList = v.pipe(
+  v.string(),
+  v.transform((ids) => ids.split(',')),
+  v.length(2),
+);
+
+/** The routes, by the download that holds their screens. */
+export const ROUTE_GROUPS = {
+  start: {
+    home: page(''),
+    settings: page('settings'),
+    notice: page('notice', { parent: 'settings' }),
+    calibration: page('calibration'),
+  },
+  tools: {
+    ...SET_UPS,
+    optokineticStage: stimulusStage,
+    targetStage: stimulusStage,
+    gazeStage: stimulusStage,
+    reflexEstimate: page('estimate', { parent: 'reflex' }),
+    amslerStage: stage<{ preset: AmslerPreset }>(),
+    amslerChart: itemPage('chart'),
+    amslerCompare: page('compare', { parent: 'recordings', query: v.object({ ids: IdList }) }),
+  },
+  recordings: {
+    recordings: page('recordings', { query: v.object({ section: optionalText, compare: optionalText }) }),
+    recordingPlayer: itemPage('recording'),
+    legacyRecord: itemPage('legacy'),
+  },
+  learn: {
+    learn: page('learn', { query: v.object({ lesson: optionalText }) }),
+    guide: page('guide', { parent: 'learn', query: v.object({ tool: Tool }) }),
+    model: page('model', { parent: 'learn', query: v.object({ id: v.optional(Demonstration) }) }),
+    modelStage: stage<{ id: v.InferOutput<typeof Demonstration>; rate: number }>(),
+    lesson: page<{ id: string } | { linked: Lesson }, 'learn'>('lesson', {
+      parent: 'learn',
+      query: v.object({ id: v.string() }),
+    }),
+    lessonStep: page('step', { parent: 'lesson', query: v.object({ id: v.string(), stepId: optionalText }) }),
+    lessonStage: stage<{ lesson: Lesson }>(),
+    practice: page('practice', { parent: 'learn', query: v.object({ exercise: Exercise }) }),
+  },
+};
+
+type Groups = typeof ROUTE_GROUPS;
+export type RouteGroup = keyof Groups;
+type Name = { [G in RouteGroup]: keyof Groups[G] }[RouteGroup];
+type RouteNamed<N> = { [G in RouteGroup]: N extends keyof Groups[G] ? Groups[G][N] : never }[RouteGroup];
+type ParamsOf<R> = R extends Route<infer P> ? (Record<never, never> extends P ? P | undefined : P) : never;
+type AllParams = { [N in Name]: ParamsOf<RouteNamed<N>> };
+
+export const ROUTES: Record<Name, Route & { parent?: Name }> = Object.assign(
+  {},
+  ...Object.values(ROUTE_GROUPS satisfies Record<string, Record<string, { address: unknown; parent?: Name }>>),
+);
+
+declare module '@/ui/navigation' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- hands these types to the layers below
+  interface RouteParams extends AllParams {}
+}
