@@ -8,7 +8,8 @@ const globals = require('globals');
 /** The folders of src/. Each imports only from those after it. */
 const LAYERS = [
   'app',
-  'areas', 'routes',
+  'areas',
+  'routes',
   'learn',
   'tools',
   'feature',
@@ -119,7 +120,7 @@ module.exports = defineConfig([
               importNames: ['Platform', 'Alert'],
               message: 'Only src/device knows the platform.',
             },
-            { name: 'react-native', importNames: ['Pressable'], message: "ui/Pressable guards against double taps." },
+            { name: 'react-native', importNames: ['Pressable'], message: 'ui/Pressable guards against double taps.' },
           ],
           patterns: [
             { group: ['expo-*', '@shopify/react-native-skia'], message: 'Device libraries stay behind src/device.' },

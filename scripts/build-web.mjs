@@ -1,20 +1,21 @@
 // Writes the static site to dist/. It works at any path on any static host, and offline after one visit.
 import { createHash } from 'node:crypto';
-import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 
 import { generateSW } from 'workbox-build';
 
-import { LINKS } from './links.mjs';
+import { ADDRESSES } from './links.mjs';
 import { expo } from './run.mjs';
 
 const SCRIPTS = 'dist/_expo/static/js/web';
 const read = (file) => readFileSync(file, 'utf8');
 
-/** Metro writes the addresses of lazy chunks from the host's root. */
+/** Metro writes the addresses of lazy chunks from the host's root. Each also gets its size, for `watchDownloads`. */
 function makeChunksRelative() {
+  const relative = (_, path) => `document.baseURI+"${path}#${statSync(`dist/${path}`).size}"`;
   for (const file of readdirSync(SCRIPTS)) {
     const code = read(`${SCRIPTS}/${file}`);
-    writeFileSync(`${SCRIPTS}/${file}`, code.replace(/"\/(_expo\/static\/[^"]+)"/g, 'document.baseURI+"$1"'));
+    writeFileSync(`${SCRIPTS}/${file}`, code.replace(/"\/(_expo\/static\/[^"]+)"/g, relative));
   }
 }
 
@@ -28,11 +29,9 @@ function boot(route, scripts, links) {
   const onerror = () =>
     route ||
     /(\/|\.html)$/.test(location.pathname) ||
-    location.replace(`${location.origin}${location.pathname}/${location.search}`);
+    location.replace(`${location.origin}${location.pathname}/${location.search}${location.hash}`);
   for (const src of scripts) add('script', { src, async: false, onerror });
   for (const [rel, href] of links) add('link', { rel, href });
-  // An update waits until every tab of the app has closed, so it never interrupts anything.
-  addEventListener('load', () => navigator.serviceWorker?.register('sw.js').catch(() => {}));
 }
 
 function pageFor(route, exported) {
@@ -67,7 +66,7 @@ function pageFor(route, exported) {
 /** A page for each link, so that a host needs no rewrite rule. */
 function writePages() {
   const exported = read('dist/index.html');
-  for (const route of ['', ...LINKS]) {
+  for (const route of ['', ...ADDRESSES]) {
     mkdirSync(`dist/${route}`, { recursive: true });
     writeFileSync(`dist/${route}/index.html`, pageFor(route, exported));
   }
@@ -101,7 +100,7 @@ await generateSW({
   ignoreURLParametersMatching: [/./],
   navigateFallback: 'index.html',
   // Only the app's own links: other pages may share its folder.
-  navigateFallbackAllowlist: [new RegExp(`/(${LINKS.join('|')})(\\?|$)`, 'i')],
+  navigateFallbackAllowlist: [new RegExp(`/(${ADDRESSES.join('|')})(\\?|$)`, 'i')],
   inlineWorkboxRuntime: true,
   sourcemap: false,
   cleanupOutdatedCaches: true,

@@ -1,6 +1,11 @@
 import { buildSync } from 'esbuild';
 
-const [{ text }] = buildSync({ entryPoints: ['src/routes/routes.ts'], bundle: true, format: 'esm', write: false }).outputFiles;
+const [{ text }] = buildSync({
+  entryPoints: ['src/routes/routes.ts'],
+  bundle: true,
+  format: 'esm',
+  write: false,
+}).outputFiles;
 const { ROUTES } = await import(`data:text/javascript,${encodeURIComponent(text)}`);
 const pages = Object.values(ROUTES).filter(({ address }) => address);
 

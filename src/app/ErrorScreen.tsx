@@ -22,9 +22,11 @@ export function ErrorScreen({ error, resetErrorBoundary }: FallbackProps): React
             {t(offline ? 'error.downloadTitle' : 'error.title')}
           </Text>
           <Text>{t(offline ? 'error.download' : 'error.text')}</Text>
-          {!offline && <Text variant="caption" tone="muted" selectable>
-            {String(error)}
-          </Text>}
+          {!offline && (
+            <Text variant="caption" tone="muted" selectable>
+              {String(error)}
+            </Text>
+          )}
         </View>
       </Column>
       <Footer>

@@ -27,8 +27,8 @@ function Downloading({ group }: { group: LazyGroup }): ReactNode {
 
 /** Shows a route whose code loads after Home. Suspense would hold it back for 300 ms. */
 export function LazyScreen({ name, group }: { name: RouteName; group: LazyGroup }): ReactNode {
-  const Loaded = useLazyScreens(({ screens }) => screens[name]);
-  const GestureRoot = useLazyScreens((state) => state.GestureRoot);
+  const { screens, GestureRoot } = useLazyScreens();
+  const Loaded = screens[name];
   if (!Loaded || !GestureRoot) return <Downloading group={group} />;
 
   // A stage is a full-screen modal, which lies outside any other gesture root. iOS also takes what lies under it off

@@ -39,7 +39,11 @@ const SCREENS = (Object.keys(ROUTE_GROUPS) as RouteGroup[]).flatMap((group) =>
     <Stack.Screen
       key={name}
       name={name}
-      component={group === 'start' ? START_SCREENS[name as keyof typeof START_SCREENS] : () => <LazyScreen name={name} group={group} />}
+      component={
+        group === 'start'
+          ? START_SCREENS[name as keyof typeof START_SCREENS]
+          : () => <LazyScreen name={name} group={group} />
+      }
       options={ROUTES[name].address === null ? STAGE : undefined}
     />
   )),

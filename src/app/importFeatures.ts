@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- a phone has one bundle, and runs each part when asked */
 import type { FeatureModule } from '@/feature/featureModule';
 import type { RouteGroup } from '@/routes/routes';
 

@@ -1,4 +1,9 @@
-import type { LinkingOptions, NavigationContainerProps, NavigationContainerRef, ParamListBase } from '@react-navigation/native';
+import type {
+  LinkingOptions,
+  NavigationContainerProps,
+  NavigationContainerRef,
+  ParamListBase,
+} from '@react-navigation/native';
 import type { Ref } from 'react';
 
 import { page } from '@/device/page';

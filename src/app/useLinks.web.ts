@@ -4,12 +4,14 @@ import { type ParamListBase, StackActions, useNavigationContainerRef } from '@re
 import { useEffect, useState } from 'react';
 
 import { createHistory, type Trail } from '@/device/history.web';
+import { page } from '@/device/page';
 import { addressOf, type OpenRoute, routesAt, routesOfLink, stackOf } from '@/routes/addresses';
 import { openDialogs } from '@/ui/openDialogs';
 
 import type { LinkProps } from './useLinks';
 
-const routesOf = (trail: Trail | null) => (trail ? routesAt(trail) : routesOfLink(location.href));
+const routesOf = (trail: Trail | null) =>
+  trail ? routesAt(trail) : routesOfLink(location.href.slice(page.linkPrefix.length));
 
 export function useLinks(link: string | null): LinkProps {
   const ref = useNavigationContainerRef<ParamListBase>();

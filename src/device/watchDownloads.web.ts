@@ -7,25 +7,26 @@ type Loader = (files: string | string[]) => Promise<void>;
 export function watchDownloads(): void {
   const metro = globalThis as unknown as { __loadBundleAsync: Loader };
   const load = metro.__loadBundleAsync;
-  const arrived = new Map<string, boolean>();
-  function note(file: string, done: boolean) {
-    arrived.set(file, done);
-    const share = [...arrived.values()].filter(Boolean).length / arrived.size;
-    if (share === 1) arrived.clear();
-    useDownloadProgress.setState(share === 1 ? null : share, true);
+  let [wantedBytes, arrivedBytes] = [0, 0];
+  function report() {
+    if (arrivedBytes === wantedBytes) [wantedBytes, arrivedBytes] = [0, 0];
+    useDownloadProgress.setState(wantedBytes > 0 ? arrivedBytes / wantedBytes : null, true);
   }
-  async function loadFile(file: string) {
-    note(file, false);
+  /** The site's build puts each file's size after its address. */
+  async function loadFile(sized: string) {
+    const [file, bytes = 0] = sized.split('#');
+    wantedBytes += Number(bytes);
+    report();
     try {
       await load(file);
     } catch (cause) {
       throw new DownloadError(`${file} did not arrive.`, { cause });
     } finally {
-      note(file, true);
+      arrivedBytes += Number(bytes);
+      report();
     }
   }
-  const loadAll: Loader = async (files) => void (await Promise.all([files].flat().map(loadFile)));
-  metro.__loadBundleAsync = Object.assign(loadAll, load);
+  metro.__loadBundleAsync = async (files) => void (await Promise.all([files].flat().map(loadFile)));
 }
 
 /** Fetches the rest of the app. An update waits until every tab has closed, so it never interrupts anything. */

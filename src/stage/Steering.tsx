@@ -26,7 +26,8 @@ export function Steering({ run }: { run: Run }): ReactNode {
           <IconButton
             key={input}
             kind="outlined"
-            repeats glyph={glyph}
+            repeats
+            glyph={glyph}
             mirrors={!turns}
             label={t(`stage.input.${input}`)}
             onPress={() => run.steer(input)}

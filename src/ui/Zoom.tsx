@@ -111,7 +111,8 @@ export function ZoomButton({
   const [glyph, factor, limit] = way === 'In' ? [ZoomIn, ZOOM_STEP, MAX_SCALE] : [ZoomOut, 1 / ZOOM_STEP, 1];
   return (
     <IconButton
-      repeats glyph={glyph}
+      repeats
+      glyph={glyph}
       label={t(`player.zoom${way}`)}
       disabled={zoom.settled.scale === limit}
       onPress={() => zoom.zoomBy(factor)}

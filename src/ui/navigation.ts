@@ -17,7 +17,13 @@ export type RouteTaking<Params> = {
 export type ItemRoute = RouteTaking<{ id: string }>;
 
 /** The tools' first pages, which take any setting in their link. Each is named by its tool's id. */
-export type SetUpRoute = { [N in RouteName]: string extends keyof NonNullable<RouteParams[N]> ? RouteParams[N] extends undefined ? never : N : never }[RouteName];
+export type SetUpRoute = {
+  [N in RouteName]: string extends keyof NonNullable<RouteParams[N]>
+    ? RouteParams[N] extends undefined
+      ? never
+      : N
+    : never;
+}[RouteName];
 
 export type Navigator = NativeStackNavigationProp<{ [N in RouteName]: RouteParams[N] }>;
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, userEvent } from '@testing-library/react-native';
+import { act, userEvent } from '@testing-library/react-native';
 import { disk } from 'expo-file-system';
 import { device, SecurityLevel } from 'expo-local-authentication';
 import { shield } from 'expo-screen-capture';

@@ -121,7 +121,8 @@ export function CalibrationScreen(): ReactNode {
         >
           <IconButton
             kind="outlined"
-            repeats glyph={Minus}
+            repeats
+            glyph={Minus}
             label={t('calibration.shorter')}
             onPress={() => resize(lengthPx - 1)}
           />
@@ -133,7 +134,8 @@ export function CalibrationScreen(): ReactNode {
           </View>
           <IconButton
             kind="outlined"
-            repeats glyph={Plus}
+            repeats
+            glyph={Plus}
             label={t('calibration.longer')}
             onPress={() => resize(lengthPx + 1)}
           />

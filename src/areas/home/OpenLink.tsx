@@ -8,7 +8,6 @@ import { Dialog } from '@/ui/Dialog';
 import { useNavigator } from '@/ui/navigation';
 import { TextField } from '@/ui/TextField';
 
-
 /** Opens a pasted link, which may come from a copy of the app at another address. */
 export function OpenLink({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -30,9 +30,13 @@ function Opened<T extends LabelledItem>({ section, Viewer }: Props<T>): ReactNod
       ) : (
         <>
           <Header title={t(section.title)} />
-          {loading ? <Loading /> : <Column>
-            <Note text={t('recordings.gone')} />
-          </Column>}
+          {loading ? (
+            <Loading />
+          ) : (
+            <Column>
+              <Note text={t('recordings.gone')} />
+            </Column>
+          )}
         </>
       )}
     </Screen>

@@ -41,7 +41,8 @@ export function Zoomable({ label, children }: { label: string; children: ReactNo
             {PANS.map(({ direction, glyph, x, y, place }) => (
               <IconButton
                 key={direction}
-                repeats glyph={glyph}
+                repeats
+                glyph={glyph}
                 label={t(`stage.input.${direction}`)}
                 onPress={() => zoom.step({ x, y })}
                 style={[styles.button, place]}

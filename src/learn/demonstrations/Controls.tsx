@@ -59,14 +59,16 @@ export function DemoButtons({ player }: Props): ReactNode {
         <>
           <IconButton
             kind="outlined"
-            repeats glyph={ChevronLeft}
+            repeats
+            glyph={ChevronLeft}
             mirrors
             label={t('stage.input.previous')}
             onPress={() => step(-1)}
           />
           <IconButton
             kind="outlined"
-            repeats glyph={ChevronRight}
+            repeats
+            glyph={ChevronRight}
             mirrors
             label={t('stage.input.next')}
             onPress={() => step(1)}

@@ -17,7 +17,8 @@ export function ArrowButtons({ onStep, disabled }: { onStep: (step: Point) => vo
       {WAYS.map((way) => (
         <IconButton
           key={way}
-          repeats glyph={ARROWS[way]}
+          repeats
+          glyph={ARROWS[way]}
           label={t(`stage.input.${way}`)}
           disabled={disabled}
           onPress={() => onStep(STEPS[way])}

@@ -31,7 +31,8 @@ function Pager({
   return (
     <View style={styles.pager}>
       <IconButton
-        repeats glyph={ChevronLeft}
+        repeats
+        glyph={ChevronLeft}
         mirrors
         label={t('legacy.previousPage')}
         disabled={page === 1}
@@ -54,7 +55,8 @@ function Pager({
         </Text>
       </View>
       <IconButton
-        repeats glyph={ChevronRight}
+        repeats
+        glyph={ChevronRight}
         mirrors
         label={t('legacy.nextPage')}
         disabled={page === count}

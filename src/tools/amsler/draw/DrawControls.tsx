@@ -21,14 +21,16 @@ export function DrawControls({ sketch }: { sketch: Sketch }): ReactNode {
   const edits = (
     <>
       <IconButton
-        repeats glyph={Undo2}
+        repeats
+        glyph={Undo2}
         mirrors
         label={t('common.undo')}
         disabled={history.undo.length === 0}
         onPress={() => undo(session.eye)}
       />
       <IconButton
-        repeats glyph={Redo2}
+        repeats
+        glyph={Redo2}
         mirrors
         label={t('amsler.draw.redo')}
         disabled={history.redo.length === 0}
