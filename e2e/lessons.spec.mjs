@@ -138,7 +138,6 @@ test("a teacher's lesson survives a restart and a trip through its link, and a c
   const steps = await stepTexts(page);
 
   await page.reload();
-  await button(page, name).click();
   await button(page, 'Share this lesson').click();
   expect(await stepTexts(page)).toEqual(steps);
   const link = await field(page, 'Link').inputValue();

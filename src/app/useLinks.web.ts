@@ -1,5 +1,5 @@
 // Keeps the address bar, Back and Forward in step with the open pages and dialogs. React Navigation's own linking gives
-// a deep link a single history entry and a dialog none, so Back would leave the site with work unsaved.
+// a deep link a single history entry, so Back would leave the site with work unsaved.
 import { type ParamListBase, StackActions, useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
@@ -19,8 +19,12 @@ export function useLinks(link: string | null): LinkProps {
   const [initialState] = useState(() => stackOf(link === null ? routesOf(history.trail()) : routesOfLink(link)));
 
   const openRoutes = () => (ref.getRootState()?.routes ?? []) as OpenRoute[];
-  const show = () =>
-    ref.isReady() && history.show([...openRoutes().slice(1).map(addressOf), ...openDialogs.getState().map(() => null)]);
+  function show() {
+    if (!ref.isReady()) return;
+    const trail = openRoutes().slice(1).map(addressOf);
+    // On Home, a dialog needs an entry of its own for Back to come to.
+    history.show(trail.length === 0 && openDialogs.getState().length > 0 ? [null] : trail);
+  }
 
   function follow(trail: Trail | null, back: number) {
     const open = openRoutes();
@@ -29,7 +33,7 @@ export function useLinks(link: string | null): LinkProps {
     else if (back > 0) ref.dispatch(StackActions.pop(back));
     else if (trail && back < 0) ref.resetRoot({ routes: [...open, ...routesAt(trail).slice(open.length - 1)] });
     else ref.resetRoot(stackOf(routesOf(trail)));
-    // A page with unsaved work may have stayed, and then nothing else would put the history right.
+    // After a dialog, or a page that stays for its unsaved work, nothing else would put the history right.
     setTimeout(show);
   }
 

@@ -5,8 +5,10 @@ import { AppState, Dimensions, Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '@/app/App';
-import { IMPORT_FEATURES } from '@/app/importFeatures';
+import { recordings } from '@/areas/recordings/module';
+import { learn } from '@/learn/module';
 import { useProblems } from '@/storage/problems';
+import { TOOL_MODULES } from '@/tools/modules';
 
 export { screen };
 
@@ -69,7 +71,7 @@ export async function launch({ settings, link, display } = {}) {
   Linking.getInitialURL = async () => (link ? `eyekit://${link}` : null);
   await setScreen(display);
   // The app reads these once, but one test file starts it many times.
-  for (const feature of await IMPORT_FEATURES.tools()) await feature.load?.();
+  for (const feature of [...Object.values(TOOL_MODULES), learn, recordings]) await feature.load?.();
   await render(<App />);
   await wait(320);
   await settle();
