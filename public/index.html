@@ -4,6 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
+    <!-- Dark Reader would repaint stimuli and black out the screen light. The app has a dark scheme of its own. -->
+    <meta name="darkreader-lock" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -11,6 +13,10 @@
       #root {
         height: 100%;
         margin: 0;
+      }
+      /* A stimulus is its colours. The app follows a high-contrast theme by turning light or dark with it. */
+      html {
+        forced-color-adjust: none;
       }
       /* A swipe must not leave the page or reload it. Chromium ignores this rule on the body. */
       html,

@@ -12,9 +12,10 @@ import { Row } from '@/ui/Row';
 export function ScaleNote(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { calibrated, projector } = useScale();
-  if (projector) return <Note text={t('setUp.notToScale')} />;
-  if (calibrated) return null;
+  const { fault } = useScale();
+  if (fault === null) return null;
+  if (fault === 'notToScale') return <Note text={t('setUp.notToScale')} />;
+  if (fault !== 'notCalibrated') return <Note caution text={t(`gauge.${fault}`)} />;
   return (
     <Row
       leading={<Icon glyph={Ruler} tone="accent" />}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { display } from '@/device/screen/display';
@@ -23,9 +23,10 @@ export function useScreenGeometry(from: 'setUp' | 'stage'): ScreenGeometry {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { pxPerMm, calibrated } = useScale();
   const frameHz = useFrameRate();
+  const goesFullScreen = useSyncExternalStore(display.onChange, display.goesFullScreen);
 
   const window = { widthPx: frame.width, heightPx: frame.height };
-  const { widthPx, heightPx } = from === 'stage' ? window : display.stageSize(window);
+  const { widthPx, heightPx } = from === 'setUp' && goesFullScreen ? display.fullScreenSize(window) : window;
   const [insetXPx, insetYPx] = steadyInsets(window, Math.max(left, right), Math.max(top, bottom));
   return useMemo(
     () => ({ widthPx, heightPx, insetXPx, insetYPx, pxPerMm, calibrated, frameHz }),

@@ -1,5 +1,7 @@
+import { useSyncExternalStore } from 'react';
+
 import { display } from '@/device/screen/display';
-import type { ScreenId } from '@/device/screen/displayTypes';
+import type { ScreenId, Zoom } from '@/device/screen/displayTypes';
 
 import { type Settings, settings, useSettings } from './settings';
 
@@ -13,8 +15,11 @@ export function clearCalibration(calibrationLost: Settings['calibrationLost'] = 
 }
 
 /** Android's sides in dp are fractions, and their rounding can differ between orientations. */
+const haveSameSides = (a: ScreenId, b: ScreenId) =>
+  Math.abs(a.shortPx - b.shortPx) < 1 && Math.abs(a.longPx - b.longPx) < 1;
+
 const isSameScreen = (a: ScreenId, b: ScreenId) =>
-  Math.abs(a.shortPx - b.shortPx) < 1 && Math.abs(a.longPx - b.longPx) < 1 && Math.abs(a.ratio - b.ratio) < 0.001;
+  (haveSameSides(a, b) || display.hidesScreen()) && Math.abs(a.ratio - b.ratio) < 0.001;
 
 /** A calibration belongs to one screen. Clears it, now and from now on, when the app is on another. */
 export function watchCalibration(): () => void {
@@ -43,9 +48,22 @@ export function watchCalibration(): () => void {
   };
 }
 
-/** The scale to draw at. Unless `calibrated`, it is not the true one, and no mm or degree may be stated. */
-export function useScale(): { pxPerMm: number; calibrated: boolean; projector: boolean } {
+export interface Scale {
+  /** The scale to draw at. */
+  pxPerMm: number;
+  /** It is the true one. Otherwise no mm or degree may be stated. */
+  calibrated: boolean;
+  projector: boolean;
+  /** Why it is not the true one. */
+  fault: 'notToScale' | 'notCalibrated' | Zoom | null;
+}
+
+export const useZoom = (): Zoom | null => useSyncExternalStore(display.onChange, display.zoom);
+
+export function useScale(): Scale {
   const pxPerMm = useSettings((state) => state.pxPerMm);
   const projector = useSettings((state) => state.projector);
-  return { pxPerMm: pxPerMm ?? display.nominalPxPerMm, calibrated: pxPerMm !== null && !projector, projector };
+  const zoom = useZoom();
+  const fault = projector ? 'notToScale' : pxPerMm === null ? 'notCalibrated' : zoom;
+  return { pxPerMm: pxPerMm ?? display.nominalPxPerMm, calibrated: fault === null, projector, fault };
 }

@@ -44,15 +44,15 @@ export const charts = createCollection<ChartRow>({
   },
 });
 
-/** `thumbnail` is a PNG. Rejects if storage fails. */
+/** `thumbnail` is a PNG, if one could be made. Rejects if storage fails. */
 export async function addChart(
   row: Omit<ChartRow, 'sizeBytes'>,
   strokes: Stroke[],
-  thumbnail: Uint8Array,
+  thumbnail: Uint8Array | null,
 ): Promise<void> {
   const text = encode(FileSchema, { sheet: row, strokes });
-  await charts.add({ ...row, sizeBytes: text.length + thumbnail.length }, [
-    { name: thumbnailFile(row.id), put: (name) => files.write(name, thumbnail) },
+  await charts.add({ ...row, sizeBytes: text.length + (thumbnail?.length ?? 0) }, [
+    ...(thumbnail ? [{ name: thumbnailFile(row.id), put: (name: string) => files.write(name, thumbnail) }] : []),
     { name: strokesFile(row.id), put: (name) => files.write(name, text) },
   ]);
 }

@@ -21,7 +21,7 @@ interface Props {
 /** Asks before something that cannot be undone. */
 export function ConfirmDialog({ title, text, confirm, onConfirm, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const { busy, failed, run } = useAttempt();
+  const { busy, failed, cause, run } = useAttempt();
   const goAhead = async () => {
     await onConfirm();
     onClose();
@@ -39,7 +39,7 @@ export function ConfirmDialog({ title, text, confirm, onConfirm, onClose, childr
     >
       {text ? <Text>{text}</Text> : null}
       {children}
-      {failed && <Note caution text={t('details.actionFailed')} />}
+      {failed && <Note caution text={t(cause ?? 'details.actionFailed')} />}
     </Dialog>
   );
 }

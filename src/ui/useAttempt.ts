@@ -1,8 +1,13 @@
 import { useRef, useState } from 'react';
 
-interface Attempt {
+import { ScrambledError } from '@/device/drawing/scrambled';
+import type { Key } from '@/i18n/language';
+
+export interface Attempt {
   busy: boolean;
   failed: boolean;
+  /** Why it failed, where the user can put that right. */
+  cause: Key | null;
   /** Runs a job, unless one is under way: a double tap does it once. */
   run(job: () => Promise<unknown>): void;
 }
@@ -10,6 +15,7 @@ interface Attempt {
 /** Something that a button does to stored data, which takes a moment and may fail. */
 export function useAttempt(): Attempt {
   const [state, setState] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const [cause, setCause] = useState<Key | null>(null);
   const running = useRef(false);
   async function run(job: () => Promise<unknown>) {
     if (running.current) return;
@@ -18,10 +24,11 @@ export function useAttempt(): Attempt {
     try {
       await job();
       setState('idle');
-    } catch {
+    } catch (error) {
+      setCause(error instanceof ScrambledError ? 'error.scrambled' : null);
       setState('failed');
     }
     running.current = false;
   }
-  return { busy: state === 'busy', failed: state === 'failed', run };
+  return { busy: state === 'busy', failed: state === 'failed', cause, run };
 }

@@ -10,8 +10,8 @@ import { display } from '@/device/screen/display';
 import { formatIn, PX, symbolOf } from '@/i18n/units';
 import { CARD, PX_PER_MM, scaleFromCard } from '@/optics/card';
 import { clamp } from '@/optics/geometry';
-import { clearCalibration, saveCalibration, useScale } from '@/storage/calibration';
-import { useSettings } from '@/storage/settings';
+import { clearCalibration, saveCalibration, useScale, useZoom } from '@/storage/calibration';
+import { settings, useSettings } from '@/storage/settings';
 import { Button, IconButton } from '@/ui/Button';
 import { Direction } from '@/ui/Direction';
 import { useNavigator } from '@/ui/navigation';
@@ -39,34 +39,33 @@ export function CalibrationScreen(): ReactNode {
   const { widthPx, heightPx, textScale } = useLayout();
   const [area, onLayout] = useMeasured();
   const { pxPerMm } = useScale();
-  const stored = useSettings((state) => state.pxPerMm);
-  const [cleared, setCleared] = useState<number | null>(null);
+  const zoom = useZoom();
+  const hasCalibration = useSettings((state) => state.pxPerMm !== null);
   const [lengthPx, setLengthPx] = useState(lengthAt(pxPerMm));
-  const [refusal, setRefusal] = useState<'mismatch' | 'zoomed' | null>(null);
+  /** What was last done to the outline. Nothing is stored before Save. */
+  const [state, setState] = useState<'resized' | 'reset' | 'refused'>('resized');
 
   function resize(px: number) {
     setLengthPx(clamp(px, LENGTH_PX.min, LENGTH_PX.max));
-    setRefusal(null);
+    setState('resized');
   }
   const typed = useNumberText({ value: lengthPx, ...LENGTH_PX, unit: PX, onChange: resize });
 
   async function save() {
     const scale = typed.error ? null : scaleFromCard(lengthPx);
-    if (scale === null) setRefusal('mismatch');
-    else if (display.isPinchZoomed()) setRefusal('zoomed');
+    if (state === 'reset') {
+      if (await clearCalibration()) navigator.goBack();
+    } else if (scale === null) setState('refused');
     else if (await saveCalibration(scale)) navigator.goBack();
   }
 
   function reset() {
-    void clearCalibration();
     resize(lengthAt(display.nominalPxPerMm));
-    setCleared(stored ?? cleared);
+    if (hasCalibration) setState('reset');
   }
 
-  function restore(scale: number) {
-    void saveCalibration(scale);
-    resize(lengthAt(scale));
-    setCleared(null);
+  async function turnOnProjector() {
+    if (await settings.update({ projector: true })) navigator.goBack();
   }
 
   // A card is longer than a phone is wide, so it lies along the long side. On a phone it needs all of that side but a
@@ -80,26 +79,34 @@ export function CalibrationScreen(): ReactNode {
     max: formatIn(PX, lengthAt(PX_PER_MM.max)),
   };
   const instructions = t(cropped ? 'calibration.matchWidth' : 'calibration.instructions');
-  const problem = refusal ?? (typed.error ? 'mismatch' : null);
+  // No phone has pixels so large.
+  const tooShort = state === 'refused' && !typed.error && !small && lengthPx < PX_PER_MM.min * CARD.lengthMm;
+
+  function guidance() {
+    if (state === 'reset') return <Note text={t('calibration.resetDetail')} />;
+    if (zoom) return <Note caution title={t(`gauge.${zoom}`)} text={t('calibration.zoomedDetail')} />;
+    if (tooShort) {
+      return (
+        <Note caution title={t('calibration.mismatch')} text={t('calibration.coarse', range)}>
+          <Button label={t('calibration.useProjector')} onPress={() => void turnOnProjector()} />
+        </Note>
+      );
+    }
+    if (state === 'refused' || typed.error)
+      return <Note caution title={t('calibration.mismatch')} text={t('calibration.mismatchDetail', range)} />;
+    return (
+      <Text tone="muted" variant={textScale > 1.3 ? 'caption' : 'body'}>
+        {instructions}
+      </Text>
+    );
+  }
 
   const words = (
     <View style={small ? [styles.inside, !upright && styles.insideAcross] : styles.above}>
       <Header title={t('calibration.name')}>
         <IconButton glyph={RotateCcw} label={t('calibration.reset')} onPress={reset} />
       </Header>
-      <View style={[styles.words, cleared === null && styles.untouchable]}>
-        {problem ? (
-          <Note caution title={t(`calibration.${problem}`)} text={t(`calibration.${problem}Detail`, range)} />
-        ) : cleared !== null ? (
-          <Note caution title={t('gauge.notCalibrated')} text={instructions}>
-            <Button label={t('common.undo')} onPress={() => restore(cleared)} />
-          </Note>
-        ) : (
-          <Text tone="muted" variant={textScale > 1.3 ? 'caption' : 'body'}>
-            {instructions}
-          </Text>
-        )}
-      </View>
+      <View style={[styles.words, !tooShort && styles.untouchable]}>{guidance()}</View>
     </View>
   );
 
@@ -143,6 +150,7 @@ export function CalibrationScreen(): ReactNode {
             kind="primary"
             {...(small && (!upright || textScale > 1.3) && { glyph: Check, iconOnly: true })}
             label={t('common.save')}
+            disabled={zoom !== null && state !== 'reset'}
             onPress={() => void save()}
             style={upright && styles.save}
           />

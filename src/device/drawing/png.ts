@@ -15,7 +15,7 @@ export interface Caption {
 
 const UNBOUNDED_PX = 100_000;
 
-/** A drawing as a PNG of one pixel for each px, with captions in the system's font. */
+/** A drawing as a PNG of one pixel for each px, with captions in the system's font. A browser may reject with ScrambledError. */
 export async function encodePng(drawing: Omit<Drawing, 'key'>, captions: Caption[] = []): Promise<Uint8Array> {
   const surface = Skia.Surface.Make(drawing.widthPx, drawing.heightPx)!;
   const canvas = surface.getCanvas();

@@ -1,8 +1,10 @@
 import { SANS } from '../controls/look';
 import { canvasPainter } from './canvasPainter.web';
 import type { encodePng as encodeOnPhone } from './png';
+import { expectTruePixels } from './readBack.web';
 
 export const encodePng: typeof encodeOnPhone = async (drawing, captions = []) => {
+  expectTruePixels();
   const { widthPx: width, heightPx: height } = drawing;
   const element = Object.assign(document.createElement('canvas'), { width, height });
   const context = element.getContext('2d', { willReadFrequently: true })!;

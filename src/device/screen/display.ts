@@ -12,9 +12,10 @@ export const display: Display = {
     return { shortPx: Math.min(width, height), longPx: Math.max(width, height), ratio: scale };
   },
 
-  stageSize: (window) => window,
-
-  isPinchZoomed: () => false,
+  hidesScreen: () => false,
+  goesFullScreen: () => true,
+  fullScreenSize: (window) => window,
+  zoom: () => null,
 
   onChange(listener) {
     const subscription = Dimensions.addEventListener('change', () => listener({ otherMonitor: false }));

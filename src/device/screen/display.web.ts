@@ -1,4 +1,5 @@
 import type { Display } from './displayTypes';
+import { currentZoom, desktop } from './zoom.web';
 
 /** Chromium's additions, which tell when the window moves to another monitor. */
 const monitor = screen as Screen & Partial<EventTarget> & { availLeft?: number; availTop?: number };
@@ -8,7 +9,14 @@ const OTHER_MONITOR_PX = 400;
 
 const origin = () => ({ x: monitor.availLeft ?? 0, y: monitor.availTop ?? 0 });
 
-const desktop = !matchMedia('(pointer: coarse)').matches;
+const fullScreenNews = new EventTarget();
+let fullScreenRefused = false;
+
+/** A page learns only by asking. From then on the set-ups state what the window gives. */
+export function setFullScreenRefused(refused: boolean): void {
+  fullScreenRefused = refused;
+  fullScreenNews.dispatchEvent(new Event('change'));
+}
 
 export const display: Display = {
   desktop,
@@ -21,8 +29,16 @@ export const display: Display = {
     ratio: devicePixelRatio,
   }),
 
-  stageSize(window) {
-    if (!document.fullscreenEnabled) return window;
+  hidesScreen: () =>
+    (window as { mozInnerScreenY?: number }).mozInnerScreenY === 0 &&
+    screen.width === innerWidth &&
+    screen.height === innerHeight &&
+    !document.fullscreenElement,
+
+  // Nothing true could be said beforehand of a screen whose size is hidden.
+  goesFullScreen: () => Boolean(document.fullscreenEnabled) && !fullScreenRefused && !display.hidesScreen(),
+
+  fullScreenSize(window) {
     // Safari on an iPad reports the upright size whichever way it is held.
     const turned = screen.width < screen.height && window.widthPx > screen.width && window.widthPx > window.heightPx;
     return turned
@@ -30,7 +46,7 @@ export const display: Display = {
       : { widthPx: screen.width, heightPx: screen.height };
   },
 
-  isPinchZoomed: () => Math.abs((visualViewport?.scale ?? 1) - 1) > 0.001,
+  zoom: currentZoom,
 
   onChange(listener) {
     let last = origin();
@@ -44,6 +60,7 @@ export const display: Display = {
     addEventListener('resize', notify, listening);
     visualViewport?.addEventListener('resize', notify, listening);
     monitor.addEventListener?.('change', notify, listening);
+    fullScreenNews.addEventListener('change', notify, listening);
     return () => listening.abort();
   },
 };

@@ -7,6 +7,9 @@ export interface ScreenId {
   ratio: number;
 }
 
+/** What makes a px another size than it was calibrated at: a pinch, Safari's page zoom, or a phone's "Desktop site". */
+export type Zoom = 'zoomed' | 'pageZoom' | 'desktopSite';
+
 export interface Display {
   /** The scale assumed until the user calibrates. */
   nominalPxPerMm: number;
@@ -15,8 +18,12 @@ export interface Display {
   /** It is used with a mouse and a keyboard rather than by touch. */
   desktop: boolean;
   screen(): ScreenId;
+  /** The browser gives its window's sides for the screen's, as Firefox does to resist fingerprinting. */
+  hidesScreen(): boolean;
+  /** False where a stimulus gets only the window. */
+  goesFullScreen(): boolean;
   /** The size that a full-screen stimulus gets when it is started from a window of this size. */
-  stageSize(window: Size): Size;
-  isPinchZoomed(): boolean;
+  fullScreenSize(window: Size): Size;
+  zoom(): Zoom | null;
   onChange(listener: (change: { otherMonitor: boolean }) => void): () => void;
 }

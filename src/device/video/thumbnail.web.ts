@@ -1,4 +1,5 @@
 import { withDeadline } from '../deadline';
+import { noneIfScrambled } from '../drawing/scrambled';
 import { files } from '../files/files';
 import { type Inspected, LOAD_TIMEOUT_MS, THUMBNAIL_PX, thumbnailTimeS } from './thumbnailTypes';
 import { frameOf } from './videoFrame.web';
@@ -19,7 +20,8 @@ async function inspect(video: HTMLVideoElement): Promise<Inspected | null> {
   if (video.duration === Infinity) await seek(Number.MAX_SAFE_INTEGER);
   const durationS = video.duration;
   if (!(await seek(thumbnailTimeS(durationS)))) return null;
-  return { durationS, thumbnail: (await frameOf(video, { maxPx: THUMBNAIL_PX })).blob };
+  const frame = await frameOf(video, { maxPx: THUMBNAIL_PX }).catch(noneIfScrambled);
+  return { durationS, thumbnail: frame?.blob ?? null };
 }
 
 export async function inspectVideo(name: string): Promise<Inspected | null> {

@@ -1,8 +1,11 @@
+import { expectTruePixels } from '../drawing/readBack.web';
+
 /** What a video element shows now, as a JPEG no larger than `maxPx`. With `zoom`, only its middle. */
-export function frameOf(
+export async function frameOf(
   video: HTMLVideoElement,
   { zoom = 1, maxPx = Infinity }: { zoom?: number; maxPx?: number },
 ): Promise<{ blob: Blob; widthPx: number; heightPx: number }> {
+  expectTruePixels();
   const [width, height] = [video.videoWidth / zoom, video.videoHeight / zoom];
   const scale = Math.min(1, maxPx / Math.max(width, height));
   const [widthPx, heightPx] = [Math.round(width * scale), Math.round(height * scale)];

@@ -1,9 +1,8 @@
 import { t as translate } from 'i18next';
-import { type ReactNode, useSyncExternalStore } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { display } from '@/device/screen/display';
 import { formatNumber } from '@/i18n/numbers';
 import { formatIn } from '@/i18n/units';
 import { distanceForSpanCm } from '@/optics/angles';
@@ -31,18 +30,16 @@ interface Props {
 /** Which chart it is, how much of it is shown, and from how far a cell is 1°. */
 export function ChartStatus({ pattern, layout, geometry, brief }: Props): ReactNode {
   const { t } = useTranslation();
-  const { calibrated, projector, pxPerMm } = useScale();
-  const zoomed = useSyncExternalStore(display.onChange, display.isPinchZoomed);
+  const { fault, pxPerMm } = useScale();
   const { length, distance } = useUnits(geometry);
 
   const cellMm = layout.cellPx / pxPerMm;
-  const trueSize = calibrated && !zoomed;
-  const size = trueSize
-    ? t('amsler.cellSize', {
+  const size = fault
+    ? t(`gauge.${fault}`)
+    : t('amsler.cellSize', {
         size: formatIn(length, cellMm),
         distance: formatIn({ ...distance, decimals: 0 }, distanceForSpanCm(cellMm, 1)),
-      })
-    : t(projector ? 'gauge.notToScale' : calibrated ? 'gauge.zoomed' : 'gauge.notCalibrated');
+      });
 
   return (
     <View>
@@ -53,7 +50,7 @@ export function ChartStatus({ pattern, layout, geometry, brief }: Props): ReactN
         </Text>
       </View>
       {!brief && (
-        <Text variant="caption" tone={trueSize ? 'muted' : 'accent'}>
+        <Text variant="caption" tone={fault ? 'accent' : 'muted'}>
           {size}
         </Text>
       )}

@@ -10,30 +10,40 @@ import { Direction } from '@/ui/Direction';
 import { Text } from '@/ui/Text';
 import { useColours } from '@/ui/theme';
 
-import { type Disc, layOutGauge } from './layout';
+import { type Disc, layOutGauge, SIZES_MM } from './layout';
 
 const LABEL_PX = 24;
+/** A label's figures, as a share of its box. */
+const FIGURE_SHARE = 0.75;
 
-/** Upright, the half-discs lie on both side edges. Across, they lie on the bottom edge. */
-export function discsFor({ widthPx, heightPx }: Size, upright: boolean, pxPerMm: number, textScale: number): Disc[] {
-  const labelPx = LABEL_PX * textScale;
-  return upright
-    ? layOutGauge(heightPx, (widthPx - 2 * labelPx) / 2, pxPerMm, labelPx * 0.8)
-    : layOutGauge(widthPx, (heightPx - labelPx) / 1.75, pxPerMm, labelPx * 0.8);
+export interface Fitted {
+  discs: Disc[];
+  labelPx: number;
 }
 
-interface Props {
+/**
+ * Upright, the half-discs lie on both side edges. Across, they lie on the bottom edge. Enlarged labels give way, as far
+ * as their usual size, before any disc does.
+ */
+export function fitGauge({ widthPx, heightPx }: Size, upright: boolean, pxPerMm: number, textScale: number): Fitted {
+  for (let labelPx = LABEL_PX * textScale; ; labelPx = Math.max(LABEL_PX, labelPx - 2)) {
+    const discs = upright
+      ? layOutGauge(heightPx, (widthPx - 2 * labelPx) / 2, pxPerMm, labelPx * 0.8)
+      : layOutGauge(widthPx, (heightPx - labelPx) / 1.75, pxPerMm, labelPx * 0.8);
+    if (discs.length === SIZES_MM.length || labelPx <= LABEL_PX) return { discs, labelPx };
+  }
+}
+
+interface Props extends Fitted {
   size: Size;
   upright: boolean;
-  discs: Disc[];
-  textScale: number;
 }
 
 /** Whole circles down the middle, and half-discs on the screen's edge, which can be held right against an eye. */
-export function Gauge({ size, upright, discs, textScale }: Props): ReactNode {
+export function Gauge({ size, upright, discs, labelPx }: Props): ReactNode {
   const { t } = useTranslation();
   const { ink } = useColours();
-  const labelPx = LABEL_PX * textScale;
+  const figures = { fontSize: FIGURE_SHARE * labelPx, lineHeight: labelPx };
   const largestPx = discs.at(-1)?.diameterPx ?? 0;
   const acrossPx = upright ? size.widthPx : size.heightPx;
   const linePx = upright ? acrossPx / 2 : (acrossPx - largestPx / 2 - labelPx) / 2;
@@ -70,7 +80,7 @@ export function Gauge({ size, upright, discs, textScale }: Props): ReactNode {
           const box = { left: x - labelPx / 2, top: y - labelPx / 2, width: labelPx, height: labelPx };
           return (
             <View key={`${mm} ${line}`} style={[styles.label, box]}>
-              <Text variant="heading" tone="muted" centred>
+              <Text variant="heading" tone="muted" centred allowFontScaling={false} style={figures}>
                 {formatNumber(mm)}
               </Text>
             </View>

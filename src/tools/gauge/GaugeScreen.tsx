@@ -15,7 +15,7 @@ import { useNavigator } from '@/ui/navigation';
 import { Header, Screen } from '@/ui/Screen';
 import { FixedScheme } from '@/ui/theme';
 
-import { GaugeView } from './GaugeView';
+import { GaugeView, useBriefWords } from './GaugeView';
 
 /** A bright screen constricts the pupil that is being looked at. */
 const DARK_AT_FIRST = true;
@@ -27,12 +27,23 @@ export function GaugeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const dark = presetStore.use(({ preset }) => preset?.dark ?? DARK_AT_FIRST);
-  const { calibrated } = useScale();
+  const { fault } = useScale();
+  const brief = useBriefWords();
+  const calibrate = (
+    <Button
+      kind={fault === 'notCalibrated' ? 'outlined' : 'quiet'}
+      glyph={Ruler}
+      iconOnly={brief}
+      label={t('calibration.calibrate')}
+      onPress={() => navigator.navigate('calibration')}
+    />
+  );
   return (
     <FixedScheme value={dark ? 'dark' : 'light'}>
       <Screen>
         <KeepAwake />
         <Header title={t('gauge.name')}>
+          {brief && calibrate}
           <GuideButton tool="gauge" />
           <IconButton
             glyph={dark ? Sun : Moon}
@@ -40,14 +51,7 @@ export function GaugeScreen(): ReactNode {
             onPress={() => void presetStore.update({ preset: { dark: !dark } })}
           />
         </Header>
-        <GaugeView>
-          <Button
-            kind={calibrated ? 'quiet' : 'outlined'}
-            glyph={Ruler}
-            label={t('calibration.calibrate')}
-            onPress={() => navigator.navigate('calibration')}
-          />
-        </GaugeView>
+        <GaugeView>{!brief && calibrate}</GaugeView>
       </Screen>
     </FixedScheme>
   );

@@ -1,32 +1,35 @@
-import { type ReactNode, useSyncExternalStore } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { display } from '@/device/screen/display';
 import { formatNumber } from '@/i18n/numbers';
 import { useScale } from '@/storage/calibration';
 import { Text } from '@/ui/Text';
 import { MARGIN_PX, useColours } from '@/ui/theme';
 import { useLayout, useMeasured } from '@/ui/useLayout';
 
-import { discsFor, Gauge } from './Gauge';
+import { fitGauge, Gauge } from './Gauge';
 import { SIZES_MM } from './layout';
+
+/** Large text on a phone would take the circles' room. */
+export function useBriefWords(): boolean {
+  const { widthPx, heightPx, textScale } = useLayout();
+  return textScale > 1.3 && Math.min(widthPx, heightPx) < 600;
+}
 
 /** The gauge in the room that it is given, under a line that says whether it is true to size. Children end that line. */
 export function GaugeView({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { paper } = useColours();
-  const { pxPerMm, calibrated, projector } = useScale();
-  const zoomed = useSyncExternalStore(display.onChange, display.isPinchZoomed);
+  const { pxPerMm, fault } = useScale();
   const { widthPx, heightPx, textScale } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const [size, onLayout] = useMeasured();
 
   const upright = heightPx >= widthPx;
-  const discs = size ? discsFor(size, upright, pxPerMm, textScale) : null;
-  const trueSize = calibrated && !zoomed;
-  const status = trueSize ? 'trueSize' : projector ? 'notToScale' : calibrated ? 'zoomed' : 'notCalibrated';
+  const fitted = size && fitGauge(size, upright, pxPerMm, textScale);
+  const brief = useBriefWords();
 
   return (
     // Across, the gauge reaches under the home bar, so that its half-discs lie on the very edge.
@@ -34,21 +37,21 @@ export function GaugeView({ children }: { children?: ReactNode }): ReactNode {
       <View style={styles.status}>
         <Text
           aria-live="polite"
-          variant={trueSize ? 'caption' : 'label'}
-          tone={trueSize ? 'muted' : 'accent'}
+          variant={fault && !brief ? 'label' : 'caption'}
+          tone={fault ? 'accent' : 'muted'}
           style={styles.words}
         >
-          {t(`gauge.${status}`)}
+          {t(`gauge.${fault ?? (brief ? 'trueSizeShort' : 'trueSize')}`)}
         </Text>
         {children}
       </View>
-      {discs && discs.length < SIZES_MM.length && (
+      {fitted && fitted.discs.length < SIZES_MM.length && (
         <Text variant="caption" tone="accent" style={styles.hidden}>
-          {t('gauge.hidden', { smallest: formatNumber(discs.length + 1) })}
+          {t('gauge.hidden', { smallest: formatNumber(fitted.discs.length + 1) })}
         </Text>
       )}
       <View testID="gauge" style={styles.fill} onLayout={onLayout}>
-        {size && discs && <Gauge {...{ size, upright, discs, textScale }} />}
+        {size && fitted && <Gauge {...{ size, upright, ...fitted }} />}
       </View>
     </View>
   );

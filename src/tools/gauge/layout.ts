@@ -1,6 +1,6 @@
 export const SIZES_MM = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 
-const GAP_MM = { min: 1.5, max: 9 };
+const GAP_MM = { min: 1, max: 9 };
 
 export interface Disc {
   mm: number;

@@ -27,14 +27,14 @@ export function CameraActions({
   light: LightRun;
 }): ReactNode {
   const { t } = useTranslation();
-  const { busy, failed, freeze } = useFreeze(recorder, light.stop);
+  const { busy, failed, cause, freeze } = useFreeze(recorder, light.stop);
   const canTakeStill = recorder.use((state) => state.camera?.canTakeStill);
   const running = light.programme?.kind === 'sequence';
   const steady = light.programme?.kind === 'steady';
   return (
     <>
       <RecordingNotes recorder={recorder} />
-      {failed && <Note caution text={t('estimate.failed')} />}
+      {failed && <Note caution text={t(cause ?? 'estimate.failed')} />}
       <View style={styles.row}>
         <Button
           glyph={steady ? FlashlightOff : Flashlight}

@@ -1,4 +1,5 @@
 import { encodePng } from '@/device/drawing/png';
+import { noneIfScrambled } from '@/device/drawing/scrambled';
 import type { Eye } from '@/optics/eye';
 import { addChart, type ChartRow, readStrokes } from '@/storage/charts';
 import { newItemId } from '@/storage/itemKind';
@@ -15,7 +16,7 @@ const THUMBNAIL = { widthPx: 192, heightPx: 192 };
 /** Rejects if storage fails. */
 export async function saveChart(eye: Eye, marked: Marked, { label, createdAt }: Details): Promise<void> {
   const id = newItemId();
-  const thumbnail = await encodePng(markedDrawing({ ...marked, id }, THUMBNAIL, 1));
+  const thumbnail = await encodePng(markedDrawing({ ...marked, id }, THUMBNAIL, 1)).catch(noneIfScrambled);
   await addChart({ id, eye, ...lookOf(marked), shown: marked.shown, label, createdAt }, marked.strokes, thumbnail);
 }
 

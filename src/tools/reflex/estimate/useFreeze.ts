@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { Recorder } from '@/capture/recorder';
 import { freezeFrame, type FrozenFrame } from '@/device/camera/frozenFrame';
 import { useNavigator } from '@/ui/navigation';
-import { useAttempt } from '@/ui/useAttempt';
+import { type Attempt, useAttempt } from '@/ui/useAttempt';
 
 /** An iris a twentieth of the picture across still has more pixels than the detector samples. */
 const MAX_SIDE_PX = 2048;
@@ -18,9 +18,9 @@ export interface Frozen {
 export const useHandedOver = create<{ frozen: Frozen | null }>(() => ({ frozen: null }));
 
 /** Takes a still, deletes its file, and opens Estimate on its pixels. `onTaken` comes as soon as the light can go. */
-export function useFreeze(recorder: Recorder, onTaken: () => void): { busy: boolean; failed: boolean; freeze(): void } {
+export function useFreeze(recorder: Recorder, onTaken: () => void): Omit<Attempt, 'run'> & { freeze(): void } {
   const navigator = useNavigator();
-  const { busy, failed, run } = useAttempt();
+  const { run, ...attempt } = useAttempt();
 
   async function freeze() {
     const still = await recorder.use.getState().camera!.takeStill().finally(onTaken);
@@ -30,5 +30,5 @@ export function useFreeze(recorder: Recorder, onTaken: () => void): { busy: bool
     navigator.navigate('reflexEstimate');
   }
 
-  return { busy, failed, freeze: () => run(freeze) };
+  return { ...attempt, freeze: () => run(freeze) };
 }
