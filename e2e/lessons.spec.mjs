@@ -97,6 +97,17 @@ test('with Reduce Motion on, a step waits to be asked', async ({ page }) => {
   await expect(button(page, 'Stimulus, running')).toBeVisible();
 });
 
+test('in inches, a lesson says so; skipping keeps its pause, and a chart names its eye', async ({ page }) => {
+  await open(page, '/learn', { pxPerMm: 5, distanceUnit: 'in' });
+  await button(page, 'The whole examination').click();
+  await expect(page.getByText(/^Hold the screen 16 inches/)).toBeVisible();
+  for (const name of ['Start', 'Pause', 'Next step']) await button(page, name).click();
+  await expect(heading(page, 'Step 2 of')).toBeVisible();
+  await expect(page.getByRole('timer')).toHaveText('Paused');
+  await button(page, 'Begin now').click();
+  await expect(page.getByText('Left eye', { exact: true }).last()).toBeVisible();
+});
+
 test('a step is changed from its own set-up, and Back asks before it drops the change', async ({ page }) => {
   await open(page, '/learn', { pxPerMm: 5 });
   await button(page, 'Eye movements in three minutes').click();
@@ -112,6 +123,19 @@ test('a step is changed from its own set-up, and Back asks before it drops the c
     for (const name of ending) await button(page, name).click();
     await expect(page.getByRole('listitem').last()).toContainText(setUp);
   }
+
+  // Back to the tool's own pattern, which neither change has touched, past a refused time.
+  for (const name of ['Edit step 8', 'Change the set-up']) await button(page, name).click();
+  await radio(page, 'Bars').click();
+  await button(page, 'Done').click();
+  await field(page, 'Duration').fill('3');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert').last()).toContainText('from 5 s to 600 s');
+  await field(page, 'Duration').fill('30');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('listitem').last()).toContainText('Bars · Up · 30 s');
+  await page.goto('/optokinetic');
+  await expect(radio(page, 'Left')).toBeChecked();
 });
 
 test("a teacher's lesson survives a restart and a trip through its link, and a cut link is refused", async ({

@@ -73,6 +73,23 @@ test('a colour is drawn exactly, and a set-up goes from its link into another ta
   await expect(button(page, 'Nine Gaze')).toBeVisible();
 });
 
+test("a link's settings and lead-in outlast a trip to Home, and the paused drum gives its direction", async ({
+  page,
+}) => {
+  await open(page, '/optokinetic?direction=U&leadInS=3', { pxPerMm: 5 });
+  for (const name of ['Back', 'Optokinetic', 'Start']) await button(page, name).click();
+  await expect(page.getByText('Turn the screen to the person.')).toBeVisible();
+  await page.keyboard.press('Space');
+  await expect(page.getByRole('group', { name: 'Direction, Up' })).toBeVisible();
+  for (const name of ['Exit', 'What was last shown']) await button(page, name).click();
+  await expect(page.getByText(/^Started: .*Direction Up$/)).toBeVisible();
+});
+
+test('default pursuit on an upright phone names the turn and distance that give all of it', async ({ page }) => {
+  await open(page, '/target', { pxPerMm: 6.04 });
+  await expect(page.getByText(/not 20°. Rotate the device and view from 37 cm/)).toBeVisible();
+});
+
 test.describe('on the smallest phone', () => {
   test.use({ viewport: { width: 375, height: 667 }, isMobile: true });
 

@@ -146,6 +146,19 @@ describe('the stage', () => {
       expect(screen.getByText(line)).toBeOnTheScreen();
   });
 
+  test('the paused drum and its log give the direction, through turns and reversals', async () => {
+    await start('optokinetic?direction=R&reverse=true&reverseEveryS=5');
+    await wait(6000);
+    await gesture('stage-tap');
+    expect(screen.getByLabelText('Direction, Left, reverses every 5 s')).toBeOnTheScreen();
+    await press('Move up');
+    expect(screen.getByLabelText(/^Direction, Up/)).toBeOnTheScreen();
+    await press('Exit');
+    await press('What was last shown');
+    for (const line of [/^Started: .*Direction Right · reverses every 5 s$/, 'Paused · Direction Left'])
+      expect(screen.getByText(line)).toBeOnTheScreen();
+  });
+
   test('a lead-in counts down before anything moves, and the background pauses', async () => {
     await start('target?speedDegS=4', { leadInS: 3 });
     await wait(2992);
@@ -201,6 +214,29 @@ describe('the set-up', () => {
     await press('Share this set-up');
     await press('Copy link');
     expect(clipboard.text).toMatch(/^eyekit:\/\/target\?mode=saccade&.*intervalMs=1000/);
+  });
+
+  test("a link's settings and lead-in outlast a trip to Home, and travel on", async () => {
+    await launch({ settings: CALIBRATED, link: 'target?mode=saccade&intervalMs=700&leadInS=5' });
+    expect(screen.queryByRole('alert')).toBeNull();
+    await press('Back');
+    await press('Pursuit/Saccade');
+    await press('Share this set-up');
+    await press('Copy link');
+    expect(clipboard.text).toMatch(/mode=saccade&.*intervalMs=700&.*leadInS=5/);
+  });
+
+  test('a bad lead-in in a link is named', async () => {
+    await launch({ settings: CALIBRATED, link: 'gaze?leadInS=4' });
+    expect(screen.getByText(/bad value for: Lead-in/)).toBeOnTheScreen();
+  });
+
+  test('default pursuit on an upright phone names the turn and distance that give all of it', async () => {
+    await launch({ settings: { ...CALIBRATED, pxPerMm: 6.04 }, link: 'target' });
+    expect(screen.getByText(/not 20°. Rotate the device and view from 33 cm/)).toBeOnTheScreen();
+    await rotate();
+    await press('View from 33 cm');
+    expect(screen.getByLabelText('Amplitude, 20°')).toBeOnTheScreen();
   });
 
   test('a link that arrives at the notice waits, and one that arrives on a stage closes it', async () => {

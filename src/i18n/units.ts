@@ -19,6 +19,8 @@ export function unit(name: Unit['name'], decimals = 0, factor = 1): Unit {
 export const COUNT = unit('count');
 export const PX = unit('px');
 export const MM = unit('mm', 1);
+/** From cm, by the choice in Settings. */
+export const DISTANCES = { cm: unit('cm', 1), in: unit('in', 1, 1 / 2.54) };
 export const DEGREES = unit('deg', 1);
 export const DEGREES_A_SECOND = unit('degS', 1);
 export const PX_A_SECOND = unit('pxS');
@@ -32,3 +34,9 @@ export function formatIn({ name, decimals, toShown }: Unit, value: number): stri
 }
 
 export const symbolOf = ({ name }: Unit): string => i18next.t(`unit.${name}`, { value: '' }).trim();
+
+/** A range in whole units, as in "28–30 cm". */
+export function formatRange(shownIn: Unit, from: number, to: number): string {
+  const ends = { from: formatNumber(shownIn.toShown(from)), to: formatNumber(shownIn.toShown(to)) };
+  return i18next.t(`unit.${shownIn.name}`, { value: i18next.t('common.fromTo', ends) });
+}

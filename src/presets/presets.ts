@@ -60,7 +60,7 @@ export function presetFromLink<P>(
   rules: PresetRules<P>,
   params: LinkParams,
   geometry: ScreenGeometry,
-): { preset: P; refused: (keyof P)[] } | null {
+): { preset: P; given: Partial<P>; refused: (keyof P)[] } | null {
   const texts = new Map(Object.entries(params).map(([name, text]) => [settingNamed(rules, name), String(text)]));
   const named = entriesOf(rules.specs).filter(([name]) => texts.has(name));
   if (named.length === 0) return null;
@@ -76,5 +76,6 @@ export function presetFromLink<P>(
   const invalid = values.flatMap(([name, { success }]) => (success ? [] : [name]));
   const valid = without(invalid);
   const refused = [...invalid, ...(rules.conflicts?.(completePreset(rules, valid, geometry), valid, geometry) ?? [])];
-  return { preset: completePreset(rules, without(refused), geometry), refused };
+  const given = without(refused);
+  return { preset: completePreset(rules, given, geometry), given, refused };
 }

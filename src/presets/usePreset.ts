@@ -1,4 +1,5 @@
-import { useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { newId } from '@/device/ids';
 import type { ScreenGeometry } from '@/optics/geometry';
@@ -27,14 +28,36 @@ export function setUpOf<P extends Preset>(rules: PresetRules<P>, store: PresetSt
   return { rules: rules as unknown as PresetRules<Preset>, lastUsed: () => store.use.getState().preset ?? {} };
 }
 
+/** `held` stays, where it would otherwise follow what changed. */
+type Change<P> = (changed: Partial<P>, held?: keyof P) => void;
+
+/**
+ * Changes a preset within its rules. Changes in a row to one setting all start from the same preset, or the "20" on
+ * the way to "200" would leave its mark on the settings that depend on it.
+ */
+export function useChange<P>(
+  rules: PresetRules<P>,
+  preset: P,
+  geometry: ScreenGeometry,
+  keep: (next: P) => void,
+): Change<P> {
+  const series = useRef<{ names: string; from: P; last: P }>(null);
+  return (changed, held) => {
+    const names = Object.keys(changed).join();
+    const from = series.current?.names === names && shallow(series.current.last, preset) ? series.current.from : preset;
+    const last = changePreset(rules, from, held ? { ...changed, [held]: from[held] } : changed, geometry);
+    series.current = { names, from, last };
+    keep(last);
+  };
+}
+
 interface Editable<P> {
   preset: P;
-  /** Also keeps a link's settings as the last used. `held` stays, where it would otherwise follow what changed. */
-  change(changed: Partial<P>, held?: keyof P): void;
+  change: Change<P>;
   reset(): void;
 }
 
-/** The settings of a set-up screen: those of the link that opened it, until one is changed, or else the last used. */
+/** The settings of a set-up screen: those of the link that opened it, which become the last used, or else those. */
 export function usePreset<P>(rules: PresetRules<P>, store: PresetStore<P>, geometry: ScreenGeometry): Editable<P> {
   const navigator = useNavigator();
   const params = useParams<SetUpRoute>();
@@ -50,17 +73,9 @@ export function usePreset<P>(rules: PresetRules<P>, store: PresetStore<P>, geome
     if (Object.keys(params).length > 0) navigator.replaceParams({});
   }
 
-  // Changes in a row to one setting all start from the same preset, or the "20" on the way to "200" would leave its
-  // mark on the settings that depend on it.
-  const series = useRef<{ names: string; from: P; last: P }>(null);
-  function change(changed: Partial<P>, held?: keyof P) {
-    const names = Object.keys(changed).join();
-    const from =
-      !linked && series.current?.names === names && series.current.last === stored ? series.current.from : preset;
-    const last = changePreset(rules, from, held ? { ...changed, [held]: from[held] } : changed, geometry);
-    series.current = { names, from, last };
-    keep(last);
-  }
+  // Someone who follows a link often goes Home to calibrate before they start.
+  const keepLinked = useEffectEvent(() => linked && store.update({ id: id ?? newId(), preset: linked.given }));
+  useEffect(() => void keepLinked(), [params]);
 
-  return { preset, change, reset: () => keep(null) };
+  return { preset, change: useChange(rules, preset, geometry, keep), reset: () => keep(null) };
 }

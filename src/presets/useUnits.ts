@@ -1,4 +1,4 @@
-import { DEGREES, DEGREES_A_SECOND, MM, type Unit, unit } from '@/i18n/units';
+import { DEGREES, DEGREES_A_SECOND, DISTANCES, MM, type Unit, unit } from '@/i18n/units';
 import { centreSpeedMmS, offsetDeg, offsetMm, spanDeg, spanMm } from '@/optics/angles';
 import type { ScreenGeometry } from '@/optics/geometry';
 import { type Settings, useSettings } from '@/storage/settings';
@@ -34,7 +34,7 @@ export function unitsFor({ pxPerMm, calibrated }: Scale, { distanceUnit, speedUn
   return {
     speedInPx,
     length: calibrated ? MM : unit('px', 0, pxPerMm),
-    distance: distanceUnit === 'cm' ? unit('cm', 1) : unit('in', 1, 1 / 2.54),
+    distance: DISTANCES[distanceUnit],
     span: (distanceCm) => (calibrated ? DEGREES : inPx('px', spanMm, spanDeg, distanceCm)),
     drumSpeed: (distanceCm) => (speedInPx ? inPx('pxS', offsetMm, offsetDeg, distanceCm) : DEGREES_A_SECOND),
     targetSpeed: (distanceCm) =>

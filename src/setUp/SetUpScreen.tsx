@@ -26,7 +26,7 @@ import { MARGIN_PX, themedStyles } from '@/ui/theme';
 import { useKeyboardOpen, useLayout } from '@/ui/useLayout';
 
 import { LastRun } from './LastRun';
-import { LeadInChoice } from './LeadInChoice';
+import { LeadInChoice, useLeadIn, withLeadIn } from './leadIn';
 import { Preview } from './Preview';
 import { ScaleNote } from './ScaleNote';
 
@@ -44,6 +44,7 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
   const geometry = useScreenGeometry('setUp');
   const units = useUnits(geometry);
   const { preset, change, reset } = usePreset(stimulus, store, geometry);
+  const leadInS = useLeadIn(geometry);
   const [sharing, setSharing] = useState(false);
   const arming = useArming();
   useEffect(() => void speaker.loadVoices(), []);
@@ -86,7 +87,7 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
         </View>
         <View style={wide ? [styles.panel, { width: Math.min(420 * textScale, widthPx * 0.52) }] : styles.body}>
           <Column>
-            <LinkFaults rules={stimulus} geometry={geometry} />
+            <LinkFaults rules={withLeadIn(stimulus)} geometry={geometry} />
             {largeText && safety}
             {largeText && figures}
             <ScaleNote />
@@ -112,7 +113,14 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
           </Footer>
         </View>
       </View>
-      {sharing && <ShareSetUp tool={stimulus.id} rules={stimulus} preset={preset} onClose={() => setSharing(false)} />}
+      {sharing && (
+        <ShareSetUp
+          tool={stimulus.id}
+          rules={withLeadIn(stimulus)}
+          preset={{ ...preset, leadInS }}
+          onClose={() => setSharing(false)}
+        />
+      )}
     </Screen>
   );
 }

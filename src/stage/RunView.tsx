@@ -1,32 +1,59 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useKeys } from '@/device/controls/useKeys';
+import { display } from '@/device/screen/display';
 import { useOnBackground } from '@/device/useOnBackground';
-import type { Size } from '@/optics/geometry';
+import type { Key } from '@/i18n/language';
+import { Figures } from '@/stimulus/Figures';
+import type { Scene } from '@/stimulus/scene';
 import { SceneView } from '@/stimulus/SceneView';
 import { useFrameSeconds } from '@/time/useFrameSeconds';
-import { LiveRegion } from '@/ui/LiveRegion';
 import { Text } from '@/ui/Text';
-import { RADIUS_PX, themedStyles } from '@/ui/theme';
+import { themedStyles } from '@/ui/theme';
+import { useLayout } from '@/ui/useLayout';
 
+import { ControlPanel } from './ControlPanel';
+import { placesFor } from './placement';
 import { StageSurface } from './StageSurface';
+import { Steering } from './Steering';
+import { useControls } from './useControls';
 import type { Run } from './useRun';
+import { WrittenCue } from './WrittenCue';
+
+/** How to pause, steer and leave a running scene, with what this device has. */
+function hintFor({ tapSteps, steering }: Scene): Key {
+  if (display.desktop) return steering ? 'stage.hintArrows' : 'stage.hintKeys';
+  return tapSteps ? 'stage.hintStep' : steering === 'turn' ? 'stage.hintTurn' : 'stage.hint';
+}
 
 interface Props {
   run: Run;
-  size: Size;
   onExit: () => void;
+  /** The children hold something that the examiner must see, so the controls stay. */
+  caution?: boolean;
+  buttons: ReactNode;
+  /** Go at the top of the controls. */
+  children: ReactNode;
 }
 
-/** A run on the whole screen: its picture and written cue, and the touches and keys that steer it. */
-export function RunView({ run, size, onExit }: Props): ReactNode {
+/** A run on the whole screen: its picture, written cue and controls, and the touches and keys that steer it. */
+export function RunView({ run, onExit, caution = false, buttons, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const seconds = useFrameSeconds(run.clock);
-  const { scene, phase, paused, cue, steer } = run;
+  const { scene, geometry, phase, paused, cue, steer } = run;
   useOnBackground(run.pause);
+
+  const { textScale } = useLayout();
+  const stopped = paused || phase === 'ended';
+  const controls = useControls(stopped || caution);
+  const places = placesFor(scene, geometry, { stopped, atS: run.markS, textScale });
+  // Where the target's path leaves no room for the controls, whatever calls for them pauses it.
+  useKeys(places.panel ? {} : { Tab: run.pause });
+  const makeRoom = useEffectEvent(() => places.panel || run.pause());
+  useEffect(() => void (caution && makeRoom()), [caution]);
 
   const togglePause = paused ? run.resume : run.pause;
   const tapSteps = scene.tapSteps && phase === 'showing' && !paused;
@@ -45,8 +72,16 @@ export function RunView({ run, size, onExit }: Props): ReactNode {
   const words = cue && t(cue.key, { count: cue.count });
   return (
     <>
-      <View style={StyleSheet.absoluteFill}>
-        <SceneView scene={scene} seconds={seconds} size={size} />
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: scene.background }]} />
+      <View
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, scene.target && styles.target, phase === 'leadIn' && styles.unseen]}
+      >
+        <SceneView
+          scene={scene.target ? { ...scene, background: 'transparent' } : scene}
+          seconds={seconds}
+          size={geometry}
+        />
       </View>
       {phase === 'leadIn' ? (
         <View style={[StyleSheet.absoluteFill, styles.leadIn]}>
@@ -58,20 +93,39 @@ export function RunView({ run, size, onExit }: Props): ReactNode {
           </Text>
         </View>
       ) : (
-        <LiveRegion text={words} style={styles.cueBand}>
-          {words ? (
-            <Text centred style={styles.cue}>
-              {words}
-            </Text>
-          ) : null}
-        </LiveRegion>
+        <WrittenCue text={stopped ? null : words} area={places.cue} textScale={textScale} />
       )}
       <StageSurface
         label={t(tapSteps ? 'stage.tapToStep' : paused ? 'stage.tapToResume' : 'stage.tapToPause')}
         onTap={tapSteps ? () => steer('next') : togglePause}
+        repeats={tapSteps}
         onLongPress={run.pause}
         onSwipe={(direction) => (direction === 'D' ? onExit() : steer(direction))}
       />
+      <ControlPanel
+        area={places.panel}
+        controls={controls}
+        buttons={
+          <>
+            {stopped && <Steering run={run} />}
+            {buttons}
+          </>
+        }
+      >
+        {children}
+        {stopped && words && phase !== 'leadIn' ? (
+          <Text aria-live="polite" variant="heading">
+            {words}
+          </Text>
+        ) : null}
+        {stopped ? (
+          <Figures figures={run.figures()} />
+        ) : (
+          <Text variant="caption" tone="muted" centred>
+            {t(hintFor(scene))}
+          </Text>
+        )}
+      </ControlPanel>
     </>
   );
 }
@@ -79,23 +133,7 @@ export function RunView({ run, size, onExit }: Props): ReactNode {
 const useStyles = themedStyles((colours) => ({
   leadIn: { justifyContent: 'center', padding: 32, backgroundColor: colours.paper, pointerEvents: 'none' },
   count: { fontSize: 96, lineHeight: 120 },
-  // Between the top and middle rows of gaze positions, where neither a target nor the controls ever stand.
-  cueBand: {
-    position: 'absolute',
-    top: '14%',
-    height: '28%',
-    width: '100%',
-    paddingHorizontal: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
-  cue: {
-    paddingHorizontal: 12,
-    paddingVertical: 4,
-    borderRadius: RADIUS_PX,
-    overflow: 'hidden',
-    color: colours.muted,
-    backgroundColor: colours.paper,
-  },
+  // The rest keeps clear of it, but only from the render after it has moved. On top, it shows in that frame too.
+  target: { zIndex: 2, pointerEvents: 'none' },
+  unseen: { opacity: 0 },
 }));

@@ -1,30 +1,25 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Recorder } from '@/capture/recorder';
-import { RecordingCorner } from '@/capture/RecordingCorner';
 import { RecordingNotes, useRecordingCaution } from '@/capture/RecordingNotes';
 import { createStageLog } from '@/capture/stageLog';
 import { useRecording } from '@/capture/useRecording';
 import type { Preset } from '@/presets/specs';
-import { useUnits } from '@/presets/useUnits';
-import { Figures } from '@/stimulus/Figures';
 import type { Stimulus, StimulusId } from '@/stimulus/scene';
 import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
 import { useSettings } from '@/storage/settings';
 import { useParams } from '@/ui/navigation';
-import { Text } from '@/ui/Text';
 
-import { FadingPanel } from './FadingPanel';
-import { hintFor } from './hint';
 import { useLastRuns } from './lastRuns';
+import { clearOfPath } from './placement';
 import { CameraStarting, useRecordFirst } from './recordFirst';
+import { RecordingCorner } from './RecordingCorner';
 import { RunView } from './RunView';
 import { StageButtons } from './StageButtons';
 import { StageFrame, useStageExit } from './StageFrame';
-import { Steering } from './Steering';
 import { type RunOptions, useRun } from './useRun';
 
 interface RoundProps<P extends Preset> extends RunOptions<P> {
@@ -37,9 +32,7 @@ interface RoundProps<P extends Preset> extends RunOptions<P> {
 
 function Round<P extends Preset>({ recorder, onAiming, onAgain, onExit, ...options }: RoundProps<P>): ReactNode {
   const { t } = useTranslation();
-  const { stimulus, preset, geometry } = options;
   const run = useRun(options);
-  const units = useUnits(geometry);
   const stopped = run.paused || run.phase === 'ended';
   const caution = useRecordingCaution(recorder);
   const aiming = stopped || run.phase === 'leadIn';
@@ -58,23 +51,9 @@ function Round<P extends Preset>({ recorder, onAiming, onAgain, onExit, ...optio
         : { glyph: Pause, label: t('stage.pause'), onPress: run.pause };
 
   return (
-    <>
-      <RunView run={run} size={geometry} onExit={onExit} />
-      <FadingPanel held={stopped || caution}>
-        <RecordingNotes recorder={recorder} />
-        {stopped ? (
-          <>
-            <Figures figures={stimulus.figures(preset, geometry, units)} />
-            <Steering run={run} />
-          </>
-        ) : (
-          <Text variant="caption" tone="muted" centred>
-            {t(hintFor(run.scene))}
-          </Text>
-        )}
-        <StageButtons recorder={recorder} main={main} onExit={onExit} />
-      </FadingPanel>
-    </>
+    <RunView {...{ run, caution, onExit }} buttons={<StageButtons {...{ recorder, main, onExit }} />}>
+      <RecordingNotes recorder={recorder} />
+    </RunView>
   );
 }
 
@@ -89,7 +68,10 @@ export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus
   const [round, setRound] = useState(0);
   const recorder = useRecording({ tool: stimulus.id, facing: 'front', log });
   const { waiting, cancelled } = useRecordFirst(recorder, record);
-  const [roams] = useState(() => stimulus.scene({ preset, geometry, seed: 1, inputs: [] }).extent !== null);
+  const clear = useMemo(
+    () => clearOfPath(stimulus.scene({ preset, geometry, seed: 1, inputs: [] }), geometry),
+    [stimulus, preset, geometry],
+  );
   const [aiming, setAiming] = useState(true);
   useEffect(
     () => () => void (log.events.length > 0 && useLastRuns.setState({ [stimulus.id]: log.events })),
@@ -99,7 +81,7 @@ export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus
   return (
     <StageFrame recorder={recorder}>
       {waiting ? (
-        <CameraStarting onExit={exit} />
+        <CameraStarting geometry={geometry} onExit={exit} />
       ) : (
         <Round
           key={round}
@@ -110,7 +92,7 @@ export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus
           onExit={exit}
         />
       )}
-      <RecordingCorner recorder={recorder} large={aiming} freeCorner={roams} />
+      <RecordingCorner recorder={recorder} large={aiming} areas={clear} />
     </StageFrame>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from 'react-native-gesture-handler';
 
 import { DRAGGABLE } from '@/device/controls/look';
+import { acceptTap } from '@/ui/Pressable';
 
 /** A touch that starts this close to the edge is the hand that holds the device. */
 const GRIP_PX = 32;
@@ -18,19 +19,21 @@ interface Props {
   /** What a tap does, for a screen reader. */
   label: string;
   onTap: () => void;
+  /** Each tap steps on, so a quick second one counts. */
+  repeats?: boolean;
   onLongPress: () => void;
   /** Directions are the screen's, in every language. */
   onSwipe: (direction: 'L' | 'R' | 'U' | 'D') => void;
 }
 
 /** The touch area over a full-screen stimulus. */
-export function StageSurface({ label, onTap, onLongPress, onSwipe }: Props): ReactNode {
+export function StageSurface({ label, onTap, repeats, onLongPress, onSwipe }: Props): ReactNode {
   const tap = useTapGesture({
     testID: 'stage-tap',
     disableReanimated: true,
     maxDistance: 20,
     maxDuration: 600,
-    onActivate: onTap,
+    onActivate: ({ absoluteX: x, absoluteY: y }) => void (acceptTap(x && y ? { x, y } : null, repeats) && onTap()),
   });
   const hold = useLongPressGesture({
     testID: 'stage-hold',
@@ -55,8 +58,8 @@ export function StageSurface({ label, onTap, onLongPress, onSwipe }: Props): Rea
         role="button"
         aria-label={label}
         tabIndex={-1}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={onTap}
+        accessibilityActions={[{ name: 'activate' }, { name: 'longpress' }]}
+        onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'longpress' ? onLongPress() : onTap())}
         collapsable={false}
         style={[styles.surface, DRAGGABLE]}
       />

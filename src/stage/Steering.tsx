@@ -39,4 +39,4 @@ export function Steering({ run }: { run: Run }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 8 }, button: { flex: 1 } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 }, button: { flexGrow: 1 } });

@@ -3,10 +3,12 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Recorder } from '@/capture/recorder';
+import type { ScreenGeometry } from '@/optics/geometry';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 
-import { FadingPanel } from './FadingPanel';
+import { ControlPanel } from './ControlPanel';
+import { clearAreas } from './placement';
 
 /** Time for "Recording" to be said before the first cue cuts it off. */
 const ANNOUNCE_MS = 800;
@@ -33,14 +35,17 @@ export function useRecordFirst(recorder: Recorder, armed: boolean): { waiting: b
 }
 
 /** Stands in for the stimulus while the camera starts. */
-export function CameraStarting({ onExit }: { onExit: () => void }): ReactNode {
+export function CameraStarting({ geometry, onExit }: { geometry: ScreenGeometry; onExit: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <FadingPanel held>
+    <ControlPanel
+      area={clearAreas(geometry, [])[0]}
+      controls={{ visibility: 'shown', held: false }}
+      buttons={<Button glyph={X} label={t('stage.exit')} onPress={onExit} />}
+    >
       <Text aria-live="polite" variant="caption" tone="muted" centred>
         {t('capture.starting')}
       </Text>
-      <Button glyph={X} label={t('stage.exit')} onPress={onExit} />
-    </FadingPanel>
+    </ControlPanel>
   );
 }

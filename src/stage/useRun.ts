@@ -6,7 +6,8 @@ import type { Phrase } from '@/i18n/language';
 import { speak } from '@/i18n/speech';
 import type { ScreenGeometry } from '@/optics/geometry';
 import type { Preset } from '@/presets/specs';
-import type { Scene, SceneInput, Stimulus } from '@/stimulus/scene';
+import { useUnits } from '@/presets/useUnits';
+import type { Figure, Scene, SceneInput, Stimulus } from '@/stimulus/scene';
 import type { Input } from '@/storage/stageEvents';
 import { type Clock, createClock } from '@/time/clock';
 import { playSequence, type Timed } from '@/time/sequence';
@@ -23,14 +24,22 @@ export interface RunOptions<P extends Preset> {
 export interface Run {
   clock: Clock;
   scene: Scene;
+  geometry: ScreenGeometry;
   phase: 'leadIn' | 'showing' | 'ended';
   paused: boolean;
   /** The latest cue, to be written on screen. */
   cue: Phrase | null;
+  /** The clock's time at the latest pause, input or cue. */
+  markS: number;
+  /** What is delivered then. */
+  figures(): Figure[];
   pause(): void;
   resume(): void;
   steer(input: Input): void;
 }
+
+/** A cue's moment is read just after its deadline, so that rounding cannot give the position before it. */
+const AFTER_S = 0.001;
 
 type Step = Timed & ({ cue: Phrase } | { phase: 'showing' | 'ended' });
 
@@ -61,6 +70,8 @@ export function useRun<P extends Preset>({
   const [phase, setPhase] = useState<Run['phase']>(leadInS > 0 ? 'leadIn' : 'showing');
   const [paused, setPaused] = useState(startPaused);
   const [cue, setCue] = useState<Phrase | null>(null);
+  const [markS, setMarkS] = useState(0);
+  const units = useUnits(geometry);
   const scene = useMemo(
     () => stimulus.scene({ preset, geometry, seed, inputs }),
     [stimulus, preset, geometry, seed, inputs],
@@ -93,6 +104,7 @@ export function useRun<P extends Preset>({
         if ('cue' in step) {
           speak(step.cue);
           setCue(step.cue);
+          setMarkS(Math.max(0, step.atS + AFTER_S));
           log.add({ type: 'cue', atS: step.atS, cue: step.cue });
           return;
         }
@@ -108,6 +120,7 @@ export function useRun<P extends Preset>({
     if (phase === 'ended' || running === clock.rate() > 0) return;
     clock.set(running ? 1 : 0);
     setPaused(!running);
+    if (!running) setMarkS(Math.max(0, clock.now()));
     log.add({ type: running ? 'resume' : 'pause', atS: clock.now() });
     if (!running) speak({ key: 'stage.paused' });
   }
@@ -117,8 +130,26 @@ export function useRun<P extends Preset>({
     if (phase !== 'showing' || kind !== scene.steering) return;
     const atS = Math.max(0, clock.now());
     log.add({ type: 'input', atS, input });
+    setMarkS(atS);
     setInputs((before) => [...before, { atS, input }]);
   }
 
-  return { clock, scene, phase, paused, cue, pause: () => setRunning(false), resume: () => setRunning(true), steer };
+  const figures = () => [
+    ...(stimulus.figuresAt?.({ preset, geometry, seed, inputs }, markS) ?? []),
+    ...stimulus.figures(preset, geometry, units),
+  ];
+
+  return {
+    clock,
+    scene,
+    geometry,
+    phase,
+    paused,
+    cue,
+    markS,
+    figures,
+    pause: () => setRunning(false),
+    resume: () => setRunning(true),
+    steer,
+  };
 }

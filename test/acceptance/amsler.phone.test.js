@@ -12,6 +12,7 @@ import { PNG } from 'pngjs';
 import { Dimensions, Platform, StyleSheet } from 'react-native';
 
 import { charts } from '@/storage/charts';
+import { chartGeometry } from '@/tools/amsler/chart/layout';
 import { still } from '@/tools/amsler/show/still';
 
 import { FIRST, markedCells, SECOND } from '../support/amslerCells.mjs';
@@ -213,7 +214,8 @@ test('a replay shows the cells that the screen held', () => {
   const geometry = { widthPx: 360, heightPx: 780, insetXPx: 0, insetYPx: 0, pxPerMm: 5.46 };
   const lines = (whole) => {
     const preset = { pattern: 'grid', inverted: false, vertical: false, whole };
-    const picture = drawingPixels(still({ preset, geometry }, { widthPx: 720, heightPx: 1560 }));
+    const logged = chartGeometry(geometry, whole, geometry);
+    const picture = drawingPixels(still({ preset, geometry: logged }, { widthPx: 720, heightPx: 1560 }));
     return [rowOf(picture, 805), columnOf(picture, 385)].map((values) => risingEdges(values).length);
   };
   expect([lines(false), lines(true)]).toEqual([
@@ -334,7 +336,8 @@ test('a drawing is saved with the chart that it was made on, and with all that t
   const settings = { ...SETTINGS, calibratedScreen: { shortPx: 390, longPx: 640, ratio: 3 } };
   await launch({ settings, link: 'amsler', display: { height: 640 } });
   await press('Show chart');
-  await press('Exit');
+  await wait(3000);
+  await gesture('stage-swipe', { translationX: 0, translationY: 200 });
   await press('Draw');
   expect(screen.getByText('14 × 16 of 20 × 20 cells')).toBeOnTheScreen();
   await draw(FIRST);

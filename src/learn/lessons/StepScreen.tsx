@@ -9,6 +9,7 @@ import { newId } from '@/device/ids';
 import { formatNumber } from '@/i18n/numbers';
 import { unit } from '@/i18n/units';
 import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
+import { TOOL_MODULES } from '@/tools/modules';
 import { Button, IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
@@ -22,7 +23,7 @@ import { useAttempt } from '@/ui/useAttempt';
 
 import { changeLesson, type KeptStep, useKeptLesson } from './keptLessons';
 import { DURATION_S, InstructionSchema, MAX_INSTRUCTION_CHARS, presetOn, sceneOn, STEP_TOOLS } from './lesson';
-import { StepSetUp, useCurrentSetUp } from './StepSetUp';
+import { StepSetUp, StepSetUpPage } from './StepSetUp';
 
 const USUAL_DURATION_S = 20;
 const WHOLE_SECONDS = unit('s');
@@ -47,7 +48,10 @@ export function StepScreen(): ReactNode {
   const change = (changed: Partial<Draft>) => setDraft((before) => ({ ...before, ...changed }));
 
   const { tool } = draft;
-  const current = useCurrentSetUp(tool, geometry);
+  const current = useMemo(
+    () => presetOn({ tool, preset: TOOL_MODULES[tool].setUp!.lastUsed() }, geometry),
+    [tool, geometry],
+  );
   const preset = useMemo(
     () => (draft.preset ? presetOn({ tool, preset: draft.preset }, geometry) : current),
     [tool, draft.preset, current, geometry],
@@ -61,7 +65,13 @@ export function StepScreen(): ReactNode {
   const [removing, setRemoving] = useState(false);
   const [stored, setStored] = useState(false);
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(draft !== initial && !stored, ({ data }) => setLeaving(data.action));
+  const [settingUp, setSettingUp] = useState(false);
+  const [timeRefused, setTimeRefused] = useState<string | null>(null);
+  const [saveRefused, setSaveRefused] = useState(false);
+  if (saveRefused && !timeRefused) setSaveRefused(false);
+  usePreventRemove(settingUp || (draft !== initial && !stored), ({ data }) =>
+    settingUp ? setSettingUp(false) : setLeaving(data.action),
+  );
   useEffect(() => {
     if (stored) navigator.goBack();
   }, [stored, navigator]);
@@ -71,9 +81,20 @@ export function StepScreen(): ReactNode {
 
   function save() {
     if (!instruction.success || stored) return;
+    if (timeRefused) return setSaveRefused(true);
     const step = { id: stepId ?? newId(), tool, durationS, preset: draft.preset ?? current };
     const saved = { ...step, instruction: instruction.output };
     run(() => store((steps) => (stepId ? steps.map((old) => (old.id === stepId ? saved : old)) : [...steps, saved])));
+  }
+
+  if (settingUp) {
+    return (
+      <StepSetUpPage
+        {...{ tool, preset, geometry }}
+        onChange={(next) => change({ preset: next })}
+        onDone={() => setSettingUp(false)}
+      />
+    );
   }
 
   const isCurrent = Object.keys(current).every((setting) => current[setting] === preset[setting]);
@@ -112,14 +133,17 @@ export function StepScreen(): ReactNode {
             unit={WHOLE_SECONDS}
             value={durationS}
             onChange={(seconds) => change({ durationS: seconds })}
+            onRefusal={setTimeRefused}
           />
         )}
         <StepSetUp
           {...{ tool, preset, geometry }}
+          onChange={() => setSettingUp(true)}
           onTakeCurrent={isCurrent ? undefined : () => change({ preset: null })}
         />
       </Column>
       <Footer>
+        {saveRefused && timeRefused && <Note caution title={t('gaze.duration')} text={timeRefused} />}
         {failed && <Note caution text={t('storage.writeFailed')} />}
         <Button kind="primary" label={t('common.save')} disabled={!instruction.success} onPress={save} />
       </Footer>

@@ -1,50 +1,36 @@
-import { useIsFocused } from '@react-navigation/native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ScreenGeometry } from '@/optics/geometry';
-import { presetToLink } from '@/presets/presets';
+import { Control, type Form } from '@/presets/Control';
 import type { Preset } from '@/presets/specs';
+import { useChange } from '@/presets/usePreset';
 import { useUnits } from '@/presets/useUnits';
 import { Preview } from '@/setUp/Preview';
 import { Figures } from '@/stimulus/Figures';
 import type { ToolId } from '@/tools/entries';
 import { TOOL_MODULES } from '@/tools/modules';
 import { Button } from '@/ui/Button';
-import { useNavigator } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
+import { Column, Footer, Header, Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { RADIUS_PX, themedStyles } from '@/ui/theme';
 
 import { cautionFor, describeSetUp, plainFigures } from './describeStep';
-import { presetOn, sceneOn } from './lesson';
-
-/** A tool's set-up as it stands now. It is read again on coming back from the tool. */
-export function useCurrentSetUp(tool: ToolId, geometry: ScreenGeometry): Preset {
-  const focused = useIsFocused();
-  return useMemo(
-    () => presetOn({ tool, preset: TOOL_MODULES[tool].setUp!.lastUsed() }, geometry),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- the tool's own screen may have changed it meanwhile
-    [tool, geometry, focused],
-  );
-}
+import { rulesOf, sceneOn } from './lesson';
 
 interface Props {
   tool: ToolId;
   preset: Preset;
   geometry: ScreenGeometry;
-  /** Given while the step's set-up is not the tool's current one. */
-  onTakeCurrent?: () => void;
 }
 
-/** What a step will show, and the way to change it. */
-export function StepSetUp({ tool, preset, geometry, onTakeCurrent }: Props): ReactNode {
-  const { t } = useTranslation();
+/** A moving stimulus's preview, and the figures of any set-up. */
+function Delivered({ tool, preset, geometry }: Props): ReactNode {
   const styles = useStyles();
-  const navigator = useNavigator();
   const units = useUnits(geometry);
   const { stimulus } = TOOL_MODULES[tool];
   const scene = useMemo(
@@ -52,21 +38,8 @@ export function StepSetUp({ tool, preset, geometry, onTakeCurrent }: Props): Rea
     [tool, preset, stimulus, geometry],
   );
   const caution = cautionFor(scene);
-
-  /** Opens the tool on this step's settings, and takes whatever is changed there. */
-  function changeInTool() {
-    const { rules, lastUsed } = TOOL_MODULES[tool].setUp!;
-    const before = JSON.stringify(lastUsed());
-    const stop = navigator.addListener('focus', () => {
-      stop();
-      if (JSON.stringify(lastUsed()) !== before) onTakeCurrent?.();
-    });
-    navigator.navigate(tool, onTakeCurrent && presetToLink(rules, preset));
-  }
-
   return (
-    <Section title={t('lessons.setUp')}>
-      <Text style={styles.summary}>{describeSetUp({ tool, preset }, geometry).join(' · ') || t(`${tool}.name`)}</Text>
+    <>
       {scene && (
         <View style={styles.preview}>
           <Preview key={tool} scene={scene} />
@@ -76,16 +49,68 @@ export function StepSetUp({ tool, preset, geometry, onTakeCurrent }: Props): Rea
         figures={stimulus?.figures(preset, geometry, units) ?? plainFigures({ tool, preset }, geometry, units)}
       />
       {caution && <Note caution text={caution} />}
+    </>
+  );
+}
+
+interface SummaryProps extends Props {
+  onChange: () => void;
+  /** Given while the step's set-up is not the tool's current one. */
+  onTakeCurrent?: () => void;
+}
+
+/** What a step will show, and the ways to change it. */
+export function StepSetUp({ onChange, onTakeCurrent, ...step }: SummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Section title={t('lessons.setUp')}>
+      <Text style={styles.summary}>{describeSetUp(step, step.geometry).join(' · ') || t(`${step.tool}.name`)}</Text>
+      <Delivered {...step} />
       <View style={styles.buttons}>
-        <Button
-          glyph={SlidersHorizontal}
-          label={t('lessons.changeSetUp')}
-          onPress={changeInTool}
-          style={styles.button}
-        />
+        <Button glyph={SlidersHorizontal} label={t('lessons.changeSetUp')} onPress={onChange} style={styles.button} />
         {onTakeCurrent && <Button label={t('lessons.takeCurrent')} onPress={onTakeCurrent} style={styles.button} />}
       </View>
     </Section>
+  );
+}
+
+interface PageProps extends Props {
+  onChange: (preset: Preset) => void;
+  onDone: () => void;
+}
+
+/** The tool's controls, on the step's own settings. The tool's set-up is never touched. */
+export function StepSetUpPage({ onChange, onDone, ...step }: PageProps): ReactNode {
+  const { t } = useTranslation();
+  const { tool, preset, geometry } = step;
+  const { stimulus } = TOOL_MODULES[tool];
+  const rules = rulesOf(tool);
+  const form: Form<Preset> = {
+    rules: rules.narrowed?.(preset) ?? rules,
+    preset,
+    geometry,
+    units: useUnits(geometry),
+    change: useChange(rules, preset, geometry, onChange),
+  };
+  return (
+    <Screen>
+      <Header title={t(`${tool}.name`)} />
+      <Column>
+        {stimulus ? (
+          <>
+            <Delivered {...step} />
+            <stimulus.Controls form={form} />
+            {stimulus.MoreControls && <stimulus.MoreControls form={form} />}
+          </>
+        ) : (
+          Object.keys(rules.specs).map((name) => <Control key={name} form={form} name={name} />)
+        )}
+      </Column>
+      <Footer>
+        <Button kind="primary" label={t('common.done')} onPress={onDone} />
+      </Footer>
+    </Screen>
   );
 }
 

@@ -9,7 +9,10 @@ const step = (say: Say, tool: Step['tool'], preset: Step['preset'], durationS: n
   tool,
   preset,
   durationS,
-  instruction: { key: `lessons.say.${say}` },
+  instruction: {
+    key: `lessons.say.${say}`,
+    inInches: say === 'gaze' || say === 'gridRight' ? `lessons.sayInches.${say}` : undefined,
+  },
 });
 
 const MOVEMENTS = [

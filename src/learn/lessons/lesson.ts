@@ -1,13 +1,13 @@
 import { t } from 'i18next';
 import * as v from 'valibot';
 
-import type { Phrase } from '@/i18n/language';
+import type { Key, Phrase } from '@/i18n/language';
 import type { ScreenGeometry } from '@/optics/geometry';
 import { completePreset, partialSchema, type PresetRules } from '@/presets/presets';
 import type { Preset } from '@/presets/specs';
 import type { Scene } from '@/stimulus/scene';
 import type { Schema } from '@/storage/format';
-import { type Language, LANGUAGES } from '@/storage/settings';
+import { type Language, LANGUAGES, useSettings } from '@/storage/settings';
 import { type ToolId, TOOLS } from '@/tools/entries';
 import { TOOL_MODULES } from '@/tools/modules';
 
@@ -17,7 +17,7 @@ export const MAX_INSTRUCTION_CHARS = 200;
 export const DURATION_S = { min: 5, max: 600, step: 5 };
 
 /** A built-in lesson's words come from the catalogue. A teacher's are plain text, and are never looked up in it. */
-export type Words = Phrase | string;
+export type Words = (Phrase & { inInches?: Key }) | string;
 
 export interface Step<W extends Words = Words> {
   tool: ToolId;
@@ -35,7 +35,12 @@ export interface Lesson<W extends Words = Words> {
   steps: Step<W>[];
 }
 
-export const textOf = (words: Words): string => (typeof words === 'string' ? words : t(words.key));
+/** A sentence that states a distance has a second form, since a voice needs the unit as a word in its right case. */
+export function phraseOf({ key, inInches }: Exclude<Words, string>): Phrase {
+  return { key: useSettings.getState().distanceUnit === 'in' && inInches ? inInches : key };
+}
+
+export const textOf = (words: Words): string => (typeof words === 'string' ? words : t(phraseOf(words).key));
 
 /** The tools that a lesson can show. */
 export const STEP_TOOLS = TOOLS.filter(({ id }) => TOOL_MODULES[id].setUp);

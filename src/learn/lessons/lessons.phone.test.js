@@ -6,7 +6,7 @@ import * as v from 'valibot';
 
 import { linkTo, parseLink } from '@/ui/links';
 import { anyPreset, SEEDED } from '@test/arbitraries';
-import { CALIBRATED, launch, press, restart, screen, setAppState, store, type, wait } from '@test/phone';
+import { CALIBRATED, launch, press, restart, screen, setAppState, store, stored, type, wait } from '@test/phone';
 import { FIELDS } from '@test/screens';
 
 import { BUILT_IN } from './builtIn';
@@ -233,6 +233,82 @@ test('a teacher builds a lesson from current set-ups; nothing is lost to a faile
   await press('Delete');
   expect(storedLessons()).toEqual([]);
   expect(screen.getByRole('button', { name: 'New lesson' })).toBeOnTheScreen();
+});
+
+describe('the editor', () => {
+  const stepOf = () => storedLessons()[0].steps[0];
+  async function edit(step) {
+    await open(codeOf(step));
+    await press('Keep a copy');
+    await press('Edit step 1');
+  }
+
+  // Each goes back to the tool's own last-used value.
+  test.each([
+    ['optokinetic', { pattern: 'sine' }, ['Bars', 'radio'], { pattern: 'bars' }],
+    ['target', { path: 'v' }, ['Horizontal', 'radio'], { path: 'h' }],
+    ['gaze', { auto: false }, ['Automatic', 'radio'], { auto: true }],
+    ['reflex', { type: 'lightDark' }, ['Direct', 'radio'], { type: 'direct' }],
+    ['gauge', { dark: false }, [/^Dark/, 'switch'], { dark: true }],
+    ['amsler', { eye: 'L' }, ['Right eye', 'radio'], { eye: 'R' }],
+  ])(
+    "keeps a change to a saved %s step, and leaves the tool's set-up alone",
+    async (tool, preset, control, changed) => {
+      await edit(row(tool, preset));
+      await press('Change the set-up');
+      await press(...control);
+      await press('Back');
+      await press('Save');
+      expect(stepOf().preset).toMatchObject(changed);
+      expect(stored(`preset/${tool}`)).toBeUndefined();
+    },
+  );
+
+  test('a discarded change reaches neither the step nor the tool', async () => {
+    await edit(row('optokinetic', { pattern: 'sine' }));
+    await press('Change the set-up');
+    await press('Checker', 'radio');
+    for (const name of ['Done', 'Back', 'Discard']) await press(name);
+    expect([stepOf().preset.pattern, stored('preset/optokinetic')]).toEqual(['sine', undefined]);
+  });
+
+  test('does not save past a refused time', async () => {
+    await edit(row('gauge', {}, 20));
+    await type('Duration', '900');
+    await press('Save');
+    expect(screen.getAllByText('Enter a whole number from 5 s to 600 s.')).toHaveLength(2);
+    await type('Duration', '90');
+    await press('Save');
+    expect(stepOf().durationS).toBe(90);
+  });
+});
+
+test('skipping keeps a pause, from an instruction, a stimulus and a chart, which names its eye', async () => {
+  await open(codeOf(row('gauge'), row('target'), row('amsler', { eye: 'L' }), row('gauge')));
+  await press('Start');
+  for (const step of [2, 3, 4]) {
+    if (step > 2) await press('Begin now');
+    if (step === 4) expect(screen.getByText('Left eye')).toBeOnTheScreen();
+    await press('Pause');
+    await press('Next step');
+    await pass(5);
+    expect(screen.getByText(new RegExp(`^Step ${step} of 4`))).toBeOnTheScreen();
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
+  }
+});
+
+test.each([
+  ['cm', '40 centimetres', '30 centimetres', '40 cm'],
+  ['in', '16 inches', '12 inches', '16 in'],
+])('in %s, lessons write and say the distance that the card gives', async (distanceUnit, gaze, grid, card) => {
+  await launch({ settings: { ...CALIBRATED, distanceUnit }, link: 'learn' });
+  await press('Nine Gaze');
+  expect(screen.getByText(card)).toBeOnTheScreen();
+  await press('Back');
+  await press('The whole examination');
+  expect(screen.getByText(new RegExp(`^Hold the screen ${gaze}`))).toBeOnTheScreen();
+  await press('Start');
+  expect(said()).toEqual([expect.stringContaining(grid)]);
 });
 
 test('every exercise takes an answer and explains it, and nothing is stored', async () => {

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { formatNumber } from '@/i18n/numbers';
-import { formatIn } from '@/i18n/units';
+import { formatIn, formatRange } from '@/i18n/units';
 import { useUnits } from '@/presets/useUnits';
 import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
 import type { ToolId } from '@/tools/entries';
@@ -117,14 +115,11 @@ const SCENES: Record<ToolId, (colours: Colours) => ReactNode> = {
 
 /** Where the person and the device stand, and how far apart. */
 export function Positioning({ tool }: { tool: ToolId }): ReactNode {
-  const { t } = useTranslation();
   const colours = useColours();
   const { distance } = useUnits(useScreenGeometry('setUp'));
   const inWholes = { ...distance, decimals: 0 };
   const [fromCm, toCm] = CARDS[tool].distanceCm;
-  const written = toCm
-    ? t('common.fromTo', { from: formatNumber(distance.toShown(fromCm)), to: formatIn(inWholes, toCm) })
-    : fromCm && formatIn(inWholes, fromCm);
+  const written = toCm ? formatRange(distance, fromCm, toCm) : fromCm && formatIn(inWholes, fromCm);
   return (
     <Direction ltr style={styles.figure}>
       <View aria-hidden style={styles.drawing}>

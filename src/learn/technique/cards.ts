@@ -36,7 +36,7 @@ export const CARDS: Record<ToolId, Card> = {
     ],
   },
   gaze: {
-    distanceCm: [50],
+    distanceCm: [40],
     flickers: false,
     demo: 'gaze',
     sources: [

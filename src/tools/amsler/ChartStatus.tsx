@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '@/i18n/numbers';
 import { formatIn } from '@/i18n/units';
 import { distanceForSpanCm } from '@/optics/angles';
+import type { Eye } from '@/optics/eye';
 import type { ScreenGeometry } from '@/optics/geometry';
 import { useUnits } from '@/presets/useUnits';
 import { useScale } from '@/storage/calibration';
@@ -21,6 +22,8 @@ function describePart(part: ChartWindow): string {
 
 interface Props {
   pattern: Pattern;
+  /** Named where nothing else on the screen does. */
+  eye?: Eye;
   layout: Layout;
   geometry: ScreenGeometry;
   /** Leaves out the size of the cells, to make room for something else. */
@@ -28,7 +31,7 @@ interface Props {
 }
 
 /** Which chart it is, how much of it is shown, and from how far a cell is 1°. */
-export function ChartStatus({ pattern, layout, geometry, brief }: Props): ReactNode {
+export function ChartStatus({ pattern, eye, layout, geometry, brief }: Props): ReactNode {
   const { t } = useTranslation();
   const { fault, pxPerMm } = useScale();
   const { length, distance } = useUnits(geometry);
@@ -44,6 +47,7 @@ export function ChartStatus({ pattern, layout, geometry, brief }: Props): ReactN
   return (
     <View>
       <View style={styles.line}>
+        {eye && <Text variant="label">{t(`amsler.eye.${eye}`)}</Text>}
         <Text variant="label">{t(`amsler.pattern.${pattern}`)}</Text>
         <Text variant="caption" tone="muted">
           {describePart(layout)}

@@ -4,7 +4,7 @@ import { targetDrawing } from '@/stimulus/targetDrawing';
 
 import { gazeFigures } from './figures';
 import { GazeControls } from './GazeControls';
-import { gazePositionAt, planTour, reachMm, tourCues, tourEndS } from './positions';
+import { gazePositionAt, planTour, POSITIONS, reachMm, tourCues, tourEndS } from './positions';
 import { type GazePreset, gazeRules } from './preset';
 
 export const gaze = stimulusModule<GazePreset>({
@@ -28,6 +28,10 @@ export const gaze = stimulusModule<GazePreset>({
         return gazePositionAt(tour, seconds);
       },
       extent: { widthPx: 2 * tour.reachPx.x + targetPx, heightPx: 2 * tour.reachPx.y + targetPx },
+      target: {
+        sizePx: targetPx,
+        stops: POSITIONS.map(({ x, y }) => ({ x: x * tour.reachPx.x, y: y * tour.reachPx.y })),
+      },
       cues: tourCues(tour, preset.moveDevice),
       endS: tourEndS(tour),
       steering: 'step',

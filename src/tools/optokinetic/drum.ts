@@ -69,6 +69,16 @@ export function travelPxAt({ velocityPxS, sinceS, fromPx, reverseEveryS }: Drift
   return fromPx + (velocityPxS * reverseEveryS * (triangleWave((2 * elapsedS) / reverseEveryS - 1) + 1)) / 2;
 }
 
+/** The way that the stripes move at a moment since the last turn. */
+export function directionAt(
+  { vertical, velocityPxS, sinceS, reverseEveryS }: Drift,
+  seconds: number,
+): OknPreset['direction'] {
+  const reversed = reverseEveryS !== null && Math.floor(Math.max(0, seconds - sinceS) / reverseEveryS) % 2 === 1;
+  const forwards = velocityPxS > 0 !== reversed;
+  return vertical ? (forwards ? 'D' : 'U') : forwards ? 'R' : 'L';
+}
+
 /** Each turn carries on from where the pattern stands, and starts the wait for an automatic reversal afresh. */
 export function planDrift({ preset, geometry, inputs }: SceneInput<OknPreset>): Drift {
   const { speedPxS, stripePx } = planDrum(preset, geometry);

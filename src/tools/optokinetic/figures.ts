@@ -1,12 +1,12 @@
 import { t } from 'i18next';
 
 import { formatNumber } from '@/i18n/numbers';
-import { DEGREES, DEGREES_A_SECOND, formatIn, PX_A_SECOND } from '@/i18n/units';
+import { DEGREES, DEGREES_A_SECOND, formatIn, PX_A_SECOND, SECONDS } from '@/i18n/units';
 import type { ScreenGeometry } from '@/optics/geometry';
 import type { Units } from '@/presets/useUnits';
-import type { Figure } from '@/stimulus/scene';
+import type { Figure, SceneInput } from '@/stimulus/scene';
 
-import { CAUTION_PAIRS_S, planDrum } from './drum';
+import { CAUTION_PAIRS_S, directionAt, planDrift, planDrum } from './drum';
 import type { OknPreset } from './preset';
 
 export function drumFigures(preset: OknPreset, geometry: ScreenGeometry, units: Units): Figure[] {
@@ -28,4 +28,13 @@ export function drumFigures(preset: OknPreset, geometry: ScreenGeometry, units: 
     { ...stripe, value: formatIn(DEGREES, drum.stripeDeg), detail: stripe.value },
     pairs,
   ];
+}
+
+export function directionFigure(sceneInput: SceneInput<OknPreset>, seconds: number): Figure {
+  const { reverse, reverseEveryS } = sceneInput.preset;
+  return {
+    label: t('optokinetic.direction'),
+    value: t(`direction.${directionAt(planDrift(sceneInput), seconds)}`),
+    detail: reverse ? t('optokinetic.reverses', { time: formatIn(SECONDS, reverseEveryS) }) : undefined,
+  };
 }

@@ -4,7 +4,7 @@ import { areAlike, isSaturatedRed } from '@/optics/colour';
 import { CAUTION_PAIRS_S, drumPositionAt, planDrift, planDrum } from './drum';
 import { DrumControls, MoreDrumControls } from './DrumControls';
 import { drumDrawing } from './drumDrawing';
-import { drumFigures } from './figures';
+import { directionFigure, drumFigures } from './figures';
 import { type OknPreset, oknRules } from './preset';
 
 export const optokinetic = stimulusModule<OknPreset>({
@@ -12,6 +12,7 @@ export const optokinetic = stimulusModule<OknPreset>({
   name: 'optokinetic.name',
   ...oknRules,
   figures: drumFigures,
+  figuresAt: (sceneInput, seconds) => [directionFigure(sceneInput, seconds)],
   Controls: DrumControls,
   MoreControls: MoreDrumControls,
 

@@ -26,11 +26,19 @@ function Limits({ form: { preset, geometry, units, change } }: Props): ReactNode
   const span = units.span(preset.distanceCm);
   const amplitudes = { amplitude: formatIn(span, amplitudeDeg), asked: formatIn(span, preset.amplitudeDeg) };
   const distanceCm = geometry.calibrated ? limited?.distanceCm : null;
-  const advice = limited?.byRotating ? 'target.limitedRotate' : distanceCm ? 'target.limitedNearer' : 'target.limited';
+  function advice() {
+    if (limited?.byRotating) return t('target.limitedRotate', amplitudes);
+    if (distanceCm) return t('target.limitedNearer', amplitudes);
+    if (!geometry.calibrated || !limited?.rotatedDistanceCm) return t('target.limited', amplitudes);
+    return t('target.limitedRotateNearer', {
+      ...amplitudes,
+      distance: formatIn(units.distance, limited.rotatedDistanceCm),
+    });
+  }
   return (
     <>
       {limited && (
-        <Note text={t(advice, amplitudes)}>
+        <Note text={advice()}>
           {distanceCm ? (
             <Button
               label={t('setUp.useDistance', { distance: formatIn(units.distance, distanceCm) })}

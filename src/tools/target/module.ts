@@ -31,6 +31,7 @@ export const target = stimulusModule<TargetPreset>({
         widthPx: targetPx + (preset.path === 'v' ? 0 : travelPx),
         heightPx: targetPx + (preset.path === 'h' ? 0 : travelPx),
       },
+      target: { sizePx: targetPx },
       cues: [],
       endS: null,
       steering: null,

@@ -10,8 +10,8 @@ const MIN_ROOM_MM = 1;
 export interface Reach {
   /** The whole excursion, or a circle's diameter. 0 when there is no room. */
   amplitudeDeg: number;
-  /** Set when that is less than was asked for: the distance, if any, or the rotation that would give it. */
-  limited: { distanceCm: number | null; byRotating: boolean } | null;
+  /** Set when that is less than was asked for: what would give it, a nearer distance, a rotation, or both. */
+  limited: { distanceCm: number | null; byRotating: boolean; rotatedDistanceCm: number | null } | null;
 }
 
 export function planReach({ path, amplitudeDeg, distanceCm, sizeMm }: TargetPreset, geometry: ScreenGeometry): Reach {
@@ -20,12 +20,16 @@ export function planReach({ path, amplitudeDeg, distanceCm, sizeMm }: TargetPres
   const possibleDeg = alongMm >= MIN_ROOM_MM && Math.min(x, y) >= 0 ? spanDeg(alongMm, distanceCm) : 0;
   if (possibleDeg >= amplitudeDeg) return { amplitudeDeg, limited: null };
 
-  const nearer = Math.floor(distanceForSpanCm(alongMm, amplitudeDeg));
+  function distanceFor(travelMm: number) {
+    const distance = Math.floor(distanceForSpanCm(travelMm, amplitudeDeg));
+    return possibleDeg > 0 && distance >= targetRules.specs.distanceCm.min ? distance : null;
+  }
   return {
     amplitudeDeg: possibleDeg,
     limited: {
-      distanceCm: possibleDeg > 0 && nearer >= targetRules.specs.distanceCm.min ? nearer : null,
+      distanceCm: distanceFor(alongMm),
       byRotating: spanDeg(rotatedMm, distanceCm) >= amplitudeDeg,
+      rotatedDistanceCm: distanceFor(rotatedMm),
     },
   };
 }

@@ -15,7 +15,7 @@ import { MARGIN_PX } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
 import { cautionFor } from '../describeStep';
-import { briefingS, STEP_TOOLS, textOf } from '../lesson';
+import { briefingS, phraseOf, STEP_TOOLS, textOf } from '../lesson';
 import { type LessonPosition, Progress, StepButtons } from './StepButtons';
 import { useDeadline, usePause, useStepClock } from './useStepClock';
 
@@ -45,10 +45,10 @@ export function Briefing({ place, language, scene, restsBefore, startPaused, onB
   const leftS = briefingS(text) - elapsedS;
   useDeadline(clock, briefingS(text), onBegin);
   useDeadline(clock, leftS > 1 ? elapsedS + 1 : null, () => setElapsedS(elapsedS + 1));
-  useKeys({ PageDown: fits ? onBegin : place.next, PageUp: place.previous });
+  useKeys({ PageDown: fits ? onBegin : () => place.move(1, paused), PageUp: () => place.move(-1, paused) });
 
   const say = useEffectEvent(() =>
-    typeof instruction === 'string' ? speakText(instruction, language) : speak(instruction),
+    typeof instruction === 'string' ? speakText(instruction, language) : speak(phraseOf(instruction)),
   );
   useEffect(() => {
     say();

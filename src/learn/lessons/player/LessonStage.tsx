@@ -29,16 +29,16 @@ function Sheet({ children }: { children: ReactNode }): ReactNode {
   return <View style={[styles.sheet, clear]}>{children}</View>;
 }
 
-/** One step, from its instruction to its end. Leaving it unmounts whatever it had going. */
-function StepView({
-  place,
-  language,
-  steps,
-}: {
+interface StepViewProps {
   place: LessonPosition;
   language: string;
   steps: Lesson['steps'];
-}): ReactNode {
+  /** The lesson was paused when it moved here. */
+  paused: boolean;
+}
+
+/** One step, from its instruction to its end. Leaving it unmounts whatever it had going. */
+function StepView({ place, language, steps, paused }: StepViewProps): ReactNode {
   const { step } = place;
   const { stimulus, Step } = TOOL_MODULES[step.tool];
   const geometry = useScreenGeometry('stage');
@@ -52,7 +52,8 @@ function StepView({
   if (phase === 'showing' && scene?.fits === false) setPhase('lostRoom');
 
   if (phase !== 'showing') {
-    const startPaused = reducedMotion || restsBefore || phase === 'lostRoom' || Boolean(scene?.photosensitiveRisk);
+    const startPaused =
+      paused || reducedMotion || restsBefore || phase === 'lostRoom' || Boolean(scene?.photosensitiveRisk);
     return (
       <Sheet>
         <Briefing {...{ place, language, scene, restsBefore, startPaused }} onBegin={() => setPhase('showing')} />
@@ -89,23 +90,22 @@ function Finished({ name, onAgain, onExit }: { name: string; onAgain: () => void
 export function LessonStage(): ReactNode {
   const exit = useStageExit();
   const { name, steps, language = i18next.language } = useParams<'lessonStage'>().lesson;
-  const [index, setIndex] = useState(0);
+  const [{ index, paused }, goTo] = useState({ index: 0, paused: false });
 
   const place: LessonPosition = {
     step: steps[index],
     index,
     count: steps.length,
-    previous: () => setIndex(Math.max(0, index - 1)),
     // A step's time and its own end may fall together, and must still move on by one.
-    next: () => setIndex(index + 1),
+    move: (by, stayPaused) => goTo({ index: Math.max(0, index + by), paused: stayPaused }),
     exit,
   };
   return (
     <StageFrame>
       {index < steps.length ? (
-        <StepView key={index} {...{ place, language, steps }} />
+        <StepView key={index} {...{ place, language, steps, paused }} />
       ) : (
-        <Finished name={textOf(name)} onAgain={() => setIndex(0)} onExit={exit} />
+        <Finished name={textOf(name)} onAgain={() => goTo({ index: 0, paused: false })} onExit={exit} />
       )}
     </StageFrame>
   );

@@ -3,11 +3,12 @@ import Play from 'lucide-react-native/icons/play';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatNumber } from '@/i18n/numbers';
+import { PanelRoom } from '@/stage/ControlPanel';
 import { Button, IconButton } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
@@ -20,8 +21,8 @@ export interface LessonPosition {
   step: Step;
   index: number;
   count: number;
-  previous(): void;
-  next(): void;
+  /** Goes to a neighbouring step. A lesson that is paused stays so. */
+  move(by: 1 | -1, paused: boolean): void;
   exit(): void;
 }
 
@@ -55,6 +56,7 @@ export function StepButtons({ place, paused, onToggle }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { cramped } = useLayout();
+  const room = use(PanelRoom);
   return (
     <View style={styles.transport}>
       <IconButton kind="outlined" glyph={X} label={t('stage.exit')} onPress={place.exit} />
@@ -64,18 +66,24 @@ export function StepButtons({ place, paused, onToggle }: Props): ReactNode {
         mirrors
         label={t('lessons.previous')}
         disabled={place.index === 0}
-        onPress={place.previous}
+        onPress={() => place.move(-1, paused)}
       />
       <Button
         kind="primary"
         glyph={paused ? Play : Pause}
         label={t(paused ? 'stage.resume' : 'stage.pause')}
-        iconOnly={cramped}
+        iconOnly={room ? room === 'mainOnly' || room === 'icons' : cramped}
         disabled={!onToggle}
         onPress={() => onToggle?.()}
         style={styles.main}
       />
-      <IconButton kind="outlined" glyph={SkipForward} mirrors label={t('lessons.next')} onPress={place.next} />
+      <IconButton
+        kind="outlined"
+        glyph={SkipForward}
+        mirrors
+        label={t('lessons.next')}
+        onPress={() => place.move(1, paused)}
+      />
     </View>
   );
 }

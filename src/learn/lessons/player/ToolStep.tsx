@@ -23,14 +23,15 @@ export function ToolStep({ place, Step, preset }: Props): ReactNode {
   const styles = useStyles();
   const { widthPx, heightPx } = useLayout();
   const [paused, toggle] = usePause(false);
-  useDeadline(useStepClock(!paused), place.step.durationS, place.next);
-  useKeys({ PageDown: place.next, PageUp: place.previous });
+  const next = () => place.move(1, paused);
+  useDeadline(useStepClock(!paused), place.step.durationS, next);
+  useKeys({ PageDown: next, PageUp: () => place.move(-1, paused) });
 
   const across = widthPx > heightPx;
   return (
     <View style={[styles.fill, across && styles.across]}>
       <View style={styles.fill}>
-        <Step preset={preset} paused={paused} onEnd={place.next} />
+        <Step preset={preset} paused={paused} onEnd={next} />
       </View>
       <View style={[styles.bar, across ? styles.beside : styles.below]}>
         <Progress place={place} />

@@ -22,7 +22,7 @@ const EDGE_PX = 2;
 
 /** As many whole cells of this size as the area holds. */
 export function cropped(area: Size, cellPx: number): Layout {
-  const cellsIn = (px: number) => clamp(2 * Math.floor((px / 2 - EDGE_PX) / cellPx), 2, CELLS);
+  const cellsIn = (px: number) => clamp(2 * Math.floor((px / 2 - EDGE_PX) / cellPx + 1e-9), 2, CELLS);
   return { ...area, cellPx, columns: cellsIn(area.widthPx), rows: cellsIn(area.heightPx) };
 }
 
@@ -43,11 +43,20 @@ export function layOut(area: Size, whole: boolean, scale: Scale): Layout {
   return (whole ? fitted : cropped)(area, CELL_MM * scale.pxPerMm);
 }
 
-/** On a whole screen: clear of notches, with the dot at the centre. */
-export function onStage(geometry: ScreenGeometry, whole: boolean, scale: Scale): Layout {
-  const { widthPx, heightPx } = geometry;
-  const safeArea = { widthPx: widthPx - 2 * geometry.insetXPx, heightPx: heightPx - 2 * geometry.insetYPx };
-  return { ...layOut(safeArea, whole, scale), widthPx, heightPx };
+const safeArea = ({ widthPx, heightPx, insetXPx, insetYPx }: ScreenGeometry): Size => ({
+  widthPx: widthPx - 2 * insetXPx,
+  heightPx: heightPx - 2 * insetYPx,
+});
+
+/** The screen at the chart's own scale, at which a cell is 5 mm even when the chart is shrunk or projected. */
+export function chartGeometry(geometry: ScreenGeometry, whole: boolean, scale: Scale): ScreenGeometry {
+  return { ...geometry, pxPerMm: layOut(safeArea(geometry), whole, scale).cellPx / CELL_MM };
+}
+
+/** On a whole screen, given at the chart's scale: clear of its insets, with the dot at the centre. */
+export function onStage(geometry: ScreenGeometry): Layout {
+  const { widthPx, heightPx, pxPerMm } = geometry;
+  return { ...cropped(safeArea(geometry), CELL_MM * pxPerMm), widthPx, heightPx };
 }
 
 /** From px in the area to cells from the dot. */

@@ -2,6 +2,8 @@ import i18next, { t } from 'i18next';
 
 import type { PageMaker } from '@/device/drawing/printer';
 import { formatNumber } from '@/i18n/numbers';
+import { DISTANCES, formatRange } from '@/i18n/units';
+import { useSettings } from '@/storage/settings';
 
 import { CELL_MM, CELLS, WHOLE } from '../chart/layout';
 import { coloursOf, markedShapes } from '../chart/shapes';
@@ -11,6 +13,7 @@ import { type Filled, headingOf, keyOfMarks } from './captions';
 /** Fits A4 and Letter inside any printer's margins. */
 const SHEET_MM = 150;
 const CHART_MM = CELLS * CELL_MM;
+const READING_CM = [28, 30] as const;
 const BORDER_MM = 4;
 const RULER_TOP_MM = CHART_MM / 2 + BORDER_MM + 10;
 
@@ -42,6 +45,7 @@ export const printPage =
   (chart: Look | Filled): PageMaker =>
   (trueWidth) => {
     const drawn = 'strokes' in chart ? chart : null;
+    const distance = formatRange(DISTANCES[useSettings.getState().distanceUnit], ...READING_CM);
     const paragraphs = (texts: string[]) => texts.map((text) => element('p', text)).join('');
     return `<!doctype html><html lang="${i18next.language}" dir="${i18next.dir()}"><head><meta charset="utf-8">
 ${element('title', t('amsler.print.title'))}
@@ -55,7 +59,7 @@ svg { display: block; width: 100%; margin-top: 7mm; direction: ltr }
 footer { margin-top: 7mm; border-top: 0.2mm solid; font-size: 9pt }
 </style></head><body><main>
 ${element('h1', t('amsler.print.title'))}
-${paragraphs([t(`amsler.pattern.${chart.pattern}`), drawn ? headingOf(drawn) : t('amsler.print.use')])}
+${paragraphs([t(`amsler.pattern.${chart.pattern}`), drawn ? headingOf(drawn) : t('amsler.print.useFrom', { distance })])}
 ${paragraphs(drawn?.label ? [drawn.label] : [])}
 ${figure(chart)}
 ${paragraphs([t('amsler.print.ruler'), ...(drawn ? [keyOfMarks([drawn]).join(' ')] : [])])}

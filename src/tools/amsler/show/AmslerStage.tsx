@@ -1,31 +1,36 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useState } from 'react';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RecordButton } from '@/capture/RecordButton';
-import { RecordingCorner } from '@/capture/RecordingCorner';
+import { isFilming } from '@/capture/recorder';
 import { RecordingNotes, useRecordingCaution } from '@/capture/RecordingNotes';
 import { createStageLog } from '@/capture/stageLog';
 import { useRecording } from '@/capture/useRecording';
 import { useKeys } from '@/device/controls/useKeys';
 import { speaker } from '@/device/speaker';
 import { useOnBackground } from '@/device/useOnBackground';
-import { FadingPanel } from '@/stage/FadingPanel';
+import { ControlPanel } from '@/stage/ControlPanel';
+import { holdsCue, roomiest } from '@/stage/placement';
+import { RecordingCorner } from '@/stage/RecordingCorner';
+import { StageButtons } from '@/stage/StageButtons';
 import { StageFrame, useStageExit } from '@/stage/StageFrame';
 import { StageSurface } from '@/stage/StageSurface';
+import { useControls } from '@/stage/useControls';
+import { WrittenCue } from '@/stage/WrittenCue';
 import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
 import { useScale } from '@/storage/calibration';
 import { Button, IconButton } from '@/ui/Button';
 import { useParams } from '@/ui/navigation';
 import { Text } from '@/ui/Text';
+import { useLayout } from '@/ui/useLayout';
 
 import { ChartArea } from '../chart/ChartArea';
-import { CELL_MM, onStage } from '../chart/layout';
+import { chartGeometry, onStage } from '../chart/layout';
 import { ChartStatus } from '../ChartStatus';
 import { noteStaged } from '../draw/drafts';
-import { QuestionBand } from './QuestionBand';
+import { type Beside, clearOfChart, leavingRoom, QUESTION_LENGTH_PX, questionScale } from './room';
 import { useQuestions } from './useQuestions';
 
 /** Nothing but the chart, clear of notches and with its dot at the centre of the screen. */
@@ -34,55 +39,76 @@ export function AmslerStage(): ReactNode {
   const exit = useStageExit();
   const { preset } = useParams<'amslerStage'>();
   const geometry = useScreenGeometry('stage');
-  const layout = onStage(geometry, preset.whole, useScale());
-  const { cellPx, columns, rows } = layout;
-  useEffect(() => noteStaged(preset.eye, { columns, rows }), [preset.eye, columns, rows]);
+  const { textScale } = useLayout();
+  const { pxPerMm, projector } = useScale();
 
   const [log] = useState(createStageLog);
   const recorder = useRecording({ tool: 'amsler', facing: 'front', log });
   const caution = useRecordingCaution(recorder);
-  useEffect(() => {
-    const atS = log.nowMs() / 1000;
-    // The chart's own scale, since a projected one does not follow the screen's.
-    const drawn = { atS, field: { ...geometry, pxPerMm: cellPx / CELL_MM } };
-    log.add(log.events.length === 0 ? { type: 'start', ...drawn, preset, seed: 0 } : { type: 'field', ...drawn });
-  }, [log, preset, geometry, cellPx]);
-
+  const filming = recorder.use(isFilming);
   const { question, step, stop } = useQuestions(preset.eye, log);
   const [held, setHeld] = useState(false);
+  const controls = useControls(held || caution);
+  const withControls = controls.visibility !== 'gone';
+
+  const unattended: Beside = question ? 'question' : filming ? 'camera' : null;
+  const beside = controls.held || (withControls && question) ? 'details' : withControls ? 'controls' : unattended;
+  const full = useMemo(
+    () => chartGeometry(geometry, preset.whole, { pxPerMm, projector }),
+    [geometry, preset.whole, pxPerMm, projector],
+  );
+  const room = useMemo(() => leavingRoom(full, beside, textScale), [full, beside, textScale]);
+  const layout = onStage(room);
+  const clear = clearOfChart(geometry, room);
+
+  const { columns, rows } = layout;
+  useEffect(() => noteStaged(preset.eye, { columns, rows }), [preset, columns, rows]);
+  useEffect(() => {
+    const drawn = { atS: log.nowMs() / 1000, field: room };
+    log.add(log.events.length === 0 ? { type: 'start', ...drawn, preset, seed: 0 } : { type: 'field', ...drawn });
+  }, [log, preset, room]);
+
   useOnBackground(speaker.hush);
   const ask = (by: 1 | -1) => () => {
     setHeld(false);
+    controls.dismiss();
     step(by);
   };
   const toggleControls = () => setHeld(!held);
   const [next, previous] = [ask(1), ask(-1)];
   useKeys({ ' ': toggleControls, ArrowRight: next, PageDown: next, ArrowLeft: previous, PageUp: previous });
 
+  const main = {
+    glyph: MessageCircleQuestionMark,
+    label: t(question ? 'amsler.ask.next' : 'amsler.ask.action'),
+    onPress: next,
+  };
   const tapAsks = question !== null && !held;
+  const wordScale = questionScale(textScale);
   return (
     <StageFrame recorder={recorder}>
       <ChartArea look={preset} layout={layout} />
-      <QuestionBand text={question && t(question)} layout={layout} geometry={geometry} />
+      <WrittenCue
+        text={question && !withControls ? t(question) : null}
+        area={clear.findLast((area) => holdsCue(area, QUESTION_LENGTH_PX, wordScale)) ?? roomiest(clear, textScale)}
+        textScale={wordScale}
+      />
       <StageSurface
         label={t(tapAsks ? 'amsler.ask.next' : 'amsler.ask.controls')}
         onTap={tapAsks ? next : toggleControls}
         onLongPress={() => setHeld(true)}
         onSwipe={(direction) => direction === 'D' && exit()}
       />
-      <FadingPanel held={held || caution}>
+      <ControlPanel
+        area={roomiest(clear, textScale)}
+        controls={controls}
+        buttons={<StageButtons recorder={recorder} main={main} onExit={exit} />}
+      >
         <RecordingNotes recorder={recorder} />
-        {held && <ChartStatus pattern={preset.pattern} layout={layout} geometry={geometry} />}
-        <Text variant="caption" tone="muted" centred={!held}>
-          {t(held ? 'amsler.ask.hintAsking' : 'amsler.ask.hint')}
-        </Text>
-        <View style={styles.row}>
-          <Button glyph={X} label={t('stage.exit')} onPress={exit} style={styles.half} />
-          <RecordButton recorder={recorder} style={styles.half} />
-        </View>
-        <View style={styles.row}>
-          {question && (
-            <>
+        {question && withControls && (
+          <>
+            <Text aria-live="polite">{t(question)}</Text>
+            <View style={styles.row}>
               <IconButton
                 kind="outlined"
                 glyph={ChevronLeft}
@@ -91,23 +117,19 @@ export function AmslerStage(): ReactNode {
                 onPress={previous}
               />
               <Button label={t('amsler.ask.stop')} onPress={stop} style={styles.button} />
-            </>
-          )}
-          <Button
-            kind="primary"
-            label={t(question ? 'amsler.ask.next' : 'amsler.ask.action')}
-            onPress={next}
-            style={styles.button}
-          />
-        </View>
-      </FadingPanel>
-      <RecordingCorner recorder={recorder} large={held} />
+            </View>
+          </>
+        )}
+        {held && !question && (
+          <ChartStatus pattern={preset.pattern} eye={preset.eye} layout={onStage(full)} geometry={geometry} />
+        )}
+        <Text variant="caption" tone="muted" centred={!held}>
+          {t(held ? 'amsler.ask.hintAsking' : 'amsler.ask.hint')}
+        </Text>
+      </ControlPanel>
+      <RecordingCorner recorder={recorder} large={held} areas={clear} />
     </StageFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1 },
-  half: { flexGrow: 1, minWidth: '45%' },
-});
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 }, button: { flexGrow: 1 } });

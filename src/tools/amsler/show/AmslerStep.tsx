@@ -24,7 +24,7 @@ export function AmslerStep(props: StepProps): ReactNode {
         {area && <ChartArea look={preset} layout={layout} />}
       </View>
       <View style={styles.status}>
-        <ChartStatus pattern={preset.pattern} layout={layout} geometry={geometry} />
+        <ChartStatus pattern={preset.pattern} eye={preset.eye} layout={layout} geometry={geometry} />
       </View>
     </>
   );

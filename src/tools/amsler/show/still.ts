@@ -13,7 +13,7 @@ import type { AmslerPreset } from '../preset';
 /** Beside a recording: the screen in miniature, with as much of the chart as it held. */
 export function still({ preset, geometry }: SceneInput<Preset>, size: Size): Drawing {
   const look = preset as AmslerPreset;
-  const shown = onStage(geometry, look.whole, { pxPerMm: geometry.pxPerMm, projector: false });
+  const shown = onStage(geometry);
   const cellPx = (shown.cellPx * size.widthPx) / geometry.widthPx;
   const lines = patternDrawing(look, { ...shown, ...size, cellPx }, PixelRatio.get());
   return {
