@@ -19,11 +19,11 @@ interface Props extends NumberRule {
 /** A number that can be slid or typed. */
 export function NumberControl({ label, step, ...rule }: Props): ReactNode {
   const colours = useColours();
-  const { textScale } = useLayout();
+  const { largeText } = useLayout();
   const text = useNumberText(rule);
   const { value, min, max, unit, onChange } = rule;
   // Beside the field, a word in large text would break.
-  const above = textScale > 1.3;
+  const above = largeText;
   const name = (
     <Text aria-hidden style={!above && styles.label}>
       {label}

@@ -5,9 +5,13 @@ import { display } from '@/device/screen/display';
 import type { Size } from '@/optics/geometry';
 
 interface Layout extends Size {
-  /** There is room for picture and controls side by side. */
+  /** A tablet, a laptop, or a large phone on its side. */
   wide: boolean;
+  /** Wider than it is high, and not merely because a keyboard is up. */
+  landscape: boolean;
   textScale: number;
+  /** Words no longer fit beside one another. */
+  largeText: boolean;
   /** Large text on a narrow screen: a word needs the whole line. */
   cramped: boolean;
 }
@@ -15,12 +19,15 @@ interface Layout extends Size {
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   const textScale = Math.min(2, fontScale * display.textScale);
+  const [wide, largeText] = [width >= 640, textScale > 1.3];
   return {
     widthPx: width,
     heightPx: height,
-    wide: width >= 640,
+    wide,
+    landscape: width > height && width >= 480,
     textScale,
-    cramped: width < 640 && textScale > 1.3,
+    largeText,
+    cramped: largeText && !wide,
   };
 }
 

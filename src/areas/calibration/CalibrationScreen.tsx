@@ -36,7 +36,7 @@ const lengthAt = (pxPerMm: number) => Math.round(pxPerMm * CARD.lengthMm);
 export function CalibrationScreen(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { widthPx, heightPx, textScale } = useLayout();
+  const { widthPx, heightPx, largeText } = useLayout();
   const [area, onLayout] = useMeasured();
   const { pxPerMm } = useScale();
   const zoom = useZoom();
@@ -95,7 +95,7 @@ export function CalibrationScreen(): ReactNode {
     if (state === 'refused' || typed.error)
       return <Note caution title={t('calibration.mismatch')} text={t('calibration.mismatchDetail', range)} />;
     return (
-      <Text tone="muted" variant={textScale > 1.3 ? 'caption' : 'body'}>
+      <Text tone="muted" variant={largeText ? 'caption' : 'body'}>
         {instructions}
       </Text>
     );
@@ -148,7 +148,7 @@ export function CalibrationScreen(): ReactNode {
           />
           <Button
             kind="primary"
-            {...(small && (!upright || textScale > 1.3) && { glyph: Check, iconOnly: true })}
+            {...(small && (!upright || largeText) && { glyph: Check, iconOnly: true })}
             label={t('common.save')}
             disabled={zoom !== null && state !== 'reset'}
             onPress={() => void save()}

@@ -46,11 +46,11 @@ function Entries({ entries }: { entries: typeof TOOLS | typeof AREAS }): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const navigator = useNavigator();
-  const { wide, textScale } = useLayout();
+  const { wide, largeText } = useLayout();
   return (
     <View style={styles.list}>
       {entries.map(({ id, Picture }) => (
-        <View key={id} style={wide && textScale < 1.5 ? styles.half : styles.whole}>
+        <View key={id} style={wide && !largeText ? styles.half : styles.whole}>
           <Row
             prominent
             testID={`open-${id}`}

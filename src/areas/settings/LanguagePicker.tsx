@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import Languages from 'lucide-react-native/icons/languages';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { languageProps, pressOnSpace } from '@/device/controls/access';
+import { withDeadline } from '@/device/deadline';
 import { loadLanguage } from '@/i18n/language';
 import { type Language, LANGUAGES, settings } from '@/storage/settings';
 import { Button } from '@/ui/Button';
@@ -13,18 +14,35 @@ import { Icon } from '@/ui/Icon';
 import { Note } from '@/ui/Note';
 import { Row } from '@/ui/Row';
 
+const DOWNLOAD_MS = 10_000;
+
 function LanguageDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t, i18n } = useTranslation();
   const [failed, setFailed] = useState(false);
+  const [arriving, setArriving] = useState<Language | null>(null);
+  // Only the last choice counts, and none once the dialog has closed.
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    if (!arriving) return;
+    let wanted = true;
+    withDeadline(DOWNLOAD_MS, loadLanguage(arriving)).then(
+      () => {
+        if (!wanted) return;
+        void settings.update({ language: arriving });
+        close();
+      },
+      () => {
+        if (!wanted) return;
+        setFailed(true);
+        setArriving(null);
+      },
+    );
+    return () => void (wanted = false);
+  }, [arriving]);
 
-  async function choose(language: Language) {
-    try {
-      await loadLanguage(language);
-    } catch {
-      return setFailed(true);
-    }
-    void settings.update({ language });
-    onClose();
+  function choose(language: Language) {
+    setFailed(false);
+    setArriving(language);
   }
 
   return (
@@ -41,9 +59,15 @@ function LanguageDialog({ onClose }: { onClose: () => void }): ReactNode {
             role="radio"
             aria-checked={language === i18n.language}
             label={t(`language.names.${language}`)}
-            trailing={language === i18n.language && <Icon glyph={Check} />}
-            onPress={() => void choose(language)}
-            {...pressOnSpace(() => void choose(language))}
+            trailing={
+              language === arriving ? (
+                <ActivityIndicator aria-label={t('common.loading')} />
+              ) : (
+                language === i18n.language && <Icon glyph={Check} />
+              )
+            }
+            onPress={() => choose(language)}
+            {...pressOnSpace(() => choose(language))}
             {...languageProps(language, i18n.dir())}
           />
         ))}

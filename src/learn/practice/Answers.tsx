@@ -18,7 +18,7 @@ interface Props<A extends string> {
 /** One tap answers. The right answer then gets a tick, and a wrong one a cross. */
 export function Answers<A extends string>({ quiz, options, labelOf }: Props<A>): ReactNode {
   const styles = useStyles();
-  const { textScale } = useLayout();
+  const { largeText } = useLayout();
   const { question, given } = quiz;
   return (
     <View style={styles.answers}>
@@ -32,7 +32,7 @@ export function Answers<A extends string>({ quiz, options, labelOf }: Props<A>):
             glyph={right ? Check : wrong ? X : undefined}
             disabled={given !== null && !right && !wrong}
             onPress={() => quiz.answer(option)}
-            style={[styles.answer, textScale > 1.3 && styles.whole, right && styles.right, wrong && styles.wrong]}
+            style={[styles.answer, largeText && styles.whole, right && styles.right, wrong && styles.wrong]}
           />
         );
       })}

@@ -9,6 +9,7 @@ import { formatNumber } from '@/i18n/numbers';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Footer, Header, Screen } from '@/ui/Screen';
+import { SplitLayout, useSplit } from '@/ui/SplitLayout';
 import { Text } from '@/ui/Text';
 import { COLUMN, COLUMN_PX, MARGIN_PX, RADIUS_PX, themedStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
@@ -50,14 +51,14 @@ function FeedbackNote({ good, title, reasons }: Feedback): ReactNode {
 export function Exercise({ title, picture, prompt, children, feedback, score, action }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { widthPx, heightPx, textScale } = useLayout();
+  const { widthPx, heightPx, largeText } = useLayout();
+  const { beside, panelPx } = useSplit();
   const { left, right } = useSafeAreaInsets();
   const scroller = useRef<ScrollViewInstance>(null);
 
-  const across = widthPx > heightPx && widthPx >= 640;
   const roomPx = widthPx - 2 * Math.max(left, right);
   const picturePx = Math.floor(
-    (across ? Math.min(roomPx / 2, heightPx * 1.2) : Math.min(roomPx, COLUMN_PX)) - 2 * MARGIN_PX,
+    (beside ? Math.min(roomPx - panelPx, heightPx * 1.2) : Math.min(roomPx, COLUMN_PX)) - 2 * MARGIN_PX,
   );
   const figure = (
     <View style={styles.figure}>
@@ -77,43 +78,44 @@ export function Exercise({ title, picture, prompt, children, feedback, score, ac
           </Text>
         )}
       </Header>
-      <View style={[styles.fill, across && styles.across]}>
-        {across && (
-          <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.beside}>
-            {figure}
-          </ScrollView>
-        )}
-        <View style={styles.fill}>
-          <ScrollView
-            ref={scroller}
-            tabIndex={0}
-            contentContainerStyle={[styles.column, across && textScale < 1.3 && styles.beside]}
-            // The feedback comes last, and must not arrive out of sight. Nor must the next picture.
-            onContentSizeChange={() =>
-              feedback
-                ? scroller.current?.scrollToEnd({ animated: false })
-                : scroller.current?.scrollTo({ y: 0, animated: false })
-            }
-          >
-            {!across && figure}
-            <Text role="heading" aria-level={2} aria-live="polite" variant="heading">
-              {prompt}
-            </Text>
-            {children}
-            {feedback && <FeedbackNote {...feedback} />}
-          </ScrollView>
-          <Footer>
-            <Button kind="primary" {...action} />
-          </Footer>
-        </View>
-      </View>
+      <SplitLayout
+        pictureHeightPx={0}
+        picture={
+          beside && (
+            <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.beside}>
+              {figure}
+            </ScrollView>
+          )
+        }
+      >
+        <ScrollView
+          ref={scroller}
+          tabIndex={0}
+          contentContainerStyle={[styles.column, beside && !largeText && styles.beside]}
+          // The feedback comes last, and must not arrive out of sight. Nor must the next picture.
+          onContentSizeChange={() =>
+            feedback
+              ? scroller.current?.scrollToEnd({ animated: false })
+              : scroller.current?.scrollTo({ y: 0, animated: false })
+          }
+        >
+          {!beside && figure}
+          <Text role="heading" aria-level={2} aria-live="polite" variant="heading">
+            {prompt}
+          </Text>
+          {children}
+          {feedback && <FeedbackNote {...feedback} />}
+        </ScrollView>
+        <Footer>
+          <Button kind="primary" {...action} />
+        </Footer>
+      </SplitLayout>
     </Screen>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
-  across: { flexDirection: 'row' },
   beside: { flexGrow: 1, justifyContent: 'center' },
   column: { ...COLUMN, paddingBottom: 12, gap: 12 },
   figure: { alignItems: 'center', gap: 4 },

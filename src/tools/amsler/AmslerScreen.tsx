@@ -2,7 +2,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LockOffer } from '@/lock/LockOffer';
 import { Control } from '@/presets/Control';
@@ -15,8 +15,8 @@ import { GuideButton } from '@/ui/GuideButton';
 import { LiveRegion } from '@/ui/LiveRegion';
 import { useNavigator } from '@/ui/navigation';
 import { Column, Footer, Header, Screen } from '@/ui/Screen';
+import { SplitLayout } from '@/ui/SplitLayout';
 import { Text } from '@/ui/Text';
-import { themedStyles } from '@/ui/theme';
 import { useLayout, useMeasured } from '@/ui/useLayout';
 
 import { layOut } from './chart/layout';
@@ -31,14 +31,13 @@ import { WithheldDraft } from './draw/WithheldDraft';
 import { PrintDialog } from './export/PrintDialog';
 import { amslerRules, lookOf, presetStore } from './preset';
 
-const PANEL = { widthPx: 380, heightPx: 276, calibrateRowPx: 52 };
+const PANEL = { heightPx: 276, calibrateRowPx: 52 };
 
 /** The chart at its true size, with its settings, or with the means to draw on it. */
 export function AmslerScreen(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigator = useNavigator();
-  const { widthPx, heightPx, textScale } = useLayout();
+  const { heightPx, textScale } = useLayout();
   const geometry = useScreenGeometry('setUp');
   const { preset, change } = usePreset(amslerRules, presetStore, geometry);
   const [area, onLayout] = useMeasured();
@@ -60,13 +59,9 @@ export function AmslerScreen(): ReactNode {
     navigator.navigate('amslerStage', { preset });
   }
 
-  // The panel's size is fixed, so that nothing it says can move the chart under a finger. An upright tablet keeps
-  // its whole width for the chart, which would otherwise be cropped.
-  const across = widthPx > heightPx;
+  // The panel's size is fixed, so that nothing it says can move the chart under a finger.
   const wantedPx = PANEL.heightPx + (scale.calibrated || scale.projector ? 0 : PANEL.calibrateRowPx);
-  const panelSize = across
-    ? { width: Math.min(PANEL.widthPx * textScale, widthPx / 2) }
-    : { height: Math.min(Math.max(wantedPx * textScale, heightPx * 0.3), heightPx / 2) };
+  const controlsHeightPx = Math.min(Math.max(wantedPx * textScale, heightPx * 0.3), heightPx / 2);
   const header = (
     <Header title={t('amsler.name')}>
       <GuideButton tool="amsler" />
@@ -80,47 +75,48 @@ export function AmslerScreen(): ReactNode {
 
   return (
     <Screen>
-      {!across && header}
-      <View style={[styles.fill, across && styles.across]}>
-        <View style={[styles.fill, styles.chart]} onLayout={onLayout}>
-          {area && <SketchArea sketch={sketch} layout={layout} drawing={drawing && !withheld} />}
-        </View>
-        <View style={[panelSize, across ? styles.beside : styles.below]}>
-          {across && header}
-          <Column>
-            <LinkFaults rules={amslerRules} geometry={geometry} />
-            <ChartStatus {...{ layout, geometry }} pattern={preset.pattern} brief={drawing && news.length > 0} />
-            <LiveRegion text={news.join(' ')}>
-              {news.map((sentence) => (
-                <Text key={sentence} variant="caption" tone="accent">
-                  {sentence}
-                </Text>
-              ))}
-            </LiveRegion>
-            {savedEye && <LockOffer />}
-            <EyeChoice form={form} />
-            {!drawing && <ChartControls form={form} />}
-            {drawing &&
-              (withheld ? <WithheldDraft eye={preset.eye} draft={withheld} /> : <DrawControls sketch={sketch} />)}
-            {drawing && !scale.projector && <Control form={form} name="whole" />}
-          </Column>
-          <Footer>
-            <View style={styles.actions}>
-              <Button
-                label={t(drawing ? 'common.done' : 'amsler.draw.action')}
-                onPress={() => setDrawing(!drawing)}
-                style={styles.action}
-              />
-              <Button
-                label={t('recordings.compare')}
-                onPress={() => navigator.navigate('recordings', { compare: 'amsler' })}
-                style={styles.action}
-              />
-              <Button kind="primary" {...main} style={styles.action} />
-            </View>
-          </Footer>
-        </View>
-      </View>
+      <SplitLayout
+        header={header}
+        controlsHeightPx={controlsHeightPx}
+        picture={
+          <View style={styles.fill} onLayout={onLayout}>
+            {area && <SketchArea sketch={sketch} layout={layout} drawing={drawing && !withheld} />}
+          </View>
+        }
+      >
+        <Column>
+          <LinkFaults rules={amslerRules} geometry={geometry} />
+          <ChartStatus {...{ layout, geometry }} pattern={preset.pattern} brief={drawing && news.length > 0} />
+          <LiveRegion text={news.join(' ')}>
+            {news.map((sentence) => (
+              <Text key={sentence} variant="caption" tone="accent">
+                {sentence}
+              </Text>
+            ))}
+          </LiveRegion>
+          {savedEye && <LockOffer />}
+          <EyeChoice form={form} />
+          {!drawing && <ChartControls form={form} />}
+          {drawing &&
+            (withheld ? <WithheldDraft eye={preset.eye} draft={withheld} /> : <DrawControls sketch={sketch} />)}
+          {drawing && !scale.projector && <Control form={form} name="whole" />}
+        </Column>
+        <Footer>
+          <View style={styles.actions}>
+            <Button
+              label={t(drawing ? 'common.done' : 'amsler.draw.action')}
+              onPress={() => setDrawing(!drawing)}
+              style={styles.action}
+            />
+            <Button
+              label={t('recordings.compare')}
+              onPress={() => navigator.navigate('recordings', { compare: 'amsler' })}
+              style={styles.action}
+            />
+            <Button kind="primary" {...main} style={styles.action} />
+          </View>
+        </Footer>
+      </SplitLayout>
       {dialog === 'save' && draft && (
         <SaveDialog
           preset={preset}
@@ -144,12 +140,8 @@ export function AmslerScreen(): ReactNode {
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
-  across: { flexDirection: 'row-reverse' },
-  chart: { overflow: 'hidden' },
-  beside: { borderEndWidth: 1, borderColor: colours.rule },
-  below: { paddingTop: 2, borderTopWidth: 1, borderColor: colours.rule },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   action: { flexGrow: 1 },
-}));
+});

@@ -47,7 +47,7 @@ export function ReflexScreen(): ReactNode {
   const geometry = useScreenGeometry('stage');
   const focused = useIsFocused();
   const { bottom } = useSafeAreaInsets();
-  const largeText = useLayout().textScale > 1.3;
+  const { largeText } = useLayout();
   const { preset, change, reset } = usePreset(reflexRules, presetStore, geometry);
   const planned = useMemo(() => phasesOf(preset), [preset]);
   const [dialog, setDialog] = useState<'settings' | 'share' | null>(null);

@@ -20,7 +20,7 @@ interface Props {
 /** The four sequences, and one line that states the chosen one's settings and opens them. */
 export function SequencePicker({ preset, change, onAdjust }: Props): ReactNode {
   const { t } = useTranslation();
-  const { wide, textScale } = useLayout();
+  const { wide, largeText } = useLayout();
   const { type, onMs, offMs, cycles, eye } = preset;
   const timing = t('reflex.timing', {
     on: formatIn(MS_AS_SECONDS, onMs),
@@ -34,7 +34,7 @@ export function SequencePicker({ preset, change, onAdjust }: Props): ReactNode {
         form={{ rules: reflexRules, preset, change }}
         name="type"
         hideLabel
-        columns={wide || textScale > 1.3 ? undefined : 2}
+        columns={wide || largeText ? undefined : 2}
       />
       <Row
         label={t('reflex.settings')}

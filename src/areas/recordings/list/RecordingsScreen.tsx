@@ -16,7 +16,7 @@ import { ItemList } from './ItemList';
 function Lists(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { wide, widthPx, heightPx } = useLayout();
+  const { landscape, heightPx } = useLayout();
   // In the route, so that it outlasts the lock closing.
   const params = useParams<'recordings'>();
   const section = SECTIONS.find(({ id }) => id === (params.compare ?? params.section)) ?? SECTIONS[0];
@@ -36,7 +36,7 @@ function Lists(): ReactNode {
       onChange={(id) => navigator.replaceParams({ section: id })}
     />
   );
-  const inHeader = wide && widthPx > heightPx && heightPx < 500;
+  const inHeader = landscape && heightPx < 500;
   return (
     <Screen>
       <Header title={t('recordings.name')}>{inHeader && <View style={styles.besideTitle}>{tabs}</View>}</Header>

@@ -1,7 +1,7 @@
 import Presentation from 'lucide-react-native/icons/presentation';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFileUri } from '@/device/files/useFileUri';
 import { Video } from '@/device/video/Video';
@@ -13,8 +13,9 @@ import { TOOL_MODULES } from '@/tools/modules';
 import { Button } from '@/ui/Button';
 import { Note } from '@/ui/Note';
 import { Column, Footer, Header } from '@/ui/Screen';
+import { SplitLayout, useSplit } from '@/ui/SplitLayout';
 import { Text } from '@/ui/Text';
-import { MARGIN_PX, themedStyles } from '@/ui/theme';
+import { MARGIN_PX } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
 import { ItemFacts } from '../ItemFacts';
@@ -43,8 +44,8 @@ interface Props<T extends LabelledItem> {
 /** A video, and beside it what the person was shown at each moment. It measures nothing. */
 export function Player<T extends LabelledItem>({ section, item, durationS, log, children }: Props<T>): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { wide, widthPx, heightPx } = useLayout();
+  const { widthPx, heightPx } = useLayout();
+  const { beside } = useSplit();
   const [presenting, setPresenting] = usePresent();
   const uri = useFileUri(item.fileUri);
   const playback = usePlayback(durationS);
@@ -81,7 +82,6 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
   }
 
   const cue = cueOf(replayState);
-  const beside = wide && widthPx > heightPx;
   return (
     <>
       <Header title={title}>
@@ -93,8 +93,8 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
           style={styles.present}
         />
       </Header>
-      <View style={[styles.fill, beside && styles.row]}>
-        <View style={styles.fill}>
+      <SplitLayout
+        picture={
           <Pictures
             shape={log && (logged?.geometry ?? { widthPx, heightPx })}
             cue={cue ? t(cue.key, { count: cue.count }) : ''}
@@ -111,43 +111,39 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
               )
             }
           />
-        </View>
-        <View style={beside ? styles.side : styles.below}>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            style={beside ? styles.fill : styles.shrink}
-            contentContainerStyle={styles.details}
-          >
-            {facts}
-            {feature && sceneInput && <RunSettings feature={feature} sceneInput={sceneInput} />}
-            {log && (
-              <Text variant="caption" tone="muted">
-                {t('player.approximate')}
-              </Text>
-            )}
-            {actions}
-          </ScrollView>
-          <Footer>
-            <View style={styles.transport}>
-              <Scrubber playback={playback} lit={litSpans(replayStates, playback.durationS)} />
-              <PlaybackButtons playback={playback} />
-            </View>
-          </Footer>
-        </View>
-      </View>
+        }
+      >
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={beside ? styles.fill : styles.shrink}
+          contentContainerStyle={styles.details}
+        >
+          {facts}
+          {feature && sceneInput && <RunSettings feature={feature} sceneInput={sceneInput} />}
+          {log && (
+            <Text variant="caption" tone="muted">
+              {t('player.approximate')}
+            </Text>
+          )}
+          {actions}
+        </ScrollView>
+        <Footer>
+          <View style={styles.transport}>
+            <Scrubber playback={playback} lit={litSpans(replayStates, playback.durationS)} />
+            <PlaybackButtons playback={playback} />
+          </View>
+        </Footer>
+      </SplitLayout>
     </>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexGrow: 0, flexShrink: 1, borderTopWidth: 1, borderColor: colours.rule },
-  row: { flexDirection: 'row' },
-  side: { width: 344 },
-  below: { maxHeight: '45%' },
+  shrink: { flexGrow: 0, flexShrink: 1 },
   details: { gap: 6, paddingHorizontal: MARGIN_PX, paddingVertical: 8 },
   failed: { gap: 8 },
   transport: { marginTop: -8, marginBottom: -6 },
   present: { flexShrink: 1, marginEnd: 4 },
-}));
+});

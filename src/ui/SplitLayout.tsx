@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { themedStyles } from './theme';
+import { useLayout } from './useLayout';
+
+const PANEL_PX = 400;
+
+interface Split {
+  /** The controls stand beside the picture, and not under it. */
+  beside: boolean;
+  /** Their width there. */
+  panelPx: number;
+}
+
+/** Side by side on a screen that lies on its side, and on an upright tablet too if the picture can spare the width. */
+export function useSplit(narrowPicture = false): Split {
+  const { widthPx, wide, landscape, textScale } = useLayout();
+  return { beside: landscape || (wide && narrowPicture), panelPx: Math.min(PANEL_PX * textScale, widthPx * 0.52) };
+}
+
+interface Props {
+  picture: ReactNode;
+  narrowPicture?: boolean;
+  /** One of these fixes a height when the two are stacked. Otherwise the controls take what they need, within reason. */
+  pictureHeightPx?: number;
+  controlsHeightPx?: number;
+  /** Given here, it stands over the controls when they are beside the picture, which then has the whole height. */
+  header?: ReactNode;
+  /** The controls. They scroll by themselves, above their `Footer`. */
+  children: ReactNode;
+}
+
+/** The one layout for a picture and its controls. Turning the device remounts neither. */
+export function SplitLayout({
+  picture,
+  narrowPicture,
+  pictureHeightPx,
+  controlsHeightPx,
+  header,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { beside, panelPx } = useSplit(narrowPicture);
+  const fixedPicture = !beside && pictureHeightPx !== undefined;
+  const stacked = fixedPicture ? styles.fill : controlsHeightPx ? { height: controlsHeightPx } : styles.asNeeded;
+  const side = header ? styles.before : styles.after;
+  return (
+    <>
+      {!beside && header}
+      <View style={[styles.fill, beside && (header ? styles.controlsFirst : styles.pictureFirst)]}>
+        <View style={[styles.picture, fixedPicture ? { height: pictureHeightPx } : styles.fill]}>{picture}</View>
+        <View style={beside ? [side, { width: panelPx }] : [stacked, !fixedPicture && styles.under]}>
+          {beside && header}
+          {children}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  fill: { flex: 1 },
+  picture: { overflow: 'hidden' },
+  pictureFirst: { flexDirection: 'row', borderTopWidth: 1, borderColor: colours.rule },
+  controlsFirst: { flexDirection: 'row-reverse' },
+  after: { borderStartWidth: 1, borderColor: colours.rule },
+  before: { borderEndWidth: 1, borderColor: colours.rule },
+  under: { borderTopWidth: 1, borderColor: colours.rule },
+  asNeeded: { maxHeight: '55%' },
+}));
