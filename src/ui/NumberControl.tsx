@@ -19,7 +19,7 @@ interface Props extends NumberRule {
 /** A number that can be slid or typed. */
 export function NumberControl({ label, step, ...rule }: Props): ReactNode {
   const colours = useColours();
-  const { largeText } = useLayout();
+  const { textScale, largeText } = useLayout();
   const text = useNumberText(rule);
   const { value, min, max, unit, onChange } = rule;
   // Beside the field, a word in large text would break.

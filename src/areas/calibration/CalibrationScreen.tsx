@@ -36,7 +36,7 @@ const lengthAt = (pxPerMm: number) => Math.round(pxPerMm * CARD.lengthMm);
 export function CalibrationScreen(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { widthPx, heightPx, largeText } = useLayout();
+  const { widthPx, heightPx, textScale, largeText } = useLayout();
   const [area, onLayout] = useMeasured();
   const { pxPerMm } = useScale();
   const zoom = useZoom();
