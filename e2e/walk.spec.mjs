@@ -41,7 +41,9 @@ async function expectEveryVideoListed(walker) {
   }).toPass({ timeout: 30_000 });
 }
 
-test(`${STEPS} random actions cause no crash, stuck screen, lit torch, lost record or open lock`, async ({ page }) => {
+test(`${STEPS} random actions cause no crash, stuck screen, unasked light or stimulus, lost record or open lock`, async ({
+  page,
+}) => {
   test.setTimeout(120_000 + STEPS * 1000);
   const walker = await createWalker(page, SEED);
   answerFileChoosers(walker);

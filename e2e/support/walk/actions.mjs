@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { LINKS } from '../../../scripts/links.mjs';
 import { drag, line } from '../app.mjs';
+import { doubleTapAt, uncovered } from '../doubleTap.mjs';
 import { unlessNavigating } from './walker.mjs';
 import { kindOf, named, textsOf } from './words.mjs';
 
@@ -30,10 +31,12 @@ const IMPORTS = [
 export const answerFileChoosers = ({ page, pick }) =>
   page.on('filechooser', (chooser) => chooser.setFiles([pick(IMPORTS), pick(IMPORTS)]).catch(() => {}));
 
-async function touch({ page, random }, { index, role }, times = 1) {
+/** One tap, or with `gapMs` two. */
+async function touch({ page, session, random }, { index, role }, gapMs) {
+  await uncovered(page);
   const along = role === 'range' ? random() : 0.4;
   const point = await page.evaluate((aim) => window.probe.aim(...aim), [index, along]);
-  for (let done = 0; point && done < times; done++) await page.touchscreen.tap(...point);
+  if (point) await (gapMs ? doubleTapAt(session, point, gapMs) : page.touchscreen.tap(...point));
 }
 
 export const tap = (walker, control) => walker.act(`tap "${control.name}"`, () => touch(walker, control));
@@ -103,9 +106,9 @@ function typeAnything(walker) {
   return type(walker, field, walker.pick(walker.random() < 0.7 ? good : TEXTS));
 }
 
-function doubleTap(walker) {
-  const control = choose(walker);
-  return walker.act(`double-tap "${control.name}"`, () => touch(walker, control, 2));
+export function doubleTap(walker, control = choose(walker)) {
+  const gapMs = walker.pick([80, 150, 220]);
+  return walker.act(`double-tap "${control.name}", ${gapMs} ms apart`, () => touch(walker, control, gapMs));
 }
 
 /** It stays within the app's own history. */
@@ -155,8 +158,8 @@ function openLink(walker) {
 }
 
 const ACTIONS = [
-  [48, (walker) => tap(walker, choose(walker))],
-  [4, doubleTap],
+  [40, (walker) => tap(walker, choose(walker))],
+  [12, doubleTap],
   [4, tapAndInterrupt],
   [10, typeAnything],
   [9, (walker) => press(walker, walker.pick(KEYS.split(' ')))],

@@ -3,7 +3,19 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { stored } from '../app.mjs';
 import { openWithSample } from '../screens.mjs';
-import { eraseWordFor, fillStorage, grant, press, recognise, scribble, tap, travel, type, wait } from './actions.mjs';
+import {
+  doubleTap,
+  eraseWordFor,
+  fillStorage,
+  grant,
+  press,
+  recognise,
+  scribble,
+  tap,
+  travel,
+  type,
+  wait,
+} from './actions.mjs';
 import { PATIENCE_MS } from './walker.mjs';
 import { named } from './words.mjs';
 
@@ -60,6 +72,7 @@ const lockOn = async (walker) => walker.view.lockOn || keyed('lock.name')(walker
 
 const eraseWord = keyed('erase.typeWord', (walker, field) => type(walker, field, eraseWordFor(field)));
 const anyOf = (...keys) => seek((walker) => keys.flatMap((key) => matching(walker, key)));
+const twice = (key) => keyed(key, doubleTap);
 const forward = (walker) => travel(walker, 1);
 
 const RECORDINGS = [known, 'recordings.name'];
@@ -70,6 +83,7 @@ const RECORD = ['capture.record', pause(900)];
 /** From Home. A string is the catalogue key of a control to tap. A short walk gets through the first few. */
 export const ERRANDS = [
   [...TORCH, 'reflex.steady'],
+  ['reflex.name', twice('reflex.run'), twice('reflex.stop'), 'common.guide', twice('card.try')],
   ['gaze.name', 'setUp.start', ...RECORD, 'capture.stop', label, 'common.save'],
   [known, 'settings.name', lockOn, 'common.back', 'recordings.name', item],
   [...TORCH, ...RECORD, 'reflex.run', pause(3100)],

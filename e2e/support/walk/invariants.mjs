@@ -4,6 +4,12 @@ import { named, textsOf } from './words.mjs';
 export const LOCKED_ROUTES = ['recordings', 'recordingPlayer', 'legacyRecord', 'amslerChart', 'amslerCompare'];
 export const CONFIRMATIONS = ['common.delete', 'erase.confirm'].flatMap(textsOf);
 
+/** The controls that ask for a light or a stimulus, and those that take the request back. */
+export const STARTERS = ['setUp.start', 'amsler.show', 'reflex.run', 'reflex.steady', 'reflex.testLight'].flatMap(
+  textsOf,
+);
+export const STOPPERS = textsOf('reflex.stop');
+
 /** The buttons that show that a run or a steady light is under way. */
 const LIGHT_ENDERS = { reflex: ['reflex.stop', 'reflex.cue.off'], lessonStage: ['stage.pause'] };
 const ERROR_TITLES = textsOf('error.title');
@@ -17,6 +23,13 @@ export const AT_ONCE = [
     torchLit &&
     !(visible && LIGHT_ENDERS[route]?.some((key) => buttons.some((name) => named(key).test(name)))) &&
     'The torch is lit',
+  ({ asked, torchLit, route, buttons }) =>
+    !asked &&
+    (torchLit ||
+      /^(optokinetic|target|gaze|amsler|lesson)Stage$/.test(route) ||
+      (route === 'reflex' && buttons.some((name) => named('reflex.stop').test(name)))) &&
+    'A light or a stimulus is on, and nobody asked for it',
+  ({ secondPress }) => secondPress && `The second tap of a double tap pressed "${secondPress}"`,
   ({ exposed }) => exposed.length > 0 && `The lock is on, but the page holds: ${exposed.join(', ')}`,
 ];
 

@@ -1,5 +1,5 @@
 /** Runs in the page before the app. It watches, and `window.probe.look()` tells what the invariants need to know. */
-export function installProbe({ confirmations, lockedRoutes }) {
+export function installProbe({ confirmations, lockedRoutes, starters, stoppers }) {
   // Headless Chromium has no print window to close.
   if (window !== top) return void (window.print = () => dispatchEvent(new Event('afterprint')));
 
@@ -30,6 +30,32 @@ export function installProbe({ confirmations, lockedRoutes }) {
     setTimeout(() => confirmed.delete(dialog), 1000);
   }
   for (const type of ['click', 'keydown']) addEventListener(type, noteConfirmation, true);
+
+  // Only a first tap or a key asks for anything. A second tap may repeat the first, and do nothing else.
+  let [asked, secondPress, lastPressed, lastLift, isSecond] = [false, null, null, null, false];
+  let lastRoute;
+  addEventListener('touchend', ({ timeStamp, changedTouches: [touch] }) => (lastLift = { timeStamp, touch }), true);
+  addEventListener(
+    'touchstart',
+    ({ timeStamp, changedTouches: [{ pageX, pageY }] }) => {
+      isSecond =
+        timeStamp - lastLift?.timeStamp <= 250 && pageX === lastLift.touch.pageX && pageY === lastLift.touch.pageY;
+      if (!isSecond) lastPressed = null;
+    },
+    true,
+  );
+  function notePress({ target, type, key }) {
+    const control = target.closest?.('button, [role=radio], [role=switch], [role=checkbox]');
+    if (type === 'keydown') isSecond = false;
+    if (!control || control.tabIndex < 0 || (type === 'keydown' && !['Enter', ' '].includes(key))) return;
+    const name = nameOf(control);
+    if (isSecond && lastPressed && name !== lastPressed) secondPress = name;
+    if (isSecond && lastPressed) return;
+    lastPressed = name;
+    if (starters.includes(name)) asked = true;
+    else if (stoppers.includes(name)) asked = false;
+  }
+  for (const type of ['click', 'keydown']) addEventListener(type, notePress, true);
 
   // A recording's log is written before its video begins, and tells its id.
   let latestId;
@@ -65,7 +91,7 @@ export function installProbe({ confirmations, lockedRoutes }) {
     start.apply(this, rest);
   };
 
-  /** Most routes have no address, so this asks the navigator, through React's tree. */
+  /** A stage has no address, so this asks the navigator, through React's tree. */
   function navigationState(fiber) {
     for (; fiber; fiber = fiber.sibling) {
       const state = fiber.memoizedProps?.navigation?.getState?.() ?? navigationState(fiber.child);
@@ -117,6 +143,8 @@ export function installProbe({ confirmations, lockedRoutes }) {
       const state = navigationState(container?.stateNode.current);
       const routes = state?.routes.map(({ name }) => name) ?? ['firstRun'];
       const route = routes.at(-1);
+      if (route !== lastRoute && !route.endsWith('Stage')) asked = false;
+      lastRoute = route;
       if (!lockedRoutes.includes(route)) authenticated = false;
 
       const lockOn = files.includes('lock') || settings?.lockEnabled === true;
@@ -143,6 +171,8 @@ export function installProbe({ confirmations, lockedRoutes }) {
         torchLit: window.isTorchLit(),
         recording: recorder?.state === 'recording',
         full: isFull(),
+        asked,
+        secondPress,
         lockOn,
         exposed,
         rows,

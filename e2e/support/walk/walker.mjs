@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { addAuthenticator } from '../authenticator.mjs';
 import { giveTorch } from '../drawnCamera.mjs';
 import { watchPolicy } from '../policy.mjs';
-import { AT_ONCE, CONFIRMATIONS, createLedger, IN_TIME, LOCKED_ROUTES } from './invariants.mjs';
+import { AT_ONCE, CONFIRMATIONS, createLedger, IN_TIME, LOCKED_ROUTES, STARTERS, STOPPERS } from './invariants.mjs';
 import { installProbe } from './probe.mjs';
 
 export const PATIENCE_MS = 30_000;
@@ -22,7 +22,12 @@ export async function createWalker(page, seed) {
   page.on('pageerror', (error) => faults.push(error.stack || error.message));
   await page.exposeFunction('reportConfirmation', ledger.confirm);
   await giveTorch(page);
-  await page.addInitScript(installProbe, { confirmations: CONFIRMATIONS, lockedRoutes: LOCKED_ROUTES });
+  await page.addInitScript(installProbe, {
+    confirmations: CONFIRMATIONS,
+    lockedRoutes: LOCKED_ROUTES,
+    starters: STARTERS,
+    stoppers: STOPPERS,
+  });
 
   let throws = 0;
   const random = () => createHash('sha256').update(`${seed} ${throws++}`).digest().readUInt32BE() / 2 ** 32;

@@ -17,5 +17,5 @@ export const blockSecondTap: typeof phone.blockSecondTap = ({ x, y }) => {
   for (const type of ['touchstart', 'mousedown']) cover.addEventListener(type, (event) => event.preventDefault());
   document.body.append(cover);
   // An animation's time starts with the next frame, so a screen that is slow to appear is still covered.
-  cover.animate(null, ms).onfinish = () => cover.remove();
+  cover.animate(null, { id: 'doubleTap', duration: ms }).onfinish = () => cover.remove();
 };
