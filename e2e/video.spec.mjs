@@ -1,12 +1,116 @@
 import { readFileSync } from 'node:fs';
 
-import { button, expect, open, radio, test } from './support/app.mjs';
-import { exported, ffmpeg, videoState } from './support/video.mjs';
+import { launchOptions } from '../scripts/chromium.mjs';
+import { BARS, COUNTING, film, withSound } from '../test/support/films.mjs';
+import { button, EVERY_ENGINE, expect, FIREFOX, open, pixels, radio, test, WEBKIT } from './support/app.mjs';
+import { exported, ffprobe, recordDrum, videoState } from './support/video.mjs';
+
+test.use({ launchOptions: launchOptions('--use-fake-device-for-media-stream'), permissions: ['camera', 'microphone'] });
+
+async function importFiles(page, chosen) {
+  await open(page, '/recordings?section=legacy');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Import').click();
+  await (await chooser).setFiles(chosen);
+  await expect(page.getByText(`Imported: ${chosen.length}.`)).toBeVisible();
+}
+
+const rowOf = (page, { name }) => button(page, new RegExp(`^${name.replace(/\.\w+$/, '')}(\\.\\w+)?,`));
+
+/** The number on a counting film's frame, read off the screen. */
+async function shownFrame(page) {
+  const { data, width, height } = await pixels(page.locator('video'));
+  const isLit = (bar) => data[4 * (Math.floor(height / 2) * width + Math.floor(((bar + 0.5) * width) / BARS))] > 128;
+  return [...Array(BARS).keys()].reduce((sum, bar) => sum + (isLit(bar) ? 2 ** bar : 0), 0);
+}
+
+test('one press is one frame, at 15 and 60 a second and at an uneven rate', EVERY_ENGINE, async ({ page }) => {
+  await importFiles(page, COUNTING.map(({ make }) => make()));
+  for (const counting of COUNTING) {
+    await rowOf(page, counting).click();
+    await expect.poll(() => page.locator('video').evaluate((video) => video.readyState)).toBeGreaterThan(1);
+    const shows = (frame) => expect.poll(() => shownFrame(page), { message: counting.name, intervals: [50, 250] }).toBe(frame);
+    for (const frame of [1, 2, 3]) {
+      await button(page, 'Next frame').click();
+      await shows(frame);
+    }
+    // Presses that come faster than the frames all count.
+    for (let press = 0; press < 4; press++) await page.keyboard.press('ArrowRight');
+    await shows(7);
+    for (const frame of [6, 5]) {
+      await page.keyboard.press('ArrowLeft');
+      await shows(frame);
+    }
+    await button(page, 'Back').click();
+  }
+});
+
+test('a picture that the browser cannot decode is named as that, and can be exported', async ({ page }) => {
+  const films = [withSound('hevc.mov', 'libx265 -x265-params log-level=0 -tag:v hvc1'), withSound('divx.mp4', 'mpeg4')];
+  const damaged = { ...films[1], name: 'damaged.mp4', buffer: films[1].buffer.subarray(0, 2000) };
+  await importFiles(page, [...films, damaged]);
+  for (const chosen of [...films, damaged]) {
+    await rowOf(page, chosen).click();
+    await expect(page.getByText(chosen === damaged ? /It may be damaged/ : /picture cannot be shown here/)).toBeVisible();
+    await expect(button(page, 'Play')).toBeHidden();
+    expect(readFileSync(await (await exported(page)).path()).equals(chosen.buffer)).toBe(true);
+    await button(page, 'Back').click();
+  }
+});
+
+test('a recording is listed at its full length, and its export has a duration', FIREFOX, async ({ page }) => {
+  await recordDrum(page, 5);
+  await page.goto('/recordings');
+  // The thumbnail is stored with the duration that the file gives.
+  const row = button(page, /^Case A/);
+  await expect(row.locator('img')).toHaveCount(1);
+  const listed = await row.evaluate((element) => element.getAttribute('aria-label').match(/· 0:(\d\d)/)[1]);
+  await row.click();
+  const path = await (await exported(page)).path();
+  const { format, streams } = ffprobe(path);
+  expect(streams.map((stream) => stream.codec_name).sort()).toEqual(['opus', 'vp8']);
+  expect(Number(format.duration)).toBeGreaterThan(4.5);
+  expect(Math.abs(listed - format.duration)).toBeLessThan(1);
+});
+
+test('a recording asks for AAC where the browser offers it', async ({ page }) => {
+  // Chromium has AAC on Windows and macOS, but not on Linux.
+  await page.addInitScript(() => {
+    window.MediaRecorder = class extends MediaRecorder {
+      static isTypeSupported = (type) => super.isTypeSupported(type.replace('mp4a.40.2', 'opus'));
+      constructor(stream, settings) {
+        super(stream, { ...settings, mimeType: settings.mimeType.replace('mp4a.40.2', 'opus') });
+        window.askedFor = settings.mimeType;
+      }
+    };
+  });
+  await recordDrum(page, 1);
+  expect(await page.evaluate(() => window.askedFor)).toBe('video/mp4;codecs=avc1,mp4a.40.2');
+});
+
+test('a private window imports a video, keeps it over a reload and exports it whole', WEBKIT, async ({ page }) => {
+  const chosen = film('large.mp4', '-f lavfi -i nullsrc=d=1:s=320x240,noise=alls=100:allf=t -c:v libx264 -preset ultrafast');
+  expect(chosen.buffer.length).toBeGreaterThan(1 << 20);
+  await importFiles(page, [chosen]);
+  await page.reload();
+  await rowOf(page, chosen).click();
+  await expect(page.locator('video')).toHaveJSProperty('videoWidth', 320);
+  expect(readFileSync(await (await exported(page)).path()).equals(chosen.buffer)).toBe(true);
+});
+
+test('the library that reads videos is fetched only when one is opened', async ({ page }) => {
+  const fetched = [];
+  page.on('request', (request) => /\/container-/.test(request.url()) && fetched.push(request.url()));
+  await importFiles(page, [COUNTING[0].make()]);
+  expect(fetched).toEqual([]);
+  await rowOf(page, COUNTING[0]).click();
+  await expect.poll(() => fetched).toHaveLength(1);
+});
 
 test('a legacy video with no duration in it is imported once, plays, zooms, and is exported byte for byte', async ({
   page,
 }) => {
-  const buffer = ffmpeg('-f lavfi -i testsrc=d=3:s=160x120:r=10 -c:v libvpx -live 1 -f webm -');
+  const { buffer } = film('a.webm', '-f lavfi -i testsrc=d=3:s=160x120:r=10 -c:v libvpx -live 1');
   const record = { id: 'r1', kind: 'video', label: '<b>Old</b>', fileUri: '/old/a.webm', createdAt: '2021-02-03' };
   const chosen = [
     { name: 'a.webm', mimeType: 'video/webm', buffer },

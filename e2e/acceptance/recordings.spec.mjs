@@ -1,6 +1,6 @@
 import { launchOptions } from '../../scripts/chromium.mjs';
-import { button, EVERY_ENGINE, expect, field, open, radio, tap, test } from '../support/app.mjs';
-import { exported, ffprobe, replaceRecorder, videoState } from '../support/video.mjs';
+import { button, EVERY_ENGINE, expect, radio, test } from '../support/app.mjs';
+import { exported, ffprobe, recordDrum, replaceRecorder, videoState } from '../support/video.mjs';
 
 test.use({ launchOptions: launchOptions('--use-fake-device-for-media-stream'), permissions: ['camera', 'microphone'] });
 
@@ -24,15 +24,7 @@ test(
   EVERY_ENGINE,
   async ({ page, browserName }) => {
     if (browserName === 'webkit') await replaceRecorder(page);
-    await open(page, '/optokinetic?direction=L', { pxPerMm: 5, lockOffered: true });
-    await page.getByRole('switch', { name: 'Record from the start' }).click();
-    await button(page, 'Start').click();
-    await page.getByLabel(/^Recording, 0:[1-5]\d/).waitFor({ timeout: 60_000 });
-    await tap(page, 195, 422);
-    await button(page, 'Stop recording').click();
-    await field(page, 'Name or ID (optional)').fill('Case A');
-    await button(page, 'Save').click();
-    await expect(page.getByRole('dialog')).toBeHidden();
+    await recordDrum(page, 10);
 
     await page.goto('/recordings');
     // Firefox is still asking the user whether to keep the data.

@@ -5,9 +5,12 @@ const videos = {
   /** The players that have not been released. */
   players: new Set(),
   durationOf: null,
+  /** Whether the phone has a decoder for the picture. Without one it plays the sound alone. */
+  decodes: true,
   reset() {
     videos.players.clear();
     videos.durationOf = () => 10;
+    videos.decodes = true;
   },
 };
 videos.reset();
@@ -20,6 +23,7 @@ class VideoPlayer {
   allowsExternalPlayback = true;
   timeUpdateEventInterval = 0;
   videoTrack = null;
+  availableVideoTracks = [];
   #listeners = new Set();
   #anchor = { seconds: 0, ms: 0 };
   #rate = 1;
@@ -33,8 +37,9 @@ class VideoPlayer {
       this.status = duration === null ? 'error' : 'readyToPlay';
       if (duration !== null) {
         this.duration = duration;
-        this.videoTrack = { frameRate: 30, size: { width: 720, height: 1280 } };
-        this.#emit('sourceLoad', { duration, availableVideoTracks: [this.videoTrack] });
+        const track = { frameRate: 30, size: { width: 720, height: 1280 }, isSupported: videos.decodes };
+        Object.assign(this, { availableVideoTracks: [track], videoTrack: videos.decodes ? track : null });
+        this.#emit('sourceLoad', { duration, availableVideoTracks: [track] });
       }
       this.#emit('statusChange', { status: this.status, oldStatus: 'loading' });
     });

@@ -7,9 +7,9 @@ const PIECE_MS = 500;
 const BITS_PER_S = 4_000_000;
 const NOTHING: TakeResult = { name: null, full: false };
 
-/** MP4 comes first, because a WebM written in pieces has no duration. */
+/** MP4 comes first, because a WebM written in pieces has no duration. Apple's players need its sound to be AAC. */
 const typesFor = (sound: boolean) => [
-  sound ? 'video/mp4;codecs=avc1,opus' : 'video/mp4;codecs=avc1',
+  ...(sound ? ['avc1,mp4a.40.2', 'avc1,opus'] : ['avc1']).map((codecs) => `video/mp4;codecs=${codecs}`),
   'video/mp4',
   'video/webm',
 ];

@@ -1,16 +1,25 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 
-/** The browser drops a wake lock whenever the tab is hidden, so it is taken again on return. */
+/**
+ * Safari grants a page's first wake lock only just after a tap, and a request for full screen uses that tap up. So
+ * this asks before other effects run, and again at the next tap if it has none. A hidden tab loses its lock too.
+ */
 export function KeepAwake(): null {
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const listening = new AbortController();
     let lock: Promise<WakeLockSentinel | null> | undefined;
-    const take = () => {
-      if (!document.hidden) lock = navigator.wakeLock?.request('screen').catch(() => null);
-    };
-    take();
-    document.addEventListener('visibilitychange', take);
+    const request = () => navigator.wakeLock?.request('screen').catch(() => null);
+    async function renew() {
+      const asked = lock;
+      const held = await asked;
+      if (asked === lock && !listening.signal.aborted && !document.hidden && (!held || held.released)) lock = request();
+    }
+    lock = request();
+    for (const type of ['visibilitychange', 'pointerup', 'keyup']) {
+      document.addEventListener(type, renew, { capture: true, signal: listening.signal });
+    }
     return () => {
-      document.removeEventListener('visibilitychange', take);
+      listening.abort();
       void lock?.then((held) => held?.release());
     };
   }, []);

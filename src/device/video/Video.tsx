@@ -1,11 +1,18 @@
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { useVideoPlayer, type VideoTrack, VideoView } from 'expo-video';
 import { type ReactNode, type Ref, useEffect, useEffectEvent, useImperativeHandle } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+
+export interface Frame {
+  fromS: number;
+  toS: number;
+}
 
 export interface VideoControl {
   play(rate: number): void;
   pause(): void;
   seek(atS: number): void;
+  showFrame(frame: Frame): void;
+  position(): number;
 }
 
 export interface VideoProps {
@@ -16,6 +23,7 @@ export interface VideoProps {
   onReady: (video: { durationS: number | null; framesS: number | null }) => void;
   /** When it starts or stops, for whatever reason, and a few times a second while it plays. */
   onProgress: (atS: number, playing: boolean) => void;
+  /** It will not play, or only as sound. */
   onError: () => void;
 }
 
@@ -34,6 +42,9 @@ export function Video({ uri, ref, onReady, onProgress, onError }: VideoProps): R
     },
     pause: () => player.pause(),
     seek: (atS) => void (player.currentTime = atS),
+    // Android shows the first frame at or after a time, and iOS the frame that spans it.
+    showFrame: ({ fromS, toS }) => void (player.currentTime = Platform.OS === 'android' ? fromS : (fromS + toS) / 2),
+    position: () => player.currentTime,
   }));
 
   const onStatus = useEffectEvent((status: string) => {
@@ -41,10 +52,16 @@ export function Video({ uri, ref, onReady, onProgress, onError }: VideoProps): R
     if (status === 'readyToPlay')
       onReady({ durationS: player.duration || null, framesS: player.videoTrack?.frameRate || null });
   });
+  // With no decoder for the picture, a phone plays the sound alone.
+  const onTracks = useEffectEvent((tracks: VideoTrack[]) => {
+    if (tracks.length > 0 && !tracks.some(({ isSupported }) => isSupported)) onError();
+  });
   const report = useEffectEvent((playing: boolean) => onProgress(player.currentTime, playing));
   useEffect(() => {
     onStatus(player.status);
+    onTracks(player.availableVideoTracks);
     const subscriptions = [
+      player.addListener('sourceLoad', ({ availableVideoTracks }) => onTracks(availableVideoTracks)),
       player.addListener('statusChange', ({ status }) => onStatus(status)),
       player.addListener('playingChange', ({ isPlaying }) => report(isPlaying)),
       player.addListener('timeUpdate', () => player.playing && report(true)),

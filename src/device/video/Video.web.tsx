@@ -14,16 +14,17 @@ export function Video({ uri, ref, onReady, onProgress, onError }: VideoProps): R
     },
     pause: () => element.current!.pause(),
     seek: (atS) => void (element.current!.currentTime = atS),
+    showFrame({ fromS, toS }) {
+      const video = element.current!;
+      // Its edge may round to the next frame.
+      const marginS = (toS - fromS) / 4;
+      if (video.currentTime < fromS + marginS || video.currentTime > toS - marginS) video.currentTime = (fromS + toS) / 2;
+    },
+    position: () => element.current!.currentTime,
   }));
 
-  const findingEnd = useRef(false);
-  function ready({ currentTarget: video }: SyntheticEvent<HTMLVideoElement>) {
-    // A WebM that was written as it was filmed tells its duration only once it has been sent to its end.
-    const unknown = video.duration === Infinity;
-    if (unknown !== findingEnd.current) video.currentTime = unknown ? Number.MAX_SAFE_INTEGER : 0;
-    findingEnd.current = unknown;
-    onReady({ durationS: Number.isFinite(video.duration) ? video.duration : null, framesS: null });
-  }
+  const ready = ({ currentTarget: { duration } }: SyntheticEvent<HTMLVideoElement>) =>
+    onReady({ durationS: Number.isFinite(duration) ? duration : null, framesS: null });
   const report = ({ currentTarget: video }: SyntheticEvent<HTMLVideoElement>) =>
     onProgress(video.currentTime, !video.paused);
   return (
@@ -35,6 +36,8 @@ export function Video({ uri, ref, onReady, onProgress, onError }: VideoProps): R
       disablePictureInPicture
       disableRemotePlayback
       onDurationChange={ready}
+      // With no decoder for the picture, a browser plays the sound alone.
+      onLoadedData={({ currentTarget }) => currentTarget.videoWidth === 0 && onError()}
       onPlaying={report}
       onPause={report}
       onTimeUpdate={(event) => event.currentTarget.paused || report(event)}

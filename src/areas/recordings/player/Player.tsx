@@ -48,7 +48,7 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
   const { beside } = useSplit();
   const [presenting, setPresenting] = usePresent();
   const uri = useFileUri(item.fileUri);
-  const playback = usePlayback(durationS);
+  const playback = usePlayback(item.fileUri, durationS);
   const replayStates = useMemo(() => replayStatesOf(log), [log]);
   const replayState = useReplayState(replayStates, playback.clock);
 
@@ -66,13 +66,13 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
     </>
   );
   const actions = !presenting && <ItemActions opened section={section} item={item} />;
-  if (playback.failed || uri === null) {
+  if (playback.failure || uri === null) {
     return (
       <>
         <Header title={title} />
         <Column>
           <View style={styles.failed}>
-            <Note caution text={t(uri === null ? 'player.missing' : 'player.failed')} />
+            <Note caution text={t(uri === null ? 'player.missing' : `player.${playback.failure!}`)} />
             {facts}
             {actions}
           </View>

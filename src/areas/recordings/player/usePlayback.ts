@@ -1,11 +1,16 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { createQueue } from '@/device/queue';
 import { useOnBackground } from '@/device/useOnBackground';
+import type { Container } from '@/device/video/container';
+import { readVideo } from '@/device/video/readVideo';
 import type { VideoControl, VideoProps } from '@/device/video/Video';
 import { clamp } from '@/optics/geometry';
 import { type Clock, createClock } from '@/time/clock';
 
-/** What cameras give unless asked for more. A browser does not tell a video's own rate. */
+import { evenFrames, findFrame, INSTANT_S } from './frames';
+
+/** What cameras give unless asked for more. */
 const USUAL_FRAMES_S = 30;
 /** The clock is set again only when it is this far from the video, since each setting jolts the stimulus. */
 const DRIFT_S = 0.06;
@@ -13,29 +18,49 @@ const DRIFT_S = 0.06;
 export interface Playback {
   /** Runs with the video, between the video's own reports. */
   clock: Clock;
-  failed: boolean;
+  /** `noPicture`: the file is a video, of a kind that this device cannot show. */
+  failure: 'failed' | 'noPicture' | null;
   playing: boolean;
   rate: number;
   durationS: number;
+  /** Roughly how long a frame lasts. */
   frameS: number;
   toggle(): void;
   setRate(rate: number): void;
   seek(atS: number): void;
-  step(frames: number): void;
+  step(frames: -1 | 1): void;
   /** For the `Video` that it drives. */
   video: Omit<VideoProps, 'uri'>;
 }
 
-/** `knownDurationS` stands until the file tells its own. */
-export function usePlayback(knownDurationS: number): Playback {
+/** The file's container, open while the player is, and the duration that it gives. */
+function useContainer(name: string): { opening: () => Promise<Container | null>; durationS: number | null } {
+  const opening = useRef<Promise<Container | null>>(null);
+  const [durationS, setDurationS] = useState<number | null>(null);
+  useEffect(() => {
+    const opened = (opening.current = readVideo(name).catch(() => null));
+    opened.then(async (container) => setDurationS((await container?.durationS()) || null)).catch(() => {});
+    return () => void opened.then((container) => container?.close());
+  }, [name]);
+  return { opening: async () => opening.current, durationS };
+}
+
+/** Plays the private file `name`. `knownDurationS` stands until the file tells its own. */
+export function usePlayback(name: string, knownDurationS: number): Playback {
   const control = useRef<VideoControl>(null);
   const [clock] = useState(createClock);
-  const [failed, setFailed] = useState(false);
-  const [{ durationS, frameS }, setFacts] = useState({ durationS: knownDurationS, frameS: 1 / USUAL_FRAMES_S });
+  const [inTurn] = useState(createQueue);
+  const container = useContainer(name);
+  const [failure, setFailure] = useState<Playback['failure']>(null);
+  const [told, setTold] = useState<Parameters<VideoProps['onReady']>[0]>();
+  const durationS = container.durationS ?? told?.durationS ?? knownDurationS;
+  const frameS = 1 / (told?.framesS ?? USUAL_FRAMES_S);
   const [playing, setPlaying] = useState(false);
   const [rate, setRate] = useState(1);
   /** Where a paused video was last sent. A phone reports its old place until it has got there. */
   const soughtS = useRef<number | null>(null);
+  /** Counts seeks and plays, each of which outdates the frames that are still being looked up. */
+  const moves = useRef(0);
 
   function pause() {
     control.current?.pause();
@@ -44,22 +69,40 @@ export function usePlayback(knownDurationS: number): Playback {
   }
   useOnBackground(pause);
 
+  function showFrame(step: -1 | 0 | 1) {
+    const move = moves.current;
+    void inTurn(async () => {
+      const opened = await container.opening();
+      if (move !== moves.current) return;
+      const atS = soughtS.current!;
+      const even = () => findFrame(evenFrames(frameS), atS, step, durationS);
+      const frame = await (opened ? findFrame(opened.frameStartAt, atS, step, durationS).catch(even) : even());
+      if (move !== moves.current) return;
+      control.current?.showFrame(frame);
+      if (step !== 0) clock.set(0, (soughtS.current = frame.fromS + INSTANT_S));
+    });
+  }
+
   function seek(atS: number) {
     pause();
+    moves.current++;
     soughtS.current = clamp(atS, 0, durationS);
     control.current?.seek(soughtS.current);
     clock.set(0, soughtS.current);
+    // Between two frames, players differ in which they show.
+    showFrame(0);
   }
 
   function play() {
     if (clock.now() > durationS - 2 * frameS) seek(0);
+    moves.current++;
     soughtS.current = null;
     control.current?.play(rate);
     setPlaying(true);
   }
 
   return {
-    ...{ clock, failed, playing, rate, durationS, frameS, seek },
+    ...{ clock, failure, playing, rate, durationS, frameS, seek },
     toggle: playing ? pause : play,
     setRate(next) {
       setRate(next);
@@ -67,13 +110,14 @@ export function usePlayback(knownDurationS: number): Playback {
       control.current?.play(next);
       clock.set(next);
     },
-    // The middle of a frame, since its edge may round to the frame before.
-    step: (frames) => seek((Math.floor(clock.now() / frameS + 0.01) + frames + 0.5) * frameS),
+    step(frames) {
+      pause();
+      soughtS.current ??= control.current?.position() ?? 0;
+      showFrame(frames);
+    },
     video: {
       ref: control,
-      onReady(video) {
-        setFacts({ durationS: video.durationS ?? knownDurationS, frameS: 1 / (video.framesS ?? USUAL_FRAMES_S) });
-      },
+      onReady: setTold,
       onProgress(atS, moving) {
         if (soughtS.current !== null) return;
         setPlaying(moving);
@@ -82,7 +126,7 @@ export function usePlayback(knownDurationS: number): Playback {
       },
       onError() {
         clock.set(0);
-        setFailed(true);
+        void container.opening().then((opened) => setFailure(opened ? 'noPicture' : 'failed'));
       },
     },
   };

@@ -1,0 +1,77 @@
+// What a video's own file says. mediabunny is large, so this module is loaded only when a video is opened.
+import {
+  BlobSource,
+  Conversion,
+  CustomSource,
+  EncodedPacketSink,
+  Input,
+  MATROSKA,
+  MP4,
+  Output,
+  QTFF,
+  StreamTarget,
+  type StreamTargetChunk,
+  WEBM,
+  WebMOutputFormat,
+} from 'mediabunny';
+
+export interface ByteSource {
+  sizeBytes: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export interface Container {
+  durationS(): Promise<number>;
+  /** When the frame that shows at this time began. Null before the first. */
+  frameStartAt(atS: number): Promise<number | null>;
+  close(): void;
+}
+
+function inputOf(file: Blob | ByteSource): Input {
+  const source =
+    'sizeBytes' in file
+      ? new CustomSource({
+          getSize: () => file.sizeBytes,
+          read: (start, end) => file.read(start, end - start),
+          prefetchProfile: 'fileSystem',
+          // What was read ahead is read again if it is needed, and fails then.
+          handleUnhandledError() {},
+        })
+      : new BlobSource(file);
+  return new Input({ source, formats: [MP4, QTFF, WEBM, MATROSKA] });
+}
+
+/** Null if the file is damaged, of an unknown kind or without a picture. It reads only the parts that it needs. */
+export async function openContainer(file: Blob | ByteSource): Promise<Container | null> {
+  const input = inputOf(file);
+  const [track] = await input.getVideoTracks().catch(() => []);
+  if (!track) {
+    input.dispose();
+    return null;
+  }
+  const packets = new EncodedPacketSink(track);
+  return {
+    durationS: () => input.computeDuration(),
+    frameStartAt: async (atS) => (await packets.getPacket(atS, { metadataOnly: true }))?.timestamp ?? null,
+    close: () => input.dispose(),
+  };
+}
+
+/** Gives a WebM that was written as it was filmed a duration and an index. The frames and the sound are only copied. */
+export async function indexWebM(file: Blob): Promise<Blob> {
+  // The browser keeps a large Blob on the disk.
+  let copy = new Blob();
+  function write({ data, position }: StreamTargetChunk) {
+    copy = new Blob([copy.slice(0, position), data, copy.slice(position + data.length)]);
+  }
+  const input = inputOf(file);
+  const target = new StreamTarget(new WritableStream({ write }), { chunked: true });
+  try {
+    const conversion = await Conversion.init({ input, output: new Output({ format: new WebMOutputFormat(), target }) });
+    if (conversion.discardedTracks.length > 0) throw new Error('A track would be lost.');
+    await conversion.execute();
+    return copy;
+  } finally {
+    input.dispose();
+  }
+}
