@@ -17,6 +17,7 @@ import {
   startDrawing,
 } from './support/amsler.mjs';
 import { button, expect, open, pixels, radio, stored, test } from './support/app.mjs';
+import { setRow } from './support/storage.mjs';
 
 const TABLET = { viewport: { width: 820, height: 1180 }, deviceScaleFactor: 2 };
 const LABEL = '<b>&"../';
@@ -122,7 +123,7 @@ test.describe('on a phone', () => {
     await paper.close();
 
     const data = { ...(await stored(page, 'settings')), language: 'ar' };
-    await page.evaluate((row) => localStorage.setItem('eyekit/settings', row), JSON.stringify({ format: 1, data }));
+    await setRow(page, 'settings', JSON.stringify({ format: 1, data }));
     await page.goto('/recordings?section=amsler');
     await button(page, /^<b>/).click();
     await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');

@@ -1,6 +1,7 @@
 import { button, expect, field, test } from './support/app.mjs';
 import { addAuthenticator } from './support/authenticator.mjs';
 import { expectRefused, importNotes, leaveAndReturn, lockSwitch, row, turnOn } from './support/lock.mjs';
+import { setRow, storage } from './support/storage.mjs';
 
 test('lost settings, a lost passkey, an unchecked user and a removed screen lock open nothing', async ({ page }) => {
   let device = await addAuthenticator(page);
@@ -8,7 +9,7 @@ test('lost settings, a lost passkey, an unchecked user and a removed screen lock
   await turnOn(page);
 
   await device.forget();
-  await page.evaluate(() => localStorage.removeItem('eyekit/settings'));
+  await setRow(page, 'settings', null);
   await page.goto('/recordings?section=legacy');
   await button(page, 'I understand').click();
   await expectRefused(page);
@@ -49,13 +50,7 @@ test('a second tab obeys the lock and Delete all data, which leaves nothing', as
     await field(other, 'Type DELETE to confirm').fill('DELETE');
     await button(other, 'Delete everything').click();
   }
-  const left = () =>
-    other.evaluate(async () => {
-      const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-      const database = await result(indexedDB.open('eyekit'));
-      const stores = [...database.objectStoreNames].map((name) => database.transaction(name).objectStore(name));
-      return [...Object.keys(localStorage), ...(await Promise.all(stores.map((s) => result(s.getAllKeys())))).flat()];
-    });
+  const left = () => storage(other);
 
   const before = await left();
   await device.recognise(false);
@@ -66,7 +61,7 @@ test('a second tab obeys the lock and Delete all data, which leaves nothing', as
   await device.recognise(true);
   await confirm();
   for (const tab of [page, other]) await expect(button(tab, 'I understand')).toBeVisible();
-  expect(await left()).toEqual([]);
+  expect(await left()).toEqual({ rows: {}, files: [] });
 
   await button(other, 'I understand').click();
   await button(other, 'Recordings').click();

@@ -25,11 +25,15 @@ async function shownFrame(page) {
 }
 
 test('one press is one frame, at 15 and 60 a second and at an uneven rate', EVERY_ENGINE, async ({ page }) => {
-  await importFiles(page, COUNTING.map(({ make }) => make()));
+  await importFiles(
+    page,
+    COUNTING.map(({ make }) => make()),
+  );
   for (const counting of COUNTING) {
     await rowOf(page, counting).click();
     await expect.poll(() => page.locator('video').evaluate((video) => video.readyState)).toBeGreaterThan(1);
-    const shows = (frame) => expect.poll(() => shownFrame(page), { message: counting.name, intervals: [50, 250] }).toBe(frame);
+    const shows = (frame) =>
+      expect.poll(() => shownFrame(page), { message: counting.name, intervals: [50, 250] }).toBe(frame);
     for (const frame of [1, 2, 3]) {
       await button(page, 'Next frame').click();
       await shows(frame);
@@ -51,7 +55,9 @@ test('a picture that the browser cannot decode is named as that, and can be expo
   await importFiles(page, [...films, damaged]);
   for (const chosen of [...films, damaged]) {
     await rowOf(page, chosen).click();
-    await expect(page.getByText(chosen === damaged ? /It may be damaged/ : /picture cannot be shown here/)).toBeVisible();
+    await expect(
+      page.getByText(chosen === damaged ? /It may be damaged/ : /picture cannot be shown here/),
+    ).toBeVisible();
     await expect(button(page, 'Play')).toBeHidden();
     expect(readFileSync(await (await exported(page)).path()).equals(chosen.buffer)).toBe(true);
     await button(page, 'Back').click();
@@ -89,7 +95,10 @@ test('a recording asks for AAC where the browser offers it', async ({ page }) =>
 });
 
 test('a private window imports a video, keeps it over a reload and exports it whole', WEBKIT, async ({ page }) => {
-  const chosen = film('large.mp4', '-f lavfi -i nullsrc=d=1:s=320x240,noise=alls=100:allf=t -c:v libx264 -preset ultrafast');
+  const chosen = film(
+    'large.mp4',
+    '-f lavfi -i nullsrc=d=1:s=320x240,noise=alls=100:allf=t -c:v libx264 -preset ultrafast',
+  );
   expect(chosen.buffer.length).toBeGreaterThan(1 << 20);
   await importFiles(page, [chosen]);
   await page.reload();

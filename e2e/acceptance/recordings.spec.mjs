@@ -1,23 +1,9 @@
 import { launchOptions } from '../../scripts/chromium.mjs';
 import { button, EVERY_ENGINE, expect, radio, test } from '../support/app.mjs';
+import { storage } from '../support/storage.mjs';
 import { exported, ffprobe, recordDrum, replaceRecorder, videoState } from '../support/video.mjs';
 
 test.use({ launchOptions: launchOptions('--use-fake-device-for-media-stream'), permissions: ['camera', 'microphone'] });
-
-/** Every key in the browser's database that names a video, a log or a thumbnail. */
-const storedFiles = (page) =>
-  page.evaluate(async () => {
-    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const keys = [];
-    for (const { name } of await indexedDB.databases()) {
-      const database = await result(indexedDB.open(name));
-      for (const store of database.objectStoreNames) {
-        keys.push(...(await result(database.transaction(store).objectStore(store).getAllKeys())).flat());
-      }
-      database.close();
-    }
-    return keys.filter((key) => /^(videos|logs|thumbnails)\//.test(key));
-  });
 
 test(
   'check 10, recordings: 10 s of the drum as "Case A" is listed, plays, and is deleted with its file',
@@ -65,11 +51,11 @@ test(
     expect(Number(format.duration)).toBeGreaterThan(9);
     expect((await videoState(page)).duration).toBeCloseTo(Number(format.duration), 0);
 
-    expect(await storedFiles(page)).toContainEqual(expect.stringMatching(/^videos\//));
+    expect((await storage(page)).files).toContainEqual(expect.stringMatching(/^videos\//));
     await button(page, 'Delete').click();
     await button(page.getByRole('dialog'), 'Delete').click();
     await expect(page.getByText(/No recordings yet/)).toBeVisible();
-    await expect.poll(() => storedFiles(page)).toEqual([]);
+    await expect.poll(async () => (await storage(page)).files).toEqual([]);
     await page.reload();
     await expect(page.getByText(/No recordings yet/)).toBeVisible();
   },

@@ -4,6 +4,7 @@ import { PNG } from 'pngjs';
 import { test as base, expect } from './engines/test.mjs';
 
 export { EVERY_ENGINE, expect, FIREFOX, WEBKIT } from './engines/test.mjs';
+export { stored } from './storage.mjs';
 
 /** Fails a test if the page throws, or asks anything of another origin. */
 export const test = base.extend({
@@ -47,9 +48,6 @@ export async function open(page, link = '/', { pxPerMm = null, ...settings } = {
 export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 export const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-
-export const stored = (page, name) =>
-  page.evaluate((key) => JSON.parse(localStorage.getItem(key))?.data, `eyekit/${name}`);
 
 /** Stops the page's time, which then moves only with `page.clock.runFor`. Needs `page.clock.install()` before `open`. */
 export async function freezeTime(page) {

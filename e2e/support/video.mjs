@@ -28,7 +28,8 @@ export async function exported(page) {
 
 /** WebKitGTK's recorder gives no bytes. This one gives what Safari's does, fragments of MP4, half a second at a time. */
 export function replaceRecorder(page) {
-  const { buffer } = film('pieces.mp4',
+  const { buffer } = film(
+    'pieces.mp4',
     '-f lavfi -i testsrc=d=60:s=160x120:r=30 -f lavfi -i sine=d=60 -pix_fmt yuv420p -c:v libx264 -preset ultrafast ' +
       '-g 15 -c:a aac -b:a 24k -movflags frag_keyframe+empty_moov+default_base_moof+skip_trailer',
   );

@@ -32,7 +32,3 @@ beforeAll(async () => {
 });
 
 beforeEach(() => jest.advanceTimersByTime(untilNextFrame()));
-
-// React takes a stack trace for every element that it makes, until this count is high. That is a fifth of a test's time.
-const internals = require('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE;
-Object.defineProperty(internals, 'recentlyCreatedOwnerStacks', { get: () => Infinity, set() {} });

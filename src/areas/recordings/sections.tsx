@@ -5,6 +5,7 @@ import ImageGlyph from 'lucide-react-native/icons/image';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { share } from '@/device/files/sharer';
+import { shareRecording } from '@/device/video/shareRecording';
 import type { LabelledItem, StoredItems } from '@/feature/featureModule';
 import { formatDate, formatTime } from '@/i18n/dates';
 import { plainLabel, shortLabel } from '@/i18n/labels';
@@ -30,16 +31,13 @@ export interface ListSection<T extends LabelledItem = LabelledItem> extends Stor
   length?(item: T): string;
 }
 
-const shareFile = (kind: string, item: LabelledItem & { fileUri: string }, withLabel: boolean) =>
-  share(
-    { file: item.fileUri },
-    exportName({
-      kind,
-      createdAt: item.createdAt,
-      label: withLabel ? item.label : null,
-      extension: extensionOf(item.fileUri),
-    }),
-  );
+const fileNameOf = (kind: string, item: LabelledItem & { fileUri: string }, withLabel: boolean) =>
+  exportName({
+    kind,
+    createdAt: item.createdAt,
+    label: withLabel ? item.label : null,
+    extension: extensionOf(item.fileUri),
+  });
 
 export const toolOf = ({ tool }: { tool: string | null }): ToolId | undefined =>
   TOOLS.find(({ id }) => id === tool)?.id;
@@ -61,7 +59,8 @@ export const videoSection: ListSection<Recording> = {
   Thumbnail: ({ item, sizePx }) => (
     <Thumbnail name={item.thumbUri} glyph={item.damaged ? TriangleAlert : Film} sizePx={sizePx} />
   ),
-  share: (item, { withLabel }) => shareFile(toolOf(item) ?? 'recording', item, withLabel),
+  share: (item, { withLabel }) =>
+    shareRecording(item.fileUri, fileNameOf(toolOf(item) ?? 'recording', item, withLabel)),
 };
 
 const LEGACY_GLYPHS = { video: Film, photo: ImageGlyph, metrics: FileText };
@@ -79,7 +78,7 @@ export const legacySection: ListSection<LegacyRecord> = {
   Thumbnail: ({ item: { kind, fileUri }, sizePx }) => (
     <Thumbnail name={kind === 'photo' ? fileUri : null} glyph={LEGACY_GLYPHS[kind]} sizePx={sizePx} />
   ),
-  share: (item, { withLabel }) => shareFile(`legacy-${item.kind}`, item, withLabel),
+  share: (item, { withLabel }) => share({ file: item.fileUri }, fileNameOf(`legacy-${item.kind}`, item, withLabel)),
 };
 
 // A section is only ever handed its own items, so their type can be forgotten.

@@ -18,7 +18,8 @@ export function Video({ uri, ref, onReady, onProgress, onError }: VideoProps): R
       const video = element.current!;
       // Its edge may round to the next frame.
       const marginS = (toS - fromS) / 4;
-      if (video.currentTime < fromS + marginS || video.currentTime > toS - marginS) video.currentTime = (fromS + toS) / 2;
+      if (video.currentTime < fromS + marginS || video.currentTime > toS - marginS)
+        video.currentTime = (fromS + toS) / 2;
     },
     position: () => element.current!.currentTime,
   }));

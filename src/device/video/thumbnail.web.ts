@@ -8,10 +8,16 @@ import { frameOf } from './videoFrame.web';
 /** A browser's own figure for a WebM that was written in pieces is missing or too short. */
 async function durationOf(name: string): Promise<number | null> {
   const container = await readVideo(name);
-  return container && container.durationS().catch(() => null).finally(container.close);
+  return (
+    container &&
+    container
+      .durationS()
+      .catch(() => null)
+      .finally(container.close)
+  );
 }
 
-async function inspect(video: HTMLVideoElement, durationS: number): Promise<Inspected | null> {
+async function inspect(video: HTMLVideoElement, readS: number | null): Promise<Inspected | null> {
   const reaches = (event: string) =>
     new Promise<boolean>((resolve) => {
       video.addEventListener(event, () => resolve(true), { once: true });
@@ -23,14 +29,14 @@ async function inspect(video: HTMLVideoElement, durationS: number): Promise<Insp
   };
 
   if (!(await reaches('loadedmetadata'))) return null;
-  if (!(await seek(thumbnailTimeS(durationS)))) return null;
+  const durationS = readS ?? video.duration;
+  if (!Number.isFinite(durationS) || !(await seek(thumbnailTimeS(durationS)))) return null;
   const frame = await frameOf(video, { maxPx: THUMBNAIL_PX }).catch(noneIfScrambled);
   return { durationS, thumbnail: frame?.blob ?? null };
 }
 
 export async function inspectVideo(name: string): Promise<Inspected | null> {
   const durationS = await durationOf(name);
-  if (!durationS) return null;
   const file = (await files.open(name))!;
   const video = Object.assign(document.createElement('video'), { muted: true, preload: 'auto', src: file.uri });
   try {
