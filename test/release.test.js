@@ -31,7 +31,7 @@ const linked = (command, platform) => JSON.parse(run('autolinking', command, '--
 
 beforeAll(() => {
   copy = mkdtempSync(join(tmpdir(), 'eyekit-prebuild-'));
-  for (const path of ['app.json', 'app.config.js', 'package.json', 'assets', 'plugins', 'src/i18n']) {
+  for (const path of ['app.json', 'package.json', 'assets', 'plugins', 'src/i18n']) {
     cpSync(path, join(copy, path), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(copy, 'node_modules'), 'junction');

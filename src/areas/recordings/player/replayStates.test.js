@@ -41,7 +41,7 @@ test('inputs and rotations count from their moment, and a new run forgets them',
     start(5000),
   );
   expect(at(0.9).sceneInput.inputs).toEqual([]);
-  expect(at(1.5).sceneInput).toMatchObject({ inputs: [{ atS: 1, input: 'R' }], field: { widthPx: 390 } });
+  expect(at(1.5).sceneInput).toMatchObject({ inputs: [{ atS: 1, input: 'R' }], geometry: { widthPx: 390 } });
   expect(at(2.1).sceneInput.geometry.widthPx).toBe(844);
   expect(at(3).sceneInput).toBe(at(2.1).sceneInput);
   expect(at(5).sceneInput.inputs).toEqual([]);
