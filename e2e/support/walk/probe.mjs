@@ -34,7 +34,8 @@ export function installProbe({ confirmations, lockedRoutes, starters, stoppers }
   // Only a first tap or a key asks for anything. A second tap may repeat the first, and do nothing else.
   let [asked, secondPress, lastPressed, lastLift, isSecond] = [false, null, null, null, false];
   let lastRoute;
-  addEventListener('touchend', ({ timeStamp, changedTouches: [touch] }) => (lastLift = { timeStamp, touch }), true);
+  const noteLift = ({ timeStamp, changedTouches: [touch] }) => (lastLift = isSecond ? null : { timeStamp, touch });
+  addEventListener('touchend', noteLift, true);
   addEventListener(
     'touchstart',
     ({ timeStamp, changedTouches: [{ pageX, pageY }] }) => {
@@ -47,6 +48,7 @@ export function installProbe({ confirmations, lockedRoutes, starters, stoppers }
   function notePress({ target, type, key }) {
     const control = target.closest?.('button, [role=radio], [role=switch], [role=checkbox]');
     if (type === 'keydown') isSecond = false;
+    if (key === ' ' && lastRoute === 'reflex') asked = true;
     if (!control || control.tabIndex < 0 || (type === 'keydown' && !['Enter', ' '].includes(key))) return;
     const name = nameOf(control);
     if (isSecond && lastPressed && name !== lastPressed) secondPress = name;
