@@ -15,7 +15,7 @@ import { useLayout, useMeasured } from '@/ui/useLayout';
 
 import { Face, FACE_ASPECT } from './drawing/Face';
 import { LessonsSection } from './lessons/LessonsSection';
-import { AT_REST } from './physiology/pose';
+import { AT_REST } from './physiology/old/pose';
 import { PracticeSection } from './practice/PracticeSection';
 
 export function LearnScreen(): ReactNode {

@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Text, TYPE } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 
-import type { Eye } from '../physiology/pose';
+import type { Eye } from '../physiology/old/pose';
 import type { Demo, DemoFrame } from './demo';
 
 interface Props {

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 
-import { EYES } from '../physiology/pose';
+import { EYES } from '../physiology/old/pose';
 import { DEMO_IDS, DEMOS } from './demo';
 import type { DemoPlayback } from './useDemoPlayback';
 import type { TorchPlace } from './useTorch';

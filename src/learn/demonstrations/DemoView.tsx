@@ -12,7 +12,7 @@ import { themedStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
 import { Face, FACE_ASPECT } from '../drawing/Face';
-import type { Pose } from '../physiology/pose';
+import type { Pose } from '../physiology/old/pose';
 import { EyeCaption, Phases, Title, zoomed } from './Captions';
 import { TorchGrip } from './TorchGrip';
 import type { DemoPlayback } from './useDemoPlayback';

@@ -2,7 +2,7 @@ import type { Key } from '@/i18n/language';
 import type english from '@/i18n/locales/en.json';
 import type { Scene } from '@/stimulus/scene';
 
-import type { Eye, Pose } from '../physiology/pose';
+import type { Eye, Pose } from '../physiology/old/pose';
 
 export type Phase = keyof typeof english.model.phase;
 

@@ -10,12 +10,12 @@ import type { OknPreset } from '@/tools/optokinetic/preset';
 import { planMotion } from '@/tools/target/motion';
 import type { TargetPreset } from '@/tools/target/preset';
 
-import { virtualScreen, virtualTargetMm } from '../physiology/field';
-import { roundAt, saccadesAt, secondsInRound } from '../physiology/jumps';
-import { actingMuscles, NERVES } from '../physiology/muscles';
-import { beatsAt, planBeats } from '../physiology/optokinetic';
-import { AT_REST } from '../physiology/pose';
-import { followingAt, planFollowing } from '../physiology/pursuit';
+import { virtualScreen, virtualTargetMm } from '../physiology/old/field';
+import { roundAt, saccadesAt, secondsInRound } from '../physiology/old/jumps';
+import { actingMuscles, NERVES } from '../physiology/old/muscles';
+import { beatsAt, planBeats } from '../physiology/old/optokinetic';
+import { AT_REST } from '../physiology/old/pose';
+import { followingAt, planFollowing } from '../physiology/old/pursuit';
 import type { Demo, Phase } from './demo';
 
 const SEED = 1;

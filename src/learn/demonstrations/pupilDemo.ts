@@ -3,9 +3,9 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import type { ReflexSequence } from '@/tools/reflex/sequence';
 
-import { AT_REST, EYES } from '../physiology/pose';
-import { type LightChange, lightAt, planLight } from '../physiology/pupil';
-import { lightLoop } from '../physiology/sequence';
+import { AT_REST, EYES } from '../physiology/old/pose';
+import { type LightChange, lightAt, planLight } from '../physiology/old/pupil';
+import { lightLoop } from '../physiology/old/sequence';
 import type { Demo } from './demo';
 
 /** A torch in the student's hand. */

@@ -4,9 +4,9 @@ import { useSharedValue } from 'react-native-reanimated';
 import type { Clock } from '@/time/clock';
 import type { ReflexSequence } from '@/tools/reflex/sequence';
 
-import { EYES } from '../physiology/pose';
-import { litEye, type LightChange, TORCH_PLACES } from '../physiology/pupil';
-import { lightLoop } from '../physiology/sequence';
+import { EYES } from '../physiology/old/pose';
+import { litEye, type LightChange, TORCH_PLACES } from '../physiology/old/pupil';
+import { lightLoop } from '../physiology/old/sequence';
 import type { HeldTorch } from './pupilDemo';
 
 export type TorchPlace = 'sequence' | (typeof EYES)[number] | 'off';

@@ -4,8 +4,8 @@ import { interpolate, type SharedValue, useAnimatedStyle, useDerivedValue } from
 
 import { DEGREE } from '@/optics/angles';
 
-import { type Eye, type Pose, REACH_DEG } from '../physiology/pose';
-import { litEye } from '../physiology/pupil';
+import { type Eye, type Pose, REACH_DEG } from '../physiology/old/pose';
+import { litEye } from '../physiology/old/pupil';
 import {
   COLLARETTE,
   collaretteRadiusMm,

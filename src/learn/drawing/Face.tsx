@@ -5,7 +5,7 @@ import Animated, { type SharedValue, useAnimatedStyle, useDerivedValue } from 'r
 
 import { Direction } from '@/ui/Direction';
 
-import type { Pose } from '../physiology/pose';
+import type { Pose } from '../physiology/old/pose';
 import { DrawnEye } from './DrawnEye';
 import { Layer } from './Layer';
 import { SKIN } from './lids';

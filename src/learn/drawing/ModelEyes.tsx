@@ -6,7 +6,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { Direction } from '@/ui/Direction';
 import { Text } from '@/ui/Text';
 
-import { EYES, type Pose } from '../physiology/pose';
+import { EYES, type Pose } from '../physiology/old/pose';
 import { Face, type FaceProps } from './Face';
 
 /** The pair, with each eye named under it. */

@@ -4,7 +4,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { Direction } from '@/ui/Direction';
 
-import { AT_REST } from '../physiology/pose';
+import { AT_REST } from '../physiology/old/pose';
 import { DrawnEye } from './DrawnEye';
 import { SKIN } from './lids';
 

@@ -1,6 +1,5 @@
+import type { Eye } from '@/optics/eye';
 import type { Point } from '@/optics/geometry';
-
-import type { Eye } from './pose';
 
 /** The cranial nerve of each muscle. */
 export const NERVES = {
@@ -25,5 +24,5 @@ const ACTING: Muscle[][][] = [
 
 /** The muscles that hold one eye in one of the nine positions. +x is their right, and +y is down. */
 export function actingMuscles({ x, y }: Point, eye: Eye): Muscle[] {
-  return ACTING[y + 1][(eye === 'right' ? x : -x) + 1];
+  return ACTING[y + 1][(eye === 'R' ? x : -x) + 1];
 }

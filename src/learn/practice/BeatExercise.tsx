@@ -10,8 +10,8 @@ import { useFrameSeconds } from '@/time/useFrameSeconds';
 import { IconButton } from '@/ui/Button';
 
 import { ModelEyes } from '../drawing/ModelEyes';
-import { beatsAt, steadyBeats } from '../physiology/optokinetic';
-import { AT_REST, type Pose } from '../physiology/pose';
+import { beatsAt, steadyBeats } from '../physiology/old/optokinetic';
+import { AT_REST, type Pose } from '../physiology/old/pose';
 import { Answers } from './Answers';
 import { Exercise } from './Exercise';
 import { beatQuestion, DIRECTIONS } from './questions';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StillEyes } from '../drawing/ModelEyes';
-import { MUSCLES, NERVES } from '../physiology/muscles';
-import { AT_REST, REACH_DEG } from '../physiology/pose';
+import { MUSCLES, NERVES } from '../physiology/old/muscles';
+import { AT_REST, REACH_DEG } from '../physiology/old/pose';
 import { Answers } from './Answers';
 import { Exercise } from './Exercise';
 import { muscleQuestion } from './questions';

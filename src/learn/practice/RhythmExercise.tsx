@@ -15,8 +15,8 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
 import { ModelEyes } from '../drawing/ModelEyes';
-import { AT_REST, EYES, type Pose } from '../physiology/pose';
-import { lightAt, planLight } from '../physiology/pupil';
+import { AT_REST, EYES, type Pose } from '../physiology/old/pose';
+import { lightAt, planLight } from '../physiology/old/pupil';
 import { Exercise } from './Exercise';
 import { adviceOn, type Attempt, type Dwell, DWELLS, dwellsOf, eyeAt, isOver, lightChanges, withSwing } from './rhythm';
 

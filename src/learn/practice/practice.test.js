@@ -5,8 +5,8 @@ import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { SIZES_MM } from '@/tools/gauge/layout';
 import { SEEDED } from '@test/arbitraries';
 
-import { beatsAt, steadyBeats } from '../physiology/optokinetic';
-import { lightAt, planLight } from '../physiology/pupil';
+import { beatsAt, steadyBeats } from '../physiology/old/optokinetic';
+import { lightAt, planLight } from '../physiology/old/pupil';
 import { beatQuestion, muscleQuestion, sizeQuestion } from './questions';
 import { adviceOn, dwellsOf, isOver, lightChanges, withSwing } from './rhythm';
 

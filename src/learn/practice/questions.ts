@@ -1,7 +1,7 @@
 import { POSITIONS } from '@/tools/gaze/positions';
 
-import { actingMuscles, type Muscle } from '../physiology/muscles';
-import { type Eye, EYES } from '../physiology/pose';
+import { actingMuscles, type Muscle } from '../physiology/old/muscles';
+import { type Eye, EYES } from '../physiology/old/pose';
 
 /** Gives numbers from 0 up to 1. */
 type Random = () => number;

@@ -1,5 +1,5 @@
-import type { Eye } from '../physiology/pose';
-import type { LightChange } from '../physiology/pupil';
+import type { Eye } from '../physiology/old/pose';
+import type { LightChange } from '../physiology/old/pupil';
 
 const DWELL_S = 3;
 const TOLERANCE_S = 0.5;
