@@ -1,5 +1,6 @@
 import { launchOptions } from '../scripts/chromium.mjs';
 import { button, expect, field, freezeTime, listen, open, radio, test } from './support/app.mjs';
+import { setRow, storage } from './support/storage.mjs';
 
 test.use({ launchOptions: launchOptions('--use-fake-device-for-media-stream'), permissions: ['camera'] });
 
@@ -166,7 +167,7 @@ test("a teacher's lesson survives a restart and a trip through its link, and a c
   expect(await stepTexts(page)).toEqual(steps);
   const link = await field(page, 'Link').inputValue();
 
-  await page.evaluate(() => Object.keys(localStorage).forEach((key) => /lesson/.test(key) && delete localStorage[key]));
+  for (const row of Object.keys((await storage(page, 'lesson/')).rows)) await setRow(page, row, null);
   await page.goto(link);
   await expect(heading(page, name)).toBeVisible();
   expect(await stepTexts(page)).toEqual(steps);

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 
 import { launchOptions } from '../scripts/chromium.mjs';
 import { button, expect, open, test } from './support/app.mjs';
-import { storedRows } from './support/storage.mjs';
+import { storage, storedRows } from './support/storage.mjs';
 
 test.use({ launchOptions: launchOptions('--use-fake-device-for-media-stream'), permissions: ['camera', 'microphone'] });
 
@@ -149,7 +149,11 @@ test('with the microphone denied and little space, it warns, records in silence 
   await expect(page.getByText(/no sound/)).toBeVisible();
   await saved(page);
   await expect(page.getByText(/Space ran out/)).toBeVisible();
-  expect((await probe(page, (await rows(page))[0])).kinds).toEqual(['video']);
+  // Not even its row may have fitted, and it is listed all the same.
+  const [fileUri] = (await storage(page, 'videos/')).files;
+  expect((await probe(page, { fileUri })).kinds).toEqual(['video']);
+  await page.goto('/recordings');
+  await expect(button(page, /^Optokinetic, /)).toBeVisible();
 });
 
 test('a permission prompt that ends full screen cancels neither the stage nor Record', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { findTarget } from '../test/support/measure.mjs';
 import { button, drag, expect, field, freezeTime, line, open, pixels, stored, test } from './support/app.mjs';
+import { storage } from './support/storage.mjs';
 
 const surface = (page, state) => button(page, `Stimulus, ${state}`);
 
@@ -152,7 +153,7 @@ test('unreadable settings are set aside and reported', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByRole('alert')).toContainText('kept aside');
   await button(page, 'I understand').click();
-  expect(await page.evaluate(() => Object.values(localStorage))).toContain('{"format":1,"da');
+  expect(Object.values((await storage(page)).rows)).toContain('{"format":1,"da');
 });
 
 test('a double tap on the notice does not start the stripes of a link', async ({ page }) => {

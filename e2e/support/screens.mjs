@@ -1,55 +1,27 @@
 // Every screen and main dialog, and the way to each in any language. Needs a camera: see `WITH_CAMERA`.
-import { readdirSync, readFileSync } from 'node:fs';
-import { extname, join, relative } from 'node:path';
-
 import { launchOptions } from '../../scripts/chromium.mjs';
+import { readSample } from '../../test/support/sample.js';
 import { catalogue } from './catalogues.mjs';
+import { installFormat1, putFiles } from './storage.mjs';
 
 export const WITH_CAMERA = {
   launchOptions: launchOptions('--use-fake-device-for-media-stream=fps=2'),
   permissions: ['camera', 'microphone'],
 };
 
-const SAMPLE = 'test/samples/format-1';
-const TYPES = { '.mp4': 'video/mp4', '.jpg': 'image/jpeg', '.png': 'image/png' };
-
-/** Stores files, given as `[name, type, base64]`, as the app does. A new database is one of format 1. */
-const putFiles = (page, files) =>
-  page.evaluate(async (list) => {
-    const opening = indexedDB.open('eyekit');
-    opening.onupgradeneeded = () => ['files', 'pieces'].forEach((name) => opening.result.createObjectStore(name));
-    await new Promise((resolve) => (opening.onsuccess = resolve));
-    const changing = opening.result.transaction(['files', 'pieces'], 'readwrite');
-    for (const [name, type, base64] of list) {
-      const blob = new Blob([Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0))], { type });
-      changing.objectStore('pieces').put(blob, [name, 0]);
-      changing.objectStore('files').put({ type, sizeBytes: blob.size }, name);
-    }
-    await new Promise((resolve) => (changing.oncomplete = resolve));
-    opening.result.close();
-  }, files);
-
 /** Opens Home, calibrated, with the sample's recordings, charts, legacy record and lesson, and default set-ups. */
 export async function openWithSample(page, { origin = '', ...settings } = {}) {
-  const rows = JSON.parse(readFileSync(`${SAMPLE}/rows.json`, 'utf8'));
-  const files = readdirSync(`${SAMPLE}/files`, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => join(entry.parentPath, entry.name))
-    .map((path) => [relative(`${SAMPLE}/files`, path), TYPES[extname(path)] ?? '', readFileSync(path, 'base64')]);
-  await page.goto(`${origin}/favicon.png`);
-  await putFiles(page, files);
-  await page.evaluate(
-    ([all, chosen]) => {
-      const [shortPx, longPx] = [screen.width, screen.height].sort((a, b) => a - b);
-      Object.assign(all['eyekit/settings'].data, {
-        calibratedScreen: { shortPx, longPx, ratio: devicePixelRatio },
-        ...{ language: null, voiceCues: true, distanceUnit: 'cm', leadInS: 0, ...chosen },
-      });
-      for (const [key, row] of Object.entries(all))
-        if (!/preset|reflexLight/.test(key)) localStorage.setItem(key, JSON.stringify(row));
-    },
-    [rows, settings],
-  );
+  const { rows, files } = readSample('format-1');
+  const calibratedScreen = await page.evaluate(() => {
+    const [shortPx, longPx] = [screen.width, screen.height].sort((a, b) => a - b);
+    return { shortPx, longPx, ratio: devicePixelRatio };
+  });
+  Object.assign(rows['eyekit/settings'].data, {
+    calibratedScreen,
+    ...{ language: null, voiceCues: true, distanceUnit: 'cm', leadInS: 0, ...settings },
+  });
+  for (const key of Object.keys(rows)) if (/preset|reflexLight/.test(key)) delete rows[key];
+  await installFormat1(page, { rows, files }, origin);
   await page.goto(`${origin}/`);
 }
 
@@ -85,7 +57,7 @@ async function erase(page, words) {
   await page.getByRole('dialog').getByRole('textbox').fill(words.erase.word);
   await Promise.all([page.waitForEvent('load'), take(page, 'erase.confirm', words)]);
 }
-const lock = (page) => putFiles(page, [['lock', '', '']]);
+const lock = (page) => putFiles(page, { lock: '' });
 
 const DRAW = ['amsler.name', 'amsler.draw.action', 'amsler.draw.withButtons'];
 const CHARTS = ['recordings.name', 'radio:amsler.shelf.title'];

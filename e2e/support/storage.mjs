@@ -1,4 +1,4 @@
-// Reads and changes what the app has stored in a browser, behind its back. The app must have been opened once.
+// Reads and changes what the app has stored in a browser, behind its back.
 
 /** Runs in the page. `edit` is `[name, text]`, where null deletes. */
 async function inDatabase({ edit, prefix }) {
@@ -34,3 +34,32 @@ export const stored = async (page, name) => JSON.parse((await storage(page, name
 
 /** Replaces a row's text, or with null deletes it. The app finds it when it is reloaded. */
 export const setRow = (page, name, text) => page.evaluate(inDatabase, { edit: [name, text], prefix: name });
+
+/** Stores files, given as bytes by name. A database that this creates is one of format 1. */
+export const putFiles = (page, files) =>
+  page.evaluate(
+    async (list) => {
+      const opening = indexedDB.open('eyekit');
+      opening.onupgradeneeded = () => ['files', 'pieces'].forEach((name) => opening.result.createObjectStore(name));
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      const changing = opening.result.transaction(['files', 'pieces'], 'readwrite');
+      for (const [name, base64] of list) {
+        const bytes = Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0));
+        changing.objectStore('pieces').put(bytes, [name, 0]);
+        changing.objectStore('files').put({ type: '', sizeBytes: bytes.length }, name);
+      }
+      await new Promise((resolve) => (changing.oncomplete = resolve));
+      opening.result.close();
+    },
+    Object.entries(files).map(([name, bytes]) => [name, Buffer.from(bytes).toString('base64')]),
+  );
+
+/** Stores a sample as version 1.0 did, without starting the app. */
+export async function installFormat1(page, { rows, files }, origin = '') {
+  await page.goto(`${origin}/favicon.png`);
+  await putFiles(page, files);
+  await page.evaluate(
+    (all) => all.forEach(([key, row]) => localStorage.setItem(key, JSON.stringify(row))),
+    Object.entries(rows),
+  );
+}

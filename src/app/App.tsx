@@ -15,6 +15,7 @@ import { settings, useSettings } from '@/storage/settings';
 import { ErasureScreen } from './ErasureScreen';
 import { loadScreens } from './lazyScreens';
 import { Navigator } from './Navigator';
+import { OlderTabNotice } from './OlderTabNotice';
 
 /** Long enough for Home to be drawn and answer a first tap before the tools start loading. */
 const PRELOAD_DELAY_MS = 200;
@@ -62,6 +63,7 @@ export function App(): ReactNode {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {erasure && <ErasureScreen failed={erasure === 'failed'} />}
+      {!erasure && !ready && <OlderTabNotice />}
       {!erasure && ready && (accepted ? <Navigator link={link} /> : <FirstRunNotice />)}
     </SafeAreaProvider>
   );

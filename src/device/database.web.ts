@@ -1,4 +1,5 @@
 import { type DBSchema, type IDBPDatabase, type IDBPTransaction, openDB, type StoreNames } from 'idb';
+import { create } from 'zustand';
 
 import { createQueue } from './queue';
 
@@ -16,17 +17,18 @@ interface Schema extends DBSchema {
 }
 
 let opening: Promise<IDBPDatabase<Schema>> | undefined;
-const blockedListeners = new Set<() => void>();
 
-/** Calls back when the database cannot be upgraded until a tab with an older version of the app is closed. */
-export function onUpgradeBlocked(listener: () => void): () => void {
-  blockedListeners.add(listener);
-  return () => blockedListeners.delete(listener);
-}
+/** Only the first tab to ask for an upgrade is told that it is blocked. Any other just waits, for longer than this. */
+const PATIENCE_MS = 5000;
+
+/** The database cannot be upgraded until a tab with an older version of the app is closed. */
+export const useUpgradeBlocked = create(() => false);
 
 export function database(): Promise<IDBPDatabase<Schema>> {
   const forget = () => void (opening = undefined);
   if (!opening) {
+    const blocked = () => useUpgradeBlocked.setState(true, true);
+    const timer = setTimeout(blocked, PATIENCE_MS);
     opening = openDB<Schema>('eyekit', 2, {
       upgrade(created, oldVersion) {
         if (oldVersion < 1) {
@@ -36,10 +38,13 @@ export function database(): Promise<IDBPDatabase<Schema>> {
         created.createObjectStore('rows').createIndex('order', 'order');
         created.createObjectStore('upgrades');
       },
-      blocked: () => blockedListeners.forEach((listener) => listener()),
+      blocked,
       terminated: forget,
     });
-    opening.catch(forget);
+    void opening.catch(forget).then(() => {
+      clearTimeout(timer);
+      useUpgradeBlocked.setState(false, true);
+    });
   }
   return opening;
 }

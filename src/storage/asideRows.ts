@@ -23,27 +23,39 @@ function withLabelOf(blank: string | null, text: string): string {
   return JSON.stringify({ ...row, data: { ...row.data, label: given.label } });
 }
 
+async function takeBack(aside: string): Promise<boolean> {
+  const name = aside.slice(ASIDE.length, aside.lastIndexOf('@'));
+  let edits: RowEdit[] = [];
+  await rowTable.change([aside, name], ([text, present]) => {
+    edits = [];
+    if (!isLaterThanFormat1(text)) return edits;
+    const restored = withLabelOf(present, text!);
+    if (!isLaterThanFormat1(present)) edits.push([name, restored], [aside, null]);
+    // An earlier try stopped between those two steps. Any other row that is in place is the later one.
+    else if (present === restored) edits.push([aside, null]);
+    return edits;
+  });
+  if (edits.length > 0) tellAllTabs([name]);
+  return edits.length > 0;
+}
+
+let cutShort = false;
+
 /** Puts back the rows that version 1.0 moved aside for being newer than itself, and says if there were any. */
 export async function takeBackRows(): Promise<boolean> {
-  let any = false;
-  // The latest first, where one row has been moved twice.
-  for (const aside of (await rowTable.names(ASIDE)).sort().reverse()) {
-    const name = aside.slice(ASIDE.length, aside.lastIndexOf('@'));
-    let edits: RowEdit[] = [];
-    await rowTable.change([aside, name], ([text, present]) => {
-      if (!isLaterThanFormat1(text)) edits = [];
-      else if (!isLaterThanFormat1(present))
-        edits = [
-          [name, withLabelOf(present, text!)],
-          [aside, null],
-        ];
-      // An earlier try stopped between those two steps, or the row has been changed since and must stay as it is.
-      else edits = present === withLabelOf(present, text!) ? [[aside, null]] : [];
-      return edits;
-    });
-    if (edits.length === 0) continue;
-    tellAllTabs([name]);
-    any = true;
+  try {
+    // The latest first, where a row has been moved twice. The settings go last: start-up takes them to mean all.
+    const asides = (await rowTable.names(ASIDE)).sort().reverse();
+    const isSettings = (aside: string) => Number(aside.startsWith(`${ASIDE}settings@`));
+    let any = false;
+    for (const aside of asides.sort((a, b) => isSettings(a) - isSettings(b))) if (await takeBack(aside)) any = true;
+    cutShort = false;
+    return any;
+  } catch (error) {
+    cutShort = true;
+    throw error;
   }
-  return any;
 }
+
+/** For before a write, which would otherwise make a blank row pass for the later one. Rejects if it fails again. */
+export const finishTakingBack = (): Promise<boolean> | false => cutShort && takeBackRows();

@@ -6,6 +6,7 @@ import { rowTable } from '@/device/rows/rowTable';
 
 import { type NewFiles, storeNewItem } from './addItem';
 import { takeBackRows } from './asideRows';
+import { NewerDataError } from './format';
 import { isMainFile, isUnfinished, type Item, type ItemKind, type KindFiles, listFiles } from './itemKind';
 import { createItemList, type ItemList } from './itemList';
 import { clearWriteFailure, reportProblem } from './problems';
@@ -30,7 +31,7 @@ export interface Collection<T extends Item> extends Pick<ItemList<T>, 'use' | 'i
   remove(ids: string | string[]): Promise<void>;
   /** Runs a job that writes an item's files in place. Recovery leaves them alone meanwhile, in every tab. */
   whileWriting<R>(id: string, job: () => Promise<R>): Promise<R>;
-  /** Stores the row of an item whose main file has been written in place. */
+  /** Lists an item whose main file has been written in place. That file is safe, so a row that fails is only reported. */
   put(item: T): Promise<void>;
   /** Calls back for each item that this tab adds or removes. */
   onAddOrRemove(listener: (id: string) => void): void;
@@ -45,7 +46,7 @@ export function createCollection<T extends Item>(kind: ItemKind<T>): Collection<
   const rowOf = (id: string) => `${name}/${id}`;
   const listeners: ((id: string) => void)[] = [];
 
-  /** Items whose lost row could not be stored again, as on a full disk. They can still be opened and deleted. */
+  /** Items whose row could not be stored, as on a full disk. They can still be opened and deleted. */
   const rowless = new Map<string, T>();
 
   function publish(ids: string[], item: T | null) {
@@ -54,8 +55,12 @@ export function createCollection<T extends Item>(kind: ItemKind<T>): Collection<
   }
 
   async function put(item: T): Promise<void> {
-    await changeRow(rowOf(item.id), schema, () => item);
+    const stored = await changeRow(rowOf(item.id), schema, () => item).catch((error: unknown) => {
+      if (error instanceof NewerDataError) throw error;
+      reportProblem({ kind: 'writeFailed', name, retry: load });
+    });
     publish([item.id], item);
+    if (!stored) rowless.set(item.id, item);
     void requestPersistence();
   }
 
@@ -81,12 +86,7 @@ export function createCollection<T extends Item>(kind: ItemKind<T>): Collection<
     }
     if (names.some(isUnfinished)) await files.remove(...names.filter(isUnfinished));
     const found = stored ? null : await rules.rowFor(id, names[0]);
-    if (!found) return;
-    await put(found).catch((error: unknown) => {
-      publish([id], found);
-      rowless.set(id, found);
-      throw error;
-    });
+    if (found) await put(found);
   }
 
   async function recover(rules: KindFiles<T>): Promise<void> {
@@ -100,13 +100,13 @@ export function createCollection<T extends Item>(kind: ItemKind<T>): Collection<
       await claims.ifFree(rowOf(id), () => mend(rules, id, names)).catch(() => (failed = true));
     }
     if (failed) reportProblem({ kind: 'writeFailed', name, retry: load });
-    else clearWriteFailure(name);
+    else if (rowless.size === 0) clearWriteFailure(name);
   }
 
   async function readAll(): Promise<T[]> {
     rowless.clear();
     await list.read();
-    // If it fails, the next load tries again.
+    // If it fails, the next write tries again.
     if (await takeBackRows().catch(() => false)) await list.read();
     if (kind.files) await list.inBulk(() => recover(kind.files!));
     return list.use.getState().items!;

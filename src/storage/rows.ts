@@ -1,7 +1,7 @@
 import { rowTable } from '@/device/rows/rowTable';
 import type { Row, RowEdit } from '@/device/rows/rowTableTypes';
 
-import { asideName } from './asideRows';
+import { asideName, finishTakingBack } from './asideRows';
 import { decode, encode, NewerDataError, type Schema } from './format';
 import { reportProblem } from './problems';
 
@@ -45,6 +45,7 @@ export async function changeRow<T>(
   schema: Schema<T>,
   change: (stored: T | null) => T | null,
 ): Promise<T | null> {
+  await finishTakingBack();
   let changed: T | null = null;
   await rowTable.change([name], ([before]) => {
     const row = before === null ? { data: null } : decode(schema, before, name);

@@ -38,12 +38,9 @@ const store = createRowStore('settings', SettingsSchema, v.parse(SettingsSchema,
 
 /** If version 1.0 has been run since this one, the settings are its own, and it has moved newer rows aside. */
 async function load(): Promise<void> {
-  try {
-    const [row] = await rowTable.read(['settings']);
-    if (!row || !isLaterThanFormat1(row[1])) await takeBackRows();
-  } catch {
-    // Each list tries again when it is opened.
-  }
+  const [row] = await rowTable.read(['settings']).catch(() => []);
+  // If it fails, the next write tries again.
+  if (!row || !isLaterThanFormat1(row[1])) await takeBackRows().catch(() => {});
   await store.load();
 }
 

@@ -1,18 +1,17 @@
-// The stored-data sample of format 1. It is never regenerated: every later version must open it as it is.
+// Stores that versions of the app have written. They are never regenerated: every later version must open them as they are.
 const { readdirSync, readFileSync, statSync } = require('node:fs');
 const { join, sep } = require('node:path');
 
-const FOLDER = join(__dirname, '../samples/format-1');
-
-/** By storage key: `{ format, data }`. */
-const rows = JSON.parse(readFileSync(join(FOLDER, 'rows.json'), 'utf8'));
-
-/** By private name: the bytes. */
-const files = Object.fromEntries(
-  readdirSync(join(FOLDER, 'files'), { recursive: true })
-    .map((name) => [name.replaceAll(sep, '/'), join(FOLDER, 'files', name)])
+/** `rows` are `{ format, data }` by storage key, and `files` are the bytes by private name. */
+function readSample(name) {
+  const folder = join(__dirname, '../samples', name);
+  const files = readdirSync(join(folder, 'files'), { recursive: true })
+    .map((file) => [file.replaceAll(sep, '/'), join(folder, 'files', file)])
     .filter(([, path]) => statSync(path).isFile())
-    .map(([name, path]) => [name, readFileSync(path)]),
-);
+    .map(([file, path]) => [file, readFileSync(path)]);
+  return { rows: JSON.parse(readFileSync(join(folder, 'rows.json'), 'utf8')), files: Object.fromEntries(files) };
+}
 
-module.exports = { rows, files };
+const { rows, files } = readSample('format-1');
+
+module.exports = { readSample, rows, files };

@@ -102,7 +102,7 @@ export const files: Files = {
   write: (name, content) =>
     begin(name, name, typeof content === 'string' ? new TextEncoder().encode(content) : pieceOf([content])),
 
-  append: (name, piece) => extend(name, name, pieceOf([piece])),
+  append: (name, piece) => extend(name, name, new Blob([piece as BlobPart])),
 
   async stage(name, pieces) {
     const entry = name + UNFINISHED;

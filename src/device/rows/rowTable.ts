@@ -54,5 +54,5 @@ export const rowTable: RowTable = {
 
   removeAllBut: async (kept) => remove((await names('')).filter((name) => name !== kept)),
 
-  onBlocked: () => () => {},
+  useBlocked: () => false,
 };

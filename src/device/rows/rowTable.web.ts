@@ -1,4 +1,4 @@
-import { createCommitter, database, onUpgradeBlocked, startingWith } from '../database.web';
+import { createCommitter, database, startingWith, useUpgradeBlocked } from '../database.web';
 import { localRows } from './localRows.web';
 import type { Row, RowTable } from './rowTableTypes';
 
@@ -16,6 +16,8 @@ function recordOf(name: string, text: string): { text: string; order?: string } 
 
 /** Copies the rows in localStorage in one transaction, and only then removes them. */
 async function moveLocalRows(): Promise<void> {
+  // A tab with the older version may store more until this has opened.
+  await database();
   const names = localRows.names('');
   if (names.length > 0) {
     await commit(async (transaction) => {
@@ -101,5 +103,5 @@ export const rowTable: RowTable = {
     await commit((transaction) => Promise.all(others.map((range) => transaction.objectStore('rows').delete(range))));
   },
 
-  onBlocked: onUpgradeBlocked,
+  useBlocked: useUpgradeBlocked,
 };

@@ -19,6 +19,6 @@ export interface RowTable {
   change(names: string[], decide: (texts: (string | null)[]) => RowEdit[]): Promise<void>;
   remove(names: string[]): Promise<void>;
   removeAllBut(name: string): Promise<void>;
-  /** Calls back if every call must wait until a tab with an older version of the app is closed. */
-  onBlocked(listener: () => void): () => void;
+  /** A hook: whether every call must wait until a tab with an older version of the app is closed. */
+  useBlocked(): boolean;
 }

@@ -1,0 +1,82 @@
+// Two tabs follow each other, and neither undoes what the other has stored.
+import { button, expect, field, radio, test } from './support/app.mjs';
+import { openWithSample } from './support/screens.mjs';
+import { stored, storedRows } from './support/storage.mjs';
+
+const dialog = (page) => page.getByRole('dialog');
+
+async function twoTabs(page, link) {
+  await openWithSample(page);
+  const other = await page.context().newPage();
+  for (const tab of [page, other]) await tab.goto(link);
+  return other;
+}
+
+test('a step added in one tab outlasts a move in the other, and a deleted lesson stays deleted', async ({ page }) => {
+  const other = await twoTabs(page, '/learn');
+  for (const tab of [page, other]) await button(tab, /^Morning class/).click();
+  async function addStep(instruction) {
+    await button(page, 'Add a step').click();
+    await field(page, 'Instruction, shown and spoken').fill(instruction);
+    await button(page, 'Save').click();
+    await button(page, 'Add a step').waitFor();
+  }
+  await addStep('Second');
+  await expect(other.getByText('Second', { exact: true })).toBeVisible();
+
+  // Now the news does not get through, as to a tab that the browser has frozen.
+  await page.evaluate(() => void (BroadcastChannel.prototype.postMessage = () => {}));
+  await addStep('Third');
+  await button(other, 'Move step 2 up').click();
+  await expect
+    .poll(async () => (await storedRows(page, 'lesson/'))[0].steps.map(({ instruction }) => instruction))
+    .toEqual(['Second', 'Count the stripes.', 'Third']);
+
+  await button(page, 'Delete lesson').click();
+  await button(dialog(page), 'Delete').click();
+  await button(page, 'New lesson').waitFor();
+  await button(other, 'Move step 2 up').click();
+  await expect(button(other, 'Add a step')).toBeHidden();
+  expect(await storedRows(page, 'lesson/')).toEqual([]);
+});
+
+test("changing a date keeps the other tab's rename, and a deletion leaves both lists", async ({ page }) => {
+  const other = await twoTabs(page, '/recordings');
+  for (const tab of [page, other]) {
+    await button(tab, /^Case A,/).click();
+    await button(tab, 'Rename').click();
+  }
+  await field(page, 'Name or ID (optional)').fill('Renamed');
+  await button(dialog(page), 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Renamed' })).toBeVisible();
+  await dialog(other).locator('input[type=date]').fill('2026-03-05');
+  await button(dialog(other), 'Save').click();
+  await expect
+    .poll(() => storedRows(page, 'recording/'))
+    .toContainEqual(expect.objectContaining({ label: 'Renamed', createdAt: expect.stringMatching(/^2026-03-0/) }));
+
+  await button(other, 'Back').click();
+  await expect(button(other, /^Renamed,/)).toBeVisible();
+  await button(page, 'Delete').click();
+  await button(dialog(page), 'Delete').click();
+  await expect(button(other, /^Renamed,/)).toBeHidden();
+});
+
+test('settings and set-ups follow, but not a calibration made on another screen', async ({ page }) => {
+  const other = await twoTabs(page, '/settings');
+  await radio(page, 'Inches').click();
+  await expect(radio(other, 'Inches')).toBeChecked();
+
+  for (const tab of [page, other]) await tab.goto('/optokinetic');
+  await radio(page, 'Checker').click();
+  await expect(radio(other, 'Checker')).toBeChecked();
+
+  await other.goto('/gauge');
+  await expect(other.getByText(/^True size/)).toBeVisible();
+  await page.setViewportSize({ width: 800, height: 1200 });
+  await page.goto('/calibration');
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await stored(page, 'settings')).calibratedScreen?.shortPx).toBe(800);
+  await expect(other.getByText('Not calibrated')).toBeVisible();
+  expect((await stored(page, 'settings')).pxPerMm).not.toBeNull();
+});
