@@ -17,7 +17,7 @@ import {
   startDrawing,
 } from './support/amsler.mjs';
 import { button, expect, open, pixels, radio, stored, test } from './support/app.mjs';
-import { setRow } from './support/storage.mjs';
+import { setRow, storedRows } from './support/storage.mjs';
 
 const TABLET = { viewport: { width: 820, height: 1180 }, deviceScaleFactor: 2 };
 const LABEL = '<b>&"../';
@@ -62,7 +62,7 @@ test.describe('on a phone', () => {
     await other.goto('/amsler?eye=L');
     await button(other, 'Draw').click();
     await draw(page, SECOND);
-    await expect(button(other, 'Save')).toBeEnabled();
+    await expect(button(other, 'Continue it')).toBeVisible();
     await other.close();
     const [from, to] = await onPad(page, [
       [-3.5, 1.5],
@@ -99,6 +99,68 @@ test.describe('on a phone', () => {
     await expect.poll(() => cellsOnPad(page)).toEqual(SECOND.cells.slice(0, 2));
   });
 
+  test('an earlier drawing is filed on its own chart before another begins, and a palm leaves no mark', async ({
+    page,
+  }) => {
+    await open(page, '/amsler?eye=R', { pxPerMm: PX_PER_MM, lockOffered: true });
+    await button(page, 'Draw').click();
+    await draw(page, FIRST);
+    await expect.poll(() => stored(page, 'draft/draft-R')).toBeTruthy();
+    await page.goto('/amsler?eye=R&pattern=diagonals');
+    await button(page, 'Draw').click();
+    await expect(button(page, 'Save')).toBeDisabled();
+    await expect(page.getByTestId('amsler-pad')).toBeHidden();
+    await button(page, 'Save it and start again').click();
+    await button(dialog(page), 'Save').click();
+    await expect(page.getByTestId('amsler-pad')).toBeVisible();
+
+    await radio(page, 'Left eye').click();
+    const places = await onPad(page, [
+      [4.5, 5.5],
+      [-3.5, 1.5],
+      [-3.5, 2.5],
+      [-3.5, 3.5],
+    ]);
+    const [palm, ...pen] = places.map(([x, y], index) => ({ id: Math.min(index, 1), x, y }));
+    const session = await page.context().newCDPSession(page);
+    for (const [type, ...touchPoints] of [
+      ['touchStart', palm],
+      ['touchStart', palm, pen[0]],
+      ['touchMove', palm, pen[1]],
+      ['touchMove', palm, pen[2]],
+      ['touchEnd', pen[2]],
+      ['touchEnd'],
+    ])
+      await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await expect.poll(() => cellsOnPad(page)).toEqual([1.5, 2.5, 3.5].map((row) => `distorted -3.5,${row}`));
+
+    await button(page, 'Clear').click();
+    await save(page, 'Nothing seen');
+    await button(page, 'Compare').click();
+    await expect(page.getByRole('checkbox')).toHaveCount(2);
+    for (const box of await page.getByRole('checkbox').all()) await box.click();
+    await button(page, 'Compare').click();
+    await expect(page.getByTestId('amsler-viewer')).toContainText(
+      /Left eye.*\d:\d\d.*Chart 2: diagonals · No marksRight eye.*\d:\d\d.*Chart 1/,
+    );
+  });
+
+  test('the drawing area holds all that the full screen showed, and Whole chart there is not stored as shown', async ({
+    page,
+  }) => {
+    await open(page, '/amsler', { pxPerMm: PX_PER_MM, lockOffered: true });
+    await button(page, 'Show chart').click();
+    await button(page, 'Exit').waitFor();
+    await button(page, 'Exit').waitFor({ state: 'hidden' });
+    await page.keyboard.press('Escape');
+    await button(page, 'Draw').click();
+    await expect(page.getByText('12 × 20 of 20 × 20 cells')).toBeVisible();
+    await page.getByRole('switch', { name: 'Whole chart' }).click();
+    await page.getByTestId('amsler-pad').click();
+    await save(page, 'Case A');
+    expect(await storedRows(page, 'chart')).toMatchObject([{ shown: [{ columns: 12, rows: 20 }] }]);
+  });
+
   test('a chart keeps its cells in an export, on a tablet and in Arabic, and its label stays text', async ({
     page,
   }) => {
@@ -123,7 +185,7 @@ test.describe('on a phone', () => {
     await paper.close();
 
     const data = { ...(await stored(page, 'settings')), language: 'ar' };
-    await setRow(page, 'settings', JSON.stringify({ format: 1, data }));
+    await setRow(page, 'settings', JSON.stringify({ format: 2, data }));
     await page.goto('/recordings?section=amsler');
     await button(page, /^<b>/).click();
     await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
@@ -151,8 +213,9 @@ test.describe('on a calibrated tablet', () => {
   });
 
   test('the printed chart and its ruler measure 100 mm on one page of A4 and of Letter', async ({ page }) => {
-    await open(page, '/amsler');
+    await open(page, '/amsler', { distanceUnit: 'in' });
     await page.setContent(await printed(page));
+    await expect(page.getByText(/from 11–12 in\./)).toBeVisible();
     const pxPerMm = 10;
     for (const format of ['A4', 'Letter']) {
       const input = await page.pdf({ format });

@@ -3,7 +3,7 @@ import axe from 'axe-core';
 import { rowOf, stripeShift } from '../test/support/measure.mjs';
 import { button, expect, freezeTime, open, pixels, radio, test } from './support/app.mjs';
 import { catalogue, LANGUAGES } from './support/catalogues.mjs';
-import { findFaults } from './support/faults.mjs';
+import { findCrampedParts, findFaults } from './support/faults.mjs';
 import { openWithSample, settled, tour, WITH_CAMERA } from './support/screens.mjs';
 
 const PHONE = { width: 360, height: 780 };
@@ -71,6 +71,37 @@ test('every screen fits a small phone in German and Arabic at 200% text', async 
   await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
   await expectNothing(page, ['de', 'ar'], () => page.evaluate(findFaults));
   await expect(page.getByText(en.lock.lockedText)).toHaveCSS('font-size', '32px');
+});
+
+const SHORT_SCREENS = [
+  [360, 640],
+  [375, 553],
+  [640, 360],
+];
+
+test('every screen, and its picture, fits a short phone both ways up in German at 200% text', async ({
+  page,
+  context,
+}) => {
+  const session = await context.newCDPSession(page);
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  // A window in full screen cannot be resized, and a new screen would clear the calibration.
+  await page.addInitScript(() => Object.defineProperty(document, 'fullscreenEnabled', { value: false }));
+  async function resize([width, height]) {
+    const screen = { screenWidth: PHONE.width, screenHeight: PHONE.height, deviceScaleFactor: 1, mobile: false };
+    await session.send('Emulation.setDeviceMetricsOverride', { width, height, ...screen });
+    await settled(page);
+  }
+  await expectNothing(page, ['de'], async () => {
+    const found = [];
+    for (const size of SHORT_SCREENS) {
+      await resize(size);
+      const faults = [...(await page.evaluate(findFaults)), ...(await page.evaluate(findCrampedParts))];
+      found.push(...faults.map((fault) => `${size.join(' × ')}: ${fault}`));
+    }
+    await resize([PHONE.width, PHONE.height]);
+    return found;
+  });
 });
 
 test('the checks notice each kind of fault', async ({ page }) => {

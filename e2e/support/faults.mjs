@@ -91,3 +91,23 @@ export function findFaults() {
       if (other.element !== line.element && meet(line, other)) report('Overlap', line, other);
   return [...faults];
 }
+
+/** Runs in the page. Lists the pictures that are too small to use, and a stage's main button if it needs scrolling to. */
+export function findCrampedParts() {
+  const LEAST_PICTURE_PX = 96;
+  const shown = (selector, scope = document) =>
+    [...scope.querySelectorAll(selector)].filter((found) => found.checkVisibility());
+  const scope = shown('[aria-modal]').at(-1) ?? shown('main').at(-1);
+  const faults = shown('[role=img][aria-label]', scope).flatMap((picture) => {
+    const { width, height } = picture.getBoundingClientRect();
+    const size = `${Math.round(width)} × ${Math.round(height)}`;
+    return Math.min(width, height) < LEAST_PICTURE_PX
+      ? `Small picture: ${picture.ariaLabel.slice(0, 40)}, ${size}`
+      : [];
+  });
+  const main = shown('[data-testid=stage-controls] button', scope).at(-1);
+  if (!main) return faults;
+  const { x, y, width, bottom } = main.getBoundingClientRect();
+  const reached = [y + 2, bottom - 2].every((down) => main.contains(document.elementFromPoint(x + width / 2, down)));
+  return reached ? faults : [...faults, `Out of view: ${main.ariaLabel}`];
+}

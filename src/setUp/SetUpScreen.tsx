@@ -21,6 +21,7 @@ import { useNavigator } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 import { Column, Footer, Header, Screen } from '@/ui/Screen';
 import { Fold } from '@/ui/Section';
+import { SplitLayout, useSplit } from '@/ui/SplitLayout';
 import { Text } from '@/ui/Text';
 import { MARGIN_PX, themedStyles } from '@/ui/theme';
 import { useKeyboardOpen, useLayout } from '@/ui/useLayout';
@@ -29,6 +30,8 @@ import { LastRun } from './LastRun';
 import { LeadInChoice, useLeadIn, withLeadIn } from './leadIn';
 import { Preview } from './Preview';
 import { ScaleNote } from './ScaleNote';
+
+const LEAST_PREVIEW_PX = 100;
 
 interface Props<P extends Preset> {
   stimulus: Stimulus<P>;
@@ -40,7 +43,9 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const navigator = useNavigator();
-  const { wide, widthPx, heightPx, textScale } = useLayout();
+  const layout = useLayout();
+  const { heightPx } = layout;
+  const { beside } = useSplit(true);
   const geometry = useScreenGeometry('setUp');
   const units = useUnits(geometry);
   const { preset, change, reset } = usePreset(stimulus, store, geometry);
@@ -61,8 +66,8 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
   }
 
   // Where height is short, the controls keep it and the rest scrolls with them or steps aside.
-  const typing = useKeyboardOpen() && !wide;
-  const largeText = textScale > 1.3 && heightPx < 1000;
+  const typing = useKeyboardOpen() && !beside;
+  const largeText = layout.largeText && heightPx < 1000;
   const figures = <Figures figures={stimulus.figures(preset, geometry, units)} />;
   const safety = (
     <Text variant="caption" tone="muted">
@@ -77,42 +82,43 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
         <IconButton glyph={RotateCcw} label={t('setUp.reset')} onPress={reset} />
         <IconButton glyph={QrCode} label={t('setUp.share')} onPress={() => setSharing(true)} />
       </Header>
-      <View style={[styles.body, wide && styles.sideBySide]}>
-        <View
-          aria-hidden={typing}
-          style={[wide ? styles.body : { height: heightPx * (largeText ? 0.16 : 0.37) }, typing && styles.hidden]}
-        >
-          <Preview scene={scene} />
-          {!largeText && <View style={styles.figures}>{figures}</View>}
-        </View>
-        <View style={wide ? [styles.panel, { width: Math.min(420 * textScale, widthPx * 0.52) }] : styles.body}>
-          <Column>
-            <LinkFaults rules={withLeadIn(stimulus)} geometry={geometry} />
-            {largeText && safety}
-            {largeText && figures}
-            <ScaleNote />
-            <stimulus.Controls form={form} />
-            {arming.control}
-            <Fold title={t('setUp.more')}>
-              {stimulus.MoreControls && <stimulus.MoreControls form={form} />}
-              <LeadInChoice />
-            </Fold>
-            <LastRun stimulus={stimulus} />
-          </Column>
-          <Footer>
-            {scene.blank && <Note caution text={t('setUp.sameColours')} />}
-            {!scene.fits && <Note caution text={t('setUp.noRoom')} />}
-            {!largeText && !typing && safety}
-            <Button
-              kind="primary"
-              glyph={arming.armed ? CircleDot : Play}
-              label={t('setUp.start')}
-              disabled={!scene.fits}
-              onPress={start}
-            />
-          </Footer>
-        </View>
-      </View>
+      <SplitLayout
+        narrowPicture
+        // With `display: 'none'` iOS would drop the canvas, and Skia its picture.
+        pictureHeightPx={typing ? 0 : Math.max(LEAST_PREVIEW_PX, heightPx * (largeText ? 0.16 : 0.37))}
+        picture={
+          <View aria-hidden={typing} style={styles.fill}>
+            <Preview scene={scene} />
+            {!largeText && <View style={styles.figures}>{figures}</View>}
+          </View>
+        }
+      >
+        <Column>
+          <LinkFaults rules={withLeadIn(stimulus)} geometry={geometry} />
+          {largeText && safety}
+          {largeText && figures}
+          <ScaleNote />
+          <stimulus.Controls form={form} />
+          {arming.control}
+          <Fold title={t('setUp.more')}>
+            {stimulus.MoreControls && <stimulus.MoreControls form={form} />}
+            <LeadInChoice />
+          </Fold>
+          <LastRun stimulus={stimulus} />
+        </Column>
+        <Footer>
+          {scene.blank && <Note caution text={t('setUp.sameColours')} />}
+          {!scene.fits && <Note caution text={t('setUp.noRoom')} />}
+          {!largeText && !typing && safety}
+          <Button
+            kind="primary"
+            glyph={arming.armed ? CircleDot : Play}
+            label={t('setUp.start')}
+            disabled={!scene.fits}
+            onPress={start}
+          />
+        </Footer>
+      </SplitLayout>
       {sharing && (
         <ShareSetUp
           tool={stimulus.id}
@@ -126,10 +132,6 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
 }
 
 const useStyles = themedStyles((colours) => ({
-  body: { flex: 1 },
-  sideBySide: { flexDirection: 'row', borderTopWidth: 1, borderColor: colours.rule },
-  panel: { borderStartWidth: 1, borderColor: colours.rule },
-  // With `display: 'none'` iOS would drop the canvas, and Skia its picture.
-  hidden: { height: 0, overflow: 'hidden' },
+  fill: { flex: 1 },
   figures: { paddingHorizontal: MARGIN_PX, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colours.rule },
 }));

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LockOffer } from '@/lock/LockOffer';
-import { Control } from '@/presets/Control';
 import { LinkFaults, ShareSetUp } from '@/presets/presetLink';
 import { usePreset } from '@/presets/usePreset';
 import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
@@ -23,11 +22,11 @@ import { layOut } from './chart/layout';
 import { ChartControls, EyeChoice } from './ChartControls';
 import { ChartStatus } from './ChartStatus';
 import { DrawControls } from './draw/DrawControls';
+import { PendingDraft } from './draw/PendingDraft';
 import { SaveDialog } from './draw/SaveDialog';
 import { SketchArea } from './draw/SketchArea';
 import { useDraftNews } from './draw/useDraftNews';
 import { useSketch } from './draw/useSketch';
-import { WithheldDraft } from './draw/WithheldDraft';
 import { PrintDialog } from './export/PrintDialog';
 import { amslerRules, lookOf, presetStore } from './preset';
 
@@ -42,16 +41,19 @@ export function AmslerScreen(): ReactNode {
   const { preset, change } = usePreset(amslerRules, presetStore, geometry);
   const [area, onLayout] = useMeasured();
   const scale = useScale();
-  const layout = layOut(area ?? geometry, preset.whole, scale);
-  const sketch = useSketch(preset, layout);
-  const { draft, withheld, history } = sketch;
-
   const [drawing, setDrawing] = useState(false);
+  const sketch = useSketch(preset, layOut(area ?? geometry, preset.whole, scale), drawing);
+  const { layout, session, draft, pending, withheld, history } = sketch;
+  const { eye } = preset;
+  const chart = { strokes: [], ...draft, ...lookOf(preset), shown: session.shown };
+
   const [dialog, setDialog] = useState<'save' | 'print' | 'link' | null>(null);
   const [savedEye, setSavedEye] = useState<string | null>(null);
   const close = () => setDialog(null);
-  const justSaved = savedEye === preset.eye && !draft && history.undo.length === 0;
-  const news = [...(justSaved ? [t('amsler.saved')] : []), ...useDraftNews(sketch)];
+  if (dialog === 'save' && pending) close();
+  const asking = drawing && pending;
+  const justSaved = savedEye === eye && !history.draft && history.undo.length === 0;
+  const news = [...(justSaved ? [t('amsler.saved')] : []), ...useDraftNews(sketch, drawing)];
   const form = { rules: amslerRules, preset, change };
 
   function show() {
@@ -70,7 +72,7 @@ export function AmslerScreen(): ReactNode {
     </Header>
   );
   const main = drawing
-    ? { label: t('common.save'), disabled: !draft, onPress: () => setDialog('save') }
+    ? { label: t('common.save'), disabled: pending !== null, onPress: () => setDialog('save') }
     : { label: t('amsler.show'), onPress: show };
 
   return (
@@ -80,13 +82,15 @@ export function AmslerScreen(): ReactNode {
         controlsHeightPx={controlsHeightPx}
         picture={
           <View style={styles.fill} onLayout={onLayout}>
-            {area && <SketchArea sketch={sketch} layout={layout} drawing={drawing && !withheld} />}
+            {area && <SketchArea sketch={sketch} drawing={drawing && !pending} />}
           </View>
         }
       >
         <Column>
           <LinkFaults rules={amslerRules} geometry={geometry} />
-          <ChartStatus {...{ layout, geometry }} pattern={preset.pattern} brief={drawing && news.length > 0} />
+          {!asking && (
+            <ChartStatus {...{ layout, geometry }} pattern={preset.pattern} brief={drawing && news.length > 0} />
+          )}
           <LiveRegion text={news.join(' ')}>
             {news.map((sentence) => (
               <Text key={sentence} variant="caption" tone="accent">
@@ -97,9 +101,16 @@ export function AmslerScreen(): ReactNode {
           {savedEye && <LockOffer />}
           <EyeChoice form={form} />
           {!drawing && <ChartControls form={form} />}
-          {drawing &&
-            (withheld ? <WithheldDraft eye={preset.eye} draft={withheld} /> : <DrawControls sketch={sketch} />)}
-          {drawing && !scale.projector && <Control form={form} name="whole" />}
+          {asking && (
+            <PendingDraft
+              key={eye}
+              {...{ eye, withheld }}
+              draft={pending}
+              onLook={change}
+              onSaved={() => setSavedEye(eye)}
+            />
+          )}
+          {drawing && !pending && <DrawControls sketch={sketch} />}
         </Column>
         <Footer>
           <View style={styles.actions}>
@@ -117,23 +128,19 @@ export function AmslerScreen(): ReactNode {
           </View>
         </Footer>
       </SplitLayout>
-      {dialog === 'save' && draft && (
+      {dialog === 'save' && (
         <SaveDialog
-          preset={preset}
-          draft={draft}
+          eye={eye}
+          chart={chart}
           onClose={close}
           onSaved={() => {
-            setSavedEye(preset.eye);
+            setSavedEye(eye);
             close();
           }}
         />
       )}
       {dialog === 'print' && (
-        <PrintDialog
-          blank={lookOf(preset)}
-          drawn={draft && { ...draft, ...lookOf(preset), eye: preset.eye, label: null }}
-          onClose={close}
-        />
+        <PrintDialog blank={lookOf(preset)} drawn={draft && { ...draft, eye, label: null }} onClose={close} />
       )}
       {dialog === 'link' && <ShareSetUp tool="amsler" rules={amslerRules} preset={preset} onClose={close} />}
     </Screen>

@@ -55,7 +55,7 @@ interface Props {
 export function StepButtons({ place, paused, onToggle }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { cramped } = useLayout();
+  const { largeText } = useLayout();
   const room = use(PanelRoom);
   return (
     <View style={styles.transport}>
@@ -72,7 +72,7 @@ export function StepButtons({ place, paused, onToggle }: Props): ReactNode {
         kind="primary"
         glyph={paused ? Play : Pause}
         label={t(paused ? 'stage.resume' : 'stage.pause')}
-        iconOnly={room ? room === 'mainOnly' || room === 'icons' : cramped}
+        iconOnly={room ? room === 'mainOnly' || room === 'icons' : largeText}
         disabled={!onToggle}
         onPress={() => onToggle?.()}
         style={styles.main}

@@ -32,6 +32,13 @@ export function fitted(area: Size, maxCellPx = Infinity): Layout {
   return { ...area, ...WHOLE, cellPx: Math.min(maxCellPx, (sidePx - Math.max(2 * EDGE_PX, sidePx * 0.03)) / CELLS) };
 }
 
+/** The same area with all of these parts in it, in smaller cells if that is what it takes. */
+export function holding({ widthPx, heightPx, cellPx }: Layout, parts: ChartWindow[]): Layout {
+  const [columns, rows] = (['columns', 'rows'] as const).map((way) => Math.max(...parts.map((part) => part[way])));
+  const fitting = Math.min((widthPx - 2 * EDGE_PX) / columns, (heightPx - 2 * EDGE_PX) / rows);
+  return { widthPx, heightPx, columns, rows, cellPx: Math.min(cellPx, fitting) };
+}
+
 interface Scale {
   pxPerMm: number;
   projector: boolean;

@@ -7,7 +7,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
+import { Toggle } from '@/ui/Toggle';
 
+import { covers, WHOLE } from '../chart/layout';
 import { CellControls, CellName } from './CellCursor';
 import { redo, undo } from './drafts';
 import type { Sketch } from './useSketch';
@@ -61,6 +63,9 @@ export function DrawControls({ sketch }: { sketch: Sketch }): ReactNode {
       </View>
       {cell && <CellName cell={cell} />}
       {cell && <View style={styles.row}>{edits}</View>}
+      {!session.shown.some((part) => covers(part, WHOLE)) && (
+        <Toggle label={t('amsler.whole')} value={sketch.whole} onChange={sketch.setWhole} />
+      )}
     </>
   );
 }

@@ -1,33 +1,40 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Eye } from '@/optics/eye';
 import { type Details, DetailsDialog } from '@/ui/DetailsDialog';
+import { Text } from '@/ui/Text';
 
-import { type AmslerPreset, lookOf } from '../preset';
+import type { Marked } from '../chart/shapes';
+import { chartNameOf } from '../export/captions';
 import { saveChart } from '../saved/charts';
-import { type Draft, dropDraft } from './drafts';
+import { dropDraft } from './drafts';
 
 interface Props {
-  preset: AmslerPreset;
-  draft: Draft;
+  eye: Eye;
+  /** One with no strokes has no date yet. */
+  chart: Marked & { createdAt?: string };
   onSaved: () => void;
   onClose: () => void;
 }
 
-/** Saves a draft on the chart that is on screen. Its title names the eye, as a last check before it is filed. */
-export function SaveDialog({ preset, draft, onSaved, onClose }: Props): ReactNode {
+/** It names the eye and the chart, as a last check before the drawing is filed. */
+export function SaveDialog({ eye, chart, onSaved, onClose }: Props): ReactNode {
   const { t } = useTranslation();
+  const [createdAt] = useState(() => chart.createdAt ?? new Date().toISOString());
   async function save(details: Details) {
-    await saveChart(preset.eye, { ...draft, ...lookOf(preset) }, details);
-    dropDraft(preset.eye);
+    await saveChart(eye, chart, details);
+    dropDraft(eye, chart);
     onSaved();
   }
   return (
     <DetailsDialog
-      title={t(`amsler.saveFor.${preset.eye}`)}
-      initial={{ label: null, createdAt: draft.createdAt }}
+      title={t(`amsler.saveFor.${eye}`)}
+      initial={{ label: null, createdAt }}
       onSave={save}
       onClose={onClose}
-    />
+    >
+      <Text tone="muted">{chartNameOf(chart)}</Text>
+    </DetailsDialog>
   );
 }

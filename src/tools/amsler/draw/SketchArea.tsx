@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { ChartArea } from '../chart/ChartArea';
-import type { Layout } from '../chart/layout';
 import { coloursOf } from '../chart/shapes';
 import type { Stroke } from '../chart/strokes';
 import { CellOutline } from './CellCursor';
@@ -13,19 +12,18 @@ const NO_STROKES: Stroke[] = [];
 
 interface Props {
   sketch: Sketch;
-  layout: Layout;
 }
 
 /** The only part that renders as the finger moves. */
-function LiveMarks({ sketch: { live: useSteps, session }, layout }: Props): ReactNode {
+function LiveMarks({ sketch: { live: useSteps, session, layout } }: Props): ReactNode {
   return <Marks live look={session.look} layout={layout} strokes={useSteps()} />;
 }
 
 /** The chart with the chosen eye's drawing, which takes touches while `drawing`. */
-export function SketchArea({ sketch, layout, drawing }: Props & { drawing: boolean }): ReactNode {
-  const { session, draft, nib, cell } = sketch;
+export function SketchArea({ sketch, drawing }: Props & { drawing: boolean }): ReactNode {
+  const { session, layout, draft, nib, cell } = sketch;
   const { look, eye } = session;
-  const live = drawing && <LiveMarks sketch={sketch} layout={layout} />;
+  const live = drawing && <LiveMarks sketch={sketch} />;
   return (
     <>
       <ChartArea look={look} layout={layout}>

@@ -7,35 +7,28 @@ import type { Point } from '@/optics/geometry';
 import { useNavigator } from '@/ui/navigation';
 
 import { type Layout, toCells } from '../chart/layout';
+import { type Contacts, followContacts } from './contacts';
 import type { Touch } from './pen';
 
 /** Android takes a stroke from the screen's edge away, and reports "back" when the finger lifts. */
 const STOLEN_BACK_MS = 3000;
 
-interface Down {
-  touch: Touch;
-  identifier: number;
-  /** The pad's corner on the page. Android measures a moving finger from whichever view it is over. */
-  origin: Point;
-}
-
 /** Takes a finger, pen or mouse over the chart. Give it a new `key` when the eye or the layout changes. */
 export function TouchPad({ layout, begin }: { layout: Layout; begin: () => Touch }): ReactNode {
   const navigator = useNavigator();
-  const down = useRef<Down>(null);
+  const contacts = useRef<Contacts>(null);
+  /** The pad's corner on the page. Android measures a moving finger from whichever view it is over. */
+  const origin = useRef<Point>({ x: 0, y: 0 });
   const stolenAtMs = useRef(-Infinity);
 
-  function end(how: 'lift' | 'cancel') {
-    down.current?.touch[how]();
-    down.current = null;
-  }
-  useOnBackground(() => end('cancel'));
-  useEffect(() => () => end('cancel'), []);
+  const cancel = () => contacts.current?.cancel();
+  useOnBackground(cancel);
+  useEffect(() => () => contacts.current?.cancel(), []);
 
   useEffect(() => {
     navigator.setOptions({ gestureEnabled: false });
     const stopListening = navigator.addListener('beforeRemove', (event) => {
-      if (down.current || performance.now() - stolenAtMs.current < STOLEN_BACK_MS) event.preventDefault();
+      if (contacts.current?.isDown() || performance.now() - stolenAtMs.current < STOLEN_BACK_MS) event.preventDefault();
       stolenAtMs.current = -Infinity;
     });
     return () => {
@@ -44,22 +37,23 @@ export function TouchPad({ layout, begin }: { layout: Layout; begin: () => Touch
     };
   }, [navigator]);
 
-  /** Only the finger that landed first draws, so a hand that brushes the screen leaves no mark. */
-  const ownOf = ({ nativeEvent }: GestureResponderEvent) =>
-    nativeEvent.changedTouches.find(({ identifier }) => identifier === down.current?.identifier);
+  const each = (action: 'land' | 'move' | 'lift') => (event: GestureResponderEvent) => {
+    for (const { identifier, pageX, pageY } of event.nativeEvent.changedTouches) {
+      const point = toCells(layout, { x: pageX - origin.current.x, y: pageY - origin.current.y });
+      contacts.current?.[action](identifier, point);
+    }
+  };
 
-  function move(event: GestureResponderEvent) {
-    const finger = ownOf(event);
-    if (!finger || !down.current) return;
-    const { touch, origin } = down.current;
-    touch.moveTo(toCells(layout, { x: finger.pageX - origin.x, y: finger.pageY - origin.y }));
-  }
+  // A hand may rest through a change of nib, so each stroke begins with the latest.
+  const latest = useRef(begin);
+  useEffect(() => void (latest.current = begin));
 
-  function land(event: GestureResponderEvent) {
-    end('cancel');
-    const { identifier, pageX, pageY, locationX, locationY } = event.nativeEvent.changedTouches[0];
-    down.current = { touch: begin(), identifier, origin: { x: pageX - locationX, y: pageY - locationY } };
-    move(event);
+  function grant(event: GestureResponderEvent) {
+    cancel();
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent.changedTouches[0];
+    origin.current = { x: pageX - locationX, y: pageY - locationY };
+    contacts.current = followContacts(() => latest.current());
+    each('land')(event);
   }
 
   return (
@@ -67,13 +61,17 @@ export function TouchPad({ layout, begin }: { layout: Layout; begin: () => Touch
       testID="amsler-pad"
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={land}
-      onResponderMove={move}
-      onResponderEnd={(event) => ownOf(event) && end('lift')}
-      onResponderRelease={() => end('lift')}
+      onResponderGrant={grant}
+      onResponderStart={(event) => each('land')(event)}
+      onResponderMove={(event) => each('move')(event)}
+      onResponderEnd={(event) => each('lift')(event)}
+      onResponderRelease={(event) => {
+        each('lift')(event);
+        cancel();
+      }}
       onResponderTerminate={() => {
         stolenAtMs.current = performance.now();
-        end('cancel');
+        cancel();
       }}
       style={[StyleSheet.absoluteFill, DRAGGABLE]}
     />

@@ -6,7 +6,7 @@ import { createSaver } from '@/storage/problems';
 
 import { type ChartWindow, withWindow } from '../chart/layout';
 import type { Stroke } from '../chart/strokes';
-import { EYES, type Look, lookOf } from '../preset';
+import { EYES, isSameLook, type Look, lookOf } from '../preset';
 
 export type { Draft };
 
@@ -38,23 +38,39 @@ function change(eye: Eye, next: (history: History) => Omit<History, 'earlier'>):
   void save[eye]();
 }
 
-/** The eye that is being drawn for, and what it is being shown. */
+/** The eye that is being drawn for, and its chart. */
 export interface DrawingSession {
+  eye: Eye;
+  look: Look;
+  /** The parts that the person was shown. */
+  shown: ChartWindow[];
+  /** The part that can be drawn on. */
+  part: ChartWindow;
+}
+
+interface Staged {
   eye: Eye;
   look: Look;
   part: ChartWindow;
 }
 
-/** What the full screen showed each eye in this visit, which may be more than fits beside the drawing controls. */
-const staged: Record<Eye, ChartWindow[]> = { L: [], R: [] };
+/** What the full screen has shown in this visit. */
+export const useStaged = create<Staged[]>(() => []);
 
-export function noteStaged(eye: Eye, part: ChartWindow): void {
-  staged[eye] = withWindow(staged[eye], part);
+export const isOn = (staged: Staged, eye: Eye, look: Look): boolean =>
+  staged.eye === eye && isSameLook(staged.look, look);
+
+export function noteStaged(eye: Eye, look: Look, part: ChartWindow): void {
+  useStaged.setState((staged) => [...staged, { eye, look, part }], true);
+  const { draft, earlier } = useDrafts.getState()[eye];
+  if (!draft || earlier || !isSameLook(draft, look)) return;
+  const shown = withWindow(draft.shown, part);
+  if (shown !== draft.shown) change(eye, (history) => ({ ...history, draft: { ...draft, shown } }));
 }
 
 /** Changes an eye's strokes. With `merge`, the change is undone together with the one before. Says if there was one. */
 export function editStrokes(
-  { eye, look, part }: DrawingSession,
+  { eye, look, shown }: DrawingSession,
   edit: (strokes: Stroke[]) => Stroke[],
   merge = false,
 ): boolean {
@@ -62,7 +78,6 @@ export function editStrokes(
   const strokes = edit(before?.strokes ?? []);
   if (strokes.length === (before?.strokes.length ?? 0)) return false;
   const createdAt = before?.createdAt ?? new Date().toISOString();
-  const shown = [part, ...staged[eye]].reduce(withWindow, before?.shown ?? []);
   const draft = { ...lookOf(look), strokes, shown, createdAt };
   change(eye, (history) => ({
     draft: strokes.length > 0 ? draft : null,
@@ -86,19 +101,21 @@ export const redo = (eye: Eye): void =>
       : { draft: now.redo.at(-1)!, undo: [...now.undo, now.draft], redo: now.redo.slice(0, -1) },
   );
 
-/** Once it is saved. Undo must not bring it back, since saved charts are behind the lock. */
-export function dropDraft(eye: Eye): void {
-  staged[eye] = [];
+/** Once it is saved or discarded. Undo must not bring it back, since saved charts are behind the lock. */
+export function dropDraft(eye: Eye, look: Look): void {
+  // What this visit has shown belongs to the drawing that comes next, if this one is from an earlier visit.
+  if (!useDrafts.getState()[eye].earlier)
+    useStaged.setState((all) => all.filter((staged) => !isOn(staged, eye, look)), true);
   change(eye, () => fresh(null));
 }
 
 /** Takes up a draft from an earlier visit. */
 export const resumeDraft = (eye: Eye): void => change(eye, (history) => history);
 
-/** On leaving the tool. The drafts stay, but whoever comes next cannot undo their way to what was cleared. */
+/** At the end of a visit. The drafts stay, but whoever comes next cannot undo their way to what was cleared. */
 export function leaveDrafts(): void {
+  useStaged.setState([], true);
   for (const eye of EYES) {
-    staged[eye] = [];
     useDrafts.setState((drafts) => ({ [eye]: fresh(drafts[eye].draft) }));
   }
 }

@@ -4,7 +4,7 @@ import { clamp, type Point } from '@/optics/geometry';
 
 import { holds } from '../chart/layout';
 import { finishStroke, isRubbed, type Kind, type Stroke, strokeOf } from '../chart/strokes';
-import { editStrokes, type DrawingSession } from './drafts';
+import { type DrawingSession, editStrokes, undo } from './drafts';
 
 export type Nib = Kind | 'erase';
 
@@ -22,6 +22,8 @@ export interface Touch {
   lift(): void;
   /** The system took the touch away. A line is kept, but a landing alone was not meant as a tap. */
   cancel(): void;
+  /** It was a resting hand, so nothing of it is kept. */
+  discard(): void;
 }
 
 /** All that the touch does goes to the eye that it began on, and is undone in one step. */
@@ -32,6 +34,11 @@ export function beginTouch(session: DrawingSession, nib: Nib, live: LiveSteps): 
   const edit = (change: (strokes: Stroke[]) => Stroke[]) =>
     void (edited = editStrokes(session, change, edited) || edited);
 
+  function discard() {
+    live.setState([], true);
+    if (edited) undo(session.eye);
+  }
+
   if (nib === 'erase') {
     return {
       moveTo(point) {
@@ -41,6 +48,7 @@ export function beginTouch(session: DrawingSession, nib: Nib, live: LiveSteps): 
       },
       lift() {},
       cancel() {},
+      discard,
     };
   }
 
@@ -73,5 +81,6 @@ export function beginTouch(session: DrawingSession, nib: Nib, live: LiveSteps): 
     },
     lift: () => finish(),
     cancel: () => finish(2),
+    discard,
   };
 }

@@ -1,20 +1,23 @@
+import { t as translate } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { formatDate } from '@/i18n/dates';
-
 import { holds } from '../chart/layout';
+import { whenOf } from '../export/captions';
 import { otherEye } from '../preset';
-import { useDrafts } from './drafts';
+import { type Draft, useDrafts } from './drafts';
 import type { Sketch } from './useSketch';
 
+export const describeDraft = (draft: Draft): string =>
+  translate('amsler.draft.unsaved', { date: whenOf(draft), chart: translate(`amsler.pattern.${draft.pattern}`) });
+
 /** What the examiner should know about drawings that are unsaved or out of sight, one sentence each. */
-export function useDraftNews({ session, draft, history }: Sketch): string[] {
+export function useDraftNews({ session, draft, pending, withheld }: Sketch, drawing: boolean): string[] {
   const { t } = useTranslation();
   const other = otherEye(session.eye);
   const otherUnsaved = useDrafts((drafts) => drafts[other].draft !== null);
   const outside = draft?.strokes.some(({ points }) => points.some((point) => !holds(session.part, point)));
   return [
-    draft && history.earlier && t('amsler.draft.earlier', { date: formatDate(draft.createdAt) }),
+    !drawing && pending && !withheld && describeDraft(pending),
     outside && t('amsler.draft.outside'),
     otherUnsaved && t(`amsler.draft.other.${other}`),
   ].filter((sentence) => typeof sentence === 'string');

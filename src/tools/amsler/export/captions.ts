@@ -1,10 +1,11 @@
 import { t } from 'i18next';
 
-import { formatDate } from '@/i18n/dates';
+import { formatDate, formatTime } from '@/i18n/dates';
 import type { Eye } from '@/optics/eye';
 
 import { covers, type ChartWindow, WHOLE } from '../chart/layout';
 import type { Marked } from '../chart/shapes';
+import type { Look } from '../preset';
 
 /** A drawing with the words that go with it, saved or not. */
 export interface Filled extends Marked {
@@ -13,8 +14,15 @@ export interface Filled extends Marked {
   createdAt: string;
 }
 
-/** The eye and the date. */
-export const headingOf = ({ eye, createdAt }: Filled): string => `${t(`amsler.eye.${eye}`)} · ${formatDate(createdAt)}`;
+/** With the time, which tells two charts of one day apart. */
+export const whenOf = ({ createdAt }: Pick<Filled, 'createdAt'>): string =>
+  `${formatDate(createdAt)} · ${formatTime(createdAt)}`;
+
+export const headingOf = (chart: Filled): string => `${t(`amsler.eye.${chart.eye}`)} · ${whenOf(chart)}`;
+
+/** A chart that was saved with nothing on it says so, or it could pass for one whose marks were lost. */
+export const chartNameOf = ({ pattern, strokes }: Look & Partial<Marked>): string =>
+  [t(`amsler.pattern.${pattern}`), ...(strokes?.length === 0 ? [t('amsler.noMarks')] : [])].join(' · ');
 
 /** How to read the marks on these charts, one sentence each. */
 export function keyOfMarks(charts: { shown: ChartWindow[] }[]): string[] {

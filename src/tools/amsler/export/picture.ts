@@ -7,7 +7,7 @@ import { exportName } from '@/storage/exportName';
 
 import { markedDrawing } from '../chart/paint';
 import type { AmslerChart } from '../saved/charts';
-import { headingOf, keyOfMarks } from './captions';
+import { chartNameOf, headingOf, keyOfMarks } from './captions';
 
 const SQUARE = { widthPx: 1200, heightPx: 1200 };
 const MARGIN_PX = 48;
@@ -21,7 +21,7 @@ function pictureOf(charts: AmslerChart[]): Promise<Uint8Array> {
     texts.map((text, row) => ({ text, x, y: top + row * LINE_PX, sizePx, maxWidthPx, direction: i18next.dir() }));
 
   const underEach = charts.map((chart) =>
-    [headingOf(chart), t(`amsler.pattern.${chart.pattern}`), chart.label].filter((text) => text !== null),
+    [headingOf(chart), chartNameOf(chart), chart.label].filter((text) => text !== null),
   );
   const underAll = [keyOfMarks(charts).join(' '), t('notice.notDevice.text')];
   const captionsTop = STRIDE_PX + 28;

@@ -8,7 +8,7 @@ import { useSettings } from '@/storage/settings';
 import { CELL_MM, CELLS, WHOLE } from '../chart/layout';
 import { coloursOf, markedShapes } from '../chart/shapes';
 import type { Look } from '../preset';
-import { type Filled, headingOf, keyOfMarks } from './captions';
+import { chartNameOf, type Filled, headingOf, keyOfMarks } from './captions';
 
 /** Fits A4 and Letter inside any printer's margins. */
 const SHEET_MM = 150;
@@ -59,7 +59,7 @@ svg { display: block; width: 100%; margin-top: 7mm; direction: ltr }
 footer { margin-top: 7mm; border-top: 0.2mm solid; font-size: 9pt }
 </style></head><body><main>
 ${element('h1', t('amsler.print.title'))}
-${paragraphs([t(`amsler.pattern.${chart.pattern}`), drawn ? headingOf(drawn) : t('amsler.print.useFrom', { distance })])}
+${paragraphs([chartNameOf(chart), drawn ? headingOf(drawn) : t('amsler.print.useFrom', { distance })])}
 ${paragraphs(drawn?.label ? [drawn.label] : [])}
 ${figure(chart)}
 ${paragraphs([t('amsler.print.ruler'), ...(drawn ? [keyOfMarks([drawn]).join(' ')] : [])])}

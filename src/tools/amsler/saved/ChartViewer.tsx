@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Painting } from '@/device/drawing/Painting';
-import { formatDate } from '@/i18n/dates';
+import { shortLabel } from '@/i18n/labels';
 import { Direction } from '@/ui/Direction';
 import { Text } from '@/ui/Text';
 import { useLayout, useMeasured } from '@/ui/useLayout';
@@ -11,12 +11,12 @@ import { useZoom, type Zoom, ZoomButton, ZoomFrame } from '@/ui/Zoom';
 
 import { ArrowButtons } from '../ArrowButtons';
 import { markedDrawing } from '../chart/paint';
-import { headingOf, keyOfMarks } from '../export/captions';
+import { chartNameOf, headingOf, keyOfMarks, whenOf } from '../export/captions';
 import type { AmslerChart } from './charts';
 
 const GAP_PX = 8;
-const CAPTION_PX = 66;
-const TOOLS_PX = { below: 116, beside: 196 };
+const CAPTION_PX = 76;
+const TOOLS_PX = { below: 172, beside: 196 };
 const MIN_SIDE_PX = 140;
 
 function Pane({ chart, sidePx, zoom }: { chart: AmslerChart; sidePx: number; zoom: Zoom }): ReactNode {
@@ -24,34 +24,32 @@ function Pane({ chart, sidePx, zoom }: { chart: AmslerChart; sidePx: number; zoo
   const size = { widthPx: sidePx, heightPx: sidePx };
   const sharp = zoom.settled.scale > 1 && <Painting drawing={markedDrawing(chart, size, scale, zoom.settled)} />;
   return (
-    <Direction ltr>
-      <ZoomFrame {...{ zoom, size, sharp }} label={headingOf(chart)}>
-        <Painting drawing={markedDrawing(chart, size, scale)} />
-      </ZoomFrame>
-    </Direction>
+    <ZoomFrame {...{ zoom, size, sharp }} label={headingOf(chart)}>
+      <Painting drawing={markedDrawing(chart, size, scale)} />
+    </ZoomFrame>
   );
 }
 
 function Caption({ chart }: { chart: AmslerChart }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={styles.caption}>
+    <Direction style={styles.caption}>
       <View style={styles.captionLine}>
         <Text variant="label">{t(`amsler.eye.${chart.eye}`)}</Text>
         <Text variant="caption" tone="muted">
-          {formatDate(chart.createdAt)}
+          {whenOf(chart)}
         </Text>
       </View>
-      {chart.label !== null && <Text variant="caption">{chart.label}</Text>}
+      {chart.label !== null && <Text variant="caption">{shortLabel(chart.label)}</Text>}
       <Text variant="caption" tone="muted">
-        {t(`amsler.pattern.${chart.pattern}`)}
+        {chartNameOf(chart)}
       </Text>
-    </View>
+    </Direction>
   );
 }
 
 /** One chart, or two side by side at one size. They share one view, and nothing is computed from the pair. */
-export function ChartViewer({ charts }: { charts: AmslerChart[] }): ReactNode {
+export function ChartViewer({ charts, children }: { charts: AmslerChart[]; children?: ReactNode }): ReactNode {
   const { widthPx, heightPx, textScale } = useLayout();
   const [area, onLayout] = useMeasured();
   const zoom = useZoom();
@@ -66,7 +64,7 @@ export function ChartViewer({ charts }: { charts: AmslerChart[] }): ReactNode {
   return (
     <View testID="amsler-viewer" style={styles.fill} onLayout={onLayout}>
       <ScrollView contentContainerStyle={[styles.content, across && styles.across]}>
-        <View style={styles.panes}>
+        <Direction ltr style={styles.panes}>
           {sidePx !== null &&
             charts.map((chart) => (
               <View key={chart.id} style={{ width: sidePx }}>
@@ -74,7 +72,7 @@ export function ChartViewer({ charts }: { charts: AmslerChart[] }): ReactNode {
                 <Caption chart={chart} />
               </View>
             ))}
-        </View>
+        </Direction>
         <View style={[styles.tools, across && { width: TOOLS_PX.beside }]}>
           <View style={styles.buttons}>
             <ZoomButton zoom={zoom} way="Out" />
@@ -86,6 +84,7 @@ export function ChartViewer({ charts }: { charts: AmslerChart[] }): ReactNode {
               {sentence}
             </Text>
           ))}
+          {children && <View style={styles.actions}>{children}</View>}
         </View>
       </ScrollView>
     </View>
@@ -106,5 +105,6 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   tools: { maxWidth: '100%', padding: GAP_PX },
+  actions: { paddingTop: GAP_PX },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', paddingBottom: GAP_PX },
 });

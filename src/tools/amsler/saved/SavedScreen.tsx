@@ -1,50 +1,59 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/shallow';
 
+import { ItemActions } from '@/feature/ItemActions';
 import { Locked } from '@/lock/Locked';
-import { charts } from '@/storage/charts';
+import { type ChartRow, charts, readStrokes } from '@/storage/charts';
 import { Button, IconButton } from '@/ui/Button';
-import { ConfirmDialog } from '@/ui/ConfirmDialog';
-import { type Details, DetailsDialog } from '@/ui/DetailsDialog';
 import { ExportDialog } from '@/ui/ExportDialog';
 import { Loading } from '@/ui/Loading';
-import { useNavigator, useParams } from '@/ui/navigation';
+import { useParams } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 import { Column, Header, Screen } from '@/ui/Screen';
 
+import type { Stroke } from '../chart/strokes';
 import { shareCharts } from '../export/picture';
 import { PrintDialog } from '../export/PrintDialog';
 import { lookOf } from '../preset';
-import { type AmslerChart, readChart } from './charts';
+import type { AmslerChart } from './charts';
 import { ChartViewer } from './ChartViewer';
+import { storedItems } from './storedCharts';
 
-/** Oldest first, whichever was picked first. */
-async function readCharts(ids: string[]): Promise<AmslerChart[]> {
-  const read = await Promise.all(
-    ids.map(async (id) => {
-      const row = await charts.get(id);
-      if (!row) throw new Error(`Chart ${id} has been deleted.`);
-      return readChart(row);
-    }),
-  );
-  return read.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+/** Whichever was picked first: the left eye on the left, as the person sees them, and of one eye the older. */
+const inOrder = (a: ChartRow, b: ChartRow) =>
+  a.eye.localeCompare(b.eye) || Date.parse(a.createdAt) - Date.parse(b.createdAt);
+
+/** The charts with their strokes. Their rows follow a rename or a deletion, here or in another tab. */
+function useCharts(ids: string[]): [AmslerChart[] | 'loading' | 'failed', retry: () => void] {
+  const rows = charts.use(useShallow(({ items }) => ids.map((id) => items?.find((row) => row.id === id))));
+  const [strokes, setStrokes] = useState<Stroke[][] | 'loading' | 'failed'>('loading');
+  useEffect(() => {
+    if (strokes !== 'loading') return;
+    const isListed = (id: string) => charts.use.getState().items?.some((row) => row.id === id);
+    const listed = ids.every(isListed) || charts.load();
+    Promise.all([Promise.all(ids.map(readStrokes)), listed]).then(
+      ([read]) => setStrokes(read),
+      () => setStrokes('failed'),
+    );
+  }, [ids, strokes]);
+
+  const retry = () => setStrokes('loading');
+  if (typeof strokes === 'string') return [strokes, retry];
+  const found = rows.flatMap((row, index) => (row ? { ...row, strokes: strokes[index] } : []));
+  return [found.length === ids.length ? found.sort(inOrder) : 'failed', retry];
 }
 
 function Saved({ ids }: { ids: string[] }): ReactNode {
   const { t } = useTranslation();
-  const navigator = useNavigator();
-  const [state, setState] = useState<AmslerChart[] | 'loading' | 'failed'>('loading');
-  const [dialog, setDialog] = useState<'export' | 'print' | 'rename' | 'delete' | null>(null);
+  const [state, retry] = useCharts(ids);
+  const [dialog, setDialog] = useState<'export' | 'print' | null>(null);
   const close = () => setDialog(null);
-  useEffect(() => {
-    if (state === 'loading') readCharts(ids).then(setState, () => setState('failed'));
-  }, [ids, state]);
 
-  const title = t(ids.length > 1 ? 'recordings.compare' : 'amsler.chart');
+  const single = ids.length === 1;
+  const title = t(single ? 'amsler.chart' : 'recordings.compare');
   if (typeof state === 'string') {
     return (
       <Screen>
@@ -54,7 +63,7 @@ function Saved({ ids }: { ids: string[] }): ReactNode {
         ) : (
           <Column>
             <Note caution text={t('amsler.unreadable')}>
-              <Button label={t('common.retry')} onPress={() => setState('loading')} />
+              <Button label={t('common.retry')} onPress={retry} />
             </Note>
           </Column>
         )}
@@ -63,23 +72,16 @@ function Saved({ ids }: { ids: string[] }): ReactNode {
   }
 
   const [chart] = state;
-  async function rename(_: Details, changed: Partial<Details>) {
-    const row = await charts.update(chart.id, changed);
-    setState(row ? [{ ...chart, ...row }] : 'failed');
-  }
   return (
     <Screen>
       <Header title={title}>
-        {state.length === 1 && (
-          <>
-            <IconButton glyph={Pencil} label={t('recordings.rename')} onPress={() => setDialog('rename')} />
-            <IconButton glyph={Trash} label={t('common.delete')} onPress={() => setDialog('delete')} />
-            <IconButton glyph={Printer} label={t('amsler.print.action')} onPress={() => setDialog('print')} />
-          </>
+        {single ? (
+          <IconButton glyph={Printer} label={t('amsler.print.action')} onPress={() => setDialog('print')} />
+        ) : (
+          <IconButton glyph={Share} label={t('recordings.export')} onPress={() => setDialog('export')} />
         )}
-        <IconButton glyph={Share} label={t('recordings.export')} onPress={() => setDialog('export')} />
       </Header>
-      <ChartViewer charts={state} />
+      <ChartViewer charts={state}>{single && <ItemActions opened section={storedItems} item={chart} />}</ChartViewer>
       {dialog === 'export' && (
         <ExportDialog
           hasLabel={state.some(({ label }) => label !== null)}
@@ -88,18 +90,6 @@ function Saved({ ids }: { ids: string[] }): ReactNode {
         />
       )}
       {dialog === 'print' && <PrintDialog blank={lookOf(chart)} drawn={chart} onClose={close} />}
-      {dialog === 'rename' && (
-        <DetailsDialog title={t('recordings.rename')} initial={chart} onSave={rename} onClose={close} />
-      )}
-      {dialog === 'delete' && (
-        <ConfirmDialog
-          title={t('recordings.deleteTitle', { name: chart.label ?? t(`amsler.eye.${chart.eye}`) })}
-          text={t('recordings.deleteText')}
-          confirm={t('common.delete')}
-          onConfirm={() => charts.remove(chart.id).then(() => navigator.goBack())}
-          onClose={close}
-        />
-      )}
     </Screen>
   );
 }

@@ -62,7 +62,7 @@ export function AmslerStage(): ReactNode {
   const clear = clearOfChart(geometry, room);
 
   const { columns, rows } = layout;
-  useEffect(() => noteStaged(preset.eye, { columns, rows }), [preset, columns, rows]);
+  useEffect(() => noteStaged(preset.eye, preset, { columns, rows }), [preset, columns, rows]);
   useEffect(() => {
     const drawn = { atS: log.nowMs() / 1000, field: room };
     log.add(log.events.length === 0 ? { type: 'start', ...drawn, preset, seed: 0 } : { type: 'field', ...drawn });
