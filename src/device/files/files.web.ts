@@ -28,21 +28,28 @@ async function* slicesOf(blob: Blob): AsyncIterable<Uint8Array<ArrayBuffer>> {
   }
 }
 
-/** A private window of WebKit stores no Blob. */
-let storesBlobs = true;
+let storesBlobs: boolean | undefined;
 
-/** Hands `store` the piece, or where a Blob is refused, its bytes. */
-async function storePiece(piece: Piece, store: (pieces: Piece[]) => Promise<void>): Promise<void> {
-  if (!(piece instanceof Blob)) return store([piece]);
+/** A private window of WebKit refuses a Blob, and hangs for good unless that was its transaction's only request. */
+async function tryBlob(): Promise<boolean> {
+  const trial = (await database()).transaction('pieces', 'readwrite');
+  trial.done.catch(() => {});
   try {
-    if (storesBlobs) return await store([piece]);
+    await trial.store.put(new Blob(['?']), ['', 0]);
+    trial.abort();
+    return true;
   } catch (error) {
-    if (!(error instanceof DOMException) || error.name === 'QuotaExceededError') throw error;
+    if ((error as DOMException).name === 'QuotaExceededError') throw error;
+    return false;
   }
+}
+
+/** The piece itself, or where a Blob cannot be stored, its bytes. */
+async function storable(piece: Piece): Promise<Piece[]> {
+  if (!(piece instanceof Blob) || (storesBlobs ??= await tryBlob())) return [piece];
   const slices: Piece[] = [];
   for await (const slice of slicesOf(piece)) slices.push(slice);
-  await store(slices);
-  storesBlobs = false;
+  return slices;
 }
 
 /** A staged file's pieces are already under its name. Only its entry in `files` says that it is unfinished. */
@@ -68,13 +75,12 @@ async function putPieces(
   await changing.objectStore('files').put({ ...file, sizeBytes }, entry);
 }
 
-function begin(name: string, entry: string, piece: Piece, durable = true): Promise<void> {
+async function begin(name: string, entry: string, piece: Piece, durable = true): Promise<void> {
   const file = { type: piece instanceof Blob ? piece.type : '', sizeBytes: 0 };
-  return storePiece(piece, (pieces) =>
-    commit((changing) => Promise.all([deleteFile(changing, name), putPieces(changing, name, entry, pieces, file)]), {
-      durable,
-    }),
-  );
+  const pieces = await storable(piece);
+  const replace = (changing: Changing) =>
+    Promise.all([deleteFile(changing, name), putPieces(changing, name, entry, pieces, file)]);
+  await commit(replace, { durable });
 }
 
 /** Throws if it has gone, so that a file deleted from another tab does not come back without its beginning. */
@@ -84,10 +90,10 @@ async function entryOf(changing: Changing, entry: string) {
   return file;
 }
 
-const extend = (name: string, entry: string, piece: Piece) =>
-  storePiece(piece, (pieces) =>
-    commit(async (changing) => putPieces(changing, name, entry, pieces, await entryOf(changing, entry))),
-  );
+async function extend(name: string, entry: string, piece: Piece): Promise<void> {
+  const pieces = await storable(piece);
+  await commit(async (changing) => putPieces(changing, name, entry, pieces, await entryOf(changing, entry)));
+}
 
 async function blobOf(name: string): Promise<Blob | null> {
   const reading = (await database()).transaction(['files', 'pieces']);
