@@ -3,7 +3,8 @@ import { readFileSync } from 'node:fs';
 import { launchOptions } from '../scripts/chromium.mjs';
 import { BARS, COUNTING, film, withSound } from '../test/support/films.mjs';
 import { button, EVERY_ENGINE, expect, FIREFOX, open, pixels, radio, test, WEBKIT } from './support/app.mjs';
-import { exported, ffprobe, recordDrum, videoState } from './support/video.mjs';
+import { uncovered } from './support/doubleTap.mjs';
+import { exported, ffprobe, recordDrum, videoLoaded, videoState } from './support/video.mjs';
 
 test.use({ launchOptions: launchOptions('--use-fake-device-for-media-stream'), permissions: ['camera', 'microphone'] });
 
@@ -31,7 +32,7 @@ test('one press is one frame, at 15 and 60 a second and at an uneven rate', EVER
   );
   for (const counting of COUNTING) {
     await rowOf(page, counting).click();
-    await expect.poll(() => page.locator('video').evaluate((video) => video.readyState)).toBeGreaterThan(1);
+    await videoLoaded(page);
     const shows = (frame) =>
       expect.poll(() => shownFrame(page), { message: counting.name, intervals: [50, 250] }).toBe(frame);
     for (const frame of [1, 2, 3]) {
@@ -144,6 +145,7 @@ test('a legacy video with no duration in it is imported once, plays, zooms, and 
 
   const video = page.locator('video');
   const { x, y, width, height } = await video.boundingBox();
+  await uncovered(page);
   const session = await page.context().newCDPSession(page);
   for (const gap of [20, 30, 45, 60, 80, 100, 120]) {
     const touchPoints = [-1, 1].map((side, id) => ({ id, x: x + width / 2 + side * gap, y: y + height / 3 }));

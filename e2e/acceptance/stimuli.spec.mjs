@@ -6,9 +6,13 @@ async function startFrozen(page) {
   await button(page, 'Start').click();
   await expect(button(page, 'Exit')).toBeVisible();
   await expect.poll(() => page.evaluate(() => document.fullscreenElement && innerHeight)).toBe(844);
-  // The app hears of its new size from a timer, which the browser's next frame sets.
+  // The app hears of a size from a timer, which the browser's next frame sets. A screenshot waits for that frame.
+  await expect(async () => {
+    await page.screenshot();
+    await page.clock.runFor(0);
+    expect(await page.getByTestId('stimulus').evaluateAll((all) => all.at(-1)?.parentElement.offsetHeight)).toBe(844);
+  }).toPass({ timeout: 20_000 });
   await page.screenshot();
-  await page.clock.runFor(0);
 }
 
 /** Moves time on, drawing only the last few frames. */
@@ -81,13 +85,16 @@ test(
     await skip(page, 3000);
     await skip(page, 120_000);
 
-    const before = await pixels(page);
-    await page.clock.runFor(96);
-    const after = await pixels(page);
-    // 15°/s at 40 cm and 5 px/mm is 535.9 px/s. Firefox moves a picture by whole pixels.
-    const shiftPx = stripeShift(rowOf(before, 400), rowOf(after, 400), 200);
-    expect(Math.abs(shiftPx + 535.9 * 0.096)).toBeLessThan(browserName === 'firefox' ? 1 : 0.5);
-    expect(risingEdges(rowOf(after, 0))).toEqual(risingEdges(rowOf(after, 843)));
+    // A busy browser may be a frame behind at first. Time stands still meanwhile, so each try measures the same.
+    await expect(async () => {
+      const before = await pixels(page);
+      await page.clock.runFor(96);
+      const after = await pixels(page);
+      // 15°/s at 40 cm and 5 px/mm is 535.9 px/s. Firefox moves a picture by whole pixels.
+      const shiftPx = stripeShift(rowOf(before, 400), rowOf(after, 400), 200);
+      expect(Math.abs(shiftPx + 535.9 * 0.096)).toBeLessThan(browserName === 'firefox' ? 1 : 0.5);
+      expect(risingEdges(rowOf(after, 0))).toEqual(risingEdges(rowOf(after, 843)));
+    }).toPass({ timeout: 20_000 });
     expect(await page.evaluate(() => [window.wakeLock?.released, !!document.fullscreenElement])).toEqual([false, true]);
 
     await page.keyboard.press('Escape');

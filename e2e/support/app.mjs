@@ -1,6 +1,7 @@
 // What the browser tests share: starting the app in a known state, stepping time, touching, and reading pixels.
 import { PNG } from 'pngjs';
 
+import { uncovered } from './doubleTap.mjs';
 import { test as base, expect } from './engines/test.mjs';
 
 export { EVERY_ENGINE, expect, FIREFOX, WEBKIT } from './engines/test.mjs';
@@ -69,13 +70,17 @@ export async function listen(page, languages = ['en-GB']) {
 }
 
 /** With a finger, or outside Chromium with the mouse. */
-export const tap = (page, x, y) => (page.touchscreen ? page.touchscreen.tap(x, y) : page.mouse.click(x, y));
+export async function tap(page, x, y) {
+  await uncovered(page);
+  await (page.touchscreen ? page.touchscreen.tap(x, y) : page.mouse.click(x, y));
+}
 
 /** One for each page, and never detached: that would also remove the page's virtual authenticator. */
 const touchSessions = new WeakMap();
 
 /** Draws one finger through a list of `[x, y]` with real touch events. Outside Chromium it is the mouse. */
 export async function drag(page, points) {
+  await uncovered(page);
   if (!page.context) {
     await page.mouse.move(...points[0]);
     await page.mouse.down();

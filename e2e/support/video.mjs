@@ -19,6 +19,9 @@ export const videoState = (page) =>
       duration,
     }));
 
+export const videoLoaded = (page) =>
+  expect.poll(() => page.locator('video').evaluate((video) => video.readyState)).toBeGreaterThan(1);
+
 export async function exported(page) {
   await button(page, 'Export').click();
   const download = page.waitForEvent('download');
@@ -26,39 +29,24 @@ export async function exported(page) {
   return download;
 }
 
-/** WebKitGTK's recorder gives no bytes. This one gives what Safari's does, fragments of MP4, half a second at a time. */
+/** WebKitGTK's recorder gives no bytes. This one gives an MP4 of 12 s, a little at first and the rest when it stops. */
 export function replaceRecorder(page) {
-  const { buffer } = film(
-    'pieces.mp4',
-    '-f lavfi -i testsrc=d=60:s=160x120:r=30 -f lavfi -i sine=d=60 -pix_fmt yuv420p -c:v libx264 -preset ultrafast ' +
-      '-g 15 -c:a aac -b:a 24k -movflags frag_keyframe+empty_moov+default_base_moof+skip_trailer',
-  );
-  const ends = [...buffer.toString('latin1').matchAll(/moof/g)].slice(1).map(({ index }) => index - 4);
-  return page.addInitScript(
-    ([base64, pieceEnds]) => {
-      const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
-      window.MediaRecorder = class {
-        static isTypeSupported = (type) => type.startsWith('video/mp4') && !type.includes('opus');
-        start() {
-          const startedMs = performance.now();
-          let sent = 0;
-          this.give = () => {
-            const end = pieceEnds[Math.floor((performance.now() - startedMs) / 500)] ?? bytes.length;
-            this.ondataavailable({ data: new Blob([bytes.slice(sent, end)]) });
-            sent = end;
-          };
-          this.timer = setInterval(this.give, 500);
-        }
-        stop() {
-          if (!this.timer) return;
-          this.timer = clearInterval(this.timer);
-          this.give();
-          setTimeout(() => this.onstop());
-        }
-      };
-    },
-    [buffer.toString('base64'), ends],
-  );
+  const sources = '-f lavfi -i testsrc=d=12:s=160x120:r=30 -f lavfi -i sine=d=12';
+  const { buffer } = film('take.mp4', `${sources} -pix_fmt yuv420p -preset ultrafast -g 15 -movflags faststart`);
+  return page.addInitScript((base64) => {
+    const file = new Blob([Uint8Array.from(atob(base64), (character) => character.charCodeAt(0))]);
+    window.MediaRecorder = class {
+      static isTypeSupported = (type) => type.startsWith('video/mp4');
+      start() {
+        setTimeout(() => this.ondataavailable({ data: file.slice(0, 1000) }));
+      }
+      stop() {
+        this.stop = () => {};
+        this.ondataavailable({ data: file.slice(1000) });
+        setTimeout(() => this.onstop());
+      }
+    };
+  }, buffer.toString('base64'));
 }
 
 function secondsIn(text) {

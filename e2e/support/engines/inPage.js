@@ -11,23 +11,23 @@ addEventListener('securitypolicyviolation', ({ blockedURI }) => {
   if (/^https?:/.test(blockedURI)) report('pageerror', `Asked for ${blockedURI}`);
 });
 
-// The browser's own file dialogs are out of a test's reach. An element outside the document is heard only by itself.
-function onClick(event) {
-  const { target } = event;
-  if (event.defaultPrevented || !target.matches?.('a[download], input[type=file]')) return;
-  event.preventDefault();
-  if (target.download) {
-    void fetch(target.href).then(async (file) => report('download', target.download, await file.arrayBuffer()));
-  } else {
-    window.driver.fileInput = target;
-    void report('filechooser', '');
+/** The browser's own file dialogs are out of a test's reach, so a click that would open one is reported instead. */
+function isTakenOver(element) {
+  if (element.matches?.('a[download]')) {
+    void fetch(element.href).then(async (file) => report('download', element.download, await file.arrayBuffer()));
+    return true;
   }
+  if (!element.matches?.('input[type=file]')) return false;
+  window.driver.fileInput = element;
+  void report('filechooser', '');
+  return true;
 }
-addEventListener('click', onClick, true);
-const { click } = HTMLElement.prototype;
+const { click, dispatchEvent } = HTMLElement.prototype;
 HTMLElement.prototype.click = function () {
-  if (!this.isConnected) this.addEventListener('click', onClick, { once: true });
-  click.call(this);
+  if (!isTakenOver(this)) click.call(this);
+};
+HTMLElement.prototype.dispatchEvent = function (event) {
+  return (event.type === 'click' && isTakenOver(this)) || dispatchEvent.call(this, event);
 };
 
 const textOf = (element) => element.textContent.replace(/\s+/g, ' ').trim();

@@ -37,6 +37,7 @@ export class Locator {
   first = () => this.nth(0);
   last = () => this.nth(-1);
   count = () => this.#page.evaluate(`driver.all(${toSource(this.#steps)}).length`);
+  evaluateAll = (action) => this.#page.evaluate(`(${action})(driver.all(${toSource(this.#steps)}))`);
   isVisible = async () => (await this.#state())?.visible ?? false;
   isEnabled = async () => (await this.#settledState()).enabled;
   boundingBox = async () => (await this.#settledState()).box;

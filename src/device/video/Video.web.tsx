@@ -14,13 +14,8 @@ export function Video({ uri, ref, onReady, onProgress, onError }: VideoProps): R
     },
     pause: () => element.current!.pause(),
     seek: (atS) => void (element.current!.currentTime = atS),
-    showFrame({ fromS, toS }) {
-      const video = element.current!;
-      // Its edge may round to the next frame.
-      const marginS = (toS - fromS) / 4;
-      if (video.currentTime < fromS + marginS || video.currentTime > toS - marginS)
-        video.currentTime = (fromS + toS) / 2;
-    },
+    // Late in the frame, since a file may state that the one before lasts into it.
+    showFrame: ({ fromS, toS }) => void (element.current!.currentTime = fromS + 0.75 * (toS - fromS)),
     position: () => element.current!.currentTime,
   }));
 

@@ -57,20 +57,26 @@ export async function openContainer(file: Blob | ByteSource): Promise<Container 
   };
 }
 
-/** Gives a WebM that was written as it was filmed a duration and an index. The frames and the sound are only copied. */
-export async function indexWebM(file: Blob): Promise<Blob> {
+/** The frames and the sound are only copied. */
+async function copyAsWebM(input: Input): Promise<Blob> {
   // The browser keeps a large Blob on the disk.
   let copy = new Blob();
   function write({ data, position }: StreamTargetChunk) {
     copy = new Blob([copy.slice(0, position), data, copy.slice(position + data.length)]);
   }
-  const input = inputOf(file);
   const target = new StreamTarget(new WritableStream({ write }), { chunked: true });
+  const conversion = await Conversion.init({ input, output: new Output({ format: new WebMOutputFormat(), target }) });
+  if (conversion.discardedTracks.length > 0) throw new Error('A track would be lost.');
+  await conversion.execute();
+  return new Blob([copy], { type: WEBM.mimeType });
+}
+
+/** For a WebM that was written as it was filmed, a copy with a duration and an index. Any other file is given back. */
+export async function withIndex(file: Blob): Promise<Blob> {
+  const input = inputOf(file);
   try {
-    const conversion = await Conversion.init({ input, output: new Output({ format: new WebMOutputFormat(), target }) });
-    if (conversion.discardedTracks.length > 0) throw new Error('A track would be lost.');
-    await conversion.execute();
-    return copy;
+    const isStream = (await input.getFormat()) === WEBM && !(await input.getDurationFromMetadata());
+    return isStream ? await copyAsWebM(input) : file;
   } finally {
     input.dispose();
   }

@@ -1,14 +1,9 @@
-import { files } from '../files/files';
 import { share } from '../files/sharer.web';
+import { openVideo } from './openVideo';
 
-async function indexed(name: string): Promise<Blob> {
-  const file = (await files.open(name))!;
-  file.release();
-  return (await import('./container')).indexWebM(file.source as Blob);
-}
-
-/** Firefox records WebM with no duration, in which other players cannot seek. A damaged one goes out as it is. */
+/** It goes out as it is played, so with a duration. If that cannot be done now, it goes out as it is. */
 export async function shareRecording(name: string, fileName: string): Promise<void> {
-  const data = name.endsWith('.webm') ? await indexed(name).catch(() => null) : null;
-  return share(data ? { data } : { file: name }, fileName);
+  const video = await openVideo(name).catch(() => null);
+  video?.release();
+  return share(video ? { data: video.source as Blob } : { file: name }, fileName);
 }

@@ -1,23 +1,10 @@
 import { withDeadline } from '../deadline';
 import { noneIfScrambled } from '../drawing/scrambled';
-import { files } from '../files/files';
-import { readVideo } from './readVideo';
+import { type OpenVideo, openVideo } from './openVideo';
 import { type Inspected, LOAD_TIMEOUT_MS, THUMBNAIL_PX, thumbnailTimeS } from './thumbnailTypes';
 import { frameOf } from './videoFrame.web';
 
-/** A browser's own figure for a WebM that was written in pieces is missing or too short. */
-async function durationOf(name: string): Promise<number | null> {
-  const container = await readVideo(name);
-  return (
-    container &&
-    container
-      .durationS()
-      .catch(() => null)
-      .finally(container.close)
-  );
-}
-
-async function inspect(video: HTMLVideoElement, readS: number | null): Promise<Inspected | null> {
+async function inspect(video: HTMLVideoElement, { container }: OpenVideo): Promise<Inspected | null> {
   const reaches = (event: string) =>
     new Promise<boolean>((resolve) => {
       video.addEventListener(event, () => resolve(true), { once: true });
@@ -29,18 +16,17 @@ async function inspect(video: HTMLVideoElement, readS: number | null): Promise<I
   };
 
   if (!(await reaches('loadedmetadata'))) return null;
-  const durationS = readS ?? video.duration;
+  const durationS = (await container?.durationS()) ?? video.duration;
   if (!Number.isFinite(durationS) || !(await seek(thumbnailTimeS(durationS)))) return null;
   const frame = await frameOf(video, { maxPx: THUMBNAIL_PX }).catch(noneIfScrambled);
   return { durationS, thumbnail: frame?.blob ?? null };
 }
 
 export async function inspectVideo(name: string): Promise<Inspected | null> {
-  const durationS = await durationOf(name);
-  const file = (await files.open(name))!;
+  const file = (await openVideo(name))!;
   const video = Object.assign(document.createElement('video'), { muted: true, preload: 'auto', src: file.uri });
   try {
-    return await withDeadline(LOAD_TIMEOUT_MS, inspect(video, durationS));
+    return await withDeadline(LOAD_TIMEOUT_MS, inspect(video, file));
   } finally {
     video.removeAttribute('src');
     video.load();

@@ -3,7 +3,6 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useFileUri } from '@/device/files/useFileUri';
 import { Video } from '@/device/video/Video';
 import type { LabelledItem } from '@/feature/featureModule';
 import { ItemActions } from '@/feature/ItemActions';
@@ -28,6 +27,7 @@ import { Replay } from './Replay';
 import { cueOf, litSpans, replayStatesOf } from './replayStates';
 import { RunSettings } from './RunSettings';
 import { Scrubber } from './Scrubber';
+import { useOpenVideo } from './useOpenVideo';
 import { usePlayback } from './usePlayback';
 import { useReplayState } from './useReplayState';
 
@@ -47,8 +47,8 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
   const { widthPx, heightPx } = useLayout();
   const { beside } = useSplit();
   const [presenting, setPresenting] = usePresent();
-  const uri = useFileUri(item.fileUri);
-  const playback = usePlayback(item.fileUri, durationS);
+  const video = useOpenVideo(item.fileUri);
+  const playback = usePlayback(video?.container ?? null, durationS);
   const replayStates = useMemo(() => replayStatesOf(log), [log]);
   const replayState = useReplayState(replayStates, playback.clock);
 
@@ -66,13 +66,14 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
     </>
   );
   const actions = !presenting && <ItemActions opened section={section} item={item} />;
-  if (playback.failure || uri === null) {
+  if (playback.failed || video === null) {
+    const cause = video?.container ? 'player.noPicture' : 'player.failed';
     return (
       <>
         <Header title={title} />
         <Column>
           <View style={styles.failed}>
-            <Note caution text={t(uri === null ? 'player.missing' : `player.${playback.failure!}`)} />
+            <Note caution text={t(video ? cause : 'player.missing')} />
             {facts}
             {actions}
           </View>
@@ -98,7 +99,11 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
           <Pictures
             shape={log && (logged?.geometry ?? { widthPx, heightPx })}
             cue={cue ? t(cue.key, { count: cue.count }) : ''}
-            video={<Zoomable label={t('legacy.kind.video')}>{uri && <Video uri={uri} {...playback.video} />}</Zoomable>}
+            video={
+              <Zoomable label={t('legacy.kind.video')}>
+                {video && <Video uri={video.uri} {...playback.video} />}
+              </Zoomable>
+            }
             replay={
               sceneInput &&
               (feature?.stimulus || feature?.still) && (

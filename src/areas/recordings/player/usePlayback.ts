@@ -1,9 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { createQueue } from '@/device/queue';
 import { useOnBackground } from '@/device/useOnBackground';
 import type { Container } from '@/device/video/container';
-import { readVideo } from '@/device/video/readVideo';
 import type { VideoControl, VideoProps } from '@/device/video/Video';
 import { clamp } from '@/optics/geometry';
 import { type Clock, createClock } from '@/time/clock';
@@ -18,8 +17,7 @@ const DRIFT_S = 0.06;
 export interface Playback {
   /** Runs with the video, between the video's own reports. */
   clock: Clock;
-  /** `noPicture`: the file is a video, of a kind that this device cannot show. */
-  failure: 'failed' | 'noPicture' | null;
+  failed: boolean;
   playing: boolean;
   rate: number;
   durationS: number;
@@ -33,27 +31,14 @@ export interface Playback {
   video: Omit<VideoProps, 'uri'>;
 }
 
-/** The file's container, open while the player is, and the duration that it gives. */
-function useContainer(name: string): { opening: () => Promise<Container | null>; durationS: number | null } {
-  const opening = useRef<Promise<Container | null>>(null);
-  const [durationS, setDurationS] = useState<number | null>(null);
-  useEffect(() => {
-    const opened = (opening.current = readVideo(name).catch(() => null));
-    opened.then(async (container) => setDurationS((await container?.durationS()) || null)).catch(() => {});
-    return () => void opened.then((container) => container?.close());
-  }, [name]);
-  return { opening: async () => opening.current, durationS };
-}
-
-/** Plays the private file `name`. `knownDurationS` stands until the file tells its own. */
-export function usePlayback(name: string, knownDurationS: number): Playback {
+/** Without a `container`, frames are taken to be even. `knownDurationS` stands until the video tells its own. */
+export function usePlayback(container: Container | null, knownDurationS: number): Playback {
   const control = useRef<VideoControl>(null);
   const [clock] = useState(createClock);
   const [inTurn] = useState(createQueue);
-  const container = useContainer(name);
-  const [failure, setFailure] = useState<Playback['failure']>(null);
+  const [failed, setFailed] = useState(false);
   const [told, setTold] = useState<Parameters<VideoProps['onReady']>[0]>();
-  const durationS = container.durationS ?? told?.durationS ?? knownDurationS;
+  const durationS = told?.durationS ?? knownDurationS;
   const frameS = 1 / (told?.framesS ?? USUAL_FRAMES_S);
   const [playing, setPlaying] = useState(false);
   const [rate, setRate] = useState(1);
@@ -71,12 +56,13 @@ export function usePlayback(name: string, knownDurationS: number): Playback {
 
   function showFrame(step: -1 | 0 | 1) {
     const move = moves.current;
+    // It has not loaded yet.
+    if (durationS === 0) return;
     void inTurn(async () => {
-      const opened = await container.opening();
       if (move !== moves.current) return;
       const atS = soughtS.current!;
       const even = () => findFrame(evenFrames(frameS), atS, step, durationS);
-      const frame = await (opened ? findFrame(opened.frameStartAt, atS, step, durationS).catch(even) : even());
+      const frame = await (container ? findFrame(container.frameStartAt, atS, step, durationS).catch(even) : even());
       if (move !== moves.current) return;
       control.current?.showFrame(frame);
       if (step !== 0) clock.set(0, (soughtS.current = frame.fromS + INSTANT_S));
@@ -102,7 +88,7 @@ export function usePlayback(name: string, knownDurationS: number): Playback {
   }
 
   return {
-    ...{ clock, failure, playing, rate, durationS, frameS, seek },
+    ...{ clock, failed, playing, rate, durationS, frameS, seek },
     toggle: playing ? pause : play,
     setRate(next) {
       setRate(next);
@@ -126,7 +112,7 @@ export function usePlayback(name: string, knownDurationS: number): Playback {
       },
       onError() {
         clock.set(0);
-        void container.opening().then((opened) => setFailure(opened ? 'noPicture' : 'failed'));
+        setFailed(true);
       },
     },
   };
