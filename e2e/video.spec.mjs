@@ -108,13 +108,16 @@ test('a private window imports a video, keeps it over a reload and exports it wh
   expect(readFileSync(await (await exported(page)).path()).equals(chosen.buffer)).toBe(true);
 });
 
-test('the library that reads videos is fetched only when one is opened', async ({ page }) => {
+test('the library that reads videos is fetched only when one is opened, which plays without it too', async ({
+  page,
+}) => {
   const fetched = [];
-  page.on('request', (request) => /\/container-/.test(request.url()) && fetched.push(request.url()));
+  await page.route(/\/container-/, (route) => fetched.push(route.request().url()) && route.abort());
   await importFiles(page, [COUNTING[0].make()]);
   expect(fetched).toEqual([]);
   await rowOf(page, COUNTING[0]).click();
-  await expect.poll(() => fetched).toHaveLength(1);
+  await videoLoaded(page);
+  expect(fetched).toHaveLength(1);
 });
 
 test('a legacy video with no duration in it is imported once, plays, zooms, and is exported byte for byte', async ({

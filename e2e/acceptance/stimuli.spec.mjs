@@ -10,7 +10,9 @@ async function startFrozen(page) {
   await expect(async () => {
     await page.screenshot();
     await page.clock.runFor(0);
-    expect(await page.getByTestId('stimulus').evaluateAll((all) => all.at(-1)?.parentElement.offsetHeight)).toBe(844);
+    expect(
+      await page.getByTestId('stimulus').evaluateAll((all) => all.at(-1)?.offsetParent.offsetParent.offsetHeight),
+    ).toBe(844);
   }).toPass({ timeout: 20_000 });
   await page.screenshot();
 }
