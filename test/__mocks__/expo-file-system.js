@@ -21,6 +21,7 @@ const disk = {
     disk.files.clear();
     disk.outside.clear();
     disk.handles.clear();
+    Object.assign(disk, { cancelsPicking: false, whilePicking: null });
     disk.folders = new Set(['Documents', 'Caches']);
     Object.assign(disk, { container: 'file:///containers/A/', freeBytes: 8e9, fault: null, reads: [] });
   },
@@ -64,6 +65,19 @@ class Entry {
 }
 
 class Directory extends Entry {
+  /** The user chooses a folder of another app's, unless `disk.cancelsPicking`. */
+  static async pickDirectoryAsync() {
+    await disk.whilePicking?.();
+    if (disk.cancelsPicking) throw Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+    return new Directory('content://chosen');
+  }
+  createFile(name) {
+    const file = new File(this, name);
+    file.step('create', { mustExist: false });
+    if (file.exists) return this.createFile(name.replace(/\.\w+$/, ' (1)$&'));
+    disk.outside.set(file.path, { bytes: Buffer.alloc(0) });
+    return file;
+  }
   get exists() {
     return disk.folders.has(this.path);
   }
@@ -191,7 +205,8 @@ class File extends Entry {
       disk.files.delete(target.path);
       this.step('replace');
     }
-    disk.files.set(target.path, { ...this.volume.get(this.path) });
+    const { stream, ...content } = this.volume.get(this.path);
+    disk.files.set(target.path, content);
     return target;
   }
   delete() {

@@ -1,3 +1,4 @@
+import { picker } from '@/device/files/picker';
 import type { FeatureModule } from '@/feature/featureModule';
 
 import { LegacyScreen } from './legacy/LegacyScreen';
@@ -6,4 +7,5 @@ import { PlayerScreen } from './player/PlayerScreen';
 
 export const recordings: FeatureModule = {
   screens: { recordings: RecordingsScreen, recordingPlayer: PlayerScreen, legacyRecord: LegacyScreen },
+  load: async () => picker.discardCopies(),
 };

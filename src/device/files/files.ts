@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import { type Files, PIECE_BYTES, type Pieces, UNFINISHED } from './filesTypes';
+import { appendTo } from './fileHandles';
+import { type Files, PIECE_BYTES, UNFINISHED } from './filesTypes';
 
 /** The folder in Documents that the iOS build excludes from backup. The flag would go with it, so it is never deleted. */
 const ROOT = 'private';
@@ -31,15 +32,6 @@ async function fillUnfinished(name: string, fill: (file: File) => Promise<void>)
     throw error;
   }
   return file;
-}
-
-async function appendTo(file: File, pieces: Pieces): Promise<void> {
-  const handle = file.open(FileMode.Append);
-  try {
-    for await (const piece of pieces) await handle.writeBytes(piece);
-  } finally {
-    handle.close();
-  }
 }
 
 /** Android would create a missing file on opening it. */

@@ -1,21 +1,24 @@
+import type { ByteSource } from './bytes';
+
 /** A file from outside the app. The user's original is never changed. */
-export interface PickedFile {
+export interface PickedFile extends ByteSource {
   name: string;
-  sizeBytes: number;
   modifiedMs: number;
   /** Reads all of it, as UTF-8. */
   text(): Promise<string>;
-  /** Its SHA-256 in hex, found without holding it in memory. */
-  digest(): Promise<string>;
+  /** Its SHA-256 in hex, found without holding it in memory. `onRead` hears of further bytes, if that is slow. */
+  digest(onRead: (bytes: number) => void): Promise<string>;
   /** Stores its bytes under a private name, whole or not at all. */
   keepAs(name: string): Promise<void>;
 }
 
 export interface Picker {
   /** Resolves to none if the user cancels. */
-  pick(): Promise<PickedFile[]>;
+  pick(options: { multiple: boolean }): Promise<PickedFile[]>;
   /** A text, as if it had been picked as a file. */
   fromText(name: string, text: string): Promise<PickedFile>;
-  /** Removes the working copies of what was picked. */
-  discard(): void;
+  /** The working copies of what is picked are kept until this, and every other such call, has been undone. */
+  keepCopies(): () => void;
+  /** Removes those that nobody keeps, such as the ones that a crash left. Never throws. */
+  discardCopies(): void;
 }

@@ -2,10 +2,9 @@ import Import from 'lucide-react-native/icons/import';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatNumber } from '@/i18n/numbers';
 import { Button } from '@/ui/Button';
+import { ProgressBar } from '@/ui/ProgressBar';
 import { Footer } from '@/ui/Screen';
-import { Text } from '@/ui/Text';
 
 import { pickAndImport, useImport } from './importLegacy';
 
@@ -14,11 +13,7 @@ export function ImportButton(): ReactNode {
   const progress = useImport((state) => state.progress);
   return (
     <Footer>
-      {progress && (
-        <Text centred>
-          {t('legacy.importing', { done: formatNumber(progress.done), total: formatNumber(progress.total) })}
-        </Text>
-      )}
+      {progress && <ProgressBar label={t('legacy.import')} progress={progress} />}
       <Button
         kind="primary"
         glyph={Import}

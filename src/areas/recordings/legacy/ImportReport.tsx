@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { shortLabel } from '@/i18n/labels';
 import { formatNumber } from '@/i18n/numbers';
 import { formatBytes } from '@/i18n/sizes';
 import { Button } from '@/ui/Button';
@@ -17,11 +18,12 @@ export function ImportReport({ report: { added, known, remarks, stopped } }: { r
   const { t } = useTranslation();
   const [shown, setShown] = useState(REMARKS_AT_ONCE);
 
-  function describe({ file, entry, fault, field, value }: Remark): string {
+  function describe({ entry, fault, field, value, ...origin }: Remark): string {
+    const file = shortLabel(origin.file);
     const limit = fault === 'tooMany' ? formatNumber(MAX_RECORDS) : formatBytes(MAX_TEXT_BYTES);
     const reason = t(`legacy.fault.${fault === 'badField' && field === 'createdAt' ? 'badDate' : fault}`, {
       field,
-      value,
+      value: value && shortLabel(value),
       limit,
     });
     return entry
@@ -29,13 +31,18 @@ export function ImportReport({ report: { added, known, remarks, stopped } }: { r
       : t('legacy.inFile', { file, reason });
   }
 
+  const faults = remarks.filter(({ fault }) => fault !== 'known');
+  const ordered = [...faults, ...remarks.filter(({ fault }) => fault === 'known')];
   const lines = [
     ...(stopped ? [t('legacy.stopped')] : []),
-    ...remarks.slice(0, shown).map(describe),
+    ...ordered.slice(0, shown).map(describe),
     ...(remarks.length > shown ? ['…'] : []),
   ];
   const counts = t('legacy.report', { added: formatNumber(added), known: formatNumber(known) });
-  const words = lines.length > 0 ? { title: counts, text: lines.join('\n'), caution: true } : { text: counts };
+  const words =
+    lines.length > 0
+      ? { title: counts, text: lines.join('\n'), caution: stopped || faults.length > 0 }
+      : { text: counts };
   return (
     <Note {...words}>
       {remarks.length > shown && <Button label={t('legacy.more')} onPress={() => setShown(2 * shown)} />}

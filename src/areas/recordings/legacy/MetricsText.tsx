@@ -14,7 +14,7 @@ import { Note } from '@/ui/Note';
 import { Text } from '@/ui/Text';
 import { MARGIN_PX, useColours } from '@/ui/theme';
 
-import { textPages } from './textPages';
+import { columnsOf, textPages } from './textPages';
 
 function Pager({
   page,
@@ -66,6 +66,21 @@ function Pager({
   );
 }
 
+/** A tab is no width of its own on a phone, so each column of a table is a text, and none of them wraps. */
+function Page({ text }: { text: string }): ReactNode {
+  const columns = columnsOf(text).map((column, index) => (
+    <Text key={index} selectable style={styles.text}>
+      {column}
+    </Text>
+  ));
+  if (columns.length === 1) return columns;
+  return (
+    <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
+      {columns}
+    </ScrollView>
+  );
+}
+
 /** An imported text, as it is. Nothing in it is read as a number. */
 export function MetricsText({ fileUri }: { fileUri: string }): ReactNode {
   const { t } = useTranslation();
@@ -85,9 +100,7 @@ export function MetricsText({ fileUri }: { fileUri: string }): ReactNode {
       <ScrollView key={page} tabIndex={0} style={styles.fill} contentContainerStyle={styles.page}>
         {(text === undefined || /[\0\uFFFD]/.test(text)) && <Note text={t('legacy.garbled')} />}
         <Direction ltr>
-          <Text selectable style={styles.text}>
-            {text}
-          </Text>
+          <Page text={text ?? ''} />
         </Direction>
       </ScrollView>
       {pages.length > 1 && <Pager page={page} count={pages.length} onChange={setPage} />}
@@ -99,5 +112,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { paddingHorizontal: MARGIN_PX, paddingBottom: MARGIN_PX },
   text: { fontVariant: ['tabular-nums'] },
+  table: { gap: 20 },
   pager: { flexDirection: 'row', gap: 8, paddingHorizontal: 4, paddingBottom: 4 },
 });

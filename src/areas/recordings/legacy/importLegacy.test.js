@@ -2,13 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { documents } from 'expo-document-picker';
 import { disk } from 'expo-file-system';
 import fc from 'fast-check';
+import { Platform } from 'react-native';
 
 import { legacy } from '@/storage/legacy';
 import { SEEDED } from '@test/arbitraries';
 
 import { pickAndImport, useImport } from './importLegacy';
 import { readIndex } from './readIndex';
-import { textPages } from './textPages';
+import { columnsOf, textPages } from './textPages';
+
+jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+afterEach(() => (Platform.OS = 'ios'));
 
 const VIDEO = Buffer.from([0, 0, 0, 24, 0x66, 0x74, 0x79, 0x70, 255, 254, 0, 13, 10]);
 const PHOTO = Buffer.from([255, 216, 255, 224, 0, 1]);
@@ -47,24 +51,49 @@ async function restart() {
   await legacy.load();
 }
 
-test('keeps videos, photos and texts byte for byte, leaves no copy, and never reads a video', async () => {
-  const chosen = [
-    video,
-    { name: 'eye.JPG', content: PHOTO },
-    { name: 'table.csv', content: TABLE },
-    { name: 'notes.txt', content: WINDOWS_TEXT },
-    { name: 'sizes.json', content: Buffer.from('[{"kind":"pupil","mm":3}]') },
-  ];
-  expect(await importing(...chosen)).toEqual({ added: 5, known: 0, remarks: [], stopped: false });
+test.each(['ios', 'android'])(
+  '%s keeps each file byte for byte, leaves no copy, and never reads a video',
+  async (os) => {
+    Platform.OS = os;
+    const chosen = [
+      video,
+      { name: 'eye.JPG', content: PHOTO, unsized: true },
+      { name: 'table.csv', content: TABLE },
+      { name: 'notes.txt', content: WINDOWS_TEXT },
+      { name: 'sizes.json', content: Buffer.from('[{"kind":"pupil","mm":3}]') },
+    ];
+    expect(await importing(...chosen)).toEqual({ added: 5, known: 0, remarks: [], stopped: false });
 
-  const kinds = ['video', 'photo', 'metrics', 'metrics', 'metrics'];
-  chosen.forEach(({ name, content }, at) => {
-    const record = records().find(({ label }) => name.startsWith(`${label}.`));
-    expect(record).toMatchObject({ kind: kinds[at], sizeBytes: content.length, createdAt: '2024-03-05T12:00:00.000Z' });
-    expect(bytesOf(record)).toEqual(content);
-  });
-  expect(disk.paths('Caches')).toEqual([]);
-  expect(disk.reads).toHaveLength(1);
+    const kinds = ['video', 'photo', 'metrics', 'metrics', 'metrics'];
+    chosen.forEach(({ name, content }, at) => {
+      const record = records().find(({ label }) => name.startsWith(`${label}.`));
+      expect(record).toMatchObject({
+        kind: kinds[at],
+        sizeBytes: content.length,
+        createdAt: '2024-03-05T12:00:00.000Z',
+      });
+      expect(bytesOf(record)).toEqual(content);
+    });
+    expect(disk.paths('Caches')).toEqual([]);
+    expect(disk.reads).toHaveLength(1);
+    if (os === 'android') expect([documents.copiedOnMainThread, disk.outside.size]).toEqual([0, 5]);
+  },
+);
+
+test('an older kind of video is a video', async () => {
+  await importing({ name: 'a.WMV', content: VIDEO }, { name: 'b.mpg', content: PHOTO });
+  expect(records()).toMatchObject([{ kind: 'video' }, { kind: 'video' }]);
+});
+
+test('progress is counted in bytes', async () => {
+  const shown = [];
+  const stop = useImport.subscribe(({ progress }) => shown.push(progress));
+  let nowMs = 0;
+  const clock = jest.spyOn(performance, 'now').mockImplementation(() => (nowMs += 200));
+  await importing(video, { name: 'eye.jpg', content: PHOTO });
+  clock.mockRestore();
+  stop();
+  expect(shown.slice(-4)).toEqual([...[0, 13, 19].map((doneBytes) => ({ doneBytes, totalBytes: 19 })), null]);
 });
 
 test('an index gives its files and payloads their labels and dates', async () => {
@@ -80,13 +109,71 @@ test('an index gives its files and payloads their labels and dates', async () =>
   }
 });
 
-test('importing twice adds nothing, even under another name or without the index', async () => {
+test('importing twice adds nothing, even without the index, and names the files that it leaves out', async () => {
   const chosen = [index(videoEntry(), entry()), video, { name: 'table.csv', content: TABLE }];
   await importing(...chosen);
   const before = [contents(), disk.paths()];
   expect(await importing(...chosen)).toMatchObject({ added: 0, known: 3 });
-  expect(await importing(video, { name: 'copy.csv', content: TABLE })).toMatchObject({ added: 0, known: 2 });
+  expect(await importing(video, chosen[2])).toMatchObject({
+    added: 0,
+    remarks: [
+      { file: 'eye 1.mp4', fault: 'known', value: 'Müller' },
+      { file: 'table.csv', fault: 'known', value: 'table' },
+    ],
+  });
   expect([contents(), disk.paths()]).toEqual(before);
+});
+
+test("two people's files are two records, whatever they hold", async () => {
+  const [anna, ben, carl] = ['Anna', 'Ben', 'Carl'].map((name) => ({ name: `${name}.csv`, content: TABLE }));
+  expect(await importing(anna, ben)).toMatchObject({ added: 2, remarks: [] });
+  await importing(index(entry({ label: 'Case C', payload: null, fileUri: 'Carl.csv' })), carl);
+  expect(
+    records()
+      .map(({ label }) => label)
+      .sort(),
+  ).toEqual(['Anna', 'Ben', 'Case C']);
+});
+
+test('a corrected index corrects its records, and says what they were called', async () => {
+  await importing(index(videoEntry(), entry(), entry({ id: 'm2' })), video);
+  const corrected = [videoEntry({ label: 'Miller' }), entry({ createdAt: '2022-01-02T10:00Z' }), entry({ id: 'm2' })];
+  const { added, remarks } = await importing(index(...corrected), video);
+  expect([added, disk.paths().length]).toEqual([0, 3]);
+  expect(remarks).toMatchObject([1, 2].map((number) => ({ entry: number, fault: 'relabelled', value: 'Müller' })));
+  expect(
+    records()
+      .map(({ sourceId, label, createdAt }) => `${sourceId} ${label} ${createdAt.slice(0, 4)}`)
+      .sort(),
+  ).toEqual(['m1 Müller 2022', 'm2 Müller 2023', 'v1 Miller 2023']);
+});
+
+test('an entry whose content has changed replaces nothing, and is named', async () => {
+  await importing(index(entry()));
+  const report = await importing(index(entry({ payload: 'other' }), entry({ label: 'Ben', payload: 'third' })));
+  expect(report).toMatchObject({ added: 2, remarks: [{ entry: 1, fault: 'bothKept', value: 'Müller' }] });
+});
+
+const respelt = (spell) => Object.fromEntries(Object.entries(entry()).map(([key, value]) => [spell(key), value]));
+
+test.each([
+  ['wrapped in an object', { version: 2, records: [entry()] }],
+  ['wrapped twice', { data: { metrics: [entry()], tags: ['a'] } }],
+  ['keyed by id', { m1: entry() }],
+  ['a single entry', entry()],
+  ['in upper case', [respelt((key) => key.toUpperCase())]],
+  ['with one capital', [respelt((key) => key.replace('label', 'Label'))]],
+  ['in snake case', [respelt((key) => key.replace(/[A-Z]/, '_$&').toLowerCase())]],
+])('an index that is %s reads like a plain one', (_, json) => {
+  expect(readIndex(JSON.stringify(json))).toEqual([{ number: 1, entry: { ...entry(), fileUri: '' } }]);
+});
+
+test.each([
+  [[{ kind: 'saccade', payload: { amp: 10 } }]],
+  [[{ id: 1, kind: 'saccade', payload: '10', createdAt: '2023-05-04' }]],
+  [{ kind: 'metrics', payload: [3.5, 4] }],
+])('%j is metrics, and is stored', async (json) => {
+  expect(await importing({ name: 'a.json', content: JSON.stringify(json) })).toMatchObject({ added: 1, remarks: [] });
 });
 
 test('a file that came alone takes its details from an index that comes later', async () => {
@@ -161,8 +248,40 @@ test.each([
   ['2023-05-04', new Date(2023, 4, 4, 12).toISOString()],
   ['2023/05/04', new Date(2023, 4, 4, 12).toISOString()],
   ['2023-05-04T23:30:00', new Date(2023, 4, 4, 23, 30).toISOString()],
+  ...['2023-5-4', '20230504', 20230504, '2023.05.04', '2023年5月4日', '4 May 2023', 'May 4, 2023'].map((day) => [
+    day,
+    new Date(2023, 4, 4, 12).toISOString(),
+  ]),
+  ...[
+    1683195630,
+    1683195630000,
+    '1683195630000',
+    '20230504T102030Z',
+    '2023-05-04 10:20:30 UTC',
+    'Thu, 04 May 2023 10:20:30 GMT',
+    'Thu, 4 May 2023 06:20:30 EDT',
+    'Thu May 04 2023 12:20:30 GMT+0200 (Central European Summer Time)',
+  ].map((time) => [time, '2023-05-04T10:20:30.000Z']),
+  ['2023-05-04 9:05', new Date(2023, 4, 4, 9, 5).toISOString()],
+  ['2023-05-04 12:20 AM', new Date(2023, 4, 4, 0, 20).toISOString()],
+  ['31.03.2024 10:20 PM', new Date(2024, 2, 31, 22, 20).toISOString()],
+  ['2023-05-04T24:00:00Z', '2023-05-05T00:00:00.000Z'],
 ])('reads the date %s', (createdAt, expected) => {
   expect(readIndex(`\uFEFF${JSON.stringify([entry({ createdAt })])}`)[0].entry.createdAt).toBe(expected);
+});
+
+test.each(['4/5/2023', 2023, 45050, 704888430, 202305041020, '2023-13-01', '2023-05-04 25:00', '2023-05-04 10:20 IST'])(
+  'does not guess at the date %s',
+  (createdAt) => expect(readIndex(JSON.stringify([entry({ createdAt })]))).toMatchObject([{ field: 'createdAt' }]),
+);
+
+test('any line end parts two lines', () => {
+  for (const end of ['\r', '\r\n', '\n']) expect(textPages(['0,3.5', '1,4.5'].join(end))).toEqual(['0,3.5\n1,4.5']);
+});
+
+test('a value stands in the column of its heading, also after an empty one', () => {
+  expect(columnsOf('time\tleft\tright\n0\t\t3.6\n1000\t2.9')).toEqual(['time\n0\n1000', 'left\n\n2.9', 'right\n3.6\n']);
+  expect(columnsOf('{\n\t"mm": 3\n}')).toHaveLength(1);
 });
 
 describe.each([
@@ -269,7 +388,10 @@ describe('fuzz', () => {
       fc.property(pieces, (runs) => {
         const text = runs.map(([piece, count]) => piece.repeat(count)).join('');
         const pages = textPages(text);
-        return pages.join('') === text && pages.every((page) => page.length <= 20_000 && page.isWellFormed());
+        return (
+          pages.join('') === text.replaceAll('\r', '') &&
+          pages.every((page) => page.length <= 20_000 && page.isWellFormed())
+        );
       }),
       SEEDED,
     );

@@ -1,10 +1,12 @@
 import { create } from 'zustand';
 
+import { type ByteProgress, countBytes } from '@/device/files/bytes';
 import { picker } from '@/device/files/picker';
 import type { PickedFile } from '@/device/files/pickerTypes';
 import { contentOf, legacy, type LegacyRecord, newLegacyPlace, withLegacy } from '@/storage/legacy';
 
-import { type PlannedRecord, planImport, type Remark } from './planImport';
+import { createMatcher } from './matchRecords';
+import { planImport, type PlannedRecord, type Remark } from './planImport';
 
 export interface Report {
   added: number;
@@ -16,37 +18,12 @@ export interface Report {
 }
 
 /** Outside any screen, since the lock closes behind Android's picker and the import carries on. */
-export const useImport = create<{ progress: { done: number; total: number } | null; report: Report | null }>(() => ({
+export const useImport = create<{ progress: ByteProgress | null; report: Report | null }>(() => ({
   progress: null,
   report: null,
 }));
 
-const PROGRESS_EVERY_MS = 100;
 const PAYLOADS_AT_ONCE = 50;
-
-/** Tells which records are stored already. Two of an index may hold the same bytes, and are still two. */
-function createRegister(records: LegacyRecord[]) {
-  const contents = new Set<string>();
-  const indexed = new Set<string>();
-  const bare = new Map<string, LegacyRecord>();
-  const keyOf = (content: string, { sourceId, label }: PlannedRecord | LegacyRecord) =>
-    JSON.stringify([content, sourceId, label]);
-  function add(record: LegacyRecord) {
-    const content = contentOf(record.id);
-    contents.add(content);
-    if (record.sourceId === null) return void bare.set(content, record);
-    indexed.add(keyOf(content, record));
-    if (bare.get(content)?.id === record.id) bare.delete(content);
-  }
-  records.forEach(add);
-  return {
-    add,
-    has: (content: string, planned: PlannedRecord) =>
-      planned.sourceId === null ? contents.has(content) : indexed.has(keyOf(content, planned)),
-    /** The same file, imported without its index. It takes the index's details, and is not stored twice. */
-    bareCopy: (content: string) => bare.get(content),
-  };
-}
 
 /** A picked file goes alone, since two entries may share it. Payloads are many and small, and go together. */
 function inBatches(plannedRecords: PlannedRecord[]): PlannedRecord[][] {
@@ -60,43 +37,46 @@ function inBatches(plannedRecords: PlannedRecord[]): PlannedRecord[][] {
   return batches;
 }
 
+const sizeOf = ({ content }: PlannedRecord) => (typeof content === 'string' ? content.length : content.sizeBytes);
+
 async function store(plannedRecords: PlannedRecord[], records: LegacyRecord[], report: Report): Promise<void> {
-  const register = createRegister(records);
+  const matcher = createMatcher(records, plannedRecords);
+  const totalBytes = plannedRecords.reduce((sum, planned) => sum + sizeOf(planned), 0);
+  const advance = countBytes(totalBytes, (progress) => useImport.setState({ progress }));
+
   async function storeOne(planned: PlannedRecord) {
     const { origin, content, ...details } = planned;
+    const remark = (fault: Remark['fault'], value?: string) => report.remarks.push({ ...origin, fault, value });
     const file = typeof content === 'string' ? await picker.fromText('payload.txt', content) : content;
-    const digest = await file.digest().catch(() => null);
-    if (digest === null) {
-      report.remarks.push({ ...origin, fault: 'unreadable' });
-    } else if (register.has(contentOf(digest), planned)) {
+    let readBytes = 0;
+    const onRead = (bytes: number) => {
+      readBytes += bytes;
+      advance(bytes);
+    };
+    const digest = await file.digest(onRead).catch(() => null);
+    advance(sizeOf(planned) - readBytes);
+    if (digest === null) return remark('unreadable');
+
+    const match = matcher.match(contentOf(digest), planned);
+    if (match?.is === 'same') {
       report.known++;
-    } else {
-      const copy = register.bareCopy(contentOf(digest));
-      const record = {
-        ...(copy ?? newLegacyPlace(digest, file.name)),
-        ...details,
-        sourceName: null,
-        sizeBytes: file.sizeBytes,
-      };
-      // Before it is written, so that a twin in the same batch sees it. A failure ends the import.
-      register.add(record);
-      await (copy
-        ? legacy.update(record.id, record)
-        : legacy.add(record, [{ name: record.fileUri, put: file.keepAs }]));
-      report.added++;
+      if (!origin.entry) remark('known', match.record.label ?? file.name);
+      return;
     }
+    const kept = match?.is === 'other content' ? undefined : match?.record;
+    const record = { ...(kept ?? newLegacyPlace(digest, file.name)), ...details, sizeBytes: file.sizeBytes };
+    // Before it is written, so that a twin in the same batch sees it. A failure ends the import.
+    matcher.add(record);
+    await (kept ? legacy.update(record.id, record) : legacy.add(record, [{ name: record.fileUri, put: file.keepAs }]));
+    report[match?.is === 'corrected' ? 'known' : 'added']++;
+    if (match?.is === 'corrected') remark('relabelled', match.record.label ?? planned.sourceId!);
+    if (match?.is === 'other content') remark('bothKept', match.record.label ?? planned.sourceId!);
   }
 
-  let [done, shownMs] = [0, -Infinity];
   for (const batch of inBatches(plannedRecords)) {
-    if (performance.now() - shownMs > PROGRESS_EVERY_MS) {
-      shownMs = performance.now();
-      useImport.setState({ progress: { done, total: plannedRecords.length } });
-    }
     for (const result of await Promise.allSettled(batch.map(storeOne))) {
       if (result.status === 'rejected') throw result.reason;
     }
-    done += batch.length;
   }
 }
 
@@ -114,16 +94,18 @@ export async function pickAndImport(): Promise<void> {
   if (busy) return;
   busy = true;
   let report: Report | null = null;
+  const discardCopies = picker.keepCopies();
   try {
-    const picked = await picker.pick();
+    const picked = await picker.pick({ multiple: true });
     if (picked.length > 0) {
-      useImport.setState({ progress: { done: 0, total: picked.length }, report: null });
+      const totalBytes = picked.reduce((sum, file) => sum + file.sizeBytes, 0);
+      useImport.setState({ progress: { doneBytes: 0, totalBytes }, report: null });
       report = await importFiles(picked);
     }
-    picker.discard();
   } catch {
     report = { added: 0, known: 0, remarks: [], ...report, stopped: true };
   }
+  discardCopies();
   useImport.setState({ progress: null, report });
   busy = false;
 }

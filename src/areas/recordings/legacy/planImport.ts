@@ -15,7 +15,11 @@ type Fault =
   | 'notUtf8'
   | 'badField'
   | 'missingFile'
-  | 'ambiguousFile';
+  | 'ambiguousFile'
+  // These three are no fault of the file's, but the user must hear of them.
+  | 'known'
+  | 'relabelled'
+  | 'bothKept';
 
 /** A picked file, or one entry of it if it is an index. */
 interface Origin {
@@ -35,6 +39,8 @@ export interface PlannedRecord {
   /** A file, or an index's payload. */
   content: PickedFile | string;
   sourceId: string | null;
+  /** The name of its file. A payload has none. */
+  sourceName: string | null;
   kind: LegacyKind;
   label: string | null;
   createdAt: string;
@@ -44,6 +50,8 @@ interface Plan {
   plannedRecords: PlannedRecord[];
   remarks: Remark[];
 }
+
+export const labelOfFile = (name: string): string | null => name.replace(/\.[^.]*$/, '') || null;
 
 function sizeFault({ sizeBytes }: PickedFile, kind: LegacyKind | undefined): Fault | null {
   if (sizeBytes === 0) return 'empty';
@@ -90,7 +98,7 @@ export async function planImport(picked: PickedFile[]): Promise<Plan> {
 
   for (const { origin, entry } of entries) {
     const details = { origin, sourceId: entry.id, label: entry.label || null, createdAt: entry.createdAt };
-    if (entry.payload) plannedRecords.push({ ...details, kind: 'metrics', content: entry.payload });
+    if (entry.payload) plannedRecords.push({ ...details, kind: 'metrics', content: entry.payload, sourceName: null });
     if (!entry.fileUri) continue;
 
     const name = baseName(entry.fileUri);
@@ -100,7 +108,7 @@ export async function planImport(picked: PickedFile[]): Promise<Plan> {
     const ambiguous = twin || pathsNamed.get(name)!.length > 1;
     const fault = !file ? 'missingFile' : ambiguous ? 'ambiguousFile' : sizeFault(file, kind);
     if (fault) remarks.push({ ...origin, fault, value: entry.fileUri.slice(-80) });
-    else plannedRecords.push({ ...details, kind, content: file });
+    else plannedRecords.push({ ...details, kind, content: file, sourceName: file.name });
     if (!ambiguous) unclaimed.delete(file);
   }
 
@@ -109,9 +117,9 @@ export async function planImport(picked: PickedFile[]): Promise<Plan> {
     const kind = kindOf(file.name);
     const fault = sizeFault(file, kind);
     const createdAt = new Date(file.modifiedMs || Date.now()).toISOString();
-    const label = file.name.replace(/\.[^.]*$/, '') || null;
+    const label = labelOfFile(file.name);
     if (!kind || fault) remarks.push({ ...origin, fault: fault ?? 'unsupported' });
-    else plannedRecords.push({ origin, content: file, sourceId: null, kind, label, createdAt });
+    else plannedRecords.push({ origin, content: file, sourceId: null, sourceName: file.name, kind, label, createdAt });
   }
   return { plannedRecords, remarks };
 }

@@ -2,21 +2,13 @@ import * as v from 'valibot';
 
 import { LEGACY_KINDS } from '@/storage/legacy';
 
+import { readDate } from './readDate';
+
 export const MAX_RECORDS = 10_000;
 export const MAX_TEXT_BYTES = 20_000_000;
 const MAX_WORD_LENGTH = 500;
-
-const ISO_DATE = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(:\d\d(?:\.\d+)?)? ?(Z|[+-]\d\d(?::?\d\d)?)?)?$/;
-
-/** Only with the year first, since 01/02/2024 is two different days. Without a zone it is local time, and without a time, noon. */
-function toTimestamp(text: string): string | null {
-  const [, day, time = '12:00', seconds = ':00', zone = ''] =
-    ISO_DATE.exec(text.trim().toUpperCase().replaceAll('/', '-')) ?? [];
-  // `Date` would turn 30 February into a day in March.
-  if (!day || day < '1900' || day > '3000' || new Date(day).toJSON()?.slice(0, 10) !== day) return null;
-  const offset = zone.replace(/^([+-]\d\d):?(\d\d)?$/, (_, hours, minutes = '00') => `${hours}:${minutes}`);
-  return new Date(`${day}T${time}${seconds.slice(0, 7)}${offset}`).toJSON();
-}
+/** How many objects may be wrapped round the entries. */
+const MAX_WRAPPERS = 3;
 
 const Word = v.pipe(
   v.union([v.string(), v.pipe(v.number(), v.safeInteger())]),
@@ -24,13 +16,21 @@ const Word = v.pipe(
   v.maxLength(MAX_WORD_LENGTH),
 );
 
+const Kind = v.pipe(v.string(), v.trim(), v.toLowerCase(), v.picklist(LEGACY_KINDS));
+
 const EntrySchema = v.object({
   id: v.pipe(Word, v.nonEmpty()),
-  kind: v.pipe(v.string(), v.trim(), v.toLowerCase(), v.picklist(LEGACY_KINDS)),
+  kind: Kind,
   label: v.nullish(Word, ''),
   fileUri: v.nullish(v.pipe(v.string(), v.trim()), ''),
   payload: v.nullish(v.string(), ''),
-  createdAt: v.pipe(v.string(), v.transform(toTimestamp), v.string()),
+  createdAt: v.pipe(
+    v.union([v.string(), v.number()]),
+    v.transform(String),
+    v.maxLength(MAX_WORD_LENGTH),
+    v.transform(readDate),
+    v.string(),
+  ),
 });
 
 export type IndexEntry = v.InferOutput<typeof EntrySchema>;
@@ -45,6 +45,36 @@ export type Parsed = { number: number } & (
 const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
+const folded = (key: string) => key.toLowerCase().replace(/[\s_-]/g, '');
+const FIELDS = new Map(Object.keys(EntrySchema.entries).map((field) => [folded(field), field]));
+
+/** An entry's own fields, however their names are spelt: `Label`, `FILEURI`, `created_at`. */
+function fieldsOf(entry: Record<string, unknown>): Record<string, unknown> {
+  const fields: Record<string, unknown> = {};
+  for (const key in entry) {
+    const field = FIELDS.get(key) ?? FIELDS.get(folded(key));
+    if (field) fields[field] ??= entry[key];
+  }
+  return fields;
+}
+
+/** Metrics may have a `kind` and a `payload` too, so it takes more than those to make a record. */
+function isRecord(value: unknown): boolean {
+  if (!isObject(value)) return false;
+  const { id, kind, fileUri, payload, createdAt } = fieldsOf(value);
+  const [hasId, hasDate] = [id !== undefined, createdAt !== undefined];
+  if (typeof fileUri === 'string') return v.is(Kind, kind) || (hasId && hasDate);
+  return payload !== undefined && v.is(Kind, kind) && (hasId || hasDate);
+}
+
+/** A list of entries, a single one, or either of those inside objects. */
+function entriesIn(value: unknown, wrappers = 0): unknown[] {
+  if (Array.isArray(value)) return value.some(isRecord) ? value : [];
+  if (isRecord(value)) return [value];
+  if (!isObject(value) || wrappers === MAX_WRAPPERS) return [];
+  return Object.values(value).flatMap((inner) => entriesIn(inner, wrappers + 1));
+}
+
 /** A value as a message can quote it. */
 function quoted(value: unknown): string {
   if (value === undefined) return '';
@@ -55,10 +85,11 @@ function quoted(value: unknown): string {
 function parseEntry(value: unknown, index: number): Parsed {
   const number = index + 1;
   if (!isObject(value)) return { number, fault: 'notRecord' };
-  const { success, output: entry, issues } = v.safeParse(EntrySchema, value, { abortEarly: true });
+  const fields = fieldsOf(value);
+  const { success, output: entry, issues } = v.safeParse(EntrySchema, fields, { abortEarly: true });
   if (!success) {
     const field = String(issues[0].path![0].key);
-    return { number, fault: 'badField', field, value: quoted(value[field]) };
+    return { number, fault: 'badField', field, value: quoted(fields[field]) };
   }
   // The mark that reading as UTF-8 leaves for a byte of another encoding.
   if (`${entry.label}${entry.payload}`.includes('\uFFFD')) return { number, fault: 'notUtf8' };
@@ -67,13 +98,12 @@ function parseEntry(value: unknown, index: number): Parsed {
 
 const Json = v.pipe(v.string(), v.trim(), v.parseJson());
 
-/** Reads a JSON file's text. It is an index if it is an array with any record in it, and otherwise it is metrics. */
+/** Reads a JSON file's text. It is an index if it holds any record, and otherwise it is metrics. */
 export function readIndex(text: string): Parsed[] | 'metrics' | 'notJson' | 'tooMany' {
   const json = v.safeParse(Json, text);
   if (!json.success) return 'notJson';
-  const values = json.output;
-  const isRecord = (value: unknown) => isObject(value) && 'kind' in value && ('fileUri' in value || 'payload' in value);
-  if (!Array.isArray(values) || !values.some(isRecord)) return 'metrics';
+  const values = entriesIn(json.output);
+  if (values.length === 0) return 'metrics';
   return values.length > MAX_RECORDS ? 'tooMany' : values.map(parseEntry);
 }
 
