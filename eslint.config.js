@@ -10,6 +10,7 @@ const LAYERS = [
   'app',
   'areas',
   'routes',
+  'backup',
   'learn',
   'tools',
   'feature',

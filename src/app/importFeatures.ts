@@ -8,6 +8,7 @@ export type LazyGroup = Exclude<RouteGroup, 'start'>;
 export const IMPORT_FEATURES: Record<LazyGroup, () => Promise<FeatureModule[]>> = {
   tools: async () => Object.values(require('@/tools/modules').TOOL_MODULES),
   recordings: async () => [require('@/areas/recordings/module').recordings],
+  backup: async () => [require('@/backup/module').backup],
   learn: async () => [require('@/learn/module').learn],
 };
 

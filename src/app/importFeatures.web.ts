@@ -4,6 +4,7 @@ import type * as phone from './importFeatures';
 export const IMPORT_FEATURES: typeof phone.IMPORT_FEATURES = {
   tools: async () => Object.values((await import('@/tools/modules')).TOOL_MODULES),
   recordings: async () => [(await import('@/areas/recordings/module')).recordings],
+  backup: async () => [(await import('@/backup/module')).backup],
   learn: async () => [(await import('@/learn/module')).learn],
 };
 

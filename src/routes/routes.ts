@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import type { Lesson } from '@/learn/lessons/lesson';
 import type { Preset } from '@/presets/specs';
+import type { KindName } from '@/storage/items';
 import type { AmslerPreset } from '@/tools/amsler/preset';
 import type { LinkParams } from '@/ui/links';
 
@@ -75,6 +76,13 @@ export const ROUTE_GROUPS = {
     recordings: page('recordings', { query: v.object({ section: optionalText, compare: optionalText }) }),
     recordingPlayer: itemPage('recording'),
     legacyRecord: itemPage('legacy'),
+  },
+  backup: {
+    backup: page('backup', { parent: 'settings' }),
+    restore: page('restore', { parent: 'settings' }),
+    handOn: page('hand-on', { parent: 'settings' }),
+    // A selection is only in memory.
+    send: page<{ kind: KindName; ids: string[] }>('send', { query: v.never() }),
   },
   learn: {
     learn: page('learn', { query: v.object({ lesson: optionalText }) }),

@@ -54,6 +54,10 @@ export function SettingsScreen(): ReactNode {
             onChange={(unit) => void settings.update({ speedUnit: unit })}
           />
         </Section>
+        <Section title={t('settings.backup')}>
+          <Row label={t('backup.name')} detail={t('backup.summary')} onPress={() => navigator.navigate('backup')} />
+          <Row label={t('restore.name')} detail={t('restore.summary')} onPress={() => navigator.navigate('restore')} />
+        </Section>
         <Section title={t('lock.section')}>
           <PrivacySettings />
         </Section>

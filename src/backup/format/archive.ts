@@ -141,10 +141,10 @@ export async function isMadeWith(source: ByteSource, code: string | null): Promi
   return code !== null && keyId === keyIdOf(hexToBytes(code));
 }
 
-async function unlock(source: ByteSource, code: string): Promise<Plaintext> {
+async function unlock(source: ByteSource, code: string, onChecked: (bytes: number) => void): Promise<Plaintext> {
   const { header, keyId } = await headerOf(source);
   const key = hexToBytes(code);
-  const plaintext = await decrypt(source, key, header);
+  const plaintext = await decrypt(source, key, header, onChecked);
   await plaintext.pieceAt(0).catch((error) => {
     throw isFailure(error, 'damaged') && keyId !== keyIdOf(key) ? new BackupFailure('wrongCode') : error;
   });
@@ -214,8 +214,12 @@ export interface Archive {
 }
 
 /** Checks every byte and keeps none but the rows'. A file's pieces are decrypted again when they are asked for. */
-export async function readArchive(source: ByteSource, code: string): Promise<Archive> {
-  const plaintext = await unlock(source, code);
+export async function readArchive(
+  source: ByteSource,
+  code: string,
+  onChecked: (bytes: number) => void = () => {},
+): Promise<Archive> {
+  const plaintext = await unlock(source, code, onChecked);
   const found: Found = { rowTexts: new Map(), files: new Map() };
   let damaged = false;
   await scan(plaintext, found).catch((error) => {

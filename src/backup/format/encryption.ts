@@ -107,7 +107,13 @@ export interface Plaintext {
   pieceAt(offset: number): Promise<Uint8Array>;
 }
 
-export async function decrypt(source: ByteSource, key: Uint8Array, header: Header): Promise<Plaintext> {
+/** `onChecked` hears of each record when it is first reached. If it throws, so does the call that reached it. */
+export async function decrypt(
+  source: ByteSource,
+  key: Uint8Array,
+  header: Header,
+  onChecked?: (bytes: number) => void,
+): Promise<Plaintext> {
   const { cipher, nonceOf } = await deriveKeys(key, header.salt);
   const { recordBytes } = header;
   const count = Math.max(1, Math.ceil((source.sizeBytes - headerBytes(header)) / recordBytes));
@@ -156,9 +162,10 @@ export async function decrypt(source: ByteSource, key: Uint8Array, header: Heade
   return {
     async pieceAt(offset) {
       while (starts.at(-1)! <= offset) {
-        if (starts.length <= count) starts.push(starts.at(-1)! + (await readingAhead(starts.length - 1)).length);
-        else if (hasLast) return new Uint8Array(0);
-        else throw new BackupFailure('damaged');
+        if (starts.length > count && hasLast) return new Uint8Array(0);
+        if (starts.length > count) throw new BackupFailure('damaged');
+        starts.push(starts.at(-1)! + (await readingAhead(starts.length - 1)).length);
+        onChecked?.(recordBytes);
       }
       const index = indexAt(offset);
       return (await readingAhead(index)).subarray(offset - starts[index]);

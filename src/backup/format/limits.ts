@@ -6,3 +6,5 @@ export const MAX_ENTRIES = 1_000_000;
 export const MAX_ROW_BYTES = 1_000_000;
 /** All rows are in memory during a restore. */
 export const MAX_ROWS_BYTES = 100_000_000;
+/** A log or a drawing, which is read whole when it is shown. */
+export const MAX_JSON_BYTES = 100_000_000;

@@ -9,6 +9,12 @@ export const SERIF = Platform.select({
 
 export const SANS = Platform.select({ web: 'system-ui, -apple-system, "Segoe UI", Roboto, "Noto Sans", sans-serif' });
 
+export const MONOSPACE = Platform.select({
+  ios: 'Menlo',
+  android: 'monospace',
+  default: 'ui-monospace, Menlo, Consolas, monospace',
+});
+
 const inBrowser = (style: object): ViewStyle => (Platform.OS === 'web' ? style : {});
 
 /** Gives a view its own layer, so that moving it repaints nothing. */

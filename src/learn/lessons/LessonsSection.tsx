@@ -1,9 +1,13 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { checkboxProps, SelectionBar, useSelection } from '@/feature/Selection';
+import { shortLabel } from '@/i18n/labels';
 import { formatNumber } from '@/i18n/numbers';
 import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
+import { lessons } from '@/storage/lessons';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Icon } from '@/ui/Icon';
@@ -60,6 +64,7 @@ export function LessonsSection(): ReactNode {
   const { lesson: code } = useParams<'learn'>();
   const { items } = keptLessons.use();
   const [naming, setNaming] = useState(false);
+  const selection = useSelection(items ?? []);
 
   const open = (id: string) => navigator.navigate('lesson', { id });
   return (
@@ -72,17 +77,29 @@ export function LessonsSection(): ReactNode {
         <Row
           key={id}
           prominent
-          label={name}
+          label={shortLabel(name)}
           detail={t('lessons.steps', { count: steps.length })}
           onPress={() => open(id)}
+          onLongPress={() => selection.toggle(id)}
+          {...(selection.ids && checkboxProps(selection.ids.has(id), () => selection.toggle(id)))}
         />
       ))}
+      {selection.ids && (
+        <SelectionBar selection={selection} collection={lessons} titleOf={({ name }) => shortLabel(name)} />
+      )}
       <Row
         label={t('lessons.new')}
         detail={t('lessons.newDetail')}
         trailing={<Icon glyph={Plus} tone="accent" />}
         onPress={() => setNaming(true)}
       />
+      {!selection.ids && selection.shown.length > 0 && (
+        <Row
+          label={t('selection.lessons')}
+          trailing={<Icon glyph={ListChecks} tone="muted" />}
+          onPress={() => selection.select([])}
+        />
+      )}
       {naming && (
         <NameDialog
           title={t('lessons.new')}

@@ -1,9 +1,9 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/ui/Button';
+import { ButtonRow, GROWING } from '@/ui/ButtonRow';
 import { type RouteTaking, useNavigator } from '@/ui/navigation';
 import { Footer } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -20,13 +20,13 @@ export function CompareBar({ route, picked, onChange }: Props): ReactNode {
   const navigator = useNavigator();
   return (
     <Footer>
-      <View style={styles.row}>
+      <ButtonRow>
         {picked && (
           <>
-            <Text aria-live="polite" tone="muted" style={styles.whole}>
+            <Text aria-live="polite" tone="muted" style={{ width: '100%' }}>
               {t('recordings.pickTwo')}
             </Text>
-            <Button label={t('common.cancel')} onPress={() => onChange(null)} style={styles.button} />
+            <Button label={t('common.cancel')} onPress={() => onChange(null)} style={GROWING} />
           </>
         )}
         <Button
@@ -35,15 +35,9 @@ export function CompareBar({ route, picked, onChange }: Props): ReactNode {
           label={t('recordings.compare')}
           disabled={picked !== null && picked.length < 2}
           onPress={() => (picked ? navigator.navigate(route, { ids: picked }) : onChange([]))}
-          style={styles.button}
+          style={GROWING}
         />
-      </View>
+      </ButtonRow>
     </Footer>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  whole: { width: '100%' },
-  button: { flexGrow: 1 },
-});

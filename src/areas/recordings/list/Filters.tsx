@@ -19,9 +19,11 @@ interface Props {
   /** The tools that the items were made with. */
   tools: ToolId[];
   onChange: (filter: Filter) => void;
+  /** Further buttons for its row. */
+  children?: ReactNode;
 }
 
-export function Filters({ filter, tools, onChange }: Props): ReactNode {
+export function Filters({ filter, tools, onChange, children }: Props): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   function toggle() {
@@ -49,6 +51,7 @@ export function Filters({ filter, tools, onChange }: Props): ReactNode {
             onPress={toggle}
           />
         )}
+        {children}
       </View>
       {open && (
         <Choice

@@ -1,25 +1,30 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { LabelledItem } from '@/feature/featureModule';
+import { SelectionBar, useSelection } from '@/feature/Selection';
 import { TOOLS } from '@/tools/entries';
+import { Button, IconButton } from '@/ui/Button';
 import { Loading } from '@/ui/Loading';
 import { useNavigator } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
+import { Footer } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { COLUMN } from '@/ui/theme';
 
 import { recordings } from '../entry';
+import { ImportButton } from '../legacy/ImportButton';
 import { useImport } from '../legacy/importLegacy';
 import { ImportReport } from '../legacy/ImportReport';
-import { legacySection, type ListSection } from '../sections';
+import { legacySection, type ListSection, titleOf } from '../sections';
 import { CompareBar } from './CompareBar';
 import { type Filter, Filters } from './Filters';
 import { ItemRow } from './ItemRow';
 import { search } from './search';
-import { PersistenceNote, SpaceUsed } from './StorageNotes';
+import { PersistenceNote, StorageSummary } from './StorageNotes';
 
 /** By now the list has measured a row that grew. */
 const MEASURED_MS = 80;
@@ -43,15 +48,21 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
     return TOOLS.map(({ id }) => id).filter((id) => used.has(id));
   }, [section, all]);
 
-  const comparable = section.compareRoute !== undefined && all.length >= 2;
+  const selection = useSelection(shown);
+  const { toggle } = selection;
+  const selected = all.length > 0 ? selection.ids : null;
+  const selecting = selected !== null;
+
+  const comparable = !selecting && section.compareRoute !== undefined && all.length >= 2;
   const picking = comparable && pickedIds !== null;
   const picked = picking ? all.flatMap(({ id }) => (pickedIds.includes(id) ? [id] : [])).reverse() : null;
   const onPress = useCallback(
     (id: string) => {
+      if (selecting) return toggle(id);
       if (!picking) return navigator.navigate(section.route, { id });
       setPickedIds((ids) => (ids?.includes(id) ? ids.filter((other) => other !== id) : [...(ids ?? []), id].slice(-2)));
     },
-    [navigator, section, picking],
+    [navigator, section, picking, selecting, toggle],
   );
 
   const list = useRef<FlashListRef<LabelledItem>>(null);
@@ -79,9 +90,17 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
       {startPicking && all.length === 1 && <Note text={t('recordings.needTwo')} />}
       {all.length > 0 && (
         <>
-          <Filters filter={filter} tools={tools} onChange={setFilter} />
+          <Filters filter={filter} tools={tools} onChange={setFilter}>
+            <IconButton
+              kind="outlined"
+              glyph={ListChecks}
+              label={t('selection.select')}
+              disabled={selecting}
+              onPress={() => selection.select([])}
+            />
+          </Filters>
           <PersistenceNote />
-          <SpaceUsed />
+          <StorageSummary />
         </>
       )}
     </View>
@@ -92,6 +111,7 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
       <Text tone="muted" centred>
         {t(all.length > 0 ? 'recordings.noMatch' : section.empty)}
       </Text>
+      {all.length === 0 && <Button label={t('restore.fromBackup')} onPress={() => navigator.navigate('restore')} />}
     </View>
   );
   return (
@@ -110,13 +130,24 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
           <ItemRow
             section={section}
             item={item}
-            picked={picked && picked.includes(item.id)}
+            picked={selected ? selected.has(item.id) : picked && picked.includes(item.id)}
             unfolded={item.id === unfoldedId}
             onPress={onPress}
+            onLongPress={picking ? undefined : toggle}
             onUnfold={unfold}
           />
         )}
       />
+      {selecting && (
+        <Footer>
+          <SelectionBar
+            selection={selection}
+            collection={section.collection}
+            titleOf={(item) => titleOf(section, item)}
+          />
+        </Footer>
+      )}
+      {!selecting && section.id === legacySection.id && <ImportButton />}
       {comparable && <CompareBar route={section.compareRoute!} picked={picked} onChange={setPickedIds} />}
     </>
   );

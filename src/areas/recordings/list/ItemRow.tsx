@@ -1,16 +1,13 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { pressOnSpace } from '@/device/controls/access';
 import type { LabelledItem } from '@/feature/featureModule';
 import { ItemActions } from '@/feature/ItemActions';
+import { checkboxProps } from '@/feature/Selection';
 import { IconButton } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { COLUMN, RADIUS_PX, themedStyles, TOUCH_PX } from '@/ui/theme';
 
@@ -26,10 +23,19 @@ interface Props {
   /** Its actions are showing. */
   unfolded: boolean;
   onPress: (id: string) => void;
+  onLongPress?: (id: string) => void;
   onUnfold: (id: string | null) => void;
 }
 
-export const ItemRow = memo(function ItemRow({ section, item, picked, unfolded, onPress, onUnfold }: Props): ReactNode {
+export const ItemRow = memo(function ItemRow({
+  section,
+  item,
+  picked,
+  unfolded,
+  onPress,
+  onLongPress,
+  onUnfold,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const title = titleOf(section, item);
@@ -40,18 +46,19 @@ export const ItemRow = memo(function ItemRow({ section, item, picked, unfolded, 
     <View style={styles.item}>
       <View>
         <Row
-          {...(picking && { role: 'checkbox', 'aria-checked': picked, ...pressOnSpace(press) })}
           label={title}
           detail={facts.join('\n')}
           aria-label={[title, ...facts].join(', ')}
           accessibilityHint={undefined}
           onPress={press}
+          onLongPress={onLongPress && (() => onLongPress(item.id))}
           leading={
             <View aria-hidden style={styles.thumbnail}>
               <section.Thumbnail item={item} sizePx={THUMBNAIL_PX} />
             </View>
           }
-          trailing={<View style={styles.trailing}>{picking && <Icon glyph={picked ? SquareCheck : Square} />}</View>}
+          trailing={<View style={styles.trailing} />}
+          {...(picking && checkboxProps(picked, press))}
         />
         {!picking && (
           <IconButton

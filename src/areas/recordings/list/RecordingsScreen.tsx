@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Locked } from '@/lock/Locked';
+import { lessons } from '@/storage/lessons';
 import { Choice } from '@/ui/Choice';
 import { useNavigator, useParams } from '@/ui/navigation';
 import { Header, Screen } from '@/ui/Screen';
 import { COLUMN } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
-import { ImportButton } from '../legacy/ImportButton';
-import { legacySection, SECTIONS } from '../sections';
+import { SECTIONS } from '../sections';
 import { ItemList } from './ItemList';
 
 function Lists(): ReactNode {
@@ -22,9 +22,12 @@ function Lists(): ReactNode {
   const section = SECTIONS.find(({ id }) => id === (params.compare ?? params.section)) ?? SECTIONS[0];
 
   useEffect(() => {
-    // The others are needed for the space used, but must not hold up the list that is in view.
-    const others = SECTIONS.filter((other) => other !== section && other.collection.use.getState().items === null);
-    void section.load().then(() => others.forEach((other) => other.load()));
+    // The others are needed for the space used and the count since the last backup, but must not hold up this list.
+    const unread = [
+      ...SECTIONS.filter((other) => other !== section),
+      { collection: lessons, load: lessons.load },
+    ].filter(({ collection }) => collection.use.getState().items === null);
+    void section.load().then(() => unread.forEach((other) => other.load()));
   }, [section]);
 
   const tabs = (
@@ -42,7 +45,6 @@ function Lists(): ReactNode {
       <Header title={t('recordings.name')}>{inHeader && <View style={styles.besideTitle}>{tabs}</View>}</Header>
       {!inHeader && <View style={styles.tabs}>{tabs}</View>}
       <ItemList key={section.id} section={section} startPicking={params.compare === section.id} />
-      {section.id === legacySection.id && <ImportButton />}
     </Screen>
   );
 }

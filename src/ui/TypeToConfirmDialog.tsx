@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/ui/Button';
-import { Dialog } from '@/ui/Dialog';
-import { Text } from '@/ui/Text';
-import { TextField } from '@/ui/TextField';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Text } from './Text';
+import { TextField } from './TextField';
 
 /** Forgives case, accents, vowel marks, full-width letters and stray spaces. */
 const loosely = (text: string) =>
@@ -13,7 +13,17 @@ const loosely = (text: string) =>
     .replace(/[\p{M}\p{Cf}\s]/gu, '')
     .toLowerCase();
 
-export function DeleteAllDialog({ onConfirm, onClose }: { onConfirm: () => void; onClose: () => void }): ReactNode {
+interface Props {
+  title: string;
+  text: string;
+  /** Names the button that goes ahead. */
+  confirm: string;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+/** Asks for a typed word before a deletion too large to risk on a tap. */
+export function TypeToConfirmDialog({ title, text, confirm, onConfirm, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const word = t('erase.word');
@@ -21,12 +31,12 @@ export function DeleteAllDialog({ onConfirm, onClose }: { onConfirm: () => void;
   const actions = (
     <>
       <Button label={t('common.cancel')} onPress={onClose} />
-      <Button kind="primary" label={t('erase.confirm')} disabled={!matches} onPress={onConfirm} />
+      <Button kind="primary" label={confirm} disabled={!matches} onPress={onConfirm} />
     </>
   );
   return (
-    <Dialog title={t('erase.name')} onClose={onClose} actions={actions}>
-      <Text>{t('erase.warning')}</Text>
+    <Dialog title={title} onClose={onClose} actions={actions}>
+      <Text>{text}</Text>
       <TextField
         label={t('erase.typeWord', { word })}
         value={typed}

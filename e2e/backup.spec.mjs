@@ -1,0 +1,204 @@
+import { readFileSync } from 'node:fs';
+
+import { runOnPhoneCode } from '../test/support/phoneBundle.mjs';
+import sample from '../test/support/sample.js';
+import standard from '../test/support/standardTools.js';
+import { button, EVERY_ENGINE, expect, field, open, radio, test } from './support/app.mjs';
+import { openWithSample } from './support/screens.mjs';
+import { storage, stored } from './support/storage.mjs';
+
+const SAMPLE_FILE = 'test/samples/backup-1/backup.eyekit';
+const SAMPLE_CODE = readFileSync('test/samples/backup-1/code.txt', 'utf8');
+const PHONE_CODE = '0A1B2C3D4E5F60718293A4B5C6D7E8F9';
+
+async function choose(page, name, files) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, name).click();
+  await (await chooser).setFiles(files);
+}
+
+async function openFile(page, file, code) {
+  await choose(page, 'Choose a file', file);
+  await field(page, 'Code').fill(code);
+  await button(page, 'Open').click();
+}
+
+async function restore(page, file, code) {
+  await openFile(page, file, code);
+  await button(page, 'Restore').click();
+  await expect(page.getByText(/^Restored\./)).toBeVisible();
+}
+
+/** On the backup screen, for the first time. Resolves to the code. */
+async function confirmCode(page) {
+  const code = await page.getByTestId('backup-code').textContent();
+  await button(page, 'I have kept the code').click();
+  await field(page, 'Code').fill(code);
+  await button(page, 'Confirm').click();
+  return code.replace(/\s/g, '');
+}
+
+async function download(page) {
+  const arriving = page.waitForEvent('download');
+  await button(page, 'Download').click();
+  return (await arriving).path();
+}
+
+/** A backup's entries as standard tools see them, less the one that holds the time. */
+function entriesOf(path, code) {
+  const { 'backup.json': _, ...entries } = standard.unpack(readFileSync(path), code);
+  return Object.fromEntries(Object.entries(entries).map(([name, bytes]) => [name, bytes.toString('latin1')]));
+}
+
+test('a backup goes from a browser through the phone code to another browser unchanged, and replays', async ({
+  page,
+  browser,
+  baseURL,
+}, testInfo) => {
+  await openWithSample(page, { distanceUnit: 'in' });
+  // Larger than a record, and than what a browser stores at once.
+  const large = Buffer.alloc(9_500_000, 'not a pattern of any round length');
+  await page.goto('/recordings?section=legacy');
+  await choose(page, 'Import', { name: 'large.mp4', mimeType: 'video/mp4', buffer: large });
+  await expect(page.getByText(/^Imported: 1/)).toBeVisible();
+  await button(page, 'Back up').click();
+  const code = await confirmCode(page);
+  const first = await download(page);
+  await button(page, 'Yes, it is there').click();
+  await expect(page.getByText(/^Last backup/).last()).toBeVisible();
+  const { rows } = await storage(page, '');
+  await page.reload();
+  await expect.poll(async () => (await storage(page, 'exports/')).files).toEqual([]);
+
+  const entries = entriesOf(first, code);
+  for (const [name, bytes] of Object.entries(sample.files)) {
+    expect(entries[`files/${name}`] === bytes.toString('latin1'), name).toBe(true);
+  }
+  expect(Object.values(entries).includes(large.toString('latin1'))).toBe(true);
+  for (const [name, text] of Object.entries(rows).filter(([key]) => /^(recording|chart|legacy|lesson)\//.test(key))) {
+    const { estimate, ...fields } = JSON.parse(text).data;
+    const { data } = JSON.parse(Buffer.from(entries[`rows/${name}.json`], 'latin1'));
+    expect(data).toMatchObject({ ...fields, ...(estimate && { estimates: [estimate] }) });
+  }
+
+  const second = testInfo.outputPath('phone.eyekit');
+  await runOnPhoneCode('e2e/support/throughPhone.js', { args: [first, code, second, PHONE_CODE] });
+
+  const other = await browser.newPage({ baseURL, locale: 'en-GB', serviceWorkers: 'block' });
+  await open(other, '/recordings');
+  await button(other, 'Restore from a backup').click();
+  await restore(other, second, PHONE_CODE);
+  expect(await stored(other, 'settings')).toMatchObject({ distanceUnit: 'in', pxPerMm: null });
+  await other.goto('/backup');
+  const lastCode = await confirmCode(other);
+  const last = entriesOf(await download(other), lastCode);
+  expect(Object.keys(last).sort()).toEqual(Object.keys(entries).sort());
+  expect(Object.keys(last).filter((name) => last[name] !== entries[name])).toEqual([]);
+
+  await other.goto('/recordings');
+  await button(other, /^Case A, .*Nine Gaze/).click();
+  await button(other, 'Play').click();
+  await expect(other.getByTestId('cue')).toHaveText('Look up');
+  await expect(other.getByTestId('stimulus')).toBeVisible();
+  expect(await other.locator('video').evaluate((video) => video.currentTime)).toBeGreaterThan(0);
+  await other.close();
+});
+
+test('the sample backup restores, and is backed up again with the same files', EVERY_ENGINE, async ({ page }) => {
+  await open(page, '/restore');
+  await restore(page, SAMPLE_FILE, SAMPLE_CODE);
+  await page.goto('/backup');
+  const code = await confirmCode(page);
+  const filesOf = (entries) => Object.entries(entries).filter(([name]) => name.startsWith('files/'));
+  expect(filesOf(entriesOf(await download(page), code))).toEqual(filesOf(entriesOf(SAMPLE_FILE, SAMPLE_CODE)));
+});
+
+test('a file that is cut short is reported, changes nothing, and offers its whole items', async ({ page }) => {
+  const plain = standard.decrypt(readFileSync(SAMPLE_FILE), SAMPLE_CODE);
+  const buffer = standard.encrypt(plain, SAMPLE_CODE, { rs: 4096 }).subarray(0, -9000);
+  await open(page, '/restore');
+  await openFile(page, { name: 'cut.eyekit', mimeType: 'application/octet-stream', buffer }, SAMPLE_CODE);
+  await expect(page.getByRole('alert')).toContainText(/cut short or altered.*Items lost: 1\./);
+  expect((await storage(page, '')).files).toEqual([]);
+  await button(page, 'Restore the whole items').click();
+  await expect(page.getByText('Restored. Items added: 6.')).toBeVisible();
+  expect((await storage(page, 'videos/')).files).toHaveLength(1);
+});
+
+test('a file saved to a folder is read back, and counts without a question', async ({ page }) => {
+  // The system's dialog cannot be driven, so the file is one in the origin's own folder.
+  await page.addInitScript(() => {
+    window.showSaveFilePicker = async ({ suggestedName }) =>
+      (await navigator.storage.getDirectory()).getFileHandle(suggestedName, { create: true });
+  });
+  await openWithSample(page);
+  await page.goto('/backup');
+  await confirmCode(page);
+  await button(page, 'Save to a folder').click();
+  await expect(page.getByText('The file is saved, and has been checked.')).toBeVisible();
+  await page.goto('/recordings');
+  await expect(page.getByText(/^Last backup: [^·]+$/)).toBeVisible();
+});
+
+test("the backup's code is downloaded only when it is used", async ({ page }) => {
+  const scripts = [];
+  page.on('response', (response) => response.url().endsWith('.js') && scripts.push(response.text()));
+  const isLoaded = async () => (await Promise.all(scripts)).some((code) => code.includes('aes128gcm'));
+  await openWithSample(page);
+  await button(page, 'Recordings').click();
+  await page.getByText(/^Space used/).waitFor();
+  expect(await isLoaded()).toBe(false);
+  await button(page, 'Back up').click();
+  await page.getByTestId('backup-code').waitFor();
+  expect(await isLoaded()).toBe(true);
+});
+
+test("removing people's records leaves only lessons and settings", async ({ page }) => {
+  await openWithSample(page);
+  await page.goto('/hand-on');
+  await button(page, 'Remove').click();
+  await field(page, 'Type DELETE to confirm').fill('DELETE');
+  await Promise.all([page.waitForEvent('load'), button(page, 'Remove the records').click()]);
+  const { rows, files } = await storage(page, '');
+  expect(files).toEqual([]);
+  expect(Object.keys(rows).filter((name) => /^(recording|chart|legacy|lesson)\//.test(name))).toEqual([
+    expect.stringMatching(/^lesson\//),
+  ]);
+  expect(await stored(page, 'settings')).toMatchObject({ pxPerMm: expect.any(Number) });
+});
+
+test('a table keeps its columns, lines stay apart, and an odd label leaves its row alone', async ({ page }) => {
+  const text = (name, content) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+  const entry = {
+    id: 1,
+    kind: 'metrics',
+    label: `\u202eodd${' word\n'.repeat(80)}`,
+    payload: 'x',
+    createdAt: 20230504,
+  };
+  await open(page, '/recordings');
+  await radio(page, 'Legacy records').click();
+  await choose(page, 'Import', [
+    text('table.tsv', 'time\tleft\tright\r0\t3.5\t3.6\r100000000\t\t3.0'),
+    text('index.json', JSON.stringify(entry)),
+  ]);
+  const odd = button(page, /^odd word/);
+  expect((await odd.boundingBox()).height).toBeLessThan(160);
+  expect(await odd.textContent()).not.toContain('\u202e');
+
+  await button(page, /^table,/).click();
+  const column = page.getByText(/^time/);
+  await column.waitFor();
+  const places = await column.evaluate((first) =>
+    ['right', '3.6', '3.0', '100000000'].map((word) => {
+      const { firstChild: node } = [...first.parentElement.children].find((each) => each.textContent.includes(word));
+      const range = new Range();
+      range.setStart(node, node.data.indexOf(word));
+      range.setEnd(node, node.data.indexOf(word) + 1);
+      return range.getBoundingClientRect().toJSON();
+    }),
+  );
+  expect(new Set(places.slice(0, 3).map(({ x }) => x)).size).toBe(1);
+  expect(new Set(places.map(({ y }) => y)).size).toBe(3);
+  expect(places[2].y).toBe(places[3].y);
+});
