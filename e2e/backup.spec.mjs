@@ -148,9 +148,14 @@ test("the backup's code is downloaded only when it is used", async ({ page }) =>
   await button(page, 'Recordings').click();
   await page.getByText(/^Space used/).waitFor();
   expect(await isLoaded()).toBe(false);
-  await button(page, 'Back up').click();
+  await button(page, 'Select').click();
+  await button(page, 'All').click();
+  await button(page, 'Send').click();
   await page.getByTestId('backup-code').waitFor();
   expect(await isLoaded()).toBe(true);
+  // The list is still as it was, so the lock did not close during the download.
+  await button(page, 'Back').click();
+  await expect(page.getByText('Selected: 2')).toBeVisible();
 });
 
 test("removing people's records leaves only lessons and settings", async ({ page }) => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useDownloadProgress } from '@/device/downloads';
+import { enterGate } from '@/lock/gate';
 import { ROUTES } from '@/routes/routes';
 import { Loading } from '@/ui/Loading';
 import type { RouteName } from '@/ui/navigation';
@@ -17,6 +18,8 @@ function Downloading({ group }: { group: LazyGroup }): ReactNode {
   const { showBoundary } = useErrorBoundary();
   const progress = useDownloadProgress();
   useEffect(() => void loadScreens(group).catch(showBoundary), [group, showBoundary]);
+  // Between two locked pages, this one must not close the lock.
+  useEffect(() => enterGate(), []);
   return (
     <Screen>
       <Header title={t('common.loading')} />
