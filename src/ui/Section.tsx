@@ -29,9 +29,9 @@ export function Section({ title, children }: Props): ReactNode {
 }
 
 /** A section for rare options, closed until it is asked for. */
-export function Fold({ title, children }: Props): ReactNode {
+export function Fold({ title, startsOpen = false, children }: Props & { startsOpen?: boolean }): ReactNode {
   const styles = useStyles();
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(startsOpen);
   return (
     <View>
       <Row

@@ -4,7 +4,7 @@ import { clamp } from '@/optics/geometry';
 
 import type { Direction } from './inputs';
 import type { Harm } from './lesions';
-import { innervate, type PerMuscle, RANGE_DEG } from './orbit';
+import { innervate, type Pulls, RANGE_DEG } from './orbit';
 import { OUTWARD } from './pose';
 
 /** The hardest that the brain can try, as the turn that it would give a healthy eye. */
@@ -99,7 +99,7 @@ export interface Setting {
 }
 
 /** One eye's share of a conjugate command. Convergence reaches the medial rectus without the MLF. */
-export function pullsOf(brainstem: Brainstem, eye: Eye, rightDeg: number, upDeg: number, setting: Setting): PerMuscle {
+export function pullsOf(brainstem: Brainstem, eye: Eye, rightDeg: number, upDeg: number, setting: Setting): Pulls {
   'worklet';
   const outDeg = OUTWARD[eye] * rightDeg;
   return innervate(

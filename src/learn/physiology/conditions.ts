@@ -21,7 +21,7 @@ export interface Condition {
   symmetric?: true;
 }
 
-const USUAL_SEVERITIES = [0.35, 0.65, 1];
+export const USUAL_SEVERITIES = [0.35, 0.65, 1];
 /** For the lesions whose sign is too small to see at the usual mild grade. */
 const HIGHER: [number, number, number] = [0.5, 0.75, 1];
 /** Burst neurons that are slowed, but still reach. */

@@ -125,12 +125,14 @@ function needOf(brainstem: Brainstem, orbit: Orbit, eye: Eye, { goal, setting }:
     lackRightDeg = side * (toOutDeg - at.outDeg);
     lackUpDeg = fromUpDeg - at.upDeg;
   }
-  const missDeg = Math.hypot(lackRightDeg, lackUpDeg);
+  const shortRightDeg = Math.abs(goal.rightDeg) > 10 ? Math.sign(goal.rightDeg) * lackRightDeg : 0;
+  const shortUpDeg = Math.abs(goal.upDeg) > 10 ? Math.sign(goal.upDeg) * lackUpDeg : 0;
+  const short = shortRightDeg > shortUpDeg ? directionOf(goal.rightDeg, 0) : directionOf(0, goal.upDeg);
   return {
     rightDeg: rightDeg - goal.rightDeg,
     upDeg: upDeg - goal.upDeg,
-    missDeg,
-    limited: missDeg > 4 ? directionOf(lackRightDeg, lackUpDeg) : null,
+    missDeg: Math.hypot(lackRightDeg, lackUpDeg),
+    limited: Math.max(shortRightDeg, shortUpDeg) > 4 ? short : null,
   };
 }
 

@@ -35,6 +35,9 @@ const NERVE_SITES = { III: 'nerve3', IV: 'nerve4', VI: 'nerve6' } as const;
 
 export type PerMuscle = Record<Muscle, number>;
 
+/** Each muscle's pull, with the elevation and torsion that they are meant to give. */
+export type Pulls = PerMuscle & { upDeg: number; intorsionDeg: number };
+
 export interface Orbit {
   harm: SideHarm;
   /** How much of its command each muscle answers when it is fresh, and how much now. */
@@ -66,7 +69,7 @@ function together(toneDeg: number, differenceDeg: number): number {
 }
 
 /** The pulls that bring a healthy eye exactly to this rotation: the inverse of `balance`. */
-export function innervate(outDeg: number, upDeg: number, intorsionDeg: number): PerMuscle {
+export function innervate(outDeg: number, upDeg: number, intorsionDeg: number): Pulls {
   'worklet';
   const out = clamp(outDeg, -RANGE_DEG.in, RANGE_DEG.out) * DEGREE;
   const up = upDeg - SLACK_UP_DEG;
@@ -78,6 +81,8 @@ export function innervate(outDeg: number, upDeg: number, intorsionDeg: number): 
   const outward = outDeg - SLACK_OUT_DEG + RECTI_INWARD * recti - OBLIQUES_OUTWARD * obliques;
   const horizontals = together(TONE_DEG.lateralRectus, outward);
   return {
+    upDeg,
+    intorsionDeg,
     lateralRectus: (horizontals + outward) / 2,
     medialRectus: (horizontals - outward) / 2,
     superiorRectus: (recti + rectiUp) / 2,
@@ -115,7 +120,7 @@ function tether(harm: SideHarm, eye: Rotation): void {
 }
 
 /** Where the eye comes to rest under these commands. */
-export function balance({ harm, strength }: Orbit, pulls: PerMuscle): Rotation {
+export function balance({ harm, strength }: Orbit, pulls: Pulls): Rotation {
   'worklet';
   const superiorRectus = pulls.superiorRectus * strength.superiorRectus;
   const inferiorRectus = pulls.inferiorRectus * strength.inferiorRectus;
@@ -131,12 +136,22 @@ export function balance({ harm, strength }: Orbit, pulls: PerMuscle): Rotation {
     RECTI_INWARD * (superiorRectus + inferiorRectus) +
     OBLIQUES_OUTWARD * (superiorOblique + inferiorOblique);
   const out = clamp(outDeg, -RANGE_DEG.in, RANGE_DEG.out) * DEGREE;
-  const rectiUp = superiorRectus - inferiorRectus;
-  const obliquesUp = inferiorOblique - superiorOblique;
+  // While all four vertical muscles are sound, their pulleys keep an eye level and untwisted however far a horizontal
+  // palsy has turned it. So that much of what they would do at this abduction is replaced by what was meant.
+  const sound = Math.min(
+    strength.superiorRectus,
+    strength.inferiorRectus,
+    strength.superiorOblique,
+    strength.inferiorOblique,
+  );
+  const rectiUp = superiorRectus - inferiorRectus - sound * (pulls.superiorRectus - pulls.inferiorRectus);
+  const obliquesUp = inferiorOblique - superiorOblique - sound * (pulls.inferiorOblique - pulls.superiorOblique);
+  const twistDeg = (rectiUp * Math.sin(RECTI - out) - obliquesUp * Math.sin(OBLIQUES + out)) / TORSION_STIFFNESS;
   const eye = {
     outDeg,
-    upDeg: SLACK_UP_DEG + rectiUp * Math.cos(RECTI - out) + obliquesUp * Math.cos(OBLIQUES + out),
-    intorsionDeg: (rectiUp * Math.sin(RECTI - out) - obliquesUp * Math.sin(OBLIQUES + out)) / TORSION_STIFFNESS,
+    upDeg:
+      mix(SLACK_UP_DEG, pulls.upDeg, sound) + rectiUp * Math.cos(RECTI - out) + obliquesUp * Math.cos(OBLIQUES + out),
+    intorsionDeg: sound * pulls.intorsionDeg + twistDeg,
     heldDownDeg: 0,
   };
   if (harm.tightInferiorRectus + harm.trappedInferiorRectus + harm.tightSuperiorOblique > 0) tether(harm, eye);

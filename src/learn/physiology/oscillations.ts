@@ -94,7 +94,7 @@ export function oscillate(state: Oscillations, harm: Harm, inputs: Inputs, now: 
 /** The size of an eye's beats outward, as the brain pushes harder for a fellow eye that its MLF does not bring in. */
 export function abductingBeatDeg(fellowMlf: number, outDeg: number): number {
   'worklet';
-  return ABDUCTING_DEG * fellowMlf * clamp((outDeg - 5) / 20, 0, 1);
+  return ABDUCTING_DEG * clamp(2 * fellowMlf - 0.7, 0, 1) * clamp((outDeg - 5) / 20, 0, 1);
 }
 
 /** How far inward those beats have let the eye drift. */

@@ -30,7 +30,7 @@ export interface EyePose extends Gaze {
   sectorMm: number;
   /** The way that its nystagmus beats. */
   beat: Direction | null;
-  /** The way in which no effort can bring it to the target. */
+  /** The way that they are looking, if no effort can take this eye so far. */
   limited: Direction | null;
 }
 

@@ -75,7 +75,7 @@ export const TESTS = {
   ]),
   gazeThenHead: inTurn(['gaze', 'headTurn'], 3, [
     jump(-35, 0),
-    jump(40, 0),
+    jump(38, 0),
     jump(0, 0),
     { turnDeg: -30 },
     { turnDeg: 0 },
@@ -98,7 +98,7 @@ export const TESTS = {
     durationS: 44,
   },
   cover: inTurn(['cover'], 2.5, [{ cover: 'L' }, { cover: null }, { cover: 'R' }, { cover: null }]),
-  near: inTurn(['near'], 3, [{ distanceCm: 30, overS: 1 }, { distanceCm: 7, overS: 2 }, { distanceCm: 600 }]),
+  near: inTurn(['near'], 4, [{ distanceCm: 30, overS: 1 }, { distanceCm: 7, overS: 2 }, { distanceCm: 600 }]),
   swing: inTurn(['torch'], 3, [{ torch: 'L' }, { torch: 'R' }, { torch: 'L' }, { torch: 'R' }], { room: 'dim' }),
   lightAndDark: inTurn(['room'], 5, [{ room: 'dim' }, {}, {}, { room: 'bright' }]),
   lightThenNear: inTurn(['torch', 'near'], 4, [{ torch: 'R' }, { torch: null }, NEAR, {}, { distanceCm: 600 }], {

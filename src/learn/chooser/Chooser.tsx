@@ -1,0 +1,165 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, IconButton } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
+import { Dialog } from '@/ui/Dialog';
+import { type LinkParams, linkTo } from '@/ui/links';
+import { Fold } from '@/ui/Section';
+import { ShareLink } from '@/ui/ShareLink';
+import { useLayout } from '@/ui/useLayout';
+
+import {
+  CONDITION_GROUPS,
+  type ConditionGroup,
+  type ConditionId,
+  conditionOf,
+  CONDITIONS,
+  GRADES,
+  hasGrades,
+  lesionsOf,
+  type Named,
+} from '../physiology/conditions';
+import { type Lesion, writeLesions } from '../physiology/lesions';
+import { EYES } from '../physiology/pose';
+import { Builder } from './Builder';
+import { describeLesions } from './describe';
+
+interface Props {
+  lesions: readonly Lesion[];
+  /** Called at each change, so that the patient is ready when the chooser closes. */
+  onChange: (lesions: Lesion[]) => void;
+  onClose: () => void;
+  /** The rest of the set-up, for its link. */
+  linkParams?: Partial<LinkParams>;
+}
+
+const [COMMON, ...FOLDED] = Object.keys(CONDITION_GROUPS) as ConditionGroup[];
+
+const idsIn = (group: ConditionGroup) => Object.keys(CONDITION_GROUPS[group]) as ConditionId[];
+
+function Conditions({
+  value,
+  onChange,
+}: {
+  value?: ConditionId | null;
+  onChange: (id: ConditionId | null) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { largeText } = useLayout();
+  const choice = (group: ConditionGroup) => (
+    <Choice
+      label={t(`chooser.conditions.${group}`)}
+      hideLabel
+      columns={largeText ? 1 : 2}
+      options={[
+        ...idsIn(group).map((id) => ({ value: id, label: t(`condition.${id}`) })),
+        ...(group === COMMON ? [{ value: null, label: t('chooser.healthy') }] : []),
+      ]}
+      value={value}
+      onChange={(id) => onChange(id ?? null)}
+    />
+  );
+  return (
+    <View>
+      {choice(COMMON)}
+      {FOLDED.map((group) => (
+        <Fold key={group} title={t(`chooser.conditions.${group}`)} startsOpen={idsIn(group).some((id) => id === value)}>
+          {choice(group)}
+        </Fold>
+      ))}
+    </View>
+  );
+}
+
+function SideAndGrade({ named, onChange }: { named: Named; onChange: (named: Named) => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.whole}>
+      {!CONDITIONS[named.id].symmetric && (
+        <Choice
+          ltr
+          hideLabel
+          label={t('chooser.sideLabel')}
+          options={EYES.map((value) => ({ value, label: t(`chooser.side.${value}`) }))}
+          value={named.side}
+          onChange={(side) => onChange({ ...named, side })}
+        />
+      )}
+      {hasGrades(named.id) && (
+        <Choice
+          hideLabel
+          label={t('chooser.gradeLabel')}
+          options={GRADES.map((value) => ({ value, label: t(`chooser.grade.${value}`) }))}
+          value={named.grade}
+          onChange={(grade) => onChange({ ...named, grade })}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Chooses the patient's lesions, by a condition's name or one by one, and shares them as a link. */
+export function Chooser({ lesions, onChange, onClose, linkParams }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { heightPx, cramped } = useLayout();
+  const named = conditionOf(lesions);
+  const [building, setBuilding] = useState(!named && lesions.length > 0);
+  const [sharing, setSharing] = useState(false);
+  // A side and a grade carry over from one condition to the next, also past one that has none.
+  const [wish, setWish] = useState<Omit<Named, 'id'>>(named ?? { side: 'R', grade: 'complete' });
+
+  function choose({ id, side, grade }: Named) {
+    setWish({ side: CONDITIONS[id].symmetric ? wish.side : side, grade: hasGrades(id) ? grade : wish.grade });
+    onChange(lesionsOf(id, side, grade));
+  }
+
+  const details = !building && named && <SideAndGrade named={named} onChange={choose} />;
+  // They stay under the thumb, where there is the height for that.
+  const pinned = heightPx >= 560 && !cramped;
+  const actions = (
+    <>
+      {pinned && details}
+      <IconButton kind="outlined" glyph={QrCode} label={t('chooser.share')} onPress={() => setSharing(true)} />
+      <Button kind="primary" label={t('common.done')} onPress={onClose} style={styles.done} />
+    </>
+  );
+  const params = Object.entries({ lesions: writeLesions(lesions), ...linkParams }).filter(([, value]) => value);
+  return (
+    <Dialog title={t('chooser.title')} onClose={onClose} actions={actions}>
+      <View>
+        <Choice
+          hideLabel
+          label={t('chooser.mode')}
+          options={[
+            { value: false, label: t('chooser.named') },
+            { value: true, label: t('chooser.own') },
+          ]}
+          value={building}
+          onChange={setBuilding}
+        />
+        {!pinned && details}
+        {building ? (
+          <Builder {...{ lesions, onChange }} />
+        ) : (
+          <Conditions
+            value={lesions.length === 0 ? null : named?.id}
+            onChange={(id) => (id ? choose({ ...wish, id }) : onChange([]))}
+          />
+        )}
+      </View>
+      {building && lesions.length > 0 && <Button label={t('chooser.switchOff')} onPress={() => onChange([])} />}
+      {sharing && (
+        <ShareLink
+          title={describeLesions(lesions)}
+          link={linkTo('patient', Object.fromEntries(params) as LinkParams)}
+          onClose={() => setSharing(false)}
+        />
+      )}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ whole: { width: '100%' }, done: { flexGrow: 1 } });
