@@ -9,7 +9,7 @@ import { openWithSample, settled, tour, WITH_CAMERA } from './support/screens.mj
 const PHONE = { width: 360, height: 780 };
 test.use({ ...WITH_CAMERA, viewport: PHONE, actionTimeout: 30_000, contextOptions: { reducedMotion: 'reduce' } });
 
-const [en, ar] = ['en', 'ar'].map(catalogue);
+const [en, de, ar] = ['en', 'de', 'ar'].map(catalogue);
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 /** Changes the browser's language, which the app follows until one is chosen. It is far quicker than a reload. */
@@ -85,10 +85,13 @@ test('every screen, and its picture, fits a short phone both ways up in German a
 }) => {
   const session = await context.newCDPSession(page);
   await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  // The screen is as wide as the widest of its upright windows.
+  const whole = { ...PHONE, width: 375 };
+  await page.setViewportSize(whole);
   // A window in full screen cannot be resized, and a new screen would clear the calibration.
   await page.addInitScript(() => Object.defineProperty(document, 'fullscreenEnabled', { value: false }));
   async function resize([width, height]) {
-    const screen = { screenWidth: PHONE.width, screenHeight: PHONE.height, deviceScaleFactor: 1, mobile: false };
+    const screen = { screenWidth: whole.width, screenHeight: whole.height, deviceScaleFactor: 1, mobile: false };
     await session.send('Emulation.setDeviceMetricsOverride', { width, height, ...screen });
     await settled(page);
   }
@@ -96,10 +99,13 @@ test('every screen, and its picture, fits a short phone both ways up in German a
     const found = [];
     for (const size of SHORT_SCREENS) {
       await resize(size);
-      const faults = [...(await page.evaluate(findFaults)), ...(await page.evaluate(findCrampedParts))];
+      const faults = [
+        ...(await page.evaluate(findFaults)),
+        ...(await page.evaluate(findCrampedParts, de.reflex.timeline.split('{')[0])),
+      ];
       found.push(...faults.map((fault) => `${size.join(' × ')}: ${fault}`));
     }
-    await resize([PHONE.width, PHONE.height]);
+    await resize([whole.width, whole.height]);
     return found;
   });
 });

@@ -92,8 +92,11 @@ export function findFaults() {
   return [...faults];
 }
 
-/** Runs in the page. Lists the pictures that are too small to use, and a stage's main button if it needs scrolling to. */
-export function findCrampedParts() {
+/**
+ * Runs in the page. Lists the pictures that are too small to use, and a stage's main button if it needs scrolling to.
+ * `timeline` starts the name of one that is only a strip.
+ */
+export function findCrampedParts(timeline) {
   const LEAST_PICTURE_PX = 96;
   const shown = (selector, scope = document) =>
     [...scope.querySelectorAll(selector)].filter((found) => found.checkVisibility());
@@ -101,7 +104,8 @@ export function findCrampedParts() {
   const faults = shown('[role=img][aria-label]', scope).flatMap((picture) => {
     const { width, height } = picture.getBoundingClientRect();
     const size = `${Math.round(width)} × ${Math.round(height)}`;
-    return Math.min(width, height) < LEAST_PICTURE_PX
+    const leastHeightPx = picture.ariaLabel.startsWith(timeline) ? 24 : LEAST_PICTURE_PX;
+    return width < LEAST_PICTURE_PX || height < leastHeightPx
       ? `Small picture: ${picture.ariaLabel.slice(0, 40)}, ${size}`
       : [];
   });

@@ -42,8 +42,11 @@ export function SplitLayout({
 }: Props): ReactNode {
   const styles = useStyles();
   const { beside, panelPx } = useSplit(narrowPicture);
+  const { largeText } = useLayout();
+  // Large captions take from the picture's share.
+  const asNeeded = { maxHeight: largeText ? '50%' : '55%' } as const;
   const fixedPicture = !beside && pictureHeightPx !== undefined;
-  const stacked = fixedPicture ? styles.fill : controlsHeightPx ? { height: controlsHeightPx } : styles.asNeeded;
+  const stacked = fixedPicture ? styles.fill : controlsHeightPx ? { height: controlsHeightPx } : asNeeded;
   const side = header ? styles.before : styles.after;
   return (
     <>
@@ -67,5 +70,4 @@ const useStyles = themedStyles((colours) => ({
   after: { borderStartWidth: 1, borderColor: colours.rule },
   before: { borderEndWidth: 1, borderColor: colours.rule },
   under: { borderTopWidth: 1, borderColor: colours.rule },
-  asNeeded: { maxHeight: '55%' },
 }));

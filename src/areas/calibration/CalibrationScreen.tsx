@@ -31,6 +31,12 @@ const LENGTH_PX = { min: 1, max: 9999 };
 /** The longest that a card and its handle are on a phone. */
 const SMALL_CARD_PX = 600;
 
+/** The strip beside a card on a turned phone cannot widen, so its label cannot grow. */
+const STRIP_LABEL = { allowFontScaling: false, style: { fontSize: 13, lineHeight: 18 } };
+
+/** In a window shorter than the card, larger words would run over its handle. */
+const SHORT_WORDS = { allowFontScaling: false, style: { fontSize: 20, lineHeight: 27 } };
+
 const lengthAt = (pxPerMm: number) => Math.round(pxPerMm * CARD.lengthMm);
 
 export function CalibrationScreen(): ReactNode {
@@ -95,7 +101,11 @@ export function CalibrationScreen(): ReactNode {
     if (state === 'refused' || typed.error)
       return <Note caution title={t('calibration.mismatch')} text={t('calibration.mismatchDetail', range)} />;
     return (
-      <Text tone="muted" variant={largeText ? 'caption' : 'body'}>
+      <Text
+        tone="muted"
+        variant={largeText ? 'caption' : 'body'}
+        {...(largeText && upright && heightPx < SMALL_CARD_PX && SHORT_WORDS)}
+      >
         {instructions}
       </Text>
     );
@@ -134,7 +144,7 @@ export function CalibrationScreen(): ReactNode {
             onPress={() => resize(lengthPx - 1)}
           />
           <View style={upright && { width: 28 + 76 * textScale }}>
-            <Text aria-hidden variant="caption" tone="muted" centred>
+            <Text aria-hidden variant="caption" tone="muted" centred {...(small && !upright && STRIP_LABEL)}>
               {`${t('calibration.length')} (${symbolOf(PX)})`}
             </Text>
             <Input label={t('calibration.length')} {...typed} style={styles.input} />

@@ -50,13 +50,13 @@ function Caption({ chart }: { chart: AmslerChart }): ReactNode {
 
 /** One chart, or two side by side at one size. They share one view, and nothing is computed from the pair. */
 export function ChartViewer({ charts, children }: { charts: AmslerChart[]; children?: ReactNode }): ReactNode {
-  const { widthPx, heightPx, textScale } = useLayout();
+  const { widthPx, landscape: across, textScale } = useLayout();
   const [area, onLayout] = useMeasured();
   const zoom = useZoom();
 
-  const across = widthPx > heightPx;
+  const toolsPx = Math.min(TOOLS_PX.beside * textScale, widthPx * 0.42);
   const roomPx = area && {
-    x: area.widthPx - GAP_PX - (across ? TOOLS_PX.beside : 0),
+    x: area.widthPx - GAP_PX - (across ? toolsPx : 0),
     y: area.heightPx - (CAPTION_PX + (across ? 0 : TOOLS_PX.below)) * textScale - 2 * GAP_PX,
   };
   const sidePx = roomPx && Math.floor(Math.min(roomPx.x / charts.length - GAP_PX, Math.max(MIN_SIDE_PX, roomPx.y)));
@@ -73,7 +73,7 @@ export function ChartViewer({ charts, children }: { charts: AmslerChart[]; child
               </View>
             ))}
         </Direction>
-        <View style={[styles.tools, across && { width: TOOLS_PX.beside }]}>
+        <View style={[styles.tools, across && { width: toolsPx }]}>
           <View style={styles.buttons}>
             <ZoomButton zoom={zoom} way="Out" />
             <ZoomButton zoom={zoom} way="In" />
