@@ -76,8 +76,10 @@ test(
   async ({ page, context, browserName }) => {
     await context?.grantPermissions(['screen-wake-lock']);
     await page.addInitScript(() => {
-      const request = navigator.wakeLock.request.bind(navigator.wakeLock);
-      navigator.wakeLock.request = async (type) => (window.wakeLock = await request(type));
+      const { request } = WakeLock.prototype;
+      WakeLock.prototype.request = async function (type) {
+        return (window.wakeLock = await request.call(this, type));
+      };
     });
     await page.clock.install();
     await open(page, '/optokinetic', { pxPerMm: 5 });

@@ -19,12 +19,14 @@ export function film(name, args) {
 export const BARS = 5;
 
 function counting(name, startsMs, codec) {
+  // The rate that the stream states, which is true only of a steady one.
+  const statedRate = Math.round((1000 * (startsMs.length - 1)) / startsMs.at(-1));
   const bars = `geq=lum='16+219*mod(floor(N/pow(2,floor(X*${BARS}/W))),2)':cb=128:cr=128`;
   const times = startsMs.map((ms, index) => `eq(N,${index})*${ms}`).join('+');
   const filter = `${bars},settb=1/60000,setpts='60*(${times})'`;
   const timing = `-frames:v ${startsMs.length} -fps_mode passthrough -enc_time_base 1/60000`;
-  const args = `-f lavfi -i nullsrc=s=160x96:r=60,format=yuv420p -vf ${filter} ${timing} ${codec}`;
-  return { make: () => film(name, args), name, startsS: startsMs.map((ms) => ms / 1000) };
+  const args = `-f lavfi -i nullsrc=s=160x96:r=${statedRate},format=yuv420p -vf ${filter} ${timing} ${codec}`;
+  return { make: () => film(name, args), name, steady: startsMs !== UNEVEN, startsS: startsMs.map((ms) => ms / 1000) };
 }
 
 const steady = (framesS) => Array.from({ length: 10 }, (_, index) => (1000 * index) / framesS);
