@@ -13,8 +13,7 @@ test(
     await recordDrum(page, 10);
 
     await page.goto('/recordings');
-    // Firefox is still asking the user whether to keep the data.
-    if (browserName !== 'firefox') await expect(page.getByText(/may clear stored data/)).toBeVisible();
+    await expect(page.getByText(/may clear stored data/)).toBeVisible();
     await button(page, /^Case A, .*Optokinetic · 0:\d\d/).click();
     await videoLoaded(page);
     await radio(page, '½×').click();
