@@ -53,28 +53,32 @@ export const startingWith = (prefix: string): IDBKeyRange => IDBKeyRange.bound(p
 
 export type Transaction<Stores extends StoreNames<Schema>[]> = IDBPTransaction<Schema, Stores, 'readwrite'>;
 
-/**
- * Makes a function that runs a change to these stores, whole or not at all, and resolves once it is on the disk. One
- * that is not `durable` gets there with the next that is. A change may be run twice, and may await only its requests.
- */
-export function createCommitter<Stores extends StoreNames<Schema>[]>(
-  ...stores: Stores
-): (change: (transaction: Transaction<Stores>) => Promise<unknown>, options?: { durable: boolean }) => Promise<void> {
-  interface Job {
-    change(transaction: Transaction<Stores>): Promise<unknown>;
-    durable: boolean;
-    resolve(): void;
-    reject(error: unknown): void;
+interface Job<T, R> {
+  /** What it touches. Jobs that share none run side by side. Null may touch anything. */
+  names: string[] | null;
+  run(transaction: T): Promise<R>;
+  durable: boolean;
+}
+
+/** Waiting for the disk is the slow part, so the jobs that arrive meanwhile share the next transaction. */
+function createBatcher<T extends { done: Promise<void>; error: unknown; abort(): void }>(
+  begin: (durable: boolean) => Promise<T>,
+): <R>(job: Job<T, R>) => Promise<R> {
+  type Waiting = Job<T, unknown> & { resolve(result: never): void; reject(error: unknown): void };
+
+  async function runAll(jobs: Waiting[], transaction: T): Promise<unknown[]> {
+    const names = jobs.flatMap((job) => job.names);
+    const apart = !names.includes(null) && new Set(names).size === names.length;
+    if (apart) return Promise.all(jobs.map((job) => job.run(transaction)));
+    const results = [];
+    for (const job of jobs) results.push(await job.run(transaction));
+    return results;
   }
 
-  async function transact(jobs: Job[]): Promise<void> {
-    const durability = jobs.some(({ durable }) => durable) ? 'strict' : 'relaxed';
-    const transaction = (await database()).transaction(stores, 'readwrite', { durability });
-    async function changeAll() {
-      for (const job of jobs) await job.change(transaction);
-    }
+  async function transact(jobs: Waiting[]): Promise<unknown[]> {
+    const transaction = await begin(jobs.some(({ durable }) => durable));
     try {
-      await Promise.all([transaction.done, changeAll()]);
+      return (await Promise.all([transaction.done, runAll(jobs, transaction)]))[1];
     } catch (error) {
       const cause = transaction.error ?? error;
       try {
@@ -86,21 +90,45 @@ export function createCommitter<Stores extends StoreNames<Schema>[]>(
     }
   }
 
-  async function settle(jobs: Job[]): Promise<void> {
+  async function settle(jobs: Waiting[]): Promise<void> {
     try {
-      await transact(jobs);
-      for (const job of jobs) job.resolve();
+      (await transact(jobs)).forEach((result, at) => jobs[at].resolve(result as never));
     } catch (error) {
       if (jobs.length === 1) jobs[0].reject(error);
+      // One that fails must not take the others with it.
       else for (const job of jobs) await settle([job]);
     }
   }
 
-  // Waiting for the disk is the slow part, so the changes that arrive meanwhile share the next wait.
-  const waiting: Job[] = [];
+  const waiting: Waiting[] = [];
   const inTurn = createQueue();
-  return (change, { durable } = { durable: true }) =>
+  return (job) =>
     new Promise((resolve, reject) => {
-      if (waiting.push({ change, durable, resolve, reject }) === 1) void inTurn(() => settle(waiting.splice(0)));
+      if (waiting.push({ ...job, resolve, reject }) === 1) void inTurn(() => settle(waiting.splice(0)));
     });
+}
+
+/** Works on some of the database's stores. A job may be run twice, and may await only its own requests. */
+export interface Access<Stores extends StoreNames<Schema>[]> {
+  read<R>(job: (transaction: IDBPTransaction<Schema, Stores>) => Promise<R>): Promise<R>;
+  /**
+   * Changes the named keys, or with null any, whole or not at all, and resolves once that is on the disk. A change that
+   * is not `durable` gets there with the next that is.
+   */
+  commit(
+    names: string[] | null,
+    change: (transaction: Transaction<Stores>) => Promise<unknown>,
+    options?: { durable: boolean },
+  ): Promise<void>;
+}
+
+export function accessTo<Stores extends StoreNames<Schema>[]>(...stores: Stores): Access<Stores> {
+  const reading = createBatcher(async () => (await database()).transaction(stores));
+  const writing = createBatcher(async (durable) =>
+    (await database()).transaction(stores, 'readwrite', { durability: durable ? 'strict' : 'relaxed' }),
+  );
+  return {
+    read: (run) => reading({ names: [], run, durable: false }),
+    commit: async (names, run, { durable } = { durable: true }) => void (await writing({ names, run, durable })),
+  };
 }

@@ -37,7 +37,7 @@ export const charts = createCollection<ChartRow>({
   personal: true,
   files: {
     folders: ['charts'],
-    id: /^[\da-f-]+$/,
+    id: /^(?!draft-|aside-)/,
     main: /^charts\/[^.]+\.json$/,
     namedBy: ({ id }) => [strokesFile(id)],
     rowFor,

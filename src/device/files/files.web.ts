@@ -1,4 +1,4 @@
-import { createCommitter, database, type Piece, startingWith, type Transaction } from '../database.web';
+import { accessTo, database, type Piece, startingWith, type Transaction } from '../database.web';
 import { type Files, PIECE_BYTES, UNFINISHED } from './filesTypes';
 import { mimeTypeOf } from './mimeTypes';
 
@@ -9,7 +9,7 @@ const GATHER_BYTES = 8 << 20;
 
 type Changing = Transaction<['files', 'pieces']>;
 
-const commit = createCommitter('files', 'pieces');
+const { read, commit } = accessTo('files', 'pieces');
 
 const piecesOf = (name: string) => IDBKeyRange.bound([name, 0], [name, Infinity]);
 const sizeOf = (piece: Piece) => (piece instanceof Blob ? piece.size : piece.length);
@@ -68,11 +68,11 @@ async function putPieces(
   file = { type: '', sizeBytes: 0 },
 ) {
   let { sizeBytes } = file;
-  for (const piece of pieces) {
-    await changing.objectStore('pieces').put(piece, [name, sizeBytes]);
+  const puts = pieces.map((piece) => {
     sizeBytes += sizeOf(piece);
-  }
-  await changing.objectStore('files').put({ ...file, sizeBytes }, entry);
+    return changing.objectStore('pieces').put(piece, [name, sizeBytes - sizeOf(piece)]);
+  });
+  await Promise.all([...puts, changing.objectStore('files').put({ ...file, sizeBytes }, entry)]);
 }
 
 async function begin(name: string, entry: string, piece: Piece, durable = true): Promise<void> {
@@ -80,7 +80,7 @@ async function begin(name: string, entry: string, piece: Piece, durable = true):
   const pieces = await storable(piece);
   const replace = (changing: Changing) =>
     Promise.all([deleteFile(changing, name), putPieces(changing, name, entry, pieces, file)]);
-  await commit(replace, { durable });
+  await commit([name], replace, { durable });
 }
 
 /** Throws if it has gone, so that a file deleted from another tab does not come back without its beginning. */
@@ -92,7 +92,7 @@ async function entryOf(changing: Changing, entry: string) {
 
 async function extend(name: string, entry: string, piece: Piece): Promise<void> {
   const pieces = await storable(piece);
-  await commit(async (changing) => putPieces(changing, name, entry, pieces, await entryOf(changing, entry)));
+  await commit([name], async (changing) => putPieces(changing, name, entry, pieces, await entryOf(changing, entry)));
 }
 
 async function blobOf(name: string): Promise<Blob | null> {
@@ -140,7 +140,7 @@ export const files: Files = {
   },
 
   commit: (...names) =>
-    commit(async (changing) => {
+    commit(names, async (changing) => {
       const entries = changing.objectStore('files');
       for (const name of names) {
         const file = await entryOf(changing, name + UNFINISHED);
@@ -165,12 +165,12 @@ export const files: Files = {
     return { uri, source, release: () => URL.revokeObjectURL(uri) };
   },
 
-  sizeBytes: async (name) => (await (await database()).get('files', name))?.sizeBytes ?? null,
+  sizeBytes: async (name) => (await read((reading) => reading.objectStore('files').get(name)))?.sizeBytes ?? null,
 
   list: async (folder, stem = '') => (await database()).getAllKeys('files', startingWith(`${folder}/${stem}`)),
 
   remove: (...names) =>
-    commit((changing) =>
+    commit(null, (changing) =>
       Promise.all(
         names.map(async (name) => {
           if (!name.endsWith(UNFINISHED)) return deleteFile(changing, name);
@@ -188,7 +188,7 @@ export const files: Files = {
   },
 
   wipe: (kept) =>
-    commit((changing) =>
+    commit(null, (changing) =>
       Promise.all([
         changing.objectStore('files').delete(IDBKeyRange.upperBound(kept, true)),
         changing.objectStore('files').delete(IDBKeyRange.lowerBound(kept, true)),

@@ -1,4 +1,4 @@
-import { createCommitter, database, startingWith, useUpgradeBlocked } from '../database.web';
+import { accessTo, database, startingWith, useUpgradeBlocked } from '../database.web';
 import { localRows } from './localRows.web';
 import type { Row, RowTable } from './rowTableTypes';
 
@@ -6,7 +6,7 @@ import type { Row, RowTable } from './rowTableTypes';
 const PAGE_ROWS = 250;
 const ROWS_MOVED = 'rowsMoved';
 
-const commit = createCommitter('rows', 'upgrades');
+const { read, commit } = accessTo('rows', 'upgrades');
 
 /** An item's row is indexed by its folder and date, so that a list can start with the newest however long it is. */
 function recordOf(name: string, text: string): { text: string; order?: string } {
@@ -20,7 +20,7 @@ async function moveLocalRows(): Promise<void> {
   await database();
   const names = localRows.names('');
   if (names.length > 0) {
-    await commit(async (transaction) => {
+    await commit(null, async (transaction) => {
       const [rows, upgrades] = [transaction.objectStore('rows'), transaction.objectStore('upgrades')];
       // The browser ended before it had stored their removal. Some may have been deleted here since.
       if ((await upgrades.get(ROWS_MOVED)) && !localRows.wasEmptied()) return;
@@ -48,8 +48,7 @@ const isStillLocal = (): Promise<boolean> =>
 export const rowTable: RowTable = {
   async read(names) {
     if (await isStillLocal()) return localRows.read(names);
-    const { store } = (await database()).transaction('rows');
-    const records = await Promise.all(names.map((name) => store.get(name)));
+    const records = await read((reading) => Promise.all(names.map((name) => reading.objectStore('rows').get(name))));
     return records.flatMap((record, at): Row[] => (record ? [[names[at], record.text]] : []));
   },
 
@@ -82,7 +81,7 @@ export const rowTable: RowTable = {
 
   async change(names, decide) {
     await moved().catch(() => (move = moveLocalRows()));
-    await commit(async (transaction) => {
+    await commit(names, async (transaction) => {
       const rows = transaction.objectStore('rows');
       const records = await Promise.all(names.map((name) => rows.get(name)));
       const edits = decide(records.map((record) => record?.text ?? null));
@@ -94,13 +93,17 @@ export const rowTable: RowTable = {
 
   async remove(names) {
     if (await isStillLocal()) return localRows.remove(names);
-    await commit((transaction) => Promise.all(names.map((name) => transaction.objectStore('rows').delete(name))));
+    await commit(names, (transaction) =>
+      Promise.all(names.map((name) => transaction.objectStore('rows').delete(name))),
+    );
   },
 
   async removeAllBut(kept) {
     if (await isStillLocal()) return localRows.remove(localRows.names('').filter((name) => name !== kept));
     const others = [IDBKeyRange.upperBound(kept, true), IDBKeyRange.lowerBound(kept, true)];
-    await commit((transaction) => Promise.all(others.map((range) => transaction.objectStore('rows').delete(range))));
+    await commit(null, (transaction) =>
+      Promise.all(others.map((range) => transaction.objectStore('rows').delete(range))),
+    );
   },
 
   useBlocked: useUpgradeBlocked,
