@@ -13,40 +13,52 @@ import { Text } from '@/ui/Text';
 import { RADIUS_PX } from '@/ui/theme';
 import { useLayout, useMeasured } from '@/ui/useLayout';
 
-import { Face, FACE_ASPECT } from './drawing/Face';
+import { Face, FACE_ASPECT } from './face/Face';
 import { LessonsSection } from './lessons/LessonsSection';
-import { AT_REST } from './physiology/old/pose';
+import { AT_REST } from './physiology/pose';
 import { PracticeSection } from './practice/PracticeSection';
 
 export function LearnScreen(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { wide } = useLayout();
+  const layout = useLayout();
+  const twoColumns = layout.wide && !layout.largeText;
   const [picture, onLayout] = useMeasured();
   const pose = useSharedValue(AT_REST);
-  const openModel = () => navigator.navigate('model');
+  const openPatient = () => navigator.navigate('patient');
   return (
     <Screen>
       <Header title={t('learn.name')} />
       <Column>
-        <View style={wide && styles.sideBySide}>
+        <View style={twoColumns && styles.sideBySide}>
           {/* The row beside it does the same, and is the one that a screen reader or a keyboard reaches. */}
-          <Pressable aria-hidden tabIndex={-1} onPress={openModel} style={[styles.picture, wide && styles.half]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={openPatient}
+            style={[styles.picture, twoColumns && styles.half]}
+          >
             <View style={styles.fill} onLayout={onLayout}>
               {picture && <Face pose={pose} widthPx={picture.widthPx} />}
             </View>
           </Pressable>
-          <View style={wide && styles.half}>
-            <Row prominent label={t('model.name')} detail={t('model.summary')} onPress={openModel} />
+          <View style={twoColumns && styles.half}>
+            <Row prominent label={t('patient.name')} detail={t('patient.summary')} onPress={openPatient} />
+            <Row
+              prominent
+              label={t('model.name')}
+              detail={t('model.summary')}
+              onPress={() => navigator.navigate('model')}
+            />
             <Text variant="caption" tone="muted" style={styles.disclaimer}>
-              {t('learn.disclaimer')}
+              {t('patient.illustration')}
             </Text>
           </View>
         </View>
         <Section title={t('learn.technique')}>
           <View style={styles.cards}>
             {TOOLS.map(({ id, Picture }) => (
-              <View key={id} style={wide ? styles.half : styles.whole}>
+              <View key={id} style={twoColumns ? styles.half : styles.whole}>
                 <Row
                   prominent
                   label={t(`${id}.name`)}

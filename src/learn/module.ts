@@ -7,12 +7,18 @@ import { keptLessons } from './lessons/keptLessons';
 import { LessonScreen } from './lessons/LessonScreen';
 import { LessonStage } from './lessons/player/LessonStage';
 import { StepScreen } from './lessons/StepScreen';
+import { PatientScreen } from './patient/PatientScreen';
+import { PatientStage } from './patient/PatientStage';
+import { SheetScreen } from './patient/SheetScreen';
 import { PracticeScreen } from './practice/PracticeScreen';
 import { CardScreen } from './technique/CardScreen';
 
 export const learn: FeatureModule = {
   screens: {
     learn: LearnScreen,
+    patient: PatientScreen,
+    patientSheet: SheetScreen,
+    patientStage: PatientStage,
     guide: CardScreen,
     model: ModelScreen,
     modelStage: PresentationScreen,

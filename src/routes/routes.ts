@@ -47,6 +47,7 @@ const SET_UPS = {
 
 const Tool = v.picklist(Object.keys(SET_UPS) as (keyof typeof SET_UPS)[]);
 const Demonstration = v.picklist(['optokinetic', 'pursuit', 'saccade', 'gaze', 'pupils']);
+const PatientSetUp = v.object({ lesions: optionalText, face: optionalText });
 const Exercise = v.picklist(['size', 'beat', 'muscles', 'rhythm']);
 const IdList = v.pipe(
   v.string(),
@@ -86,8 +87,14 @@ export const ROUTE_GROUPS = {
   },
   learn: {
     learn: page('learn', { query: v.object({ lesson: optionalText }) }),
+    patient: page('patient', { parent: 'learn', query: PatientSetUp }),
+    patientSheet: page('positions', { parent: 'patient', query: PatientSetUp }),
+    patientStage: stage<undefined>(),
     guide: page('guide', { parent: 'learn', query: v.object({ tool: Tool }) }),
-    model: page('model', { parent: 'learn', query: v.object({ id: v.optional(Demonstration) }) }),
+    model: page('model', {
+      parent: 'learn',
+      query: v.object({ id: v.optional(Demonstration), ...PatientSetUp.entries }),
+    }),
     modelStage: stage<{ id: v.InferOutput<typeof Demonstration>; rate: number }>(),
     lesson: page<{ id: string } | { linked: Lesson }, 'learn'>('lesson', {
       parent: 'learn',

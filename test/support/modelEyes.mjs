@@ -26,9 +26,9 @@ export const wayFrom = (from, to, slackPx) =>
   [to.x - from.x, to.y - from.y].map((px) => (Math.abs(px) < slackPx ? 0 : Math.sign(px)));
 
 /** Which side of the face is the brighter, going by the skin under each eye. */
-export function litSide({ width, height, data }) {
+export function litSide({ width, height, data }, down = 0.78) {
   const [left, right] = [0.26, 0.74].map(
-    (part) => data[4 * (Math.round(0.78 * height) * width + Math.round(part * width))],
+    (part) => data[4 * (Math.round(down * height) * width + Math.round(part * width))],
   );
   if (Math.abs(left - right) < 20) return 'neither';
   return left > right ? 'left' : 'right';

@@ -106,6 +106,7 @@ export const ERRANDS = [
   [...RECORDINGS, 'amsler.shelf.title', item],
   [...RECORDINGS, 'amsler.shelf.title', 'recordings.compare', nthBox(0), nthBox(1), 'recordings.compare'],
   [...RECORDINGS, 'legacy.name', 'legacy.import', item],
+  ['learn.name', 'patient.name', anyOf('model.present', 'patient.sheet', 'patient.conditionIs', 'patient.traceH')],
   ['learn.name', 'model.name', 'model.present'],
   ['learn.name', 'lessons.pupils.name', 'setUp.start', 'lessons.beginNow'],
   ['learn.name', 'lessons.whole.name', 'setUp.start'],

@@ -92,16 +92,16 @@ interface LabelProps {
 /** Names each eye, under a face of this width. */
 export function SideLabels({ widthPx, zoom = 1, children }: LabelProps): ReactNode {
   const { t } = useTranslation();
-  const label = (side: 'right' | 'left') => (
-    <Text testID={`${side}-eye`} variant="caption" tone="muted" centred zoom={zoom} style={styles.label}>
+  const [right, left] = (['right', 'left'] as const).map((side) => (
+    <Text key={side} testID={`${side}-eye`} variant="caption" tone="muted" centred zoom={zoom} style={styles.label}>
       {t(`model.eye.${side}`)}
     </Text>
-  );
+  ));
   return (
     <Direction ltr style={[styles.labels, { width: widthPx, columnGap: children ? 4 : 0.14 * widthPx }]}>
-      {label('right')}
+      {right}
       {children}
-      {label('left')}
+      {left}
     </Direction>
   );
 }

@@ -224,6 +224,6 @@ export function paintReflex(painter: Painter, globe: Globe): void {
   const { nasalRad, downRad, viewerNasalRad, viewerDownRad, lit } = globe;
   const cx = (ARM_MM * Math.sin(nasalRad) - REFLEX_LAG_MM * Math.sin(nasalRad - viewerNasalRad)) * Math.cos(downRad);
   const cy = ARM_MM * Math.sin(downRad) - REFLEX_LAG_MM * Math.sin(downRad - viewerDownRad);
-  painter.fill({ cx, cy, r: 0.56 + 0.1 * lit }, '#FFFFFF38');
-  painter.fill({ cx, cy, r: 0.38 + 0.06 * lit }, '#FFFFFF');
+  painter.fill({ cx, cy, r: 0.47 + 0.08 * lit }, '#FFFFFF38');
+  painter.fill({ cx, cy, r: 0.33 + 0.05 * lit }, '#FFFFFF');
 }

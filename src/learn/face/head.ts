@@ -62,17 +62,17 @@ function paintMouth(painter: Painter, { lip, shade, light, noseWidth }: Looks) {
   glow(painter, [-25.5, 68, 4, 3.4], shade, 0.4);
 }
 
-function paintHair(painter: Painter, { hair, light }: Looks, random: Random) {
+function paintHair(painter: Painter, { hair, shade }: Looks, random: Random) {
   painter.fill(HAIR, hair, { blur: 0.9 });
-  for (let i = 0; i < 260; i++) {
+  for (let i = 0; i < 700; i++) {
     // Combed back from the hairline.
     const t = random(0, 1);
     const depth = random(-1.5, 9);
     const x = onCubic([0, -62, -60, -66], 0, t) - depth * t;
     const y = onCubic([-66, -72, -38, 4], 0, t) - depth * (1 - t);
     const [dx, dy] = [-random(3, 7) * Math.sin(Math.PI * t ** 0.6) - 1, -random(7, 15)];
-    const ink = i % 4 ? faded(hair, 0.7) : faded(light, 0.14);
-    painter.fill((pen) => traceHair(pen, x, y, [0.6 * dx, 0.4 * dy, dx, dy], 0.5), ink);
+    const ink = i % 4 ? faded(hair, 0.45) : faded(shade, 0.4);
+    painter.fill((pen) => traceHair(pen, x, y, [0.6 * dx, 0.4 * dy, dx, dy], 0.3), ink);
   }
 }
 

@@ -26,7 +26,7 @@ export function paintPrism(painter: Painter, { base, dioptres }: Prism): void {
   const baseMm = 1 + dioptres / 14;
   painter.save();
   painter.rotate((quarterTurns * Math.PI) / 2);
-  const stops = [[0, '#DDF0F50D'] as const, [1, '#BFE0EA59'] as const];
+  const stops = [[0, '#DDF0F500'] as const, [1, '#9CCBDA33'] as const];
   painter.fill(glass, { from: { x: -18, y: 0 }, to: { x: 18, y: 0 }, stops });
   painter.fill({ ...glass, x: 18 - baseMm, width: baseMm }, '#2F5D6BB3');
   painter.stroke(glass, '#F4FBFDD9', 0.45);

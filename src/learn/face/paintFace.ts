@@ -81,9 +81,10 @@ function paintSide(painter: Painter, portrait: Portrait, pose: Pose, eye: Eye) {
   'worklet';
   const { head, inputs } = pose;
   const side = sideOf(eye)!;
+  const lifted = inputs.lift === eye || inputs.lift === 'both';
   enterHalf(painter, side, head);
   painter.translate(-EYE_OFFSET_MM, 0);
-  paintEye(painter, portrait, pose[eye], pose.blink, {
+  paintEye(painter, portrait, pose[eye], lifted ? 0 : pose.blink, {
     nasalRad: -side * pose[eye].rightDeg * DEGREE,
     downRad: -pose[eye].upDeg * DEGREE,
     viewerNasalRad: side * head.turnDeg * DEGREE,
@@ -91,7 +92,7 @@ function paintSide(painter: Painter, portrait: Portrait, pose: Pose, eye: Eye) {
     narrowing: narrowingOf(side, head.turnDeg),
     lit: inputs.torch === eye || inputs.torch === 'both' ? 1 : 0,
   });
-  if (inputs.lift === eye || inputs.lift === 'both') paintLidHolder(painter, pose[eye].lidMm);
+  if (lifted) paintLidHolder(painter, pose[eye].lidMm);
   if (inputs.prism?.eye === eye) paintPrism(painter, inputs.prism);
   painter.restore();
 }

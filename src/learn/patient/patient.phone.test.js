@@ -1,0 +1,94 @@
+import { act } from '@testing-library/react-native';
+import i18next from 'i18next';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { loadLanguage } from '@/i18n/language';
+import { findPupils, litSide, TOUR, wayFrom } from '@test/modelEyes.mjs';
+import { CALIBRATED, launch, press, screen, wait } from '@test/phone';
+import { pixelsOf } from '@test/phonePixels';
+
+import { scripted } from '../physiology/inputs';
+import { createExaminer, H_PATTERN } from './examiner';
+
+const { t } = i18next;
+
+function face() {
+  const view = screen.getByTestId('face');
+  const { width, height } = [view.props.style].flat(Infinity).find((style) => style?.width);
+  return pixelsOf(view, width, height);
+}
+
+/** Waits out a blink. */
+async function pupils() {
+  for (let tries = 0; tries < 3 && findPupils(face()).length < 2; tries++) await wait(150);
+  return findPupils(face());
+}
+
+const checked = (name) => expect(screen.getByRole('radio', { name })).toBeChecked();
+const dragOver = (testId, points) => act(() => fireGestureHandler(getByGestureTestId(testId), points));
+
+beforeAll(() => loadLanguage('ar'));
+afterEach(() => act(() => i18next.changeLanguage('en')));
+
+test.each(['en', 'ar'])(
+  'in %s the eyes go to each named position, and the torch lights the eye under it',
+  async (language) => {
+    await launch({ settings: CALIBRATED, link: 'patient' });
+    await act(() => i18next.changeLanguage(language));
+    const centres = await pupils();
+    for (const [name, x, y] of TOUR.filter((_, index) => index % 2)) {
+      await press(t(`model.position.${name}`));
+      await wait(700);
+      expect((await pupils()).map((pupil, index) => wayFrom(centres[index], pupil, 6))).toEqual(Array(2).fill([x, y]));
+    }
+
+    await press(t('patient.tool.torch'), 'radio');
+    await press(t('patient.room.dim'), 'radio');
+    await dragOver('face-grip', [{ x: 300 }, { x: 200 }, { x: 80 }, { x: 80 }]);
+    await wait(100);
+    checked(t('model.eye.right'));
+    expect(litSide(face(), 0.55)).toBe('left');
+  },
+);
+
+test('a shut lid is lifted from the face, and stays up while another tool is used', async () => {
+  await launch({ settings: CALIBRATED, link: 'patient?lesions=nerve3.R.1' });
+  expect(findPupils(face())).toHaveLength(1);
+  expect(screen.queryByRole('button', { name: 'Lift the left lid' })).toBeNull();
+  await press('Lift the right lid');
+  await press('Drops', 'radio');
+  await wait(900);
+  const [right, left] = await pupils();
+  expect(right.height).toBeGreaterThan(1.6 * left.height);
+  expect(screen.getByRole('radio', { name: 'Head, in use' })).toBeOnTheScreen();
+});
+
+test('one tool shows its controls at a time, and putting the drum down stops it', async () => {
+  await launch({ settings: CALIBRATED, link: 'patient' });
+  const groups = () => screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
+  await press('Drum', 'radio');
+  await press('Stripes up', 'radio');
+  expect(screen.queryByTestId('pad')).toBeNull();
+  await press('Torch', 'radio');
+  expect(groups()).not.toContain('Stripes up');
+  await press('Drum', 'radio');
+  checked('Stop');
+});
+
+test('a link names what it could not read, and leaves a healthy patient', async () => {
+  await launch({ settings: CALIBRATED, link: 'patient?lesions=nerve9.R.1&face=green' });
+  expect(screen.getByText(/face=green, nerve9/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Condition: Healthy' })).toBeOnTheScreen();
+});
+
+test('a glide starts where the target is, even in the middle of another, and never jumps', () => {
+  const { clock, hands, glide } = createExaminer();
+  glide(H_PATTERN);
+  clock.set(0, 2.5);
+  const midway = scripted(hands.getState().glide)(2.5);
+  glide([{ rightDeg: -90, upDeg: 0 }]);
+  const placeAt = scripted(hands.getState().glide);
+  expect(placeAt(2.5)).toMatchObject({ rightDeg: midway.rightDeg, upDeg: midway.upDeg });
+  expect(placeAt(2.6).rightDeg).toBeCloseTo(midway.rightDeg - 2.5, 0);
+  expect(placeAt(60)).toMatchObject({ rightDeg: -48, upDeg: 0 });
+});
