@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
 
-import { MOVING } from '@/device/controls/look';
+import { MovingView } from '@/device/drawing/MovingView';
 import { Painting } from '@/device/drawing/Painting';
 import type { Size } from '@/optics/geometry';
 import { Direction } from '@/ui/Direction';
@@ -22,11 +22,6 @@ interface Props {
 /** Paints a scene once and moves it with a transform. Nothing renders or repaints while it moves. */
 export function SceneView({ scene, seconds, size, scale = 1, mirrored }: Props): ReactNode {
   const drawing = scene.drawing({ widthPx: size.widthPx / scale, heightPx: size.heightPx / scale });
-  const { positionAt } = scene;
-  const motion = useAnimatedStyle(() => {
-    const { x, y } = positionAt(Math.max(0, seconds.get()));
-    return { transform: [{ translateX: x }, { translateY: y }] };
-  });
   const corner = {
     left: -drawing.widthPx / 2,
     top: -drawing.heightPx / 2,
@@ -39,9 +34,9 @@ export function SceneView({ scene, seconds, size, scale = 1, mirrored }: Props):
       style={[styles.view, { width: size.widthPx, height: size.heightPx, backgroundColor: scene.background }]}
     >
       <View style={[styles.centre, { transform: [{ scaleX: mirrored ? -scale : scale }, { scaleY: scale }] }]}>
-        <Animated.View testID="stimulus" style={[styles.picture, MOVING, corner, motion]}>
+        <MovingView testID="stimulus" seconds={seconds} positionAt={scene.positionAt} style={[styles.picture, corner]}>
           <Painting drawing={drawing} />
-        </Animated.View>
+        </MovingView>
       </View>
     </Direction>
   );

@@ -59,7 +59,7 @@ export function EyeChoice({ form: { preset, change } }: { form: AmslerForm }): R
 
 /** Which chart, and how it is shown. */
 export function ChartControls({ form }: { form: AmslerForm }): ReactNode {
-  const { projector } = useScale();
+  const { projector, fault } = useScale();
   const applies = { vertical: form.preset.pattern === 'lines', inverted: true, whole: !projector };
   return (
     <>
@@ -71,7 +71,7 @@ export function ChartControls({ form }: { form: AmslerForm }): ReactNode {
           </View>
         ))}
       </View>
-      {!projector && <ScaleNote />}
+      {fault === 'notCalibrated' && <ScaleNote />}
     </>
   );
 }

@@ -14,8 +14,8 @@ import { SIZES_MM } from './layout';
 
 /** Large text on a phone would take the circles' room. */
 export function useBriefWords(): boolean {
-  const { widthPx, heightPx, textScale } = useLayout();
-  return textScale > 1.3 && Math.min(widthPx, heightPx) < 600;
+  const { widthPx, heightPx, largeText } = useLayout();
+  return largeText && Math.min(widthPx, heightPx) < 600;
 }
 
 /** The gauge in the room that it is given, under a line that says whether it is true to size. Children end that line. */
@@ -23,11 +23,11 @@ export function GaugeView({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { paper } = useColours();
   const { pxPerMm, fault } = useScale();
-  const { widthPx, heightPx, textScale } = useLayout();
+  const { landscape, textScale } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const [size, onLayout] = useMeasured();
 
-  const upright = heightPx >= widthPx;
+  const upright = !landscape;
   const fitted = size && fitGauge(size, upright, pxPerMm, textScale);
   const brief = useBriefWords();
 

@@ -1,0 +1,211 @@
+// A stimulus is what the screen says it is, whatever the browser does to the page.
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+import { FIRST } from '../test/support/amslerCells.mjs';
+import { blobs, findTarget, risingEdges, rowOf } from '../test/support/measure.mjs';
+import { cellsOf, dialog, draw, panes, save, startDrawing } from './support/amsler.mjs';
+import { button, expect, FIREFOX, freezeTime, open, pixels, test, WEBKIT } from './support/app.mjs';
+import { catalogue } from './support/catalogues.mjs';
+
+const TOOLS = ['optokinetic', 'target', 'gaze', 'amsler', 'gauge'];
+const TRUE_SIZE = /A cell is 5 mm|True size, in mm/;
+const across = (page) => page.getByRole('group', { name: /^Across/ }).last();
+
+/** Every tool names the cause, none states a size or an angle, and no calibration can be made. */
+async function expectNoSizes(page, cause) {
+  for (const tool of TOOLS) {
+    await page.goto(`/${tool}`);
+    await expect(page.getByText(cause)).toBeVisible();
+    await expect(page.getByText(TRUE_SIZE)).toHaveCount(0);
+    const figures = await page.evaluate(() =>
+      [...document.querySelectorAll('[role=group]')].map((each) => each.ariaLabel),
+    );
+    expect(figures.join()).not.toMatch(/\d\s*(°|mm)/);
+  }
+  await page.goto('/calibration');
+  await expect(page.getByText(cause)).toBeVisible();
+  await expect(button(page, 'Save')).toBeDisabled();
+}
+
+test.describe("Safari's page zoom", WEBKIT, () => {
+  test.use({ viewport: { width: 820, height: 1180 } });
+
+  test('is named, no size is stated, and the calibration returns at 100%', async ({ page }) => {
+    const press = (key) => execFileSync('xdotool', ['key', key], { env: { ...process.env, DISPLAY: page.display } });
+    await open(page, '/amsler', { pxPerMm: 5.2 });
+    await expect(page.getByText(TRUE_SIZE)).toBeVisible();
+    press('ctrl+plus');
+    await expect(page.getByText(/^Page zoom/)).toBeVisible();
+    await expectNoSizes(page, /^Page zoom/);
+    await page.goto('/gauge');
+    press('ctrl+0');
+    await expect(page.getByText(TRUE_SIZE)).toBeVisible();
+  });
+});
+
+test.describe('on a phone', () => {
+  test.use({ isMobile: true });
+
+  test('"Desktop site" is named, and no size is stated', async ({ page }) => {
+    // It is how a browser does it: the page's own width is ignored.
+    await page.route(/\/[a-z]*\/?$/, async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, body: (await response.text()).replace(/<meta name="viewport"[^>]*>/, '') });
+    });
+    await open(page, '/', { pxPerMm: 5 });
+    await expectNoSizes(page, /Desktop site/);
+  });
+
+  test('a window that Safari has zoomed is told from one beside a sidebar', async ({ page }) => {
+    await page.addInitScript(() => (window.webkitConvertPointFromNodeToPage = null));
+    await open(page, '/gauge', { pxPerMm: 5 });
+    const surround = (outerWidth, outerHeight) =>
+      page.evaluate((outer) => Object.assign(window, outer).dispatchEvent(new Event('resize')), {
+        outerWidth,
+        outerHeight,
+      });
+    await surround(390 * 1.25, 844 * 1.25 + 130);
+    await expect(page.getByText(/^Page zoom/)).toBeVisible();
+    await surround(390 * 1.25, 844 + 130);
+    await expect(page.getByText(TRUE_SIZE)).toBeVisible();
+  });
+});
+
+test.describe('in a window smaller than its screen', () => {
+  test.use({ viewport: { width: 900, height: 600 }, screen: { width: 1920, height: 1080 } });
+
+  for (const [how, answer] of [
+    ['is refused', "Promise.reject(new TypeError('Refused'))"],
+    ['is never answered', 'new Promise(() => {})'],
+  ]) {
+    test(`once full screen ${how}, the set-up states the window's angles`, async ({ page }) => {
+      await page.addInitScript(`Element.prototype.requestFullscreen = () => ${answer}`);
+      await open(page, '/gaze?auto=false', { pxPerMm: 3.61 });
+      const ofScreen = await across(page).textContent();
+      await button(page, 'Start').click();
+      await expect(page.getByText('Look straight ahead')).toBeVisible();
+      await page.keyboard.press('Space');
+      await expect(button(page, 'Resume')).toBeVisible();
+      const delivered = await across(page).textContent();
+      expect(delivered).not.toBe(ofScreen);
+      await page.keyboard.press('Escape');
+      await expect(button(page, 'Start')).toBeVisible();
+      await expect(across(page)).toHaveText(delivered);
+    });
+  }
+});
+
+const REPAINTERS = {
+  'high-contrast mode': (page) => page.emulateMedia({ forcedColors: 'active', colorScheme: 'dark' }),
+  async 'Dark Reader'(page) {
+    await page.evaluate(readFileSync('node_modules/darkreader/darkreader.js', 'utf8'));
+    await page.evaluate(() => window.DarkReader.enable({}));
+  },
+};
+
+for (const [name, repaint] of Object.entries(REPAINTERS)) {
+  test(`stimuli keep their colours under ${name}, and a slider shows`, async ({ page }) => {
+    const visit = async (link, ready) => {
+      await page.goto(link);
+      await button(page, ready).waitFor();
+      await repaint(page);
+    };
+    const colourAt = async (x, y) => {
+      const { data, width } = await pixels(page);
+      return [...data.subarray(4 * (y * width + x)).subarray(0, 3)];
+    };
+    await open(page, '/', { pxPerMm: 5 });
+
+    await visit('/amsler?inverted=true', 'Show chart');
+    await expect(async () => {
+      const chart = await pixels(page.getByTestId('amsler-chart'));
+      expect(risingEdges(rowOf(chart, chart.height / 2 + 12)).length).toBeGreaterThan(10);
+    }).toPass();
+
+    await visit('/gaze?auto=false&bg=203040', 'Start');
+    const slider = await pixels(page.getByRole('slider').first());
+    const thumb = blobs(slider, (red) => Math.abs(red - slider.data[0]) > 50);
+    expect(Math.max(...thumb.map(({ height }) => height))).toBeGreaterThan(18);
+    await button(page, 'Start').click();
+    await expect.poll(async () => findTarget(await pixels(page))).toBeDefined();
+    await expect.poll(() => colourAt(5, 400)).toEqual([0x20, 0x30, 0x40]);
+
+    await page.clock.install();
+    await visit('/reflex?type=lightDark&onMs=5000', 'Run');
+    await page
+      .getByText(/^The camera|^No camera/)
+      .first()
+      .waitFor();
+    await freezeTime(page);
+    await button(page, 'Run').click();
+    await page.getByTestId('flash').waitFor();
+    await page.clock.fastForward(3500);
+    await expect.poll(() => colourAt(195, 200)).toEqual([255, 255, 255]);
+  });
+}
+
+test.describe("Firefox's fingerprint protection", FIREFOX, () => {
+  test.use({ firefoxPrefs: { 'privacy.resistFingerprinting': true }, permissions: ['camera', 'microphone'] });
+
+  test('keeps the calibration through Start and a resized window', async ({ page }) => {
+    await open(page, '/gaze?auto=false', { pxPerMm: 5 });
+    const stated = await across(page).textContent();
+    expect(stated).toContain('°');
+    await button(page, 'Start').click();
+    await expect(page.getByText('Look straight ahead')).toBeVisible();
+    await page.keyboard.press('Space');
+    await expect(button(page, 'Resume')).toBeVisible();
+    await expect(across(page)).toHaveText(stated);
+    await page.setViewportSize({ width: 600, height: 700 });
+    await page.goto('/gauge');
+    await expect(page.getByText(TRUE_SIZE)).toBeVisible();
+  });
+
+  test('is named in place of a scrambled export or frozen frame, and a chart is saved without a thumbnail', async ({
+    page,
+  }) => {
+    await startDrawing(page);
+    await draw(page, FIRST);
+    await save(page, 'Case A');
+    await button(page, 'Compare').click();
+    await expect(button(page, /^Case A/)).toBeVisible();
+    await expect(
+      button(page, /^Case A/)
+        .locator('svg')
+        .first(),
+    ).toBeVisible();
+    await expect(page.locator('img')).toHaveCount(0);
+    await button(page, /^Case A/).click();
+    await expect.poll(() => cellsOf(panes(page))).toEqual(FIRST.cells);
+    await button(page, 'Export').click();
+    await button(dialog(page), 'Export').click();
+    await expect(dialog(page)).toContainText('fingerprint protection');
+
+    await page.goto('/reflex');
+    await button(page, 'Estimate').click();
+    await expect(page.getByText(/fingerprint protection/).first()).toBeVisible();
+  });
+});
+
+for (const [width, height] of [
+  [360, 640],
+  [375, 553],
+  [640, 360],
+]) {
+  test.describe(`at ${width} × ${height}`, () => {
+    test.use({ viewport: { width, height } });
+
+    test('the gauge keeps all its circles in German at 200% text', async ({ page, context }) => {
+      await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+      await open(page, '/gauge', { pxPerMm: 6.42, language: 'de' });
+      await expect(button(page, catalogue('de').calibration.calibrate)).toBeInViewport({ ratio: 1 });
+      await expect(async () => {
+        // Labels are fainter than circles.
+        const discs = blobs(await pixels(page.getByTestId('gauge')), (red) => red > 200);
+        const sizesMm = discs.filter((disc) => Math.abs(disc.width - disc.height) < 2).map((disc) => disc.width / 6.42);
+        expect(sizesMm.map(Math.round).sort()).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9]);
+      }).toPass({ timeout: 20_000 });
+    });
+  });
+}
