@@ -146,7 +146,12 @@ for (const [name, repaint] of Object.entries(REPAINTERS)) {
 }
 
 test.describe("Firefox's fingerprint protection", FIREFOX, () => {
-  test.use({ firefoxPrefs: { 'privacy.resistFingerprinting': true }, permissions: ['camera', 'microphone'] });
+  // It gives the pixel ratio as 2, whatever it is.
+  test.use({
+    firefoxPrefs: { 'privacy.resistFingerprinting': true },
+    deviceScaleFactor: 2,
+    permissions: ['camera', 'microphone'],
+  });
 
   test('keeps the calibration through Start and a resized window', async ({ page }) => {
     await open(page, '/gaze?auto=false', { pxPerMm: 5 });

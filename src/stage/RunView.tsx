@@ -78,6 +78,7 @@ export function RunView({ run, onExit, caution = false, buttons, children }: Pro
         style={[StyleSheet.absoluteFill, scene.target && styles.target, phase === 'leadIn' && styles.unseen]}
       >
         <SceneView
+          realTime={stopped ? undefined : run.clock.now}
           scene={scene.target ? { ...scene, background: 'transparent' } : scene}
           seconds={seconds}
           size={geometry}

@@ -17,10 +17,12 @@ interface Props {
   scale?: number;
   /** Shows it as the examiner would see it through the back of the device. */
   mirrored?: boolean;
+  /** Reads its clock, while a person is following it at its true speed. */
+  realTime?: () => number;
 }
 
 /** Paints a scene once and moves it with a transform. Nothing renders or repaints while it moves. */
-export function SceneView({ scene, seconds, size, scale = 1, mirrored }: Props): ReactNode {
+export function SceneView({ scene, seconds, size, scale = 1, mirrored, realTime }: Props): ReactNode {
   const drawing = scene.drawing({ widthPx: size.widthPx / scale, heightPx: size.heightPx / scale });
   const corner = {
     left: -drawing.widthPx / 2,
@@ -34,7 +36,13 @@ export function SceneView({ scene, seconds, size, scale = 1, mirrored }: Props):
       style={[styles.view, { width: size.widthPx, height: size.heightPx, backgroundColor: scene.background }]}
     >
       <View style={[styles.centre, { transform: [{ scaleX: mirrored ? -scale : scale }, { scaleY: scale }] }]}>
-        <MovingView testID="stimulus" seconds={seconds} positionAt={scene.positionAt} style={[styles.picture, corner]}>
+        <MovingView
+          testID="stimulus"
+          seconds={seconds}
+          positionAt={scene.positionAt}
+          realTime={realTime}
+          style={[styles.picture, corner]}
+        >
           <Painting drawing={drawing} />
         </MovingView>
       </View>

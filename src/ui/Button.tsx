@@ -9,6 +9,8 @@ import { RADIUS_PX, themedStyles, TOUCH_PX } from './theme';
 export interface ButtonProps {
   label: string;
   onPress: () => void;
+  /** A finger has landed on it, a moment before it is pressed. */
+  onPointerDown?: () => void;
   /** A screen has one primary button. */
   kind?: 'primary' | 'outlined' | 'quiet';
   glyph?: Glyph;
@@ -24,6 +26,7 @@ export interface ButtonProps {
 export function Button({
   label,
   onPress,
+  onPointerDown,
   kind = 'outlined',
   glyph,
   iconOnly,
@@ -41,6 +44,7 @@ export function Button({
       disabled={disabled}
       repeats={repeats}
       onPress={onPress}
+      onPointerDown={onPointerDown}
       style={({ pressed, hovered }) => [
         styles.button,
         styles[kind],

@@ -1,7 +1,7 @@
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
-import { startMapper, stopMapper } from 'react-native-reanimated';
 
 import { canvasPainter } from './canvasPainter.web';
+import { follow } from './follow.web';
 import type { LivePaintingProps } from './LivePainting';
 import { useCanvas } from './useCanvas.web';
 
@@ -18,19 +18,16 @@ function Layer<T>({ value, paint, keyOf, ...size }: LayerProps<T>): ReactNode {
     const context = element.current!.getContext('2d')!;
     const painter = canvasPainter(context);
     let painted: string | undefined;
-    function repaint() {
-      const key = keyOf?.(value.get());
+    return follow(value, (now) => {
+      const key = keyOf?.(now);
       if (key !== undefined && key === painted) return;
       painted = key;
       context.clearRect(0, 0, width, height);
       painter.save();
       painter.scale(scale, scale);
-      paint(painter, value.get());
+      paint(painter, now);
       painter.restore();
-    }
-    repaint();
-    const mapper = startMapper(repaint, [value]);
-    return () => stopMapper(mapper);
+    });
   }, [value, paint, keyOf, width, height, scale]);
 
   return <canvas ref={element} {...props} />;
