@@ -68,7 +68,7 @@ async function expectWhole(sample) {
 }
 
 /** A start, and a change to everything, which stores it in today's format. */
-async function useEverything() {
+async function rewriteEverything() {
   await settings.load();
   await Promise.all([readDraft('L'), readDraft('R')]);
   await settings.update({});
@@ -83,7 +83,7 @@ test.each(['format-1', 'format-1-phone', 'format-2'])(
     const sample = readSample(name);
     install(sample);
     await expectWhole(sample);
-    await useEverything();
+    await rewriteEverything();
     const rewritten = [...AsyncStorage.rows].filter(([key]) => !/preset|reflexLight/.test(key));
     expect(new Set(rewritten.map(([, text]) => JSON.parse(text).format))).toEqual(new Set([2]));
     await expectWhole(sample);
@@ -121,7 +121,7 @@ describe.each([
       AsyncStorage.fault = disk.fault = (operation) => {
         if (fails(steps++, at, operation)) throw new Error('Injected');
       };
-      await useEverything();
+      await rewriteEverything();
       reached = steps > at;
       expect(await checkLock()).toBe(true);
       await expectWhole(sample);

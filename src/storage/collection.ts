@@ -109,7 +109,9 @@ export function createCollection<T extends Item>(kind: ItemKind<T>): Collection<
     // If it fails, the next write tries again.
     if (await takeBackRows().catch(() => false)) await list.read();
     if (kind.files) await list.inBulk(() => recover(kind.files!));
-    return list.use.getState().items!;
+    const items = list.use.getState().items!;
+    if (items.length > 0) void requestPersistence();
+    return items;
   }
 
   const load = (): Promise<T[]> =>
