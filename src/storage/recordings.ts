@@ -49,7 +49,6 @@ const RecordingLogSchema = v.object({
   events: v.array(StageEventSchema),
 });
 
-export type PupilEstimate = v.InferOutput<typeof PupilEstimateSchema>;
 export type Recording = v.InferOutput<typeof RecordingSchema>;
 export type RecordingLog = v.InferOutput<typeof RecordingLogSchema>;
 
