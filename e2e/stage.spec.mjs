@@ -1,5 +1,5 @@
 import { findTarget } from '../test/support/measure.mjs';
-import { button, drag, expect, field, freezeTime, line, open, pixels, stored, test } from './support/app.mjs';
+import { button, drag, expect, field, line, open, pixels, stored, test } from './support/app.mjs';
 import { storage } from './support/storage.mjs';
 
 const surface = (page, state) => button(page, `Stimulus, ${state}`);
