@@ -27,7 +27,8 @@ const LASHES = 24;
  * @param {{x: number, y: number}} [options.pupilOffset] From the iris's centre, in iris radii.
  * @param {number[]} [options.irisColour]
  * @param {number[]} [options.pupilColour]
- * @param {{x: number, y: number, r: number}[]} [options.glints] From the iris's centre, in iris radii.
+ * @param {{x: number, y: number, r: number, bloom?: number}[]} [options.glints] From the iris's centre, in iris radii.
+ *   `bloom` is the glow at a glint's centre, from 0 to 1 of full light.
  * @param {number} [options.lid] The share of the iris's height under the upper lid; 1 is a closed eye.
  * @param {number} [options.blur] The width of every edge, in pixels.
  * @param {number} [options.noise] The most that noise moves a colour, in levels.
@@ -72,6 +73,11 @@ export function drawEye({
     paint(irisColour, 1 - fromCentre, fibres[floor((atan2(y, x) / PI + 1) * (FIBRES / 2))] * (1 - fromCentre ** 4 / 4));
     paint(pupilColour, pupilMm / 11.7 - distance(x - pupilOffset.x, y - pupilOffset.y));
     for (const glint of glints) paint(GLINT, glint.r - distance(x - glint.x, y - glint.y));
+
+    for (const glint of glints) {
+      const glow = (255 ** 2 * (glint.bloom ?? 0)) / (1 + (distance(x - glint.x, y - glint.y) / glint.r) ** 2) ** 2;
+      for (let c = 0; c < 3; c++) light[c] += glow;
+    }
 
     const lowerLid = 0.95 - (0.95 * x * x) / 4;
     const belowUpperLid = y - min(lowerLid, (2 * lid - 1) * (1 - (x * x) / 4));

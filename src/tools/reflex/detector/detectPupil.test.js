@@ -51,6 +51,14 @@ describe('finds the pupil within 0.2 mm', () => {
   test.each([
     ['with a glint in a constricted pupil', { pupilMm: 2, glints: TORCH }],
     ['with a glint across its edge', { glints: [{ x: 0.24, y: 0.24, r: 0.12 }] }],
+    [
+      'under a bloom in a dark iris',
+      { irisColour: IRIS_COLOURS.darkBrown, glints: [{ ...TORCH[0], r: 0.1, bloom: 0.8 }] },
+    ],
+    [
+      'with a bloom on its edge',
+      { pupilMm: 3, irisColour: IRIS_COLOURS.darkBrown, glints: [{ x: 0.1, y: 0.22, r: 0.11, bloom: 0.8 }] },
+    ],
     ['under a drooping lid and its lashes', { pupilMm: 6, lid: 0.35 }],
     ['in a nearly black iris', { irisColour: [30, 22, 18], glints: TORCH }],
     ['with red-eye in a brown iris', { pupilMm: 6, pupilColour: RED_EYE, glints: TORCH }],
@@ -81,9 +89,21 @@ describe('refuses', () => {
     ['a closed lid', { lid: 1 }],
     ['a lid that hides the pupil', { lid: 0.7, pupilMm: 3 }],
     ['an iris with a glint and no pupil', { pupilColour: IRIS_COLOURS.brown, glints: TORCH }],
+    ['a bloom with no pupil round it', { pupilColour: IRIS_COLOURS.brown, glints: [{ ...TORCH[0], bloom: 0.8 }] }],
     ['heavy noise on a closed lid', { lid: 1, noise: 80 }],
   ])('%s', (_, eye) => {
     expect(detectPupil(drawEye({ ...FRAME, ...eye }), fitted(IRIS))).toBeNull();
+  });
+
+  test.each([
+    ['a dark spot on skin', (x, y) => Math.hypot(x - 60, y - 60) < 15],
+    ['a dark corner', (x, y) => x < 72 && y < 72 && Math.hypot(Math.max(0, x - 58), Math.max(0, y - 58)) < 14],
+    ['a dark spot among lashes', (x, y) => Math.hypot(x - 60, y - 60) < 15 || (x + y / 4) % 9 < 2],
+  ])('%s', (_, isDark) => {
+    const pixels = Array.from({ length: 120 * 120 }, (_, at) =>
+      isDark(at % 120, at / 120) ? [40, 28, 24, 255] : [205, 160, 135, 255],
+    );
+    expect(detectPupil({ width: 120, height: 120, rgba: Uint8Array.from(pixels.flat()) }, IRIS)).toBeNull();
   });
 
   test.each([0, 128, 255])('a blank frame of level %p', (level) => {
@@ -91,6 +111,7 @@ describe('refuses', () => {
   });
 
   test.each([
+    ['so large that the iris could pass for a pupil', { ...IRIS, r: 90 }],
     ['beside the iris', { ...IRIS, cx: 110 }],
     ['wholly off the picture', { ...IRIS, cx: -500 }],
     ['of a few pixels', { ...IRIS, r: 3 }],

@@ -1,14 +1,20 @@
 import { splitChannels } from './channels';
 import { findEdges } from './edges';
-import { fillGlints } from './glints';
-import { findIrisCentre } from './limbus';
+import { removeGlints } from './glints';
+import { findIrisCentre, rimSupport } from './limbus';
 import { samplePatch, toPicture } from './patch';
 import { refineCircle } from './refine';
 import { searchCircles } from './search';
 import type { Circle, Picture } from './types';
-import { tallyVotes } from './votes';
+import { tallyVotes, visibleSupport } from './votes';
 
 export type { Circle, Picture } from './types';
+
+/** With less of a rim, the circle holds no iris, and a dark spot in it is no pupil. */
+const MIN_RIM = 0.28;
+
+/** An outline that lies almost wholly under glare is the glint's own. */
+const MIN_VISIBLE = 0.1;
 
 /** Below this score an outline is no better than what lashes, a lid's crease or noise produce by chance. */
 const MIN_SCORE = 0.15;
@@ -33,18 +39,20 @@ export function detectPupil(picture: Picture, iris: Circle): Circle | null {
   if (!rgba.length || !Number.isFinite(iris.cx + iris.cy + iris.r) || iris.r < MIN_IRIS_RADIUS_PX) return null;
 
   const patch = samplePatch(picture, iris);
-  fillGlints(patch);
+  const glare = removeGlints(patch);
   const { darkPupil, redEye, green } = splitChannels(patch);
+  if (rimSupport(green.tone, patch.inPicture) < MIN_RIM) return null;
   const irisCentre = findIrisCentre(green.tone);
 
   const hypotheses = redEye ? [darkPupil, [redEye]] : [darkPupil];
   const { candidate, edges } = hypotheses
     .map((channels) => {
-      const edges = channels.map((channel) => findEdges(channel, patch.inPicture));
-      return { edges, candidate: searchCircles(tallyVotes(edges), irisCentre) };
+      const edges = channels.map((channel) => findEdges(channel, patch.inPicture, glare));
+      return { edges, candidate: searchCircles(tallyVotes(edges, glare), irisCentre) };
     })
     .reduce((a, b) => (b.candidate.score > a.candidate.score ? b : a));
 
   if (candidate.score < MIN_SCORE || candidate.lead < MIN_LEAD) return null;
+  if (visibleSupport(edges, candidate) < MIN_VISIBLE) return null;
   return toPicture(refineCircle(candidate, edges), iris);
 }

@@ -14,6 +14,9 @@ export type Edges = {
 /** A slope, in levels a cell, that rounding to 8 bits can make on its own. */
 const NOISE_SLOPE = 0.5;
 
+/** The share of a subtracted bloom's slope that may be left behind as a false edge. */
+const GLARE_ERROR = 0.6;
+
 /** The least difference assumed between pupil and iris, in levels. */
 const MIN_CONTRAST = 4;
 
@@ -23,7 +26,7 @@ const DARKNESS_SHARE = 0.5;
 /** How far behind an edge, in cells, its dark side is read. */
 const DARK_SIDE = 3;
 
-export function findEdges({ tone, light }: Channel, inPicture: Uint8Array): Edges {
+export function findEdges({ tone, light }: Channel, inPicture: Uint8Array, glare: Plane): Edges {
   const slope = new Float32Array(CELLS);
   const direction = new Float32Array(CELLS);
   const raysPerRadian = RAYS / (2 * Math.PI);
@@ -47,7 +50,8 @@ export function findEdges({ tone, light }: Channel, inPicture: Uint8Array): Edge
     if (!inPicture[cell]) continue;
     const depth = (iris - tone[cell - behind[Math.round(direction[cell]) % RAYS]]) / contrast;
     const darkness = depth < 0 ? 0 : depth > 1 ? 1 : depth;
-    strength[cell] = (slope[cell] / (slope[cell] + texture)) * (1 - DARKNESS_SHARE * (1 - darkness));
+    const doubt = texture + GLARE_ERROR * glare[cell];
+    strength[cell] = (slope[cell] / (slope[cell] + doubt)) * (1 - DARKNESS_SHARE * (1 - darkness));
   }
   return { light, strength, direction };
 }

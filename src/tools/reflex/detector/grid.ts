@@ -2,9 +2,9 @@
  * The fixed square grid on which every step works. The fitted iris always has the same size on it, so lengths in
  * cells mean the same in every picture: one cell is about 0.18 mm.
  */
-export const SIZE = 73;
+export const SIZE = 87;
 export const CELLS = SIZE * SIZE;
-export const CENTRE = 36;
+export const CENTRE = 43;
 export const IRIS_RADIUS = 32;
 
 /** One value a cell, row by row. */
