@@ -81,6 +81,13 @@ describe('Android', () => {
     ]);
   });
 
+  test('a change of text or display size does not recreate the activity, which would end speech', async () => {
+    const { manifest } = await android('main/AndroidManifest.xml');
+    expect(manifest.application[0].activity[0].$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['orientation', 'fontScale', 'density', 'fontWeightAdjustment']),
+    );
+  });
+
   test('a debug build can still reach Metro', async () => {
     expect(await merged('debug')).toContain('INTERNET');
   });
