@@ -1,7 +1,8 @@
 import i18next from 'i18next';
 
-/** The catalogues write 0 to 9, and systems differ in the digits that they give Arabic. */
-export const withLatinDigits = (language: string): string => (language === 'ar' ? 'ar-u-nu-latn' : language);
+/** The catalogues write 0 to 9. Systems differ in the digits that they give Arabic, and iOS ignores `-u-nu-latn`. */
+export const toLatinDigits = (text: string): string =>
+  text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) & 15)).replace(/\u066b/g, '.');
 
 const formats = new Map<string, Intl.NumberFormat>();
 
@@ -11,9 +12,9 @@ export function formatNumber(value: number, decimals = 0, minDecimals = 0): stri
   if (!formats.has(key)) {
     // No grouping: a number is shown as it would be typed.
     const options = { maximumFractionDigits: decimals, minimumFractionDigits: minDecimals, useGrouping: false };
-    formats.set(key, new Intl.NumberFormat(withLatinDigits(i18next.language), options));
+    formats.set(key, new Intl.NumberFormat(i18next.language, options));
   }
-  return formats.get(key)!.format(value);
+  return toLatinDigits(formats.get(key)!.format(value));
 }
 
 /** Minutes and seconds, as in 1:05. */
@@ -24,11 +25,9 @@ export function formatDuration(seconds: number): string {
 
 /** Reads a number as people type it: a decimal comma, Arabic-Indic or full-width digits, stray spaces. */
 export function parseNumber(typed: string): number | null {
-  const plain = typed
-    .normalize('NFKC')
+  const plain = toLatinDigits(typed.normalize('NFKC'))
     .replace(/[\s\u200e\u200f\u061c\u066c\u2066-\u2069]/g, '')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) & 15))
-    .replace(/[,\u066b\u060c\u3002]/g, '.')
+    .replace(/[,\u060c\u3002]/g, '.')
     .replace('\u2212', '-');
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : null;
 }

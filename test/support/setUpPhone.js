@@ -32,3 +32,12 @@ beforeAll(async () => {
 });
 
 beforeEach(() => jest.advanceTimersByTime(untilNextFrame()));
+
+// Hermes on iOS ignores a locale's `-u-nu-` extension, and gives Arabic its own digits.
+if (require('react-native').Platform.OS === 'ios') {
+  for (const name of ['NumberFormat', 'DateTimeFormat']) {
+    Intl[name] = new Proxy(Intl[name], {
+      construct: (Format, [locale, options]) => new Format(/^ar\b/.test(locale) ? 'ar-u-nu-arab' : locale, options),
+    });
+  }
+}
