@@ -128,6 +128,7 @@ test.describe('installed', () => {
     await saveRecording(page, 'Case A');
     await button(page, 'Estimate').click();
     await page.getByRole('img', { name: 'Frozen frame' }).tap();
+    await button(page, 'Larger').click();
     await radio(page, 'Pupil').click();
     await button(page, 'Larger').click();
     await expect(page.getByText(/mm, educational estimate/)).toBeVisible();

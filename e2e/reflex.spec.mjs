@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { launchOptions } from '../scripts/chromium.mjs';
-import { button, drag, expect, field, line, open, radio, test } from './support/app.mjs';
+import { button, drag, expect, field, line, open, pinch, radio, test } from './support/app.mjs';
+import { catalogue } from './support/catalogues.mjs';
 import { cameraFlags, giveTorch, writeCameraFile } from './support/drawnCamera.mjs';
 import { expectOutline, FOUND, freezeAndTap, PUPIL } from './support/estimate.mjs';
 
@@ -96,7 +97,7 @@ test('zoom is digital, and the frozen frame with it, until a camera with its own
   await expect(video).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
 });
 
-test('an estimate follows the circle, and one that is attached shows in the player', async ({ page }) => {
+test('an estimate follows the circle, and the player shows each eye’s, one at a time', async ({ page }) => {
   await allowCamera(page);
   await open(page, '/reflex');
   await button(page, 'Record').click();
@@ -106,10 +107,22 @@ test('an estimate follows the circle, and one that is attached shows in the play
   await expect(page.getByText(/^≈ 4\.[56] mm/)).toBeVisible();
   // Attach is pressed before the search has caught up with the circle.
   await button(page, 'Attach to recording').evaluate((attach) =>
-    addEventListener('input', () => queueMicrotask(() => attach.click())),
+    addEventListener('input', () => queueMicrotask(() => attach.click()), { once: true }),
   );
   await field(page, 'Diameter').fill('200');
+  await expect(page.getByRole('dialog')).toContainText('No name yet');
+  await radio(page, 'Right eye').click();
+  await button(page, 'Attach').click();
   await expect(button(page, 'Attached')).toBeDisabled();
+
+  await field(page, 'Diameter').fill('210');
+  await expect(page.getByText(/^≈ 3\.9 mm/)).toBeVisible();
+  await button(page, 'Attach to recording').click();
+  await radio(page, 'Right eye').click();
+  await expect(button(page, 'Replace')).toBeVisible();
+  await radio(page, 'Left eye').click();
+  await button(page, 'Attach').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await drag(page, line([180, 70], [180, 330]));
   await expect(page.getByText('Outline not found, adjust the circle')).toBeVisible();
@@ -119,7 +132,70 @@ test('an estimate follows the circle, and one that is attached shows in the play
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.locator('img[src^="data:"]')).toHaveCount(0);
 
+  await button(page, 'Record').click();
+  await expect(page.getByRole('timer')).toBeVisible();
+  await button(page, 'Stop recording').click();
+  await expect(button(page, 'Use “Case A”')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: /Name or ID/ })).toHaveValue('');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
   await page.goto('/recordings');
   await button(page, /^Case A/).click();
+  await expect(page.getByText(/≈/)).toHaveText([FOUND]);
+  await radio(page, 'Left eye').click();
+  await expect(page.getByText(/≈/)).toHaveText([/3\.9 mm/]);
+});
+
+test('there is no figure until the iris has been sized, which a small pinch does', async ({ page }) => {
+  await allowCamera(page);
+  await open(page, '/reflex');
+  await freezeAndTap(page, { width: 640, height: 480, iris: { cx: 320, cy: 240 } });
+  await radio(page, 'Pupil').click();
+  await button(page, 'Larger').click();
+  await expect(page.getByText('Choose Iris and match its size first.')).toBeVisible();
+  await expect(page.getByText(/≈/)).toBeHidden();
+
+  await radio(page, 'Iris').click();
+  await field(page, 'Diameter').fill('190');
+  await field(page, 'Diameter').blur();
+  // Off the iris, where a tap would take the circle.
+  await pinch(page, [180, 100], [114, 116, 118, 120]);
+  await expect(field(page, 'Diameter')).toHaveValue('200');
   await expect(page.getByText(FOUND)).toBeVisible();
+  await expect(page.getByText(/^To keep a figure/)).toBeVisible();
+});
+
+test('an unanswered camera prompt is named, and the screen can still flash', async ({ page }) => {
+  await page.addInitScript(() => (navigator.mediaDevices.getUserMedia = () => new Promise(() => {})));
+  await open(page, '/reflex');
+  await expect(page.getByText('Waiting for permission')).toBeVisible();
+  await button(page, 'Run').click();
+  await expect(page.getByTestId('flash')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+});
+
+test('at 200% text in German, the frozen frame keeps a usable size on the smallest screens', async ({
+  page,
+  context,
+}) => {
+  const de = catalogue('de');
+  await allowCamera(page);
+  await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await open(page, '/reflex', { language: 'de' });
+  await button(page, de.estimate.name).click();
+  const frame = page.getByRole('img', { name: de.estimate.frame });
+  for (const [width, height] of [
+    [360, 640],
+    [640, 360],
+    [375, 553],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expect(async () => {
+      const box = await frame.boundingBox();
+      expect(Math.min(box.width, box.height)).toBeGreaterThanOrEqual(200);
+      expect(box.y + box.height).toBeLessThanOrEqual(height);
+    }).toPass();
+    for (const name of [de.estimate.larger, de.common.done])
+      await expect(button(page, name)).toBeInViewport({ ratio: 0.9 });
+  }
 });

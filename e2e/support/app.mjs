@@ -98,6 +98,19 @@ export async function drag(page, points) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
+/** Two fingers, level and either side of `[x, y]`, at each of these distances apart. Chromium only. */
+export async function pinch(page, [x, y], spansPx) {
+  if (!touchSessions.has(page)) touchSessions.set(page, await page.context().newCDPSession(page));
+  const send = (type, touchPoints) => touchSessions.get(page).send('Input.dispatchTouchEvent', { type, touchPoints });
+  for (const [index, px] of spansPx.entries()) {
+    await send(index === 0 ? 'touchStart' : 'touchMove', [
+      { x: x - px / 2, y },
+      { x: x + px / 2, y },
+    ]);
+  }
+  await send('touchEnd', []);
+}
+
 /** Evenly spaced points from one place to another, for `drag`. */
 export const line = ([x0, y0], [x1, y1], steps = 8) =>
   Array.from({ length: steps + 1 }, (_, i) => [x0 + ((x1 - x0) * i) / steps, y0 + ((y1 - y0) * i) / steps]);

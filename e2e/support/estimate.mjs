@@ -18,7 +18,7 @@ export async function freezeAndTap(page, { width, height, iris }, lastToAppear =
     box.x + box.width / 2 + (iris.cx - width / 2) * scale,
     box.y + box.height / 2 + (iris.cy - height / 2) * scale,
   );
-  await expect(page.getByText('Fit the circle to the edge of the iris')).toBeHidden();
+  await expect(page.getByText(/^Now pinch/)).toBeVisible();
   return frame;
 }
 

@@ -49,9 +49,13 @@ async function pause(page, words) {
   await page.keyboard.press('Space');
 }
 const faded = (page, words) => page.getByRole('button', { name: words.stage.exit }).waitFor({ state: 'hidden' });
-async function tapFrame(page, words) {
+async function fitIris(page, words) {
   const { x, y, width, height } = await page.getByRole('img', { name: words.estimate.frame }).boundingBox();
   await page.mouse.click(x + width / 2, y + height / 2);
+  await page.getByText(words.estimate.sizeHint).waitFor();
+  const diameter = page.getByRole('textbox', { name: words.estimate.diameter });
+  await diameter.fill('240');
+  await diameter.blur();
 }
 async function erase(page, words) {
   await page.getByRole('dialog').getByRole('textbox').fill(words.erase.word);
@@ -59,6 +63,7 @@ async function erase(page, words) {
 }
 const lock = (page) => putFiles(page, { lock: '' });
 
+const RECORDED = ['reflex.name', 'capture.record', 'capture.stop', 'capture.skip'];
 const DRAW = ['amsler.name', 'amsler.draw.action', 'amsler.draw.withButtons'];
 const CHARTS = ['recordings.name', 'radio:amsler.shelf.title'];
 const LEGACY = ['recordings.name', 'radio:legacy.name'];
@@ -87,7 +92,8 @@ const SCREENS = {
   share: ['gaze.name', 'setUp.share'],
   reflex: ['reflex.name'],
   reflexSettings: ['reflex.name', 'reflex.settings'],
-  estimate: ['reflex.name', 'estimate.name', tapFrame],
+  estimate: ['reflex.name', 'estimate.name', fitIris],
+  estimateAttach: [...RECORDED, 'estimate.name', fitIris, 'radio:estimate.pupil', 'estimate.larger', 'estimate.attach'],
   gauge: ['gauge.name'],
   amsler: ['amsler.name'],
   amslerStage: ['amsler.name', 'amsler.show', pause],

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import type { ViewProps } from 'react-native';
 
 import { Camera } from '@/device/camera/Camera';
+import { useSplitViewStopsCamera } from '@/device/camera/splitView';
 
 import { useChosenCameras } from './CameraChoice';
 import { isFilming, type Recorder } from './recorder';
@@ -23,6 +24,11 @@ export function CameraPreview({ recorder, torch = false, zoom = 0, style }: Prop
   const failed = useRecorder((state) => state.cameraFailed);
   const chosen = useChosenCameras((ids) => ids[facing]);
   const focused = useIsFocused();
+  const splitView = useSplitViewStopsCamera();
+  useEffect(() => {
+    // It opens again by itself once the app has the whole screen.
+    if (splitView) return () => useRecorder.setState({ cameraFailed: false });
+  }, [splitView, useRecorder]);
   if ((!focused || failed) && !filming) return null;
 
   function fail() {

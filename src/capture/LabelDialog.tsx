@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isLockOn } from '@/lock/lock';
+import { useLockOn } from '@/lock/lock';
 import { LockOffer } from '@/lock/LockOffer';
 import { type Recording, recordings } from '@/storage/recordings';
 import { type Details, DetailsDialog } from '@/ui/DetailsDialog';
@@ -15,7 +15,7 @@ const OPEN_AFTER_MS = 300;
 let lastLabelled: { id: string; atMs: number } | null = null;
 
 async function labelToOffer({ createdAt }: Recording): Promise<string | null> {
-  if (!lastLabelled || isLockOn() || Date.parse(createdAt) - lastLabelled.atMs > SAME_PERSON_MS) return null;
+  if (!lastLabelled || Date.parse(createdAt) - lastLabelled.atMs > SAME_PERSON_MS) return null;
   return (await recordings.get(lastLabelled.id).catch(() => null))?.label ?? null;
 }
 
@@ -28,23 +28,25 @@ interface Props {
 /** Asks for the label of a recording that is already safe. */
 export function LabelDialog({ recording, cutShort, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const [initial, setInitial] = useState<Details | null>(null);
+  const locked = useLockOn();
+  const [offer, setOffer] = useState<string | null>();
   useEffect(() => {
-    const open = async () => setInitial({ label: await labelToOffer(recording), createdAt: recording.createdAt });
+    const open = async () => setOffer(await labelToOffer(recording));
     const timer = setTimeout(open, OPEN_AFTER_MS);
     return () => clearTimeout(timer);
   }, [recording]);
-  if (!initial) return null;
+  if (offer === undefined) return null;
 
-  async function save(details: Details) {
-    await recordings.update(recording.id, details);
+  async function save(_: Details, changed: Partial<Details>) {
+    await recordings.update(recording.id, changed);
     lastLabelled = { id: recording.id, atMs: Date.now() };
   }
 
   return (
     <DetailsDialog
       title={t('capture.saved')}
-      initial={initial}
+      initial={{ label: null, createdAt: recording.createdAt }}
+      offer={locked ? null : offer}
       cancel={t('capture.skip')}
       onSave={save}
       onClose={onClose}

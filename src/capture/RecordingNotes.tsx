@@ -31,6 +31,7 @@ export function RecordingNotes({ recorder }: { recorder: Recorder }): ReactNode 
   const clear = () => recorder.use.setState({ trouble: null, lowSpace: false, cameraFailed: false });
   const dismiss = <Button kind="quiet" label={t('common.dismiss')} onPress={clear} />;
 
+  if (state.phase === 'asking') return <CameraRefused state="asking" onRetry={clear} />;
   if (trouble === 'denied' || trouble === 'unavailable') {
     return (
       <CameraRefused state={trouble} onRetry={() => void recorder.start()}>

@@ -95,10 +95,10 @@ describe('on the stage', () => {
   });
 
   test.each([
-    ['within ten minutes', {}, 9, 'Case A'],
-    ['not after ten minutes', {}, 11, ''],
-    ['not with the lock on', { lockEnabled: true }, 0, ''],
-  ])('the last label is offered %s', async (_, settings, minutes, offered) => {
+    ['within ten minutes', {}, 9, true],
+    ['not after ten minutes', {}, 11, false],
+    ['not with the lock on', { lockEnabled: true }, 0, false],
+  ])('the last label is offered as a button %s, and never filled in', async (_, settings, minutes, offered) => {
     await openDrum(settings);
     await record();
     await stop();
@@ -107,7 +107,11 @@ describe('on the stage', () => {
     jest.setSystemTime(Date.now() + minutes * 60_000);
     await record();
     await stop();
-    expect(screen.getByLabelText(LABEL)).toHaveDisplayValue(offered);
+    expect(screen.getByLabelText(LABEL)).toHaveDisplayValue('');
+    expect(screen.queryAllByText(/Case A/)).toHaveLength(offered ? 1 : 0);
+    if (offered) await press('Use “Case A”');
+    await press('Save');
+    expect(storedRows().filter(({ label }) => label === 'Case A')).toHaveLength(offered ? 2 : 1);
   });
 
   test('the lock is offered after the first save only', async () => {
@@ -176,9 +180,15 @@ describe('on the stage', () => {
       await act(async () => answer());
       await setAppState('active');
     }
-    await wait(100);
-    await wait(1000);
+    for (const ms of [100, 600, 1000]) await wait(ms);
     expect(screen.getByRole('button', { name: 'Stop recording' })).toBeOnTheScreen();
+  });
+
+  test('a prompt that goes unanswered is named', async () => {
+    await openDrum();
+    camera.prompt = () => new Promise(() => {});
+    await record();
+    expect(screen.getByText('Waiting for permission')).toBeOnTheScreen();
   });
 
   test('camera denied: an explanation and a way to settings, and the stimulus runs', async () => {
@@ -223,6 +233,7 @@ describe('on the stage', () => {
   test.each([
     ['there is no space', () => (disk.freeBytes = 1e6), /no space to record/],
     ['the camera will not open', () => (camera.fault = 'mount'), /No camera could be opened/],
+    ['another app holds the camera', () => (camera.fault = 'busy'), /No camera could be opened/],
     ['the camera hangs', () => (camera.fault = 'hang'), /recorded nothing/],
   ])('when %s, it says so and Record works again', async (_, arrange, words) => {
     arrange();
@@ -323,7 +334,22 @@ describe('whatever goes wrong', () => {
     await wait(2000);
     expect(await started).toBe(false);
     expect(recorder.use.getState()).toMatchObject({ phase: 'idle', trouble: null });
-    expect(await listedAfterRestart()).toMatchObject(ms > 0 ? [{ damaged: false }] : []);
+    expect(await listedAfterRestart()).toMatchObject(ms > 300 ? [{ damaged: false }] : []);
+    expect(camera.takes).toHaveLength(ms > 300 ? 1 : 0);
+  });
+
+  test.each([
+    ['the app goes to the background', () => setAppState('background')],
+    ['the camera closes', () => screen.unmount()],
+  ])('a recording does not start if %s while the camera settles', async (_, interrupt) => {
+    const recorder = await bareRecorder();
+    void recorder.start();
+    await wait(100);
+    await interrupt();
+    await wait(2000);
+    await setAppState('active');
+    expect(camera.takes).toEqual([]);
+    expect(recorder.use.getState().phase).toBe('idle');
   });
 
   test('a recording that the system rejects, or whose camera is taken away, is saved', async () => {

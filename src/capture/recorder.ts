@@ -85,6 +85,7 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
     const take = camera.record({
       stem: videoStem(id),
       maxBytes,
+      isWanted: () => !stopAsked && !over,
       onBegan(agoMs) {
         if (over) return;
         kept.setVideoBegan(log.nowMs() - agoMs);
@@ -116,7 +117,7 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
     const { beganMs } = use.getState();
     // Another tab may have deleted all data meanwhile.
     if (!name || (await files.sizeBytes(name)) === null) {
-      use.setState({ trouble: full ? 'noSpace' : 'failed' });
+      use.setState({ trouble: full ? 'noSpace' : stopAsked && !beganMs ? null : 'failed' });
       return files.remove(logName(id));
     }
     const durationS = beganMs && (performance.now() - beganMs) / 1000;

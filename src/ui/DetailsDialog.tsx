@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { DateInput } from '@/device/controls/DateInput';
 import { formatDate } from '@/i18n/dates';
+import { shortLabel } from '@/i18n/labels';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -23,6 +24,8 @@ export interface Details {
 interface Props {
   title: string;
   initial: Details;
+  /** A likely label. It is never filled in unasked, since it may be the last person's. */
+  offer?: string | null;
   /** Names the button that leaves without saving. "Cancel" unless given. */
   cancel?: string;
   /**
@@ -36,6 +39,7 @@ interface Props {
 }
 
 const LABEL_MAX_LENGTH = 120;
+const OFFER_LENGTH = 40;
 
 /** Keeps the time of day, so that the items of one day stay in order. */
 function onDay(isoDate: string, day: Date): string {
@@ -45,7 +49,7 @@ function onDay(isoDate: string, day: Date): string {
 }
 
 /** Asks for a stored item's optional label and its date. */
-export function DetailsDialog({ title, initial: given, cancel, onSave, onClose, children }: Props): ReactNode {
+export function DetailsDialog({ title, initial: given, offer, cancel, onSave, onClose, children }: Props): ReactNode {
   const { t, i18n } = useTranslation();
   const colours = useColours();
   const scheme = useScheme();
@@ -98,6 +102,13 @@ export function DetailsDialog({ title, initial: given, cancel, onSave, onClose, 
         onChangeText={setTyped}
         onSubmitEditing={save}
       />
+      {offer ? (
+        <Button
+          label={t('details.useLabel', { label: shortLabel(offer, OFFER_LENGTH) })}
+          disabled={label === offer}
+          onPress={() => setTyped(offer)}
+        />
+      ) : null}
       <View style={{ gap: 6 }}>
         <Text aria-hidden>{t('details.date')}</Text>
         <DateInput

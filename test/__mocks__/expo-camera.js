@@ -1,9 +1,10 @@
 const { disk } = require('expo-file-system');
 const { Component, createElement } = require('react');
-const { Platform } = require('react-native');
+const { AppState, Dimensions, Platform } = require('react-native');
 
 const READY_MS = 100;
 const FIRST_FRAME_MS = 50;
+const RESTART_MS = 300;
 
 const camera = {
   reset() {
@@ -20,8 +21,10 @@ const camera = {
       props: null,
       closedAtMs: null,
       still: { width: 1200, height: 1600, content: 'still' },
-      /** 'mount' fails to open; 'hang' never begins a recording. */
+      /** 'mount' fails to open; 'busy' never opens or takes a still, and says nothing; 'hang' never begins a recording. */
       fault: null,
+      /** Something was asked of iOS's stopped camera, which ends the app. */
+      crashed: false,
       bytesPerS: 1000,
       /** The options of each recording, with `mute` and, once it has begun, `beganMs`. */
       takes: [],
@@ -30,6 +33,7 @@ const camera = {
 };
 camera.reset();
 beforeEach(camera.reset);
+afterEach(() => expect(camera.crashed).toBe(false));
 
 let serial = 0;
 
@@ -53,14 +57,20 @@ function setTorch(on) {
 class CameraView extends Component {
   ready = false;
   take = null;
+  runningFromMs = 0;
 
   componentDidMount() {
     camera.view = this;
     this.componentDidUpdate();
+    this.appState = AppState.addEventListener('change', (state) => {
+      if (state === 'background') this.runningFromMs = Infinity;
+      else if (this.runningFromMs === Infinity) this.runningFromMs = performance.now() + RESTART_MS;
+    });
     // Android may bind a new view a frame before it drops the old one, which then unbinds both.
     if (Platform.OS === 'android' && camera.closedAtMs === performance.now()) return;
     this.opening = setTimeout(() => {
       if (camera.fault === 'mount') return this.props.onMountError?.({ message: 'Camera could not be started' });
+      if (camera.fault === 'busy') return;
       this.ready = true;
       this.props.onCameraReady?.();
       if (Platform.OS === 'android') this.props.onCameraReady?.();
@@ -74,13 +84,23 @@ class CameraView extends Component {
 
   componentWillUnmount() {
     clearTimeout(this.opening);
+    this.appState?.remove();
     camera.closedAtMs = performance.now();
     setTorch(false);
     this.finish({ reject: Platform.OS === 'ios' });
     if (camera.view === this) camera.view = camera.props = null;
   }
 
+  /** iOS stops its camera in the background and in split view, with no event, and even reports it ready. */
+  crashIfStopped() {
+    const [window, screen] = ['window', 'screen'].map((name) => Dimensions.get(name));
+    const stopped = window.width < screen.width || performance.now() < this.runningFromMs;
+    if (Platform.OS === 'ios' && stopped) camera.crashed = true;
+  }
+
   async takePictureAsync() {
+    this.crashIfStopped();
+    if (camera.fault === 'busy') return new Promise(() => {});
     if (!this.ready || (Platform.OS === 'android' && this.props.mode === 'video')) throw new Error('Failed to capture');
     const { width, height, content } = camera.still;
     return { uri: disk.put(`Caches/Camera/${++serial}.jpg`, content), width, height };
@@ -88,6 +108,7 @@ class CameraView extends Component {
 
   /** The video grows in the cache as JSON that tells its duration, padded to its size. */
   async recordAsync(options = {}) {
+    this.crashIfStopped();
     if (!this.ready || this.props.mode !== 'video' || this.take) throw new Error('Cannot record now');
     if (Platform.OS === 'android' && !this.props.mute && camera.permission.microphone !== 'granted')
       throw new Error('Missing permissions: RECORD_AUDIO');

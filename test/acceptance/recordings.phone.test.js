@@ -220,6 +220,7 @@ test('a pupil recording shows its light and its estimate, and Present hides whos
   await press(/^Case A, /);
 
   expect(screen.getByText('≈ 4.1 mm, educational estimate')).toBeOnTheScreen();
+  expect(screen.getByText(/^Eye not recorded/)).toBeOnTheScreen();
   expect(screen.getAllByTestId('lit').map(({ props }) => StyleSheet.flatten(props.style))).toMatchObject([
     { start: '10%', width: '10%' },
     { start: '50%', width: '20%' },

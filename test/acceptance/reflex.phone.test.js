@@ -1,11 +1,11 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { backlight } from 'expo-brightness';
 import { camera } from 'expo-camera';
 import { disk } from 'expo-file-system';
 import { isKeptAwake } from 'expo-keep-awake';
 import { engine } from 'expo-speech';
 import fc from 'fast-check';
-import { AppState, Linking, StyleSheet } from 'react-native';
+import { AppState, Dimensions, Linking, Platform, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
@@ -35,6 +35,15 @@ async function pass(ms, sliceMs = 500) {
   for (let left = ms; left > 0; left -= sliceMs) await wait(Math.min(left, sliceMs));
 }
 
+async function startSwingLesson() {
+  const step = { id: 's', tool: 'reflex', preset: { type: 'alternating' }, durationS: null, instruction: '' };
+  const createdAt = ACCEPTED.disclaimerAcceptedAt;
+  store('lesson/l', { id: 'l', createdAt, name: 'Swing', language: 'en', steps: [step] });
+  await open('learn');
+  await press(/^Swing$/);
+  await press('Start');
+}
+
 const move = (testId, events) => act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 
 test('a pinch zooms the rear camera, and the slider follows', async () => {
@@ -43,6 +52,82 @@ test('a pinch zooms the rear camera, and the slider follows', async () => {
   await move('zoom-pinch', [{ scale: 1 }, { scale: 1 }, { scale: Math.sqrt(5) }]);
   expect(screen.getByLabelText('Zoom')).toHaveAccessibilityValue({ text: '50%' });
   expect(camera.props.zoom).toBeGreaterThan(0.2);
+});
+
+describe('a camera that does not deliver', () => {
+  const estimateButton = () => screen.getByRole('button', { name: 'Estimate' });
+
+  test('an unanswered prompt is named, the screen can flash, and a late answer brings the picture', async () => {
+    let answer;
+    camera.prompt = () => new Promise((resolve) => (answer = resolve));
+    await open(BLINKS);
+    await wait(1000);
+    expect(screen.getByText('Waiting for permission')).toBeOnTheScreen();
+    await press('Run');
+    await wait(3000);
+    expect(flashColour()).toBe('#FFFFFF');
+
+    await act(async () => answer());
+    await pass(3000);
+    expect(screen.getByTestId('camera')).toBeOnTheScreen();
+    expect(camera.torch).toEqual([]);
+  });
+
+  test('with an unanswered prompt, a lesson offers the screen as its light', async () => {
+    camera.prompt = () => new Promise(() => {});
+    await startSwingLesson();
+    await pass(6000);
+    expect(screen.queryByTestId('flash')).toBeNull();
+    await press('Flash the screen instead');
+    await press('Begin now');
+    await pass(4500);
+    expect(flashColour()).toBe('#FFFFFF');
+  });
+
+  test('one that another app holds is given up, with a message, and can be tried again', async () => {
+    camera.fault = 'busy';
+    await open();
+    await pass(8000, 1000);
+    expect(screen.getByText(/no other app is using it/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Run' })).toBeEnabled();
+
+    camera.fault = null;
+    await press('Try again');
+    await wait(200);
+    camera.fault = 'busy';
+    // Awaiting the press would await the still.
+    void fireEvent.press(estimateButton());
+    await new Promise(setImmediate);
+    await wait(8000);
+    expect(screen.getByText('The frame could not be frozen. Try again.')).toBeOnTheScreen();
+  });
+
+  test("in split view iOS's is not used, until the app has the whole screen again", async () => {
+    await open();
+    const whole = Dimensions.get('screen');
+    const resize = (width) => act(async () => Dimensions.set({ window: { ...whole, width }, screen: whole }));
+    await resize(320);
+    await press('Estimate');
+    await press('Record');
+    await pass(1500, 100);
+    const stopped = Platform.OS === 'ios';
+    expect(camera.takes).toHaveLength(stopped ? 0 : 1);
+    expect(screen.queryAllByText(/Leave split view/)).toHaveLength(stopped ? 1 : 0);
+
+    await resize(whole.width);
+    await wait(200);
+    expect(camera.view.ready).toBe(true);
+  });
+
+  test("after the background, Estimate waits for iOS's to restart", async () => {
+    await open();
+    await setAppState('background');
+    await setAppState('active');
+    await press('Estimate');
+    expect(camera.crashed).toBe(false);
+    await wait(600);
+    expect(estimateButton()).toBeEnabled();
+  });
 });
 
 describe('light', () => {
@@ -219,12 +304,7 @@ describe('light', () => {
   });
 
   test("a lesson's step is dark while paused, and after it is left", async () => {
-    const step = { id: 's', tool: 'reflex', preset: { type: 'alternating' }, durationS: null, instruction: '' };
-    const createdAt = ACCEPTED.disclaimerAcceptedAt;
-    store('lesson/l', { id: 'l', createdAt, name: 'Swing', language: 'en', steps: [step] });
-    await open('learn');
-    await press(/^Swing$/);
-    await press('Start');
+    await startSwingLesson();
     await press('Begin now');
     await pass(4500);
     expect(isLit()).toBe(true);
@@ -255,6 +335,45 @@ describe('estimate', () => {
     await press('Iris', 'radio');
     await tapOn(drawn.iris, drawn);
   }
+
+  async function fit(eye) {
+    await freeze(eye);
+    await type('Diameter', '200');
+    await wait(300);
+  }
+
+  /** Two fingers, the first still and the second at each of these distances from it. */
+  async function pinch(...spansPx) {
+    const { config } = getByGestureTestId('circle-drag');
+    const fingers = (...xs) => ({ allTouches: xs.map((absoluteX) => ({ absoluteX, absoluteY: 300 })) });
+    await act(async () => {
+      config.onTouchesDown(fingers(0));
+      config.onTouchesDown(fingers(0, spansPx[0]));
+      for (const px of spansPx) config.onTouchesMove(fingers(0, px));
+      config.onTouchesUp(fingers(0));
+    });
+    await wait(300);
+  }
+
+  test('there is no figure until the iris has been sized', async () => {
+    const figures = () => screen.queryAllByText(/≈/);
+    await open();
+    await freeze();
+    await press(/up$/i);
+    await wait(300);
+    expect(figures()).toEqual([]);
+    expect(screen.getByText(/^Now pinch/)).toBeOnTheScreen();
+    await press('Pupil', 'radio');
+    await press('Larger');
+    expect(figures()).toEqual([]);
+    expect(screen.queryByTestId('pupil')).toBeNull();
+    expect(screen.getByText('Choose Iris and match its size first.')).toBeOnTheScreen();
+
+    await press('Iris', 'radio');
+    await pinch(180, 200);
+    expect(screen.getByText(FOUND)).toBeOnTheScreen();
+    expect(screen.getByText(/^To keep a figure/)).toBeOnTheScreen();
+  });
 
   test.each([
     ['an upright still', {}, '200'],
@@ -287,27 +406,25 @@ describe('estimate', () => {
     expect(iris).toBeGreaterThan(85);
   });
 
-  test('the result follows a pinch and a drag, on the UI thread', async () => {
+  test('the result follows a pinch of 5 px and a drag, on the UI thread', async () => {
     await open();
-    await freeze();
-    await wait(300);
-    await move('circle-pinch', [{ scale: 1 }, { scale: 1 }, { scale: 1.1 }]);
-    await wait(300);
-    expect(screen.getByText('≈ 3.7 mm, educational estimate')).toBeOnTheScreen();
+    await fit();
+    await pinch(100, 102, 105);
+    expect(screen.getByText('≈ 3.9 mm, educational estimate')).toBeOnTheScreen();
     await move('circle-drag', [{ translationY: 0 }, { translationY: 0 }, { translationY: 320 }]);
     await wait(300);
     expect(screen.getByText(NOT_FOUND)).toBeOnTheScreen();
 
-    const callbacks = ['circle-drag', 'circle-pinch', 'circle-tap'].flatMap((id) =>
+    const callbacks = ['circle-drag', 'circle-tap'].flatMap((id) =>
       Object.entries(getByGestureTestId(id).config).filter(([name, value]) => /^on/.test(name) && value),
     );
-    expect(callbacks).toHaveLength(7);
+    expect(callbacks).toHaveLength(8);
     expect(callbacks.flatMap(([name, callback]) => missingWorklets(callback, name))).toEqual([]);
   });
 
   test('a closed eye gives no figure; an outline placed by hand does, within 0.1 to 0.8', async () => {
     await open();
-    await freeze({ lid: 1 });
+    await fit({ lid: 1 });
     await press('Pupil', 'radio');
     expect(screen.getByText(NOT_FOUND)).toBeOnTheScreen();
     for (const [diameter, text] of [
@@ -342,15 +459,19 @@ describe('estimate', () => {
     await press('Stop recording');
     await pass(1000);
     await press('Skip');
-    await freeze();
+    await fit();
     await recordings.load();
     const [{ id, estimates }] = recordings.use.getState().items;
     expect(estimates).toEqual([]);
 
     await press('Attach to recording');
+    expect(screen.getByText('No name yet')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Attach' })).toBeDisabled();
+    await press('Left eye', 'radio');
+    await press('Attach');
     expect(screen.getByRole('button', { name: 'Attached' })).toBeDisabled();
     const [attached] = stored(`recording/${id}`).estimates;
-    expect(attached).toMatchObject({ recordingId: id, irisPx: 200, assumedIrisMm: 11.7 });
+    expect(attached).toMatchObject({ recordingId: id, eye: 'L', irisPx: 200, assumedIrisMm: 11.7 });
     expect(attached.pupilPx).toBeCloseTo(70, 0);
     for (const { x, y } of attached.outline) expect(Math.abs(Math.hypot(x - 300, y - 400) - 35)).toBeLessThan(1);
 
@@ -360,5 +481,47 @@ describe('estimate', () => {
       ...[0, 1, 2, 3, 4, 5].map((atS) => `light ${atS}`),
       'end 6',
     ]);
+  });
+
+  async function recordAndFit(settings) {
+    await launch({ settings: { ...ACCEPTED, lockOffered: true, ...settings }, link: 'reflex' });
+    await wait(200);
+    await press('Record');
+    await pass(1500, 100);
+    await press('Stop recording');
+    await pass(1000);
+    await type('Name or ID (optional)', 'Case A');
+    await press('Save');
+    await fit();
+    await recordings.load();
+  }
+
+  test('Attach names the recording, keeps one estimate for each eye, and asks before it replaces one', async () => {
+    const kept = () => recordings.use.getState().items[0].estimates.map(({ eye, irisPx }) => `${eye} ${irisPx}`);
+    async function offer(diameter, eye) {
+      await type('Diameter', diameter);
+      await press('Attach to recording');
+      expect(screen.getByText('Case A')).toBeOnTheScreen();
+      await press(eye, 'radio');
+    }
+    await recordAndFit();
+    await offer('200', 'Right eye');
+    await press('Attach');
+    await offer('204', 'Left eye');
+    await press('Attach');
+    await offer('208', 'Right eye');
+    expect(screen.getByText(/already has an estimate for that eye/)).toBeOnTheScreen();
+    await press('Cancel');
+    expect(kept()).toEqual(['R 200', 'L 204']);
+    await offer('208', 'Right eye');
+    await press('Replace');
+    expect(kept()).toEqual(['L 204', 'R 208']);
+  });
+
+  test('with the lock on, Attach names the recording by its time alone', async () => {
+    await recordAndFit({ lockEnabled: true });
+    await press('Attach to recording');
+    expect(screen.getByText(/^Recorded .*\d:\d\d/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Case A/)).toBeNull();
   });
 });

@@ -1,44 +1,81 @@
 import { CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
+import { withDeadline } from '../deadline';
 import { useInForeground } from '../useInForeground';
 import type { CameraProps, Still, TakeOptions } from './cameraTypes';
 import { startPhoneTake } from './phoneTake';
+import { splitViewStopsCamera, useSplitViewStopsCamera } from './splitView';
 
 /** A view that closes unbinds every camera on Android, so the next one opens some frames later. */
 const HANDOVER_MS = 100;
+
+/** Android says nothing of a camera that another app holds: it just never opens, or never takes the picture. */
+const PATIENCE_MS = 8000;
+
+/** iOS restarts its camera on return from the background, and does not say when it has. */
+const RESTART_MS = 600;
+
+/** A still or a recording that is asked of a stopped camera crashes iOS, with an exception that nothing can catch. */
+const isRunning = () => AppState.currentState !== 'background' && !splitViewStopsCamera();
 
 /** iOS zooms exponentially up to a hundredfold or more. Android's scale is linear, and dead below 1×. */
 const zoomOf = (zoom: number) => (Platform.OS === 'ios' ? zoom * 0.45 : zoom && 0.1 + zoom * 0.9);
 
 async function takeStill(view: CameraView): Promise<Still> {
-  const { uri, width, height } = await view.takePictureAsync({ shutterSound: false });
+  if (!isRunning()) throw new Error('The camera is interrupted.');
+  const { uri, width, height } = await withDeadline(PATIENCE_MS, view.takePictureAsync({ shutterSound: false }));
   const file = new File(uri);
   return { uri, widthPx: width, heightPx: height, discard: () => void (file.exists && file.delete()) };
+}
+
+/** True from the background until iOS has had time to restart its camera. */
+function useSuspended(inForeground: boolean): boolean {
+  const [suspended, setSuspended] = useState(false);
+  if (Platform.OS === 'ios' && !inForeground && !suspended) setSuspended(true);
+  useEffect(() => {
+    if (!inForeground || !suspended) return;
+    const timer = setTimeout(() => setSuspended(false), RESTART_MS);
+    return () => clearTimeout(timer);
+  }, [inForeground, suspended]);
+  return suspended;
 }
 
 function Session({ facing, mode, sound, torch, zoom, onReady, onError, style }: CameraProps): ReactNode {
   const view = useRef<CameraView>(null);
   const onBegan = useRef<TakeOptions['onBegan']>(null);
   // Android says that it is ready each time it reopens.
-  const [ready, setReady] = useState(false);
+  const [opened, setOpened] = useState(false);
   // Both systems would relight the torch on return.
   const inForeground = useInForeground();
+  const suspended = useSuspended(inForeground);
+  const splitView = useSplitViewStopsCamera();
+  const ready = opened && !suspended && !splitView;
+
+  const fail = useEffectEvent(onError);
+  const deadline = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => {
+    if (splitView) return fail();
+    if (opened || !inForeground) return;
+    deadline.current = setTimeout(() => fail(), PATIENCE_MS);
+    return () => clearTimeout(deadline.current);
+  }, [opened, inForeground, splitView]);
 
   const report = useEffectEvent(onReady);
   useEffect(() => {
-    const opened = view.current;
-    if (!ready || !opened) return;
+    const live = view.current;
+    if (!ready || !live) return;
     report({
       hasTorch: null,
       canTakeStill: mode === 'picture',
       canRecord: mode === 'video',
-      takeStill: () => takeStill(opened),
+      takeStill: () => takeStill(live),
       record(options) {
         onBegan.current = options.onBegan;
-        return startPhoneTake(opened, options);
+        const isWanted = () => options.isWanted() && view.current === live && isRunning();
+        return startPhoneTake(live, { ...options, isWanted });
       },
     });
     return () => report(null);
@@ -55,7 +92,10 @@ function Session({ facing, mode, sound, torch, zoom, onReady, onError, style }: 
       animateShutter={false}
       enableTorch={torch && ready && inForeground}
       zoom={zoomOf(zoom)}
-      onCameraReady={() => setReady(true)}
+      onCameraReady={() => {
+        clearTimeout(deadline.current);
+        setOpened(true);
+      }}
       onMountError={() => onError()}
       onRecordingProgress={({ duration }) => {
         if (duration <= 0) return;

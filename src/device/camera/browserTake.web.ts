@@ -16,15 +16,11 @@ const typesFor = (sound: boolean) => [
 
 export function startBrowserTake(video: MediaStreamTrack, sound: boolean, options: TakeOptions): Take {
   let recorder: MediaRecorder | undefined;
-  let stopped = false;
-  function stop() {
-    stopped = true;
-    recorder?.stop();
-  }
+  const stop = () => recorder?.stop();
 
   async function record(audio: MediaStreamTrack[]): Promise<TakeResult> {
     // The microphone may answer only after the recording has been given up.
-    if (stopped) return NOTHING;
+    if (!options.isWanted()) return NOTHING;
     const mimeType = typesFor(audio.length > 0).find((type) => MediaRecorder.isTypeSupported(type))!;
     const [type] = mimeType.split(';');
     const name = `${options.stem}.${type.split('/')[1]}`;

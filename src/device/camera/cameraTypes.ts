@@ -14,6 +14,8 @@ export interface TakeOptions {
   /** The video's name among the private files, without the extension, which is the camera's choice. */
   stem: string;
   maxBytes: number;
+  /** Asked at the last moment before it starts, since a camera takes a while to. */
+  isWanted(): boolean;
   /** Called once, when there is proof that video is being written, with how long ago its first frame was. */
   onBegan(agoMs: number): void;
 }

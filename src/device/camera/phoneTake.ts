@@ -14,9 +14,10 @@ const MAX_FILE_BYTES = Platform.OS === 'android' ? 2_000_000_000 : Infinity;
 const NEARLY = 0.9;
 
 /** Records into the cache, which is all that a phone's camera can do, and moves the video out as soon as it ends. */
-export function startPhoneTake(view: CameraView, { stem, maxBytes }: TakeOptions): Take {
+export function startPhoneTake(view: CameraView, { stem, maxBytes, isWanted }: TakeOptions): Take {
   async function record(): Promise<TakeResult> {
     await new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
+    if (!isWanted()) return { name: null, full: false };
     const earlier = strayVideos().map(({ uri }) => uri);
     const maxFileSize = Math.max(1, Math.min(Math.floor(maxBytes), MAX_FILE_BYTES));
     const result = await view.recordAsync({ maxFileSize }).catch(() => undefined);

@@ -1,13 +1,15 @@
 import Play from 'lucide-react-native/icons/play';
-import { type ComponentProps, type ReactNode, useEffect, useMemo } from 'react';
+import { type ComponentProps, type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useUnanswered } from '@/capture/useCameraAccess';
 import { cameraAccess } from '@/device/camera/cameraAccess';
 import { speaker } from '@/device/speaker';
 import { formatIn, SECONDS } from '@/i18n/units';
 import { ScaleNote } from '@/setUp/ScaleNote';
 import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
+import { ScreenOffer } from '@/tools/reflex/light/ScreenOffer';
 import { sourceStore } from '@/tools/reflex/light/source';
 import { Button } from '@/ui/Button';
 import { useNavigator } from '@/ui/navigation';
@@ -39,10 +41,25 @@ export function LessonPage({ lesson, actions, failed, editing, lead, children }:
   const light = useMemo(() => lightOf(steps, geometry), [steps, geometry]);
   useEffect(() => void speaker.loadVoices(), []);
 
-  async function start() {
-    // The torch needs the camera. A prompt in mid-lesson would face the examined person, and end full screen.
-    if (light.totalS > 0 && sourceStore.use.getState().source === 'torch') await cameraAccess.ask('camera');
+  const [asking, setAsking] = useState(false);
+  const unanswered = useUnanswered(asking);
+  function begin() {
+    setAsking(false);
     if (navigator.isFocused()) navigator.navigate('lessonStage', { lesson });
+  }
+  const onAnswer = useEffectEvent(begin);
+  useEffect(() => {
+    if (!asking) return;
+    // An answer that comes after the lesson has begun without it must not begin it again.
+    let awaited = true;
+    void cameraAccess.ask('camera').then(() => awaited && onAnswer());
+    return () => void (awaited = false);
+  }, [asking]);
+
+  function start() {
+    // The torch needs the camera. A prompt in mid-lesson would face the examined person, and end full screen.
+    if (light.totalS > 0 && sourceStore.use.getState().source === 'torch') setAsking(true);
+    else begin();
   }
 
   return (
@@ -75,17 +92,12 @@ export function LessonPage({ lesson, actions, failed, editing, lead, children }:
         {children}
       </Column>
       <Footer>
+        {unanswered && <ScreenOffer onAccept={begin} />}
         {failed && <Note caution text={t('storage.writeFailed')} />}
         <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
           {t('setUp.safety')}
         </Text>
-        <Button
-          kind="primary"
-          glyph={Play}
-          label={t('setUp.start')}
-          disabled={steps.length === 0}
-          onPress={() => void start()}
-        />
+        <Button kind="primary" glyph={Play} label={t('setUp.start')} disabled={steps.length === 0} onPress={start} />
       </Footer>
     </Screen>
   );

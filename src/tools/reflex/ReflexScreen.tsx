@@ -92,6 +92,7 @@ export function ReflexScreen(): ReactNode {
     </Text>
   );
   const advice = access.state === 'granted' && <Advice recorder={recorder} lamp={lamp} type={preset.type} />;
+  const trace = <SequenceTrace phases={programme?.phases ?? planned} clock={programme?.clock} />;
   const footer = (
     <>
       {!largeText && safety}
@@ -102,6 +103,7 @@ export function ReflexScreen(): ReactNode {
     <>
       <LinkFaults rules={reflexRules} geometry={geometry} />
       {largeText && safety}
+      {largeText && trace}
       <SequencePicker
         preset={preset}
         change={(changed) => stopped(() => change(changed))}
@@ -126,7 +128,7 @@ export function ReflexScreen(): ReactNode {
         <View aria-hidden={flashing} style={styles.fill}>
           <Panes
             picture={<Viewfinder {...{ access, recorder, lamp, light }} advice={!largeText && advice} />}
-            caption={!flashing && <SequenceTrace phases={programme?.phases ?? planned} clock={programme?.clock} />}
+            caption={!flashing && !largeText && trace}
             footer={!flashing && footer}
           >
             {!flashing && controls}

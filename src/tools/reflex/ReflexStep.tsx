@@ -6,10 +6,11 @@ import { useCameraAccess } from '@/capture/useCameraAccess';
 import { useRecording } from '@/capture/useRecording';
 import type { StepProps } from '@/feature/featureModule';
 import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
-import { Footer } from '@/ui/Screen';
+import { Column, Footer } from '@/ui/Screen';
 
 import { Cue } from './light/Cue';
 import { Flash } from './light/Flash';
+import { ScreenOffer, useScreenMeanwhile } from './light/ScreenOffer';
 import { SequenceTrace } from './light/SequenceTrace';
 import { sourceStore, useLamp } from './light/source';
 import { TorchPreview } from './light/TorchPreview';
@@ -33,8 +34,16 @@ function TorchStep(step: StepProps): ReactNode {
   const [log] = useState(createStageLog);
   const recorder = useRecording({ tool: 'reflex', log, facing: 'back' });
   const access = useCameraAccess().state;
+  const waiting = !useScreenMeanwhile() && access === 'unanswered';
   const lamp = useLamp(recorder, access);
-  const light = useSequence(step, lamp.ready);
+  const light = useSequence(step, lamp.ready && !waiting);
+  if (waiting) {
+    return (
+      <Column>
+        <ScreenOffer />
+      </Column>
+    );
+  }
   return (
     <>
       <View style={styles.picture}>

@@ -15,22 +15,23 @@ import { useLayout, useMeasured } from '@/ui/useLayout';
 import { ASSUMED_IRIS_MM } from '../detector/estimate';
 import { Panes } from '../Panes';
 import { Attach } from './Attach';
-import { FitControls } from './FitControls';
+import { FitControls, FitSteps } from './FitControls';
 import { FrameView } from './FrameView';
 import { type Fit, useFit } from './useFit';
 import { type Frozen, useHandedOver } from './useFreeze';
 
-function Reading({ fit: { fitted, result } }: { fit: Fit }): ReactNode {
+function Reading({ fit: { progress, part, result } }: { fit: Fit }): ReactNode {
   const { t } = useTranslation();
   const { textScale } = useLayout();
+  const hint = part === 'pupil' ? 'irisFirst' : progress === 'placed' ? 'sizeHint' : 'fitHint';
   const [title, detail] = result
     ? [
         t('estimate.result', { mm: formatNumber(result.mm, 1, 1) }),
         t('estimate.assumes', { iris: formatNumber(ASSUMED_IRIS_MM, 1) }),
       ]
-    : fitted
+    : progress === 'sized'
       ? [t('estimate.notFound'), t('estimate.notFoundHint')]
-      : [t('estimate.fit'), t('estimate.fitHint')];
+      : [t('estimate.fit'), t(`estimate.${hint}`)];
   return (
     // The height is kept for the longest words, or the picture would jump under a finger as they change.
     <View style={[styles.reading, { minHeight: 72 * textScale }]}>
@@ -48,8 +49,12 @@ function Editor({ frozen: { frame, recorder } }: { frozen: Frozen }): ReactNode 
   const { t } = useTranslation();
   const navigator = useNavigator();
   const [size, onLayout] = useMeasured();
+  const { largeText } = useLayout();
   const fit = useFit(frame);
   const recordingId = recorder.use((state) => (state.phase === 'idle' ? state.last?.id : undefined));
+  const reading = <Reading fit={fit} />;
+  const steps = <FitSteps fit={fit} />;
+  const attach = recordingId && <Attach recordingId={recordingId} fit={fit} />;
   return (
     <Screen>
       <Header title={t('estimate.name')}>
@@ -61,15 +66,24 @@ function Editor({ frozen: { frame, recorder } }: { frozen: Frozen }): ReactNode 
             {size && <FrameView frame={frame} fit={fit} size={size} />}
           </Direction>
         }
-        caption={<Reading fit={fit} />}
+        caption={!largeText && reading}
         footer={
           <>
-            {recordingId && <Attach recordingId={recordingId} fit={fit} />}
+            {!largeText && attach}
             <Button kind="primary" label={t('common.done')} onPress={navigator.goBack} />
           </>
         }
       >
+        {/* In large text the buttons come first: they stay under the picture, and still as the words change. */}
+        {largeText && steps}
+        {largeText && reading}
         <FitControls fit={fit} extent={frame} />
+        {largeText ? attach : steps}
+        {!recordingId && (
+          <Text variant="caption" tone="muted" centred>
+            {t('estimate.noRecording')}
+          </Text>
+        )}
       </Panes>
     </Screen>
   );

@@ -19,7 +19,7 @@ import type { Fit } from './useFit';
 const STEP = 1 / 200;
 
 /** Everything that a gesture does to the circles, as buttons and keys. */
-export function FitControls({ fit, extent }: { fit: Fit; extent: Extent }): ReactNode {
+export function FitSteps({ fit }: { fit: Fit }): ReactNode {
   const { t } = useTranslation();
   const { part, iris, move } = fit;
   const circle = fit[part] ?? iris;
@@ -37,6 +37,20 @@ export function FitControls({ fit, extent }: { fit: Fit; extent: Extent }): Reac
   ];
   useKeys(Object.fromEntries(steps.map(({ key, onPress }) => [key, onPress])));
 
+  return (
+    <Direction ltr style={styles.steps}>
+      {steps.map(({ key, ...step }) => (
+        <Button key={key} iconOnly repeats {...step} style={styles.step} />
+      ))}
+    </Direction>
+  );
+}
+
+/** Which circle moves, and its diameter. */
+export function FitControls({ fit, extent }: { fit: Fit; extent: Extent }): ReactNode {
+  const { t } = useTranslation();
+  const { part, iris, move } = fit;
+  const circle = fit[part] ?? iris;
   const parts = (['iris', 'pupil'] as const).map((value) => ({ value, label: t(`estimate.${value}`) }));
   return (
     <>
@@ -51,11 +65,6 @@ export function FitControls({ fit, extent }: { fit: Fit; extent: Extent }): Reac
         value={2 * circle.r}
         onChange={(diameterPx) => move({ ...circle, r: diameterPx / 2 })}
       />
-      <Direction ltr style={styles.steps}>
-        {steps.map(({ key, ...step }) => (
-          <Button key={key} iconOnly repeats {...step} style={styles.step} />
-        ))}
-      </Direction>
     </>
   );
 }

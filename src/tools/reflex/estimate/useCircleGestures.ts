@@ -1,9 +1,8 @@
 import {
   type ComposedGesture,
+  type GestureTouchEvent,
   useCompetingGestures,
   usePanGesture,
-  usePinchGesture,
-  useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
@@ -27,9 +26,17 @@ interface Options {
   onMove: (circle: Circle, held: boolean) => void;
 }
 
+/** The distance between the first two fingers, or 0 with fewer. */
+function spanOf({ allTouches: [first, second] }: GestureTouchEvent): number {
+  'worklet';
+  return second ? Math.hypot(first.absoluteX - second.absoluteX, first.absoluteY - second.absoluteY) : 0;
+}
+
 /** A tap places a circle, and a drag or pinch anywhere moves or sizes it, so the finger need not cover it. */
 export function useCircleGestures({ circle, view, holds, size, extent, onMove }: Options): ComposedGesture {
   const reportedMs = useSharedValue(0);
+  const spanPx = useSharedValue(0);
+  const pinched = useSharedValue(false);
   const viewPx = Math.min(size.widthPx, size.heightPx) / 2;
 
   const follow = (next: Circle) => {
@@ -40,22 +47,50 @@ export function useCircleGestures({ circle, view, holds, size, extent, onMove }:
     reportedMs.set(Date.now());
     scheduleOnRN(onMove, moved, true);
   };
-  const onActivate = () => {
+  const hold = () => {
     'worklet';
     holds.set(holds.get() + 1);
   };
-  const onDeactivate = () => {
+  const release = () => {
     'worklet';
     holds.set(holds.get() - 1);
     scheduleOnRN(onMove, circle.get(), holds.get() > 0);
+  };
+  const pinchFrom = (px: number) => {
+    'worklet';
+    const before = spanPx.get();
+    spanPx.set(px);
+    if (px > 0) pinched.set(true);
+    if (px > 0 && before === 0) hold();
+    if (px === 0 && before > 0) release();
+  };
+  const endPinch = () => {
+    'worklet';
+    pinchFrom(0);
   };
 
   const drag = usePanGesture({
     testID: 'circle-drag',
     minDistance: 4,
     averageTouches: true,
-    onActivate,
-    onDeactivate,
+    onActivate: hold,
+    onDeactivate: release,
+    // The library's pinch ignores its first 45 px in a browser, more than a fine fit needs. So the fingers are read here.
+    onTouchesDown(touches) {
+      'worklet';
+      if (touches.allTouches.length === 1) pinched.set(false);
+      pinchFrom(spanOf(touches));
+    },
+    onTouchesMove(touches) {
+      'worklet';
+      const [before, now] = [spanPx.get(), spanOf(touches)];
+      pinchFrom(now);
+      if (before === 0 || now === 0) return;
+      const { cx, cy, r } = circle.get();
+      follow({ cx, cy, r: (r * now) / before });
+    },
+    onTouchesUp: endPinch,
+    onFinalize: endPinch,
     onUpdate({ changeX, changeY }) {
       'worklet';
       const { cx, cy, r } = circle.get();
@@ -63,26 +98,18 @@ export function useCircleGestures({ circle, view, holds, size, extent, onMove }:
       follow({ cx: cx + changeX * perPx, cy: cy + changeY * perPx, r });
     },
   });
-  const pinch = usePinchGesture({
-    testID: 'circle-pinch',
-    onActivate,
-    onDeactivate,
-    onUpdate({ scaleChange }) {
-      'worklet';
-      const { cx, cy, r } = circle.get();
-      follow({ cx, cy, r: r * scaleChange });
-    },
-  });
   const tap = useTapGesture({
     testID: 'circle-tap',
     maxDistance: 4,
     onActivate({ x, y }) {
       'worklet';
+      // Two fingers whose middle stays still pass for a tap.
+      if (pinched.get()) return;
       const { cx, cy, r } = view.get();
       const perPx = r / viewPx;
       const at = { cx: cx + (x - size.widthPx / 2) * perPx, cy: cy + (y - size.heightPx / 2) * perPx };
       scheduleOnRN(onMove, { ...at, r: circle.get().r }, false);
     },
   });
-  return useCompetingGestures(useSimultaneousGestures(drag, pinch), tap);
+  return useCompetingGestures(drag, tap);
 }

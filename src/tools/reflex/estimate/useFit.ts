@@ -5,7 +5,7 @@ import { onPicture, pupilMm, viewFor, wholeView } from './circles';
 
 type CircleName = 'iris' | 'pupil';
 
-interface Result {
+export interface Result {
   iris: Circle;
   pupil: Circle;
   mm: number;
@@ -20,8 +20,8 @@ export interface Fit {
   pupil: Circle | null;
   /** The part of the picture that is in sight. */
   view: Circle;
-  /** The user has moved a circle. Until then the iris circle is a guess, and gives no figure. */
-  fitted: boolean;
+  /** The iris circle is the ruler, and its size is a guess until the user has `sized` it. Only then is there a figure. */
+  progress: 'untouched' | 'placed' | 'sized';
   byHand: boolean;
   /** A gesture had hold of the chosen circle when it last moved. */
   held: boolean;
@@ -43,14 +43,15 @@ function resultOf(iris: Circle, pupil: Circle | null): Result | null {
 export function useFit(picture: Picture): Fit {
   const [part, choose] = useState<CircleName>('iris');
   const [view, setView] = useState(() => wholeView(picture));
-  const [guess] = useState({ ...view, r: Math.round(view.r / 3) });
+  const [guess] = useState({ ...view, r: Math.round(0.3 * view.r) });
   const [placed, setPlaced] = useState<Circle | null>(null);
   const [corrected, setCorrected] = useState<Circle | null>(null);
+  const [sized, setSized] = useState(false);
   const [held, setHeld] = useState(false);
   const iris = placed ?? guess;
 
   // The circle moves first. Detection catches up with its latest place and skips those between.
-  const searched = useDeferredValue(placed);
+  const searched = useDeferredValue(sized ? placed : null);
   const proposed = useMemo(
     () => (searched && !corrected ? detectPupil(picture, searched) : null),
     [picture, searched, corrected],
@@ -59,7 +60,9 @@ export function useFit(picture: Picture): Fit {
   const toCorrect = useMemo(() => ({ ...iris, r: iris.r / 3 }), [iris]);
 
   function move(circle: Circle, holding = false) {
+    if (part === 'pupil' && !sized) return;
     const moved = onPicture(circle, picture);
+    if (part === 'iris' && moved.r !== iris.r) setSized(true);
     (part === 'iris' ? setPlaced : setCorrected)(moved);
     setHeld(holding);
     if (!holding) setView(viewFor(part === 'iris' ? moved : iris, view));
@@ -67,13 +70,11 @@ export function useFit(picture: Picture): Fit {
 
   return {
     ...{ part, choose, iris, view, held, result, move },
-    latestResult: () => (corrected || searched === placed ? result : resultOf(iris, detectPupil(picture, iris))),
-    pupil: corrected ?? result?.pupil ?? (part === 'pupil' ? toCorrect : null),
-    fitted: placed !== null || corrected !== null,
+    latestResult: () =>
+      !sized || corrected || searched === placed ? result : resultOf(iris, detectPupil(picture, iris)),
+    pupil: corrected ?? result?.pupil ?? (part === 'pupil' && sized ? toCorrect : null),
+    progress: sized ? 'sized' : placed ? 'placed' : 'untouched',
     byHand: corrected !== null,
-    propose() {
-      setCorrected(null);
-      setPlaced(iris);
-    },
+    propose: () => setCorrected(null),
   };
 }

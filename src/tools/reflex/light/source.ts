@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { Recorder } from '@/capture/recorder';
-import type { Permission } from '@/device/camera/cameraTypes';
+import type { Access } from '@/capture/useCameraAccess';
 import { createRowStore } from '@/storage/rowStore';
 
 const SourceSchema = v.picklist(['torch', 'screen']);
@@ -15,16 +15,16 @@ export const sourceStore = createRowStore<{ source: Source }>('reflexLight', v.o
 
 export interface Lamp {
   source: Source;
-  /** The torch is known to be out of reach, whatever was chosen. */
+  /** The torch is out of reach, whatever was chosen. */
   screenOnly: boolean;
   /** It would light if asked. A camera loses its torch while a recording starts or ends. */
   ready: boolean;
 }
 
-export function useLamp(recorder: Recorder, access: Permission | 'asking'): Lamp {
+export function useLamp(recorder: Recorder, access: Access): Lamp {
   const chosen = sourceStore.use((state) => state.source);
   const { camera, phase, cameraFailed } = recorder.use();
-  const screenOnly = access === 'denied' || access === 'unavailable' || cameraFailed || camera?.hasTorch === false;
+  const screenOnly = (access !== 'granted' && access !== 'asking') || cameraFailed || camera?.hasTorch === false;
   const source = screenOnly ? 'screen' : chosen;
   const settled = phase === 'idle' || phase === 'recording';
   return { source, screenOnly, ready: settled && (source === 'screen' || camera !== null) };
