@@ -10,12 +10,13 @@ const PHONES = ['ios', 'android'];
 // Hermes's compiler is not published for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode ' : '';
 
-const jest = (options) => `npx jest --maxWorkers=1 ${options}`;
-const QUICK = ['npm run -s lint', jest('--selectProjects logic'), 'npm run -s types'];
+const inHalves = (project) =>
+  ['1/2', '2/2'].map((shard) => `npx jest --maxWorkers=1 --shard ${shard} --selectProjects ${project}`);
+const QUICK = ['npm run -s lint', ...inHalves('logic'), 'npm run -s types'];
 const SLOW = [
   ...PHONES.map((os) => `npx expo export -p ${os} ${bytecode}--max-workers 1 --output-dir .cache/bundles/${os}`),
   'node scripts/build-web.mjs --max-workers 1',
-  ...PHONES.flatMap((os) => ['1/2', '2/2'].map((shard) => jest(`--shard ${shard} --selectProjects ${os}`))),
+  ...PHONES.flatMap(inHalves),
 ];
 
 /** Each command keeps one core busy. The short ones come last, so that the cores finish together. */

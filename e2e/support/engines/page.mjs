@@ -80,8 +80,8 @@ function pageOf(browser, site, events, { viewport }) {
   return page;
 }
 
-/** Starts a browser with a new profile, lends its page to `use`, and stops it. */
-export async function withPage(engine, options, use) {
+/** Starts a browser with a new profile, lends its page to `run`, and stops it. */
+export async function withPage(engine, options, run) {
   const programs = createPrograms();
   const events = new EventEmitter();
   let browser;
@@ -104,7 +104,7 @@ export async function withPage(engine, options, use) {
     const page = pageOf(browser, site, events, options);
     if (browser.initScript) await page.addInitScript(browser.initScript);
     if (options.serviceWorkers === 'block') await page.addInitScript('delete Navigator.prototype.serviceWorker');
-    await use(page);
+    await run(page);
   } finally {
     site.stop();
     await programs.stop();

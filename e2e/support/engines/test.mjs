@@ -20,30 +20,30 @@ export const test = base.extend({
 
   // Both are null in the other engines.
   browser: [
-    async ({ playwright, browserName, launchOptions, headless }, use) => {
+    async ({ playwright, browserName, launchOptions, headless }, run) => {
       const browser =
         browserName === 'chromium' ? await playwright.chromium.launch({ headless, ...launchOptions }) : null;
-      await use(browser);
+      await run(browser);
       await browser?.close();
     },
     { scope: 'worker', timeout: 0 },
   ],
-  context: async ({ browser }, use) => {
+  context: async ({ browser }, run) => {
     const context = (await browser?.newContext()) ?? null;
-    await use(context);
+    await run(context);
     await context?.close();
   },
 
   page: async (
     { browserName, context, baseURL, viewport, deviceScaleFactor, permissions, locale, serviceWorkers, firefoxPrefs },
-    use,
+    run,
     testInfo,
   ) => {
-    if (context) return use(await context.newPage());
+    if (context) return run(await context.newPage());
     const options = { baseURL, viewport, locale, serviceWorkers, firefoxPrefs };
     const defaulted = { deviceScaleFactor: deviceScaleFactor ?? 1, permissions: permissions ?? [] };
     await withPage(browserName, { ...options, ...defaulted }, async (page) => {
-      await use(page);
+      await run(page);
       if (testInfo.status === testInfo.expectedStatus) return;
       await writeFile(testInfo.outputPath('failure.png'), await page.screenshot());
     });
