@@ -339,7 +339,9 @@ describe('calibration and storage', () => {
 });
 
 test('on iOS the route in front sets the status bar: hidden on a stage, and light over a dark tool', async () => {
-  const route = () => screen.container.queryAll((node) => node.type === 'RNSScreen').at(-1).props;
+  // Jest's preset plays Expo Go, where the route leaves the status bar alone.
+  jest.spyOn(require('expo/src/environment/ExpoGo'), 'isRunningInExpoGo').mockReturnValue(false);
+  const route = () => screen.container.queryAll((node) => /^RNS(Modal)?Screen$/.test(node.type)).at(-1).props;
   const onIos = (value) => (Platform.OS === 'ios' ? value : undefined);
   await launch({ settings: CALIBRATED, link: 'gaze' });
   expect(route().statusBarStyle).toBe(onIos('dark'));

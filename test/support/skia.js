@@ -1,5 +1,5 @@
 // Skia's own stand-in paints with CanvasKit but has no view. This adds one, which loses pictures as the real one does.
-const { createElement, useLayoutEffect, useRef, useState } = require('react');
+const { createElement, useLayoutEffect, useState } = require('react');
 const { AppState, Platform, View } = require('react-native');
 
 const DRAW_MS = 16;
@@ -17,15 +17,15 @@ beforeEach(() => void (quirks.mountMs = 0));
 /** Its `picture` prop is a function that gives what the screen shows. */
 function Canvas({ children, style }) {
   const [shown, show] = useState(null);
-  const mountsAtMs = useRef(Date.now() + quirks.mountMs);
+  const [mountsAtMs] = useState(() => Date.now() + quirks.mountMs);
   const inBackground = () => Platform.OS === 'ios' && AppState.currentState === 'background';
 
   useLayoutEffect(() => {
-    if (Date.now() < Math.max(mountsAtMs.current, drawnAtMs) || inBackground()) return;
+    if (Date.now() < Math.max(mountsAtMs, drawnAtMs) || inBackground()) return;
     const { picture } = children.props;
     picture.record?.();
     show(() => () => (picture.get?.() ?? picture).record());
-  }, [children]);
+  }, [children, mountsAtMs]);
   return createElement(View, { style, picture: shown });
 }
 
