@@ -48,7 +48,7 @@ test(
         ]);
       }).toPass();
     }
-    await expect(page.getByTestId('amsler-viewer')).toContainText(/Left eye.*\d{4}Before.*Left eye.*\d{4}After/);
+    await expect(page.getByTestId('amsler-viewer')).toContainText(/Left eye.*:\d\dBefore.*Left eye.*:\d\dAfter/);
 
     const { name, picture } = await exported(page, { withLabel: false });
     expect(name).toMatch(/^amsler-comparison-[\d-]+\.png$/);

@@ -97,6 +97,6 @@ export function placesFor(
     return { cue, panel: roomiest(roomy, textScale) };
   }
   // Between the stops if it fits there, so that it stays under the finger that steps through them.
-  const steady = scene.target?.stops ? atLeast(240, 220) : [];
+  const steady = scene.target?.stops ? atLeast(240, 190) : [];
   return { cue, panel: roomiest(steady, textScale) ?? roomiest(now, textScale) };
 }
