@@ -95,6 +95,7 @@ export const ERRANDS = [
   [
     'amsler.name',
     'amsler.draw.action',
+    optional('amsler.draft.continue'),
     scribble,
     optional('amsler.draw.withButtons'),
     'amsler.draw.markCell',
