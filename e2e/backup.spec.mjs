@@ -163,7 +163,8 @@ test("removing people's records leaves only lessons and settings", async ({ page
   await page.goto('/hand-on');
   await button(page, 'Remove').click();
   await field(page, 'Type DELETE to confirm').fill('DELETE');
-  await Promise.all([page.waitForEvent('load'), button(page, 'Remove the records').click()]);
+  await button(page, 'Remove the records').click();
+  await Promise.all([page.waitForEvent('load'), button(page, 'Done').click()]);
   const { rows, files } = await storage(page, '');
   expect(files).toEqual([]);
   expect(Object.keys(rows).filter((name) => /^(recording|chart|legacy|lesson)\//.test(name))).toEqual([

@@ -230,6 +230,9 @@ test("removing people's records keeps lessons, set-ups and settings, and forgets
 
   expect([disk.paths(), others()]).toEqual([[], before]);
   expect([...AsyncStorage.rows.values()].join()).not.toMatch(new RegExp(`Case|Later|Old case|${OWN_CODE}`));
+  sees(/^The records are removed/);
+  await press('Done');
+  await wait(1000);
   expect(restartApp).toHaveBeenCalled();
 });
 

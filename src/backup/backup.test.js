@@ -88,7 +88,7 @@ test("another device gets every file, field, set-up and setting, and none of the
 
   await emptyDevice();
   const own = useSettings.getState();
-  expect(await restoreAll(file)).toEqual({ added: 7, refused: 0 });
+  expect(await restoreAll(file)).toMatchObject({ added: Array(7).fill({}), refused: 0 });
   expect(await items()).toEqual(before);
   expect(await readPresets()).toEqual(presets);
   expect(useSettings.getState()).toEqual({ ...own, language, voiceCues, distanceUnit, speedUnit, leadInS });
@@ -164,7 +164,7 @@ describe('a made-up row', () => {
         if (!name.startsWith('..')) entries[`files/${name}`] = 'x';
       },
     ];
-    for (const claim of claims) expect(await restoreAll(edited(file, claim))).toMatchObject({ added: 0 });
+    for (const claim of claims) expect(await restoreAll(edited(file, claim))).toMatchObject({ added: [] });
     expect([await items(), disk.paths()]).toEqual(before);
   });
 

@@ -88,7 +88,7 @@ function inBatches(items: ArchivedItem[]): ArchivedItem[][] {
 }
 
 export interface Restored {
-  added: number;
+  added: ArchivedItem[];
   /** How many named files that cannot be theirs. */
   refused: number;
 }
@@ -102,13 +102,13 @@ export async function restore(
   const totalBytes = totalBytesOf(plan.fresh);
   if (plan.fresh.length > 0) await requireRoom(totalBytes);
   const count = begin('restoring', totalBytes);
-  const restored = { added: 0, refused: 0 };
+  const restored: Restored = { added: [], refused: 0 };
 
   async function add({ kind, item, files }: ArchivedItem) {
     // A lesson has no bytes to count, and must stop at Cancel too.
     count(0);
     const newFiles = files.map(({ name, pieces }) => ({ name, pieces: counted(pieces(), count) }));
-    if (await addItem(kind, item, newFiles)) restored.added++;
+    if (await addItem(kind, item, newFiles)) restored.added.push({ kind, item, files });
   }
 
   await inBulk(async () => {

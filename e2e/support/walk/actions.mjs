@@ -28,8 +28,14 @@ const IMPORTS = [
   }),
 ].map(([name, content]) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) }));
 
+const BACKUP = 'test/samples/backup-1/backup.eyekit';
+
 export const answerFileChoosers = ({ page, pick }) =>
-  page.on('filechooser', (chooser) => chooser.setFiles([pick(IMPORTS), pick(IMPORTS)]).catch(() => {}));
+  page.on('filechooser', (chooser) =>
+    chooser
+      .setFiles(chooser.isMultiple() ? [pick(IMPORTS), pick(IMPORTS)] : pick([pick(IMPORTS), BACKUP]))
+      .catch(() => {}),
+  );
 
 /** One tap, or with `gapMs` two. */
 async function touch({ page, session, random }, { index, role }, gapMs) {

@@ -1,8 +1,18 @@
 // What must hold after every action. Each takes a look at the page, and gives what is wrong, if anything.
 import { named, textsOf } from './words.mjs';
 
-export const LOCKED_ROUTES = ['recordings', 'recordingPlayer', 'legacyRecord', 'amslerChart', 'amslerCompare'];
-export const CONFIRMATIONS = ['common.delete', 'erase.confirm'].flatMap(textsOf);
+export const LOCKED_ROUTES = [
+  'recordings',
+  'recordingPlayer',
+  'legacyRecord',
+  'amslerChart',
+  'amslerCompare',
+  'backup',
+  'restore',
+  'send',
+  'handOn',
+];
+export const CONFIRMATIONS = ['common.delete', 'erase.confirm', 'handOn.confirm'].flatMap(textsOf);
 
 /** The controls that ask for a light or a stimulus, and those that take the request back. */
 export const STARTERS = ['setUp.start', 'amsler.show', 'reflex.run', 'reflex.steady', 'reflex.testLight'].flatMap(
@@ -41,6 +51,12 @@ export const IN_TIME = [
 
 const idOf = (name) => name.replace(/^.*\//, '').replace(/\.\w+$/, '');
 
+const SELECTION_TEXTS = textsOf('selection.deleteText');
+
+/** How many items a question is about. A selection's starts with their number. */
+const countIn = (question) =>
+  SELECTION_TEXTS.some((text) => question.includes(text)) ? Number(/\d+/.exec(question)[0]) : 1;
+
 /** Follows the rows and files of stored items. Each that goes needs a confirmation of its own, which named it. */
 export function createLedger() {
   let before = { rows: [], files: [] };
@@ -58,18 +74,25 @@ export function createLedger() {
 
   function wasConfirmed(id) {
     confirmations = confirmations.filter(({ atMs }) => Date.now() - atMs < DELETING_MS);
-    if (deleted.has(id) || confirmations.some(({ everything }) => everything)) return true;
-    const title = before.rows.find(({ key }) => idOf(key) === id)?.title ?? '';
-    const index = confirmations.findIndex(({ question }) => question.includes(title));
-    if (index < 0) return false;
-    confirmations.splice(index, 1);
+    const row = before.rows.find(({ key }) => idOf(key) === id);
+    const title = row?.title ?? '';
+    const takesAll = ({ button }) =>
+      named('erase.confirm').test(button) || (named('handOn.confirm').test(button) && !row?.key.includes('lesson/'));
+    if (deleted.has(id) || confirmations.some(takesAll)) return true;
+    // A long selection names only its first few.
+    const confirmation = confirmations.find(
+      ({ question, left }) =>
+        left > 0 && (question.includes(title) || (countIn(question) > 1 && question.includes('…'))),
+    );
+    if (!confirmation) return false;
+    confirmation.left--;
     deleted.add(id);
     return true;
   }
 
   return {
     confirm: (button, question) =>
-      void confirmations.push({ question, everything: named('erase.confirm').test(button), atMs: Date.now() }),
+      void confirmations.push({ button, question, left: countIn(question), atMs: Date.now() }),
     /** What was deleted has been stored again. */
     restocked: () => deleted.clear(),
     check(now) {

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { picker } from '@/device/files/picker';
@@ -21,12 +21,27 @@ import { useAttempt } from '@/ui/useAttempt';
 import { Contents, Line } from './Contents';
 import { useContents } from './useContents';
 
-/** Ends in a restart, so that no label stays in memory, here or in another tab. */
 async function removePeoplesRecords(): Promise<void> {
   await removePersonalItems();
   picker.discardCopies();
   await forgetBackups();
-  await restartApp();
+}
+
+/** Leaving it restarts the app, so that no label stays in memory, here or in another tab. */
+function Done(): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  useEffect(() => () => void restartApp(), []);
+  return (
+    <>
+      <Column>
+        <Text aria-live="polite">{t('handOn.done')}</Text>
+      </Column>
+      <Footer>
+        <Button kind="primary" label={t('common.done')} onPress={navigator.goBack} />
+      </Footer>
+    </>
+  );
 }
 
 function HandOn(): ReactNode {
@@ -34,13 +49,15 @@ function HandOn(): ReactNode {
   const navigator = useNavigator();
   const items = useContents();
   const [confirming, setConfirming] = useState(false);
+  const [done, setDone] = useState(false);
   const { busy, failed, run } = useAttempt();
   const ofKinds = (personal: boolean) =>
     items?.filter(({ kind }) => COLLECTIONS[kind].kind.personal === personal) ?? [];
   function remove() {
     setConfirming(false);
-    run(removePeoplesRecords);
+    run(() => removePeoplesRecords().then(() => setDone(true)));
   }
+  if (done) return <Done />;
   if (busy || items === undefined) return <Loading />;
   return (
     <>

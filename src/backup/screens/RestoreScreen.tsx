@@ -12,11 +12,13 @@ import { ButtonRow, GROWING } from '@/ui/ButtonRow';
 import { useNavigator } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 import { Column, Footer } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 
 import type { Restored, RestorePlan } from '../restore';
 import { CodeField, readTyped } from './CodeField';
+import { Contents } from './Contents';
 import { FailureNote, JobFooter, JobScreen } from './JobScreen';
 import { PlanSummary } from './PlanSummary';
 import { type Restoring, useRestore } from './useRestore';
@@ -82,12 +84,14 @@ function Plan({ restoring, file, plan }: { restoring: Restoring; file: PickedFil
         <Text variant="label">{shortLabel(file.name)}</Text>
         <PlanSummary plan={plan} />
         {plan.settings && !job.running && (
-          <Toggle
-            label={t('restore.settings')}
-            detail={plan.settings.replacesChoices ? t('restore.settingsReplace') : undefined}
-            value={wanted}
-            onChange={setWanted}
-          />
+          <Section title={t('settings.name')}>
+            <Toggle
+              label={t('restore.settings')}
+              detail={plan.settings.replacesChoices ? t('restore.settingsReplace') : undefined}
+              value={wanted}
+              onChange={setWanted}
+            />
+          </Section>
         )}
       </Column>
       <JobFooter job={job}>
@@ -114,10 +118,15 @@ function Done({ restored: { added, refused } }: { restored: Restored }): ReactNo
     <>
       <Column>
         <Text aria-live="polite" style={{ marginBottom: 8 }}>
-          {t('restore.done', { added: formatNumber(added) })}
+          {t('restore.done', { added: formatNumber(added.length) })}
         </Text>
         {refused > 0 && <Note caution text={t('restore.leftOut', { lost: formatNumber(refused) })} />}
         <LockOffer />
+        {added.length > 0 && (
+          <Section title={t('restore.added')}>
+            <Contents items={added} />
+          </Section>
+        )}
       </Column>
       <Footer>
         <Button kind="primary" label={t('common.done')} onPress={navigator.goBack} />

@@ -51,7 +51,7 @@ export function useRestore(): Restoring {
       job.run(async (begin) => {
         const restored = await restore(plan, { withSettings }, begin);
         // Whoever declined the lock for their own recordings has not been asked about these.
-        if (plan.fresh.some(({ kind }) => COLLECTIONS[kind].kind.personal))
+        if (restored.added.some(({ kind }) => COLLECTIONS[kind].kind.personal))
           await settings.update({ lockOffered: false });
         setStage({ at: 'done', restored });
       }),

@@ -168,6 +168,10 @@ test.each([
   expect(readIndex(JSON.stringify(json))).toEqual([{ number: 1, entry: { ...entry(), fileUri: '' } }]);
 });
 
+test('an index in which every kind is wrong says so, and is not taken for metrics', async () => {
+  expect(await importing(index(entry({ kind: 'table' })))).toMatchObject({ added: 0, remarks: [{ field: 'kind' }] });
+});
+
 test.each([
   [[{ kind: 'saccade', payload: { amp: 10 } }]],
   [[{ id: 1, kind: 'saccade', payload: '10', createdAt: '2023-05-04' }]],

@@ -16,7 +16,7 @@ const Word = v.pipe(
   v.maxLength(MAX_WORD_LENGTH),
 );
 
-const Kind = v.pipe(v.string(), v.trim(), v.toLowerCase(), v.picklist(LEGACY_KINDS));
+const Kind = v.pipe(v.string(), v.normalize('NFKC'), v.trim(), v.toLowerCase(), v.picklist(LEGACY_KINDS));
 
 const EntrySchema = v.object({
   id: v.pipe(Word, v.nonEmpty()),
@@ -61,10 +61,12 @@ function fieldsOf(entry: Record<string, unknown>): Record<string, unknown> {
 /** Metrics may have a `kind` and a `payload` too, so it takes more than those to make a record. */
 function isRecord(value: unknown): boolean {
   if (!isObject(value)) return false;
-  const { id, kind, fileUri, payload, createdAt } = fieldsOf(value);
+  const { id, kind, label, fileUri, payload, createdAt } = fieldsOf(value);
   const [hasId, hasDate] = [id !== undefined, createdAt !== undefined];
   if (typeof fileUri === 'string') return v.is(Kind, kind) || (hasId && hasDate);
-  return payload !== undefined && v.is(Kind, kind) && (hasId || hasDate);
+  if (v.is(Kind, kind)) return payload !== undefined && (hasId || hasDate);
+  // With all its other fields, it is a record whose kind is wrong, and that must be said.
+  return typeof payload === 'string' && hasId && hasDate && label !== undefined;
 }
 
 /** A list of entries, a single one, or either of those inside objects. */
