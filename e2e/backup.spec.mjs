@@ -1,13 +1,15 @@
 import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 
 import { runOnPhoneCode } from '../test/support/phoneBundle.mjs';
 import sample from '../test/support/sample.js';
 import standard from '../test/support/standardTools.js';
 import { button, EVERY_ENGINE, expect, field, open, radio, test } from './support/app.mjs';
+import { haltAt, startBrowser } from './support/profile.mjs';
 import { openWithSample } from './support/screens.mjs';
 import { storage, stored } from './support/storage.mjs';
 
-const SAMPLE_FILE = 'test/samples/backup-1/backup.eyekit';
+const SAMPLE_FILE = resolve('test/samples/backup-1/backup.eyekit');
 const SAMPLE_CODE = readFileSync('test/samples/backup-1/code.txt', 'utf8');
 const PHONE_CODE = '0A1B2C3D4E5F60718293A4B5C6D7E8F9';
 
@@ -123,6 +125,84 @@ test('a file that is cut short is reported, changes nothing, and offers its whol
   await button(page, 'Restore the whole items').click();
   await expect(page.getByText('Restored. Items added: 6.')).toBeVisible();
   expect((await storage(page, 'videos/')).files).toHaveLength(1);
+});
+
+/** The rows of items, and every file's name, once listing them has mended what a crash left. */
+async function itemsIn(page) {
+  await page.goto('/backup');
+  await expect(page.getByText('In the file')).toBeVisible();
+  await expect(page.getByText('Loading…')).toHaveCount(0);
+  const { rows, files } = await storage(page, '');
+  const items = Object.entries(rows).filter(([name]) => /^(recording|chart|draft|legacy|lesson)\//.test(name));
+  return { ...Object.fromEntries(items), ...Object.fromEntries(files.map((name) => [name, 'file'])) };
+}
+
+function expectWholeItems(found, complete) {
+  const idIn = (name) => /\/([^.]+)/.exec(name)[1];
+  const ids = new Set(Object.keys(found).map(idIn));
+  expect(found).toEqual(Object.fromEntries(Object.entries(complete).filter(([name]) => ids.has(idIn(name)))));
+}
+
+test('a browser that is killed during a restore holds only whole items, and a second try finishes', async ({
+  page,
+  baseURL,
+}, testInfo) => {
+  await open(page, '/restore');
+  await restore(page, SAMPLE_FILE, SAMPLE_CODE);
+  const complete = await itemsIn(page);
+
+  // Every step is tried on the phone's code. A browser takes seconds to start, so it is killed at three.
+  const start = () => startBrowser(testInfo.outputPath('profile'), baseURL);
+  let browser = await start();
+  for (const count of [2, 4, 5]) {
+    await open(browser.page, '/restore');
+    await openFile(browser.page, SAMPLE_FILE, SAMPLE_CODE);
+    await browser.page.getByText('New to this device').waitFor();
+    await browser.page.evaluate(haltAt, { method: 'IDBDatabase.transaction', argument: 'readwrite', count });
+    const halted = browser.page.waitForEvent('dialog');
+    button(browser.page, 'Restore')
+      .click()
+      .catch(() => {});
+    await halted;
+    await browser.kill();
+    browser = await start();
+    expectWholeItems(await itemsIn(browser.page), complete);
+  }
+  await browser.page.goto('/restore');
+  await restore(browser.page, SAMPLE_FILE, SAMPLE_CODE);
+  expect(await itemsIn(browser.page)).toEqual(complete);
+  await browser.context.close();
+});
+
+test('a full browser says so, loses nothing, and finishes once there is room', async ({ page }) => {
+  // The estimate promises room, so the writes themselves fail.
+  await page.addInitScript(() => {
+    navigator.storage.estimate = async () => ({ quota: 1e9, usage: 0 });
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (window.fullAt?.test(key)) throw new DOMException('Full', 'QuotaExceededError');
+      return put.call(this, value, key);
+    };
+  });
+  const fill = (pattern) => page.evaluate((source) => (window.fullAt = source && new RegExp(source)), pattern);
+  await open(page, '/restore');
+  await openFile(page, SAMPLE_FILE, SAMPLE_CODE);
+  await fill('^videos/');
+  await button(page, 'Restore').click();
+  await expect(page.getByRole('alert')).toContainText('Restoring stopped');
+  expect((await storage(page, 'recording/')).rows).toEqual({});
+  await fill(null);
+  await button(page, 'Restore').click();
+  await expect(page.getByText(/^Restored/)).toBeVisible();
+
+  const before = await itemsIn(page);
+  expect(Object.keys(before)).toEqual(expect.arrayContaining(Object.keys(sample.files)));
+  const code = await confirmCode(page);
+  await fill('^exports/');
+  await button(page, 'Download').click();
+  await expect(page.getByRole('alert')).toContainText('No file was made');
+  expect(await itemsIn(page)).toEqual(before);
+  expect(Object.keys(entriesOf(await download(page), code))).toContain('rows/settings.json');
 });
 
 test('a file saved to a folder is read back, and counts without a question', async ({ page }) => {

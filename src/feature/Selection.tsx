@@ -77,7 +77,7 @@ export function SelectionBar<T extends Item>({ selection, collection, titleOf }:
   const send = () => navigator.navigate('send', { kind: collection.kind.name as KindName, ids: idsOf(items) });
   return (
     <View style={styles.bar}>
-      <View style={styles.status}>
+      <View style={[styles.half, styles.status]}>
         <Text aria-live="polite" variant="label" style={styles.count}>
           {t('selection.count', { items: formatNumber(items.length) })}
         </Text>
@@ -88,16 +88,18 @@ export function SelectionBar<T extends Item>({ selection, collection, titleOf }:
         />
         <Button kind="quiet" label={t('common.cancel')} onPress={() => select(null)} />
       </View>
-      <ButtonRow>
-        <Button
-          glyph={Trash}
-          label={t('common.delete')}
-          disabled={none}
-          onPress={() => setDoomed(items)}
-          style={GROWING}
-        />
-        <Button glyph={Send} label={t('selection.send')} disabled={none} onPress={send} style={GROWING} />
-      </ButtonRow>
+      <View style={styles.half}>
+        <ButtonRow>
+          <Button
+            glyph={Trash}
+            label={t('common.delete')}
+            disabled={none}
+            onPress={() => setDoomed(items)}
+            style={GROWING}
+          />
+          <Button glyph={Send} label={t('selection.send')} disabled={none} onPress={send} style={GROWING} />
+        </ButtonRow>
+      </View>
       {doomed && (
         <ConfirmDialog
           title={t('selection.deleteTitle', { items: formatNumber(doomed.length) })}
@@ -118,7 +120,9 @@ export function SelectionBar<T extends Item>({ selection, collection, titleOf }:
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 4 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4 },
+  // Side by side on a turned phone, which has no height to spare.
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   count: { flexGrow: 1 },
 });

@@ -1,6 +1,7 @@
 import i18next, { t } from 'i18next';
 
 import type { PageMaker } from '@/device/drawing/printer';
+import { escapeHtml, plainLabel } from '@/i18n/labels';
 import { formatNumber } from '@/i18n/numbers';
 import { DISTANCES, formatRange } from '@/i18n/units';
 import { useSettings } from '@/storage/settings';
@@ -17,7 +18,6 @@ const READING_CM = [28, 30] as const;
 const BORDER_MM = 4;
 const RULER_TOP_MM = CHART_MM / 2 + BORDER_MM + 10;
 
-const escapeHtml = (text: string) => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
 const element = (tag: string, text: string) => `<${tag}>${escapeHtml(text)}</${tag}>`;
 
 function ruler(): string {
@@ -60,7 +60,7 @@ footer { margin-top: 7mm; border-top: 0.2mm solid; font-size: 9pt }
 </style></head><body><main>
 ${element('h1', t('amsler.print.title'))}
 ${paragraphs([chartNameOf(chart), drawn ? headingOf(drawn) : t('amsler.print.useFrom', { distance })])}
-${paragraphs(drawn?.label ? [drawn.label] : [])}
+${paragraphs(drawn?.label ? [plainLabel(drawn.label)] : [])}
 ${figure(chart)}
 ${paragraphs([t('amsler.print.ruler'), ...(drawn ? [keyOfMarks([drawn]).join(' ')] : [])])}
 <footer>${paragraphs([t('notice.notDevice.text'), t('notice.consult.text')])}</footer>
