@@ -1,5 +1,6 @@
 import type { ByteSource } from '@/device/files/bytes';
 import { WrongFilesError } from '@/storage/addItem';
+import { storeInBatches } from '@/storage/batches';
 import type { Item } from '@/storage/itemKind';
 import { addItem, COLLECTIONS, decodeItem, inBulk, KIND_NAMES, type KindName } from '@/storage/items';
 
@@ -8,9 +9,6 @@ import { type ArchiveFile, type ArchiveRow, readArchive } from './format/archive
 import { MAX_JSON_BYTES } from './format/limits';
 import { applySettings, isSettingRow, planSettings, type SettingChanges } from './settingRows';
 import { type BeginStep, counted, readable, requireRoom } from './work';
-
-/** Small items are stored together, since each waits for the disk. A large one goes alone. */
-const BATCH = { items: 64, bytes: 6e6 };
 
 /** A device fills these in for itself, so they do not make one item differ from another. */
 const DERIVED_FIELDS = ['thumbUri', 'durationS', 'damaged', 'sizeBytes'];
@@ -37,7 +35,6 @@ export interface RestorePlan {
 }
 
 const bytesOf = ({ files }: ArchivedItem) => files.reduce((sum, file) => sum + file.sizeBytes, 0);
-export const totalBytesOf = (items: ArchivedItem[]): number => items.reduce((sum, each) => sum + bytesOf(each), 0);
 
 const essenceOf = (item: Item) => JSON.stringify(item, (key, value) => (DERIVED_FIELDS.includes(key) ? null : value));
 
@@ -73,20 +70,6 @@ export async function planRestore(source: ByteSource, code: string, begin: Begin
   return plan;
 }
 
-function inBatches(items: ArchivedItem[]): ArchivedItem[][] {
-  const batches: ArchivedItem[][] = [];
-  let bytes = Infinity;
-  for (const each of items) {
-    bytes += bytesOf(each);
-    if (bytes > BATCH.bytes || batches.at(-1)!.length === BATCH.items) {
-      batches.push([]);
-      bytes = bytesOf(each);
-    }
-    batches.at(-1)!.push(each);
-  }
-  return batches;
-}
-
 export interface Restored {
   added: ArchivedItem[];
   /** How many named files that cannot be theirs. */
@@ -99,7 +82,7 @@ export async function restore(
   { withSettings }: { withSettings: boolean },
   begin: BeginStep,
 ): Promise<Restored> {
-  const totalBytes = totalBytesOf(plan.fresh);
+  const totalBytes = plan.fresh.reduce((sum, each) => sum + bytesOf(each), 0);
   if (plan.fresh.length > 0) await requireRoom(totalBytes);
   const count = begin('restoring', totalBytes);
   const restored: Restored = { added: [], refused: 0 };
@@ -108,18 +91,15 @@ export async function restore(
     // A lesson has no bytes to count, and must stop at Cancel too.
     count(0);
     const newFiles = files.map(({ name, pieces }) => ({ name, pieces: counted(pieces(), count) }));
-    if (await addItem(kind, item, newFiles)) restored.added.push({ kind, item, files });
+    try {
+      if (await addItem(kind, item, newFiles)) restored.added.push({ kind, item, files });
+    } catch (error) {
+      if (!(error instanceof WrongFilesError)) throw error;
+      restored.refused++;
+    }
   }
 
-  await inBulk(async () => {
-    for (const batch of inBatches(plan.fresh)) {
-      for (const result of await Promise.allSettled(batch.map(add))) {
-        if (result.status === 'fulfilled') continue;
-        if (!(result.reason instanceof WrongFilesError)) throw result.reason;
-        restored.refused++;
-      }
-    }
-  });
+  await inBulk(() => storeInBatches(plan.fresh, bytesOf, add));
   if (withSettings && plan.settings) await applySettings(plan.settings);
   return restored;
 }

@@ -1,7 +1,7 @@
 import { t as translate } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
-import Download from 'lucide-react-native/icons/download';
+import SaveGlyph from 'lucide-react-native/icons/download';
 import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -66,7 +66,7 @@ export function CodeCard({ code, disabled }: { code: string; disabled: boolean }
           onPress={() => run(copy)}
         />
         <Button {...shared} glyph={Printer} label={t('backup.print')} onPress={() => run(() => print(code))} />
-        <Button {...shared} glyph={Download} label={t('common.save')} onPress={() => run(() => save(code))} />
+        <Button {...shared} glyph={SaveGlyph} label={t('common.save')} onPress={() => run(() => save(code))} />
       </View>
       {failed && <Note caution text={t('backup.codeFailed')} />}
     </View>

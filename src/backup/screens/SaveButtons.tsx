@@ -1,4 +1,4 @@
-import Download from 'lucide-react-native/icons/download';
+import SaveGlyph from 'lucide-react-native/icons/download';
 import Folder from 'lucide-react-native/icons/folder';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
@@ -38,7 +38,7 @@ export function SaveButtons({ job, code, selection, onStart, onWritten }: Props)
 
   const folder = { glyph: Folder, label: t('backup.toFolder'), onPress: toFolder };
   const sheet = SHARES_BY_DOWNLOAD
-    ? { glyph: Download, label: t('backup.download'), onPress: toSheet }
+    ? { glyph: SaveGlyph, label: t('backup.download'), onPress: toSheet }
     : { glyph: Share, label: t('backup.share'), onPress: toSheet };
   if (!canChooseDestination()) return <Button kind="primary" {...sheet} />;
   return (

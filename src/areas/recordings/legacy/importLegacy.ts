@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { type ByteProgress, countBytes } from '@/device/files/bytes';
 import { picker } from '@/device/files/picker';
 import type { PickedFile } from '@/device/files/pickerTypes';
+import { storeInBatches } from '@/storage/batches';
 import { contentOf, legacy, type LegacyRecord, newLegacyPlace, withLegacy } from '@/storage/legacy';
 
 import { createMatcher } from './matchRecords';
@@ -22,20 +23,6 @@ export const useImport = create<{ progress: ByteProgress | null; report: Report 
   progress: null,
   report: null,
 }));
-
-const PAYLOADS_AT_ONCE = 50;
-
-/** A picked file goes alone, since two entries may share it. Payloads are many and small, and go together. */
-function inBatches(plannedRecords: PlannedRecord[]): PlannedRecord[][] {
-  const batches: PlannedRecord[][] = [];
-  for (const planned of plannedRecords) {
-    const last = batches.at(-1) ?? [];
-    const joins = [last[0], planned].every((each) => typeof each?.content === 'string');
-    if (joins && last.length < PAYLOADS_AT_ONCE) last.push(planned);
-    else batches.push([planned]);
-  }
-  return batches;
-}
 
 const sizeOf = ({ content }: PlannedRecord) => (typeof content === 'string' ? content.length : content.sizeBytes);
 
@@ -73,11 +60,11 @@ async function store(plannedRecords: PlannedRecord[], records: LegacyRecord[], r
     if (match?.is === 'other content') remark('bothKept', match.record.label ?? planned.sourceId!);
   }
 
-  for (const batch of inBatches(plannedRecords)) {
-    for (const result of await Promise.allSettled(batch.map(storeOne))) {
-      if (result.status === 'rejected') throw result.reason;
-    }
-  }
+  // A file that two entries share goes alone, since the second takes its copy from the first.
+  const users = new Map<PlannedRecord['content'], number>();
+  for (const { content } of plannedRecords) users.set(content, (users.get(content) ?? 0) + 1);
+  const isShared = ({ content }: PlannedRecord) => typeof content !== 'string' && users.get(content)! > 1;
+  await storeInBatches(plannedRecords, (planned) => (isShared(planned) ? Infinity : sizeOf(planned)), storeOne);
 }
 
 /** Never rejects. After a failure or a crash, importing the same files again finishes the work. */
