@@ -52,12 +52,12 @@ describe('finds the pupil within 0.2 mm', () => {
     ['with a glint in a constricted pupil', { pupilMm: 2, glints: TORCH }],
     ['with a glint across its edge', { glints: [{ x: 0.24, y: 0.24, r: 0.12 }] }],
     [
-      'under a bloom in a dark iris',
-      { irisColour: IRIS_COLOURS.darkBrown, glints: [{ ...TORCH[0], r: 0.1, bloom: 0.8 }] },
+      'under a bloom',
+      { pupilMm: 2, irisColour: IRIS_COLOURS.darkBrown, glints: [{ ...TORCH[0], r: 0.12, bloom: 0.8 }] },
     ],
     [
       'with a bloom on its edge',
-      { pupilMm: 3, irisColour: IRIS_COLOURS.darkBrown, glints: [{ x: 0.1, y: 0.22, r: 0.11, bloom: 0.8 }] },
+      { pupilMm: 2.5, irisColour: [30, 22, 18], glints: [{ x: 0, y: 2.5 / 11.7, r: 0.12, bloom: 0.8 }] },
     ],
     ['under a drooping lid and its lashes', { pupilMm: 6, lid: 0.35 }],
     ['in a nearly black iris', { irisColour: [30, 22, 18], glints: TORCH }],
