@@ -118,7 +118,7 @@ test('the library that reads videos is fetched only when one is opened, which pl
   page,
 }) => {
   const fetched = [];
-  await page.route(/\/container-/, (route) => fetched.push(route.request().url()) && route.abort());
+  await page.route(/\/codecs\b/, (route) => fetched.push(route.request().url()) && route.abort());
   await importFiles(page, [COUNTING[0].make()]);
   expect(fetched).toEqual([]);
   await rowOf(page, COUNTING[0]).click();

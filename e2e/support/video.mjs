@@ -2,7 +2,9 @@
 import { execFileSync } from 'node:child_process';
 
 import { film } from '../../test/support/films.mjs';
+import { recordingOf } from '../../test/support/numberedFilm.mjs';
 import { button, expect, field, open, tap } from './app.mjs';
+import { installFormat1 } from './storage.mjs';
 
 export const ffprobe = (path) =>
   JSON.parse(execFileSync('ffprobe', ['-v', 'error', '-of', 'json', '-show_format', '-show_streams', path]));
@@ -67,4 +69,11 @@ export async function recordDrum(page, seconds) {
   await field(page, 'Name or ID (optional)').fill('Case A');
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Stores a film as a recording, as `recordingOf` describes it, before the app is first opened. Resolves to its row. */
+export async function storeFilm(page, film, facts) {
+  const { item, files } = recordingOf(film, facts);
+  await installFormat1(page, { rows: { [`eyekit/recording/${item.id}`]: { format: 1, data: item } }, files });
+  return item;
 }

@@ -23,6 +23,28 @@ const PupilEstimateSchema = v.object({
   createdAt: IsoDate,
 });
 
+const Share = v.pipe(Amount, v.maxValue(1));
+const Side = v.pipe(Share, v.gtValue(0));
+
+/** In shares of the upright picture. */
+export const CropSchema = v.object({ x: Share, y: Share, width: Side, height: Side });
+
+/** What is shown and exported of a video. The file itself is never changed. */
+const EditSchema = v.object({
+  crop: v.optional(v.nullable(CropSchema), null),
+  /** From the start of the first frame that is kept to the end of the last. */
+  trim: v.optional(
+    v.nullable(
+      v.pipe(
+        v.object({ fromS: Amount, toS: Amount }),
+        v.check(({ fromS, toS }) => fromS < toS),
+      ),
+    ),
+    null,
+  ),
+  muted: v.optional(v.boolean(), false),
+});
+
 const RecordingSchema = v.object({
   id: v.string(),
   /** Null for a video that was found without its log. */
@@ -38,6 +60,9 @@ const RecordingSchema = v.object({
   damaged: v.optional(v.boolean(), false),
   /** At most one for each eye. */
   estimates: v.optional(v.array(PupilEstimateSchema), []),
+  ...EditSchema.entries,
+  /** The user's own words. No export carries them. */
+  note: v.optional(v.string(), ''),
 });
 
 /** Written before the video begins and kept up to date, so that it can also stand in for a row that is missing. */
@@ -48,6 +73,9 @@ const RecordingLogSchema = v.object({
   videoBeganMs: v.number(),
   events: v.array(StageEventSchema),
 });
+
+export type Edit = v.InferOutput<typeof EditSchema>;
+export const UNEDITED: Edit = v.parse(EditSchema, {});
 
 export type Recording = v.InferOutput<typeof RecordingSchema>;
 export type RecordingLog = v.InferOutput<typeof RecordingLogSchema>;
@@ -81,6 +109,8 @@ export async function describeVideo(id: string, fileUri: string): Promise<Record
     sizeBytes: (await files.sizeBytes(fileUri)) ?? 0,
     damaged: false,
     estimates: [],
+    ...UNEDITED,
+    note: '',
   };
 }
 

@@ -7,14 +7,27 @@ const videos = {
   durationOf: null,
   /** Whether the phone has a decoder for the picture. Without one it plays the sound alone. */
   decodes: true,
+  /** For a real file, `{ width, height, startsS, rgbaOf(index) }`. Without it a frame has a size and no pixels. */
+  pictureOf: null,
+  /** The frames that have not been released. */
+  frames: new Set(),
   reset() {
     videos.players.clear();
     videos.durationOf = () => 10;
     videos.decodes = true;
+    videos.pictureOf = () => null;
+    videos.frames.clear();
   },
 };
 videos.reset();
 beforeEach(videos.reset);
+
+/** Android gives the frame that starts nearest a time, and iOS the one that spans it. */
+function frameAt(startsS, atS) {
+  const spanning = startsS.findLastIndex((startS, index) => startS <= atS || index === 0);
+  const nextIsNearer = startsS[spanning + 1] - atS < atS - startsS[spanning];
+  return require('react-native').Platform.OS === 'android' && nextIsNearer ? spanning + 1 : spanning;
+}
 
 class VideoPlayer {
   status = 'loading';
@@ -108,7 +121,14 @@ class VideoPlayer {
   async generateThumbnailsAsync(times) {
     this.#alive();
     if (this.status !== 'readyToPlay') return [];
-    return [times].flat().map((requestedTime) => ({ requestedTime, width: 180, height: 320, release() {} }));
+    const picture = videos.pictureOf(this.uri);
+    return [times].flat().map((requestedTime) => {
+      const { width = 180, height = 320 } = picture ?? {};
+      const rgba = picture?.rgbaOf(frameAt(picture.startsS, requestedTime));
+      const frame = { requestedTime, width, height, rgba, release: () => videos.frames.delete(frame) };
+      videos.frames.add(frame);
+      return frame;
+    });
   }
 
   release() {

@@ -23,6 +23,10 @@ const itemSamples = {
         sizeBytes: 5,
         damaged: false,
         estimates: [],
+        crop: { x: 0.25, y: 0.25, width: 0.5, height: 0.25 },
+        trim: { fromS: 1, toS: 2 },
+        muted: true,
+        note: 'Consent given',
       },
       files: {
         [fileUri]: 'video',

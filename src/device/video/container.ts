@@ -5,6 +5,7 @@ import {
   CustomSource,
   EncodedPacketSink,
   Input,
+  type InputVideoTrack,
   MATROSKA,
   MP4,
   Output,
@@ -15,12 +16,17 @@ import {
   WebMOutputFormat,
 } from 'mediabunny';
 
-export interface ByteSource {
-  sizeBytes: number;
-  read(offset: number, length: number): Promise<Uint8Array>;
-}
+import type { Size } from '@/optics/geometry';
+
+import type { ByteSource } from '../files/bytes';
 
 export interface Container {
+  /** Upright. */
+  size: Size;
+  hasSound: boolean;
+  firstFrameS: number;
+  /** For a browser's decoders. */
+  track: InputVideoTrack;
   durationS(): Promise<number>;
   /** When the frame that shows at this time began. Null before the first. */
   frameStartAt(atS: number): Promise<number | null>;
@@ -44,17 +50,22 @@ function inputOf(file: Blob | ByteSource): Input {
 /** Null if the file is damaged, of an unknown kind or without a picture. It reads only the parts that it needs. */
 export async function openContainer(file: Blob | ByteSource): Promise<Container | null> {
   const input = inputOf(file);
-  const [track] = await input.getVideoTracks().catch(() => []);
-  if (!track) {
+  try {
+    const [track] = await input.getVideoTracks();
+    const packets = new EncodedPacketSink(track);
+    return {
+      size: { widthPx: await track.getDisplayWidth(), heightPx: await track.getDisplayHeight() },
+      hasSound: (await input.getAudioTracks()).length > 0,
+      firstFrameS: await track.getFirstTimestamp(),
+      track,
+      durationS: () => input.computeDuration(),
+      frameStartAt: async (atS) => (await packets.getPacket(atS, { metadataOnly: true }))?.timestamp ?? null,
+      close: () => input.dispose(),
+    };
+  } catch {
     input.dispose();
     return null;
   }
-  const packets = new EncodedPacketSink(track);
-  return {
-    durationS: () => input.computeDuration(),
-    frameStartAt: async (atS) => (await packets.getPacket(atS, { metadataOnly: true }))?.timestamp ?? null,
-    close: () => input.dispose(),
-  };
 }
 
 /** The frames and the sound are only copied. */

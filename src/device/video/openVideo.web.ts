@@ -6,7 +6,7 @@ import type { OpenVideo } from './openVideo';
  * wherever it is sent. So such a file is opened as a copy that has both.
  */
 export async function openVideo(name: string): Promise<OpenVideo | null> {
-  const { openContainer, withIndex } = await import('./container');
+  const { openContainer, withIndex } = await import('./codecs.web');
   const file = await files.open(name);
   if (!file) return null;
   file.release();

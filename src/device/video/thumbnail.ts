@@ -5,7 +5,7 @@ import { withDeadline } from '../deadline';
 import { files } from '../files/files';
 import { type Inspected, LOAD_TIMEOUT_MS, THUMBNAIL_PX, thumbnailTimeS } from './thumbnailTypes';
 
-function plays(player: VideoPlayer): Promise<boolean> {
+export function plays(player: VideoPlayer): Promise<boolean> {
   return new Promise((resolve) => {
     const check = ({ status }: Pick<VideoPlayer, 'status'>) => {
       if (status === 'readyToPlay' || status === 'error') resolve(status === 'readyToPlay');
