@@ -1,14 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextStyle, View } from 'react-native';
+import { View } from 'react-native';
 import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Text, TYPE } from '@/ui/Text';
+import type { Eye } from '@/optics/eye';
+import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 
-import type { Eye } from '../physiology/old/pose';
-import type { Demo, DemoFrame } from './demo';
+import { AT_REST } from '../physiology/pose';
+import { type Demo, type DemoFrame, SIDE_WORDS } from './demo';
 
 interface Props {
   demo: Demo;
@@ -17,13 +18,9 @@ interface Props {
   zoom: number;
 }
 
-export function zoomed(variant: keyof typeof TYPE, zoom: number): TextStyle {
-  return { fontSize: TYPE[variant].fontSize * zoom, lineHeight: TYPE[variant].lineHeight * zoom };
-}
-
 /** One word of the moment. It renders when that word changes, and never for a frame. */
 function useWord<K extends 'phase' | 'title'>({ demo, moment }: Props, name: K): DemoFrame[K] {
-  const [word, setWord] = useState(() => demo.momentAt(0)[name]);
+  const [word, setWord] = useState(() => demo.momentOf(AT_REST)[name]);
   useAnimatedReaction(
     () => moment.get()[name],
     (now, before) => {
@@ -41,15 +38,15 @@ export function EyeCaption({ eye, ...props }: Props & { eye: Eye }): ReactNode {
   const [minHeight, setMinHeight] = useState(0);
   return (
     <View
-      testID={`${eye}-eye`}
+      testID={`${SIDE_WORDS[eye]}-eye`}
       style={{ minHeight }}
       onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
     >
-      <Text variant="caption" tone="muted" centred style={zoomed('caption', zoom)}>
-        {t(`model.eye.${eye}`)}
+      <Text variant="caption" tone="muted" centred zoom={zoom}>
+        {t(`model.eye.${SIDE_WORDS[eye]}`)}
       </Text>
       {demo.notes?.(title, eye).map((note) => (
-        <Text key={note} variant="label" centred style={zoomed('label', zoom)}>
+        <Text key={note} variant="label" centred zoom={zoom}>
           {note}
         </Text>
       ))}
@@ -60,7 +57,7 @@ export function EyeCaption({ eye, ...props }: Props & { eye: Eye }): ReactNode {
 export function Title(props: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Text variant="title" centred aria-live="polite" style={zoomed('title', props.zoom)}>
+    <Text variant="title" centred aria-live="polite" zoom={props.zoom}>
       {t(useWord(props, 'title'))}
     </Text>
   );
@@ -81,7 +78,7 @@ export function Phases(props: Props): ReactNode {
           aria-current={phase === current}
           style={[styles.phase, { borderBottomWidth: 2 * zoom }, phase === current && styles.current]}
         >
-          <Text variant="caption" tone={phase === current ? 'accent' : 'muted'} style={zoomed('caption', zoom)}>
+          <Text variant="caption" tone={phase === current ? 'accent' : 'muted'} zoom={zoom}>
             {t(`model.phase.${phase}`)}
           </Text>
         </View>

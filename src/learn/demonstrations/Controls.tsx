@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 
-import { EYES } from '../physiology/old/pose';
-import { DEMO_IDS, DEMOS } from './demo';
+import { EYES } from '../physiology/pose';
+import { DEMO_IDS, DEMOS, SIDE_WORDS } from './demo';
 import type { DemoPlayback } from './useDemoPlayback';
 import type { TorchPlace } from './useTorch';
 
@@ -31,7 +31,7 @@ export function TorchChoice({ player: { torch } }: Props): ReactNode {
   if (!torch) return null;
   const options: { value: TorchPlace | null; label: string }[] = [
     { value: 'sequence', label: t('model.sequence') },
-    ...EYES.map((value) => ({ value, label: t(`model.eye.${value}`) })),
+    ...EYES.map((value) => ({ value, label: t(`model.eye.${SIDE_WORDS[value]}`) })),
     { value: 'off', label: t('model.off') },
   ];
   const put = (place: TorchPlace | null) => place && torch.put(place);

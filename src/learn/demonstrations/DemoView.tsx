@@ -11,9 +11,10 @@ import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
-import { Face, FACE_ASPECT } from '../drawing/Face';
-import type { Pose } from '../physiology/old/pose';
-import { EyeCaption, Phases, Title, zoomed } from './Captions';
+import { Face, FACE_ASPECT } from '../face/Face';
+import type { Held } from '../face/paintFace';
+import { usePatient } from '../physiology/usePatient';
+import { EyeCaption, Phases, Title } from './Captions';
 import { TorchGrip } from './TorchGrip';
 import type { DemoPlayback } from './useDemoPlayback';
 
@@ -44,17 +45,18 @@ export function DemoView({ player, size }: { player: DemoPlayback; size: Size })
   const { textScale } = useLayout();
   const { zoom, facePx, fieldPx, stacked } = arrange(size, textScale);
 
-  const { demo, clock, torch } = player;
-  const { momentAt } = demo;
+  const { demo, clock, torch, lesions, face } = player;
+  const { momentOf } = demo;
   const seconds = useFrameSeconds(clock);
-  const moment = useDerivedValue(() => momentAt(Math.max(0, seconds.get())));
-  const pose = useDerivedValue<Pose>(() => moment.get());
+  const pose = usePatient(lesions, demo.inputsAt, seconds, player.id);
+  const moment = useDerivedValue(() => momentOf(pose.get()));
+  const held = useDerivedValue<Held>(() => ({ torchX: moment.get().torchX }));
   const scene = useMemo(() => demo.scene?.(fieldPx), [demo, fieldPx]);
 
   const layout = `${player.id} ${size.widthPx} ${zoom}`;
   const captions = { demo, moment, zoom };
-  const geometry = scene && (
-    <View accessible role="img" aria-label={t('model.field')} testID="field" style={styles.geometry}>
+  const field = scene && (
+    <View accessible role="img" aria-label={t('model.field')} testID="field" style={styles.field}>
       <SceneView
         key={player.id}
         mirrored
@@ -71,21 +73,21 @@ export function DemoView({ player, size }: { player: DemoPlayback; size: Size })
   return (
     <View style={[styles.view, { gap: 4 * zoom }]}>
       <Direction ltr>
-        <Face pose={pose} widthPx={facePx} />
+        <Face {...{ pose, held, face }} widthPx={facePx} />
         {torch && <TorchGrip torch={torch} widthPx={facePx} />}
       </Direction>
       <Direction ltr style={[styles.notes, notes]}>
         <View style={styles.eye}>
-          <EyeCaption key={layout} eye="right" {...captions} />
+          <EyeCaption key={layout} eye="R" {...captions} />
         </View>
-        {stacked ? null : (geometry ?? <View style={{ width: facePx / 5 }} />)}
+        {stacked ? null : (field ?? <View style={{ width: facePx / 5 }} />)}
         <View style={styles.eye}>
-          <EyeCaption key={layout} eye="left" {...captions} />
+          <EyeCaption key={layout} eye="L" {...captions} />
         </View>
       </Direction>
-      {stacked && geometry}
+      {stacked && field}
       {(torch || size.heightPx > 340) && (
-        <Text aria-hidden variant="caption" tone="muted" centred style={zoomed('caption', Math.max(1, 0.7 * zoom))}>
+        <Text aria-hidden variant="caption" tone="muted" centred zoom={Math.max(1, 0.7 * zoom)}>
           {t(torch ? 'model.drag' : 'model.field')}
         </Text>
       )}
@@ -99,5 +101,5 @@ const useStyles = themedStyles((colours) => ({
   view: { alignItems: 'center' },
   notes: { flexDirection: 'row' },
   eye: { flex: 1, paddingHorizontal: 4 },
-  geometry: { alignSelf: 'center', borderWidth: 1, borderColor: colours.edge },
+  field: { alignSelf: 'center', borderWidth: 1, borderColor: colours.edge },
 }));

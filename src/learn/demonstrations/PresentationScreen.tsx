@@ -51,7 +51,7 @@ export function PresentationScreen(): ReactNode {
           centred
           style={cramped ? styles.aboveCorners : [styles.betweenCorners, !wide && styles.tall]}
         >
-          {t('learn.disclaimer')}
+          {t(player.lesions.length === 0 ? 'learn.disclaimer' : 'patient.illustration')}
         </Text>
         <IconButton glyph={X} label={t('stage.exit')} onPress={exit} style={styles.exit} />
         <IconButton

@@ -5,7 +5,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { DRAGGABLE } from '@/device/controls/look';
 import { clamp } from '@/optics/geometry';
 
-import { eyeOffsetPx } from '../drawing/Face';
+import { eyeOffsetPx } from '../face/Face';
 import type { Torch } from './useTorch';
 
 /** A little past each eye. */

@@ -2,21 +2,19 @@ import { t } from 'i18next';
 
 import type { ScreenGeometry } from '@/optics/geometry';
 import type { SceneInput } from '@/stimulus/scene';
-import { planTour, POSITIONS } from '@/tools/gaze/positions';
+import { gazePositionAt, planTour, POSITIONS, stepAt } from '@/tools/gaze/positions';
 import type { GazePreset } from '@/tools/gaze/preset';
 import { TOOL_MODULES } from '@/tools/modules';
-import { planDrift, planDrum } from '@/tools/optokinetic/drum';
+import { directionAt, planDrift, planDrum } from '@/tools/optokinetic/drum';
 import type { OknPreset } from '@/tools/optokinetic/preset';
-import { planMotion } from '@/tools/target/motion';
+import { planMotion, targetPositionAt } from '@/tools/target/motion';
 import type { TargetPreset } from '@/tools/target/preset';
 
-import { virtualScreen, virtualTargetMm } from '../physiology/old/field';
-import { roundAt, saccadesAt, secondsInRound } from '../physiology/old/jumps';
-import { actingMuscles, NERVES } from '../physiology/old/muscles';
-import { beatsAt, planBeats } from '../physiology/old/optokinetic';
-import { AT_REST } from '../physiology/old/pose';
-import { followingAt, planFollowing } from '../physiology/old/pursuit';
+import { SACCADE_LATENCY_S } from '../physiology/dynamics';
+import { AT_EASE } from '../physiology/inputs';
+import { actingMuscles, NERVES } from '../physiology/muscles';
 import type { Demo, Phase } from './demo';
+import { targetAt, virtualScreen, virtualTargetMm } from './virtualScreen';
 
 const SEED = 1;
 /** The consensus limit for a pattern that drifts one way. With finer stripes, only the middle of the field shows. */
@@ -33,13 +31,18 @@ const sceneInput = <P>(preset: P, geometry: ScreenGeometry): SceneInput<P> => ({
 export function optokineticDemo(preset: OknPreset): Demo {
   const { distanceCm, stripeWidthMm } = preset;
   const whole = virtualScreen(distanceCm);
-  const beats = planBeats(planDrift(sceneInput(preset, whole)), planDrum(preset, whole).speedDegS);
+  const drift = planDrift(sceneInput(preset, whole));
+  const drumDegS = planDrum(preset, whole).speedDegS;
   return {
     phases: ['slow', 'quick'],
-    momentAt: (seconds) => {
+    inputsAt: (seconds) => {
       'worklet';
-      const response = beatsAt(beats, seconds);
-      return { ...AT_REST, ...response, title: `model.beat.${response.beat}` };
+      return { ...AT_EASE, distanceCm, drum: directionAt(drift, seconds), drumDegS };
+    },
+    momentOf: ({ movement, R, L }) => {
+      'worklet';
+      const beat = R.beat ?? L.beat;
+      return { phase: movement, title: beat ? `model.beat.${beat}` : 'optokinetic.name' };
     },
     scene(sidePx) {
       const geometry = virtualScreen(distanceCm, sidePx);
@@ -53,41 +56,43 @@ export function targetDemo(settings: TargetPreset): Demo {
   const { distanceCm } = settings;
   const preset = { ...settings, sizeMm: virtualTargetMm(distanceCm) };
   const motion = planMotion(preset, virtualScreen(distanceCm), SEED);
-  const scene = (sidePx: number) =>
-    TOOL_MODULES.target.stimulus!.scene(sceneInput(preset, virtualScreen(distanceCm, sidePx)));
-  if (motion.mode === 'saccade') {
-    return {
-      phases: JUMP_PHASES,
-      momentAt: (seconds) => {
-        'worklet';
-        return { ...AT_REST, ...saccadesAt(motion, seconds), title: 'target.saccade' };
-      },
-      scene,
-    };
-  }
-  const following = planFollowing(motion);
+  const smooth = motion.mode === 'pursuit';
   return {
-    phases: ['latency', 'pursuit', 'catchUp'],
-    momentAt: (seconds) => {
+    phases: smooth ? ['latency', 'pursuit', 'catchUp'] : JUMP_PHASES,
+    inputsAt: (seconds) => {
       'worklet';
-      return { ...AT_REST, ...followingAt(following, seconds), title: 'target.pursuit' };
+      return targetAt(targetPositionAt(motion, Math.max(0, seconds)), distanceCm, smooth);
     },
-    scene,
+    momentOf: ({ movement }) => {
+      'worklet';
+      return { phase: movement, title: smooth ? 'target.pursuit' : 'target.saccade' };
+    },
+    scene: (sidePx) => TOOL_MODULES.target.stimulus!.scene(sceneInput(preset, virtualScreen(distanceCm, sidePx))),
   };
 }
 
+/** The tour starts again at its end. */
 export function gazeDemo(settings: GazePreset): Demo {
   const { distanceCm, dwellS } = settings;
   const preset = { ...settings, auto: true, moveDevice: false, sizeMm: virtualTargetMm(distanceCm) };
-  const round = { tour: planTour(sceneInput(preset, virtualScreen(distanceCm))), dwellS, distanceCm };
+  const tour = planTour(sceneInput(preset, virtualScreen(distanceCm)));
+  const roundS = POSITIONS.length * dwellS;
+  const inRound = (seconds: number) => {
+    'worklet';
+    return Math.max(0, seconds) % roundS;
+  };
   const titles = POSITIONS.map(({ name }) => `model.position.${name}` as const);
   return {
     phases: JUMP_PHASES,
     stepS: dwellS,
-    momentAt: (seconds) => {
+    inputsAt: (seconds) => {
       'worklet';
-      const response = roundAt(round, seconds);
-      return { ...AT_REST, ...response, title: titles[response.step] };
+      return targetAt(gazePositionAt(tour, inRound(seconds)), distanceCm, false);
+    },
+    // The title is the position that the eyes have set off for.
+    momentOf: ({ movement, seconds }) => {
+      'worklet';
+      return { phase: movement, title: titles[stepAt(tour, inRound(seconds - SACCADE_LATENCY_S))] };
     },
     notes: (title, eye) =>
       POSITIONS.filter((_, step) => titles[step] === title)
@@ -100,7 +105,7 @@ export function gazeDemo(settings: GazePreset): Demo {
         ...scene,
         positionAt: (seconds) => {
           'worklet';
-          return positionAt(secondsInRound(round, seconds));
+          return positionAt(inRound(seconds));
         },
       };
     },

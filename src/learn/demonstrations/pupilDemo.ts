@@ -3,34 +3,30 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import type { ReflexSequence } from '@/tools/reflex/sequence';
 
-import { AT_REST, EYES } from '../physiology/old/pose';
-import { type LightChange, lightAt, planLight } from '../physiology/old/pupil';
-import { lightLoop } from '../physiology/old/sequence';
-import type { Demo } from './demo';
+import { EYES } from '../physiology/pose';
+import { type Demo, SIDE_WORDS } from './demo';
+import { type Light, lightAt, lightLoop, litBy } from './light';
 
-/** A torch in the student's hand. */
-export interface HeldTorch {
-  /** All that the eyes have seen. */
-  changes: LightChange[];
-  on: boolean;
-  x: SharedValue<number>;
-}
-
-export function pupilDemo(sequence: ReflexSequence, held: HeldTorch | null): Demo {
-  const loop = lightLoop(sequence);
-  const light = planLight(held?.changes ?? loop.changes);
-  const loopS = held ? undefined : loop.loopS;
-  const hand = held && { x: held.x, on: held.on };
+/** `held` is a torch in the student's hand, which takes the sequence's place. */
+export function pupilDemo(sequence: ReflexSequence, held: SharedValue<Light> | null): Demo {
+  const { changes, loopS } = lightLoop(sequence);
+  const lightNow = (seconds: number) => {
+    'worklet';
+    return held ? held.get() : lightAt(changes, seconds % loopS);
+  };
   return {
     phases: ['dark', 'latency', 'constriction', 'constricted', 'redilation'],
-    momentAt: (seconds) => {
+    inputsAt: (seconds) => {
       'worklet';
-      const response = lightAt(light, seconds, loopS);
-      const torch = hand ? { x: hand.x.get(), on: hand.on } : response.torch;
-      return { ...AT_REST, ...response, torch, title: `model.lit.${response.lit ?? 'none'}` };
+      return litBy(lightNow(seconds));
+    },
+    momentOf: ({ inputs: { torch }, reflex, seconds }) => {
+      'worklet';
+      const lit = torch === 'R' || torch === 'L' ? SIDE_WORDS[torch] : (torch ?? 'none');
+      return { phase: reflex, title: `model.lit.${lit}`, torchX: lightNow(seconds).x };
     },
     notes(title, eye) {
-      const lit = EYES.find((one) => title === `model.lit.${one}`);
+      const lit = EYES.find((one) => title === `model.lit.${SIDE_WORDS[one]}`);
       return lit ? [t(lit === eye ? 'model.direct' : 'model.consensual')] : [];
     },
   };

@@ -16,6 +16,7 @@ import { oknRules } from '@/tools/optokinetic/preset';
 import { reflexRules } from '@/tools/reflex/preset';
 import { targetRules } from '@/tools/target/preset';
 
+import { readSetUp, type SetUp } from '../patient/setUp';
 import { type Demo, DEMO_IDS, type DemoId } from './demo';
 import { gazeDemo, optokineticDemo, targetDemo } from './movementDemos';
 import { pupilDemo } from './pupilDemo';
@@ -28,9 +29,13 @@ const SETTLED_S = 0.7;
 export interface Playing {
   id: DemoId;
   rate: number;
+  lesions?: string;
+  face?: string;
 }
 
-export interface DemoPlayback extends Playing {
+export interface DemoPlayback extends Pick<Playing, 'id' | 'rate'>, SetUp {
+  /** The parts of the link's patient that could not be read. */
+  refused: string[];
   demo: Demo;
   clock: Clock;
   playing: boolean;
@@ -56,7 +61,7 @@ function useDemo(id: DemoId, clock: Clock): [Demo, Torch] {
   const target = useSettingsOf('target', targetRules, geometry);
   const gaze = useSettingsOf('gaze', gazeRules, geometry);
   const reflex = useSettingsOf('reflex', reflexRules, geometry);
-  const torch = useTorch(clock, reflex);
+  const torch = useTorch(clock);
   const demo = useMemo(() => {
     if (id === 'optokinetic') return optokineticDemo(drum);
     if (id === 'gaze') return gazeDemo(gaze);
@@ -69,6 +74,8 @@ function useDemo(id: DemoId, clock: Clock): [Demo, Torch] {
 export function useDemoPlayback(start: Partial<Playing>): DemoPlayback {
   const [id, setId] = useState(start.id ?? DEMO_IDS[0]);
   const [rate, setRate] = useState(start.rate ?? 1);
+  const { lesions, face } = start;
+  const patient = useMemo(() => readSetUp({ lesions, face }), [lesions, face]);
   const [clock] = useState(createClock);
   // Coming back from a tool renders again, and so reads its new settings.
   const focused = useIsFocused();
@@ -106,12 +113,12 @@ export function useDemoPlayback(start: Partial<Playing>): DemoPlayback {
   const turnPage = (by: number) => choose(DEMO_IDS.at((DEMO_IDS.indexOf(id) + by) % DEMO_IDS.length)!);
   const keys = {
     ' ': toggle,
-    ArrowLeft: () => (hand ? hand.put('right') : step(-1)),
-    ArrowRight: () => (hand ? hand.put('left') : step(1)),
+    ArrowLeft: () => (hand ? hand.put('R') : step(-1)),
+    ArrowRight: () => (hand ? hand.put('L') : step(1)),
     PageUp: () => turnPage(-1),
     PageDown: () => turnPage(1),
   };
   useKeys(focused ? keys : {});
 
-  return { id, rate, demo, clock, playing, torch: hand, choose, setRate, toggle, step };
+  return { ...patient, id, rate, demo, clock, playing, torch: hand, choose, setRate, toggle, step };
 }

@@ -62,6 +62,8 @@ export interface Lesion {
   severity: number;
 }
 
+export const HEALTHY: readonly Lesion[] = [];
+
 /** The severity at every site of one side. */
 export type SideHarm = Record<Site, number>;
 export type Harm = Record<Eye, SideHarm>;

@@ -299,7 +299,7 @@ export function readyFor(
   const gapS = patient ? toS - patient.steps * STEP_S : Infinity;
   if (patient && gapS > -0.1 && gapS < MAX_GAP_S) return patient;
   const fromS = Math.max(0, toS - (patient ? MAX_GAP_S / 2 : 0));
-  return createPatient(lesions, inputsAt(fromS), fromS);
+  return createPatient(lesions, inputsAt(fromS - STEP_S), fromS);
 }
 
 /** A still picture: where the eyes come to rest, without any nystagmus. */

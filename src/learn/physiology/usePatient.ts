@@ -6,13 +6,14 @@ import { type Lesion, writeLesions } from './lesions';
 import { advance, type Patient, readyFor, settledPose } from './patient';
 import type { Pose } from './pose';
 
-/** The patient's pose at each second of a clock, worked out on the UI thread. New lesions make a new patient. */
+/** The patient's pose at each second of a clock, worked out on the UI thread. Other lesions, or another `script`, start afresh. */
 export function usePatient(
   lesions: readonly Lesion[],
   inputsAt: InputsAt,
   seconds: SharedValue<number>,
+  script = '',
 ): SharedValue<Pose> {
-  const name = writeLesions(lesions);
+  const name = `${script} ${writeLesions(lesions)}`;
   const held = useSharedValue<{ name: string; patient: Patient } | null>(null);
   // Reanimated works out the first value during the render. A patient made there would be frozen on its way over.
   const mounted = useSharedValue(false);

@@ -3,15 +3,16 @@ import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDerivedValue, useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { createClock } from '@/time/clock';
 import { useFrameSeconds } from '@/time/useFrameSeconds';
 import { IconButton } from '@/ui/Button';
 
-import { ModelEyes } from '../drawing/ModelEyes';
-import { beatsAt, steadyBeats } from '../physiology/old/optokinetic';
-import { AT_REST, type Pose } from '../physiology/old/pose';
+import { Face, SideLabels } from '../face/Face';
+import { scripted } from '../physiology/inputs';
+import { HEALTHY } from '../physiology/lesions';
+import { usePatient } from '../physiology/usePatient';
 import { Answers } from './Answers';
 import { Exercise } from './Exercise';
 import { beatQuestion, DIRECTIONS } from './questions';
@@ -31,8 +32,8 @@ export function BeatExercise(): ReactNode {
   const [playing, setPlaying] = useState(!useReducedMotion());
   useEffect(() => clock.set(!playing ? 0 : slowed ? SLOW_RATE : 1), [clock, playing, slowed]);
   const seconds = useFrameSeconds(clock);
-  const beats = useMemo(() => steadyBeats(stripes, speedDegS), [stripes, speedDegS]);
-  const pose = useDerivedValue<Pose>(() => ({ ...AT_REST, ...beatsAt(beats, seconds.get()) }));
+  const inputsAt = useMemo(() => scripted([{ atS: 0, drum: stripes, drumDegS: speedDegS }]), [stripes, speedDegS]);
+  const pose = usePatient(HEALTHY, inputsAt, seconds, `${stripes} ${speedDegS}`);
 
   const movement = t(`practice.beat.movement.${answer}`);
   const feedback = {
@@ -45,7 +46,8 @@ export function BeatExercise(): ReactNode {
       {/* A screen reader gets in words what the picture shows. */}
       <View accessible role="img" aria-label={movement}>
         <View aria-hidden>
-          <ModelEyes widthPx={widthPx} pose={pose} />
+          <Face widthPx={widthPx} pose={pose} />
+<SideLabels widthPx={widthPx} />
         </View>
       </View>
       <IconButton

@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StillEyes } from '../drawing/ModelEyes';
-import { MUSCLES, NERVES } from '../physiology/old/muscles';
-import { AT_REST, REACH_DEG } from '../physiology/old/pose';
+import { SIDE_WORDS } from '../demonstrations/demo';
+import { REACH_DEG } from '../demonstrations/virtualScreen';
+import { StillFace } from '../face/Face';
+import { HEALTHY } from '../physiology/lesions';
+import { MUSCLES, NERVES } from '../physiology/muscles';
+import { settledPose } from '../physiology/patient';
 import { Answers } from './Answers';
 import { Exercise } from './Exercise';
 import { muscleQuestion } from './questions';
@@ -22,7 +25,7 @@ export function MuscleExercise(): ReactNode {
   const { t } = useTranslation();
   const quiz = useQuiz(muscleQuestion);
   const { position, eye, answer } = quiz.question;
-  const pose = { ...AT_REST, xDeg: position.x * REACH_DEG, yDeg: position.y * REACH_DEG };
+  const pose = useMemo(() => settledPose(HEALTHY, { rightDeg: position.x * REACH_DEG, upDeg: -position.y * REACH_DEG }), [position]);
 
   const good = quiz.given === answer;
   const muscle = t('model.muscle', { muscle: t(`muscle.${answer}`), nerve: NERVES[answer] });
@@ -34,8 +37,8 @@ export function MuscleExercise(): ReactNode {
   return (
     <Exercise
       title={t('practice.muscles.name')}
-      picture={(widthPx) => <StillEyes widthPx={widthPx} pose={pose} />}
-      prompt={t(`practice.muscles.prompt.${eye}`, { position: t(`model.position.${position.name}`) })}
+      picture={(widthPx) => <StillFace widthPx={widthPx} pose={pose} />}
+      prompt={t(`practice.muscles.prompt.${SIDE_WORDS[eye]}`, { position: t(`model.position.${position.name}`) })}
       feedback={quiz.given && feedback}
       score={quiz.score}
       action={{ label: t('practice.next'), disabled: !quiz.given, onPress: quiz.next }}

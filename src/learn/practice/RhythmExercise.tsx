@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
@@ -14,9 +14,13 @@ import { Direction } from '@/ui/Direction';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 
-import { ModelEyes } from '../drawing/ModelEyes';
-import { AT_REST, EYES, type Pose } from '../physiology/old/pose';
-import { lightAt, planLight } from '../physiology/old/pupil';
+import { SIDE_WORDS } from '../demonstrations/demo';
+import { lightAt, litBy } from '../demonstrations/light';
+import { Face, SideLabels } from '../face/Face';
+import type { Held } from '../face/paintFace';
+import { HEALTHY } from '../physiology/lesions';
+import { EYES } from '../physiology/pose';
+import { usePatient } from '../physiology/usePatient';
 import { Exercise } from './Exercise';
 import { adviceOn, type Attempt, type Dwell, DWELLS, dwellsOf, eyeAt, isOver, lightChanges, withSwing } from './rhythm';
 
@@ -26,9 +30,9 @@ function Dwells({ dwells }: { dwells: Dwell[] }): ReactNode {
   return (
     <Direction ltr style={styles.eyes}>
       {EYES.map((eye) => (
-        <View key={eye} role="group" aria-label={t(`model.eye.${eye}`)} aria-live="polite" style={styles.eye}>
+        <View key={eye} role="group" aria-label={t(`model.eye.${SIDE_WORDS[eye]}`)} aria-live="polite" style={styles.eye}>
           <Text variant="label" centred>
-            {t(`model.eye.${eye}`)}
+            {t(`model.eye.${SIDE_WORDS[eye]}`)}
           </Text>
           {dwells
             .filter((dwell) => dwell.eye === eye)
@@ -51,8 +55,13 @@ export function RhythmExercise(): ReactNode {
   const [clock] = useState(createClock);
   const [attempt, setAttempt] = useState<Attempt | null>(null);
   const seconds = useFrameSeconds(clock);
-  const light = useMemo(() => planLight(attempt ? lightChanges(attempt) : []), [attempt]);
-  const pose = useDerivedValue<Pose>(() => ({ ...AT_REST, ...lightAt(light, seconds.get()) }));
+  const changes = useMemo(() => (attempt ? lightChanges(attempt) : []), [attempt]);
+  const inputsAt = useCallback((atS: number) => {
+    'worklet';
+    return litBy(lightAt(changes, atS));
+  }, [changes]);
+  const pose = usePatient(HEALTHY, inputsAt, seconds);
+  const held = useDerivedValue<Held>(() => ({ torchX: lightAt(changes, seconds.get()).x }));
 
   function start() {
     clock.set(1, 0);
@@ -65,7 +74,7 @@ export function RhythmExercise(): ReactNode {
   const action =
     attempt && !isOver(attempt)
       ? {
-          label: t(nextDwell === DWELLS ? 'reflex.cue.off' : `reflex.cue.swing.${SIDES[eyeAt(attempt, nextDwell)]}`),
+          label: t(nextDwell === DWELLS ? 'reflex.cue.off' : `reflex.cue.swing.${eyeAt(attempt, nextDwell)}`),
           onPress: () => setAttempt(withSwing(attempt, clock.now())),
         }
       : { glyph: Play, label: t(attempt ? 'common.retry' : 'setUp.start'), onPress: start };
@@ -76,7 +85,7 @@ export function RhythmExercise(): ReactNode {
   return (
     <Exercise
       title={t('practice.rhythm.name')}
-      picture={(widthPx) => <ModelEyes widthPx={widthPx} pose={pose} />}
+      picture={(widthPx) => <><Face {...{ widthPx, pose, held }} /><SideLabels widthPx={widthPx} /></>}
       prompt={t('practice.rhythm.prompt')}
       feedback={
         advice && {
@@ -91,8 +100,6 @@ export function RhythmExercise(): ReactNode {
     </Exercise>
   );
 }
-
-const SIDES = { right: 'R', left: 'L' } as const;
 
 const styles = StyleSheet.create({
   eyes: { flexDirection: 'row', gap: 8 },

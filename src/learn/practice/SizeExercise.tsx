@@ -13,7 +13,7 @@ import { Text } from '@/ui/Text';
 import { COLOURS, FixedScheme, RADIUS_PX, TOUCH_PX } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
-import { EYE_MM, StillEye } from '../drawing/StillEye';
+import { EYE_MM, StillEye } from '../face/StillEye';
 import { Exercise } from './Exercise';
 import { sizeQuestion } from './questions';
 import { useQuiz } from './useQuiz';

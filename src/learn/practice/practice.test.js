@@ -5,8 +5,8 @@ import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { SIZES_MM } from '@/tools/gauge/layout';
 import { SEEDED } from '@test/arbitraries';
 
-import { beatsAt, steadyBeats } from '../physiology/old/optokinetic';
-import { lightAt, planLight } from '../physiology/old/pupil';
+import { lightAt } from '../demonstrations/light';
+import { runTrial, secondsBetween } from '../physiology/trial';
 import { beatQuestion, muscleQuestion, sizeQuestion } from './questions';
 import { adviceOn, dwellsOf, isOver, lightChanges, withSwing } from './rhythm';
 
@@ -32,13 +32,10 @@ test('the answer to a size is the one circle that is clearly nearest, from 2 to 
 test('the answer to a beat is the way that the drawn eyes move fastest', () => {
   const questions = series(beatQuestion, 60);
   for (const { stripes, speedDegS, answer } of questions) {
-    const beats = steadyBeats(stripes, speedDegS);
-    const moves = Array.from({ length: 200 }, (_, i) => {
-      const [from, to] = [beatsAt(beats, i / 200), beatsAt(beats, (i + 1) / 200)];
-      return { x: to.xDeg - from.xDeg, y: to.yDeg - from.yDeg };
-    });
+    const poses = runTrial([], [{ atS: 0, drum: stripes, drumDegS: speedDegS }], secondsBetween(0, 1, 0.01));
+    const moves = poses.slice(1).map(({ R }, i) => ({ x: R.rightDeg - poses[i].R.rightDeg, y: poses[i].R.upDeg - R.upDeg }));
     const { x, y } = moves.reduce((a, b) => (Math.hypot(a.x, a.y) > Math.hypot(b.x, b.y) ? a : b));
-    expect(answer).toBe(x > 0 ? 'R' : x < 0 ? 'L' : y > 0 ? 'D' : 'U');
+    expect(answer).toBe(Math.abs(x) > Math.abs(y) ? (x > 0 ? 'R' : 'L') : y > 0 ? 'D' : 'U');
   }
   expect(new Set(questions.map(({ answer }) => answer)).size).toBe(4);
 });
@@ -52,12 +49,12 @@ test('the muscles are the textbook pairs, and each position is asked of both eye
     expect(pair).toEqual((pairs[position.name] ??= pair));
   });
   expect(pairs).toEqual({
-    right: { right: 'lateralRectus', left: 'medialRectus' },
-    upRight: { right: 'superiorRectus', left: 'inferiorOblique' },
-    downRight: { right: 'inferiorRectus', left: 'superiorOblique' },
-    left: { right: 'medialRectus', left: 'lateralRectus' },
-    upLeft: { right: 'inferiorOblique', left: 'superiorRectus' },
-    downLeft: { right: 'superiorOblique', left: 'inferiorRectus' },
+    right: { R: 'lateralRectus', L: 'medialRectus' },
+    upRight: { R: 'superiorRectus', L: 'inferiorOblique' },
+    downRight: { R: 'inferiorRectus', L: 'superiorOblique' },
+    left: { R: 'medialRectus', L: 'lateralRectus' },
+    upLeft: { R: 'inferiorOblique', L: 'superiorRectus' },
+    downLeft: { R: 'superiorOblique', L: 'inferiorRectus' },
   });
 });
 
@@ -70,33 +67,33 @@ function swing(first, staysS) {
 test('each stay is timed from when the light lands, and put down to the eye that the drawing lit', () => {
   const stays = fc.array(fc.integer({ min: 2, max: 80 }), { minLength: 6, maxLength: 6 });
   fc.assert(
-    fc.property(fc.constantFrom('right', 'left'), stays, (first, tenths) => {
+    fc.property(fc.constantFrom('R', 'L'), stays, (first, tenths) => {
       const staysS = tenths.map((tenth) => tenth / 10);
       const attempt = swing(first, staysS);
-      const light = planLight(lightChanges(attempt));
+      const light = lightChanges(attempt);
       const dwells = dwellsOf(attempt);
       expect(dwells.map(({ seconds }) => seconds)).toEqual(staysS);
-      expect(dwells.map(({ eye }) => eye)).toEqual(attempt.swingsS.map((atS) => lightAt(light, atS - 0.1).lit));
-      expect(lightAt(light, attempt.swingsS[5] + 0.1).torch.on).toBe(false);
+      expect(dwells.map(({ eye }) => eye)).toEqual(attempt.swingsS.map((atS) => lightAt(light, atS - 0.1).eye));
+      expect(lightAt(light, attempt.swingsS[5] + 0.1).eye).toBeNull();
     }),
     SEEDED,
   );
 });
 
 test.each([
-  ['right', [2.5, 3.5, 3, 3, 3.2, 2.8], 'steady'],
-  ['right', [2, 2, 2.4, 2, 3, 3], 'rushed'],
-  ['right', [4, 4, 3.6, 4, 3, 3], 'slow'],
-  ['right', [4, 3, 4, 3, 4, 3], 'favoursRight'],
-  ['left', [4, 3, 4, 3, 4, 3], 'favoursLeft'],
+  ['R', [2.5, 3.5, 3, 3, 3.2, 2.8], 'steady'],
+  ['R', [2, 2, 2.4, 2, 3, 3], 'rushed'],
+  ['R', [4, 4, 3.6, 4, 3, 3], 'slow'],
+  ['R', [4, 3, 4, 3, 4, 3], 'favoursRight'],
+  ['L', [4, 3, 4, 3, 4, 3], 'favoursLeft'],
 ])('from the %s eye, stays of %j s are "%s"', (first, staysS, advice) => {
   expect(adviceOn(dwellsOf(swing(first, staysS)))).toBe(advice);
 });
 
 test('a double tap, and a tap after the end, do not count', () => {
-  const begun = swing('left', [3]);
+  const begun = swing('L', [3]);
   expect(withSwing(begun, 3.2)).toBe(begun);
-  const over = swing('left', [3, 3, 3, 3, 3, 3]);
+  const over = swing('L', [3, 3, 3, 3, 3, 3]);
   expect([isOver(begun), isOver(over)]).toEqual([false, true]);
   expect(withSwing(over, 60)).toBe(over);
 });

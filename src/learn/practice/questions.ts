@@ -1,7 +1,9 @@
+import type { Eye } from '@/optics/eye';
 import { POSITIONS } from '@/tools/gaze/positions';
 
-import { actingMuscles, type Muscle } from '../physiology/old/muscles';
-import { type Eye, EYES } from '../physiology/old/pose';
+import type { Direction } from '../physiology/inputs';
+import { actingMuscles, type Muscle } from '../physiology/muscles';
+import { EYES } from '../physiology/pose';
 
 /** Gives numbers from 0 up to 1. */
 type Random = () => number;
@@ -29,7 +31,6 @@ export const sizeQuestion: Generator<SizeQuestion> = (random, last) => {
 
 /** The drawn person's own left and right. */
 export const DIRECTIONS = ['R', 'L', 'U', 'D'] as const;
-export type Direction = (typeof DIRECTIONS)[number];
 
 const OPPOSITE = { L: 'R', R: 'L', U: 'D', D: 'U' } as const;
 const STRIPE_SPEEDS_DEG_S = [18, 22, 26, 30];

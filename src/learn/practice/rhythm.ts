@@ -1,5 +1,7 @@
-import type { Eye } from '../physiology/old/pose';
-import type { LightChange } from '../physiology/old/pupil';
+import type { Eye } from '@/optics/eye';
+
+import type { LightChange } from '../demonstrations/light';
+import { OTHER } from '../physiology/pose';
 
 const DWELL_S = 3;
 const TOLERANCE_S = 0.5;
@@ -21,7 +23,7 @@ export interface Dwell {
 }
 
 export const eyeAt = ({ first }: Attempt, dwell: number): Eye =>
-  dwell % 2 === 0 ? first : first === 'right' ? 'left' : 'right';
+  dwell % 2 === 0 ? first : OTHER[first];
 
 const landedS = ({ swingsS }: Attempt, dwell: number) => (dwell === 0 ? 0 : swingsS[dwell - 1] + CROSSING_S);
 
@@ -58,7 +60,7 @@ export function dwellsOf(attempt: Attempt): Dwell[] {
 export function adviceOn(dwells: Dwell[]): 'steady' | 'favoursRight' | 'favoursLeft' | 'rushed' | 'slow' {
   const count = (pace: Dwell['pace']) => dwells.filter((dwell) => dwell.pace === pace).length;
   if (count('good') === dwells.length) return 'steady';
-  const moreOnRightS = dwells.reduce((sum, { eye, seconds }) => sum + (eye === 'right' ? seconds : -seconds), 0);
+  const moreOnRightS = dwells.reduce((sum, { eye, seconds }) => sum + (eye === 'R' ? seconds : -seconds), 0);
   if (Math.abs(moreOnRightS) / (DWELLS / 2) > TOLERANCE_S) return moreOnRightS > 0 ? 'favoursRight' : 'favoursLeft';
   return count('short') >= count('long') ? 'rushed' : 'slow';
 }

@@ -74,6 +74,7 @@ export function directionAt(
   { vertical, velocityPxS, sinceS, reverseEveryS }: Drift,
   seconds: number,
 ): OknPreset['direction'] {
+  'worklet';
   const reversed = reverseEveryS !== null && Math.floor(Math.max(0, seconds - sinceS) / reverseEveryS) % 2 === 1;
   const forwards = velocityPxS > 0 !== reversed;
   return vertical ? (forwards ? 'D' : 'U') : forwards ? 'R' : 'L';

@@ -1,7 +1,10 @@
 import { offsetDeg, offsetMm } from '@/optics/angles';
 import type { ScreenGeometry, Point } from '@/optics/geometry';
 
-import { type Gaze, REACH_DEG } from './pose';
+import { AT_EASE, type Inputs } from '../physiology/inputs';
+
+/** How far the screen reaches from its centre. */
+export const REACH_DEG = 30;
 
 /** A true target would be a speck on so wide a field. This is its share of the field's side. */
 const TARGET_SHARE = 0.085;
@@ -17,8 +20,8 @@ export function virtualScreen(distanceCm: number, sidePx = sideMm(distanceCm)): 
   return { widthPx: sidePx, heightPx: sidePx, insetXPx: 0, insetYPx: 0, pxPerMm, calibrated: true, frameHz: 60 };
 }
 
-/** The gaze that meets a point of the field, given in mm from its centre. */
-export function gazeTo({ x, y }: Point, distanceCm: number): Gaze {
+/** A target at a point of that screen, given in mm from its centre, to their right and down. */
+export function targetAt({ x, y }: Point, distanceCm: number, smooth: boolean): Inputs {
   'worklet';
-  return { xDeg: offsetDeg(x, distanceCm), yDeg: offsetDeg(y, distanceCm) };
+  return { ...AT_EASE, rightDeg: offsetDeg(x, distanceCm), upDeg: offsetDeg(-y, distanceCm), distanceCm, smooth };
 }
