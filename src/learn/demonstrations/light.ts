@@ -32,7 +32,9 @@ export function lightAt(changes: readonly LightChange[], seconds: number): Light
   const index = changes.filter(({ atS }) => atS <= seconds).length - 1;
   const now = changes[index];
   const next = changes[index + 1];
-  const { eye: last } = changes.slice(0, Math.max(index, 0) + 1).reduce((a, b) => (b.eye ? b : a), { atS: 0, eye: null });
+  const { eye: last } = changes
+    .slice(0, Math.max(index, 0) + 1)
+    .reduce((a, b) => (b.eye ? b : a), { atS: 0, eye: null });
   const x = last === 'R' || last === 'L' ? OUTWARD[last] : null;
   if (!now?.crossing || !next || x === null) return { eye: now?.eye ?? null, x };
   const part = clamp((seconds - now.atS) / (next.atS - now.atS), 0, 1);

@@ -165,6 +165,14 @@ function canFuse({ needs }: Fixation, brainstem: Brainstem, harm: Harm, view: Vi
   );
 }
 
+/** While fusion draws one eye back, the other keeps the target. */
+function isRejoining({ fixing, needs, effort, vergence }: Fixation): boolean {
+  'worklet';
+  if (!fixing) return false;
+  const { rightDeg, upDeg } = vergence[OTHER[fixing]];
+  return degreesApart(needs[OTHER[fixing]], { rightDeg: effort.rightDeg + rightDeg, upDeg: effort.upDeg + upDeg }) > 0.05;
+}
+
 /** An eye that takes up fixation keeps its place until the saccade, and so does the one that gives it up. */
 function handOver(fixation: Fixation, to: Eye): void {
   'worklet';
@@ -192,7 +200,9 @@ export function fixate(
   const prismDeg = { R: turnedBy(view.prism, 'R'), L: turnedBy(view.prism, 'L') };
   needs.R = needOf(brainstem, orbits.R, 'R', view, prismDeg.R);
   needs.L = needOf(brainstem, orbits.L, 'L', view, prismDeg.L);
-  const fixing = choose(fixation, view);
+  const unfusedDeg = 2 * view.setting.convergenceDeg * (FUSED_CONVERGENCE + 0.6 * harm.R.convergence);
+  const fused = canFuse(fixation, brainstem, harm, view, unfusedDeg);
+  const fixing = fused && isRejoining(fixation) ? fixation.fixing : choose(fixation, view);
   const needed = fixing ? needs[fixing] : { rightDeg: 0, upDeg: 0 };
 
   const displaced = fixing !== null && degreesApart(prismDeg[fixing], fixation.prismDeg[fixing]) > 0;
@@ -212,8 +222,6 @@ export function fixate(
   fixation.fixing = fixing;
   fixation.prismDeg = prismDeg;
 
-  const unfusedDeg = 2 * view.setting.convergenceDeg * (FUSED_CONVERGENCE + 0.6 * harm.R.convergence);
-  const fused = canFuse(fixation, brainstem, harm, view, unfusedDeg);
   for (const eye of EYES) {
     const loose = fixing === OTHER[eye] ? OUTWARD[eye] * unfusedDeg : 0;
     const own = vergence[eye];

@@ -1,4 +1,4 @@
-import { type Finding, forEachEye, type History, lastOf, stretchesOf, unchanged } from './history';
+import { type Finding, forEachEye, type History, lastOf, since, stretchesOf, unchanged } from './history';
 import { EYES, OTHER, type Pose } from './pose';
 
 const lengthS = (poses: History) => lastOf(poses).seconds - poses[0].seconds;
@@ -18,9 +18,12 @@ function toLight(history: History): Finding[] {
   // The torch may have spent a moment between the eyes.
   const before = stretches.slice(0, -1).findLast((each) => each.value !== null || lengthS(each.poses) > 1);
   if (!before?.value) {
+    // A pupil that has had no time to widen has little room to narrow.
+    const earlier = since(history, lengthS(poses) + 2.5);
+    const rested = torchAlone(earlier) && earlier.every((pose) => pose.seconds >= poses[0].seconds || !pose.inputs.torch);
     return forEachEye((eye) => {
       const narrowedMm = poses[0][eye].pupilMm - Math.min(...poses.map((pose) => pose[eye].pupilMm));
-      return narrowedMm > 0.2 ? 'lightReaction' : 'noLightReaction';
+      return narrowedMm > 0.2 ? 'lightReaction' : rested ? 'noLightReaction' : null;
     });
   }
   // A swing compares the pupils at the same time after the light has reached each eye.

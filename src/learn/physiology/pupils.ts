@@ -28,7 +28,8 @@ const CROSSED = 2 / 3;
 
 const LATENCY_S = 0.21;
 const FOCUSING_S = 0.38;
-const CLOSING_S = 0.42;
+/** With the fresh retina's head start, this closes a pupil by 63% in 0.35 s. */
+const CLOSING_S = 0.46;
 const OPENING_S = 1.3;
 const HIPPUS = { mm: 0.1, hz: 0.2 };
 const DROPS_S = 1.2;

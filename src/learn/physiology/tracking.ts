@@ -168,7 +168,9 @@ function refixate(tracking: Tracking, brainstem: Brainstem, harm: Harm, head: He
   'worklet';
   const { gaze, seen, wait } = tracking;
   const to = withinReach(brainstem, gaze, seen.rightDeg - head.turnDeg, seen.upDeg - head.chinDeg);
-  if (degreesApart(gaze, to) <= (pursuing ? TOLERATED_DEG : ON_TARGET_DEG)) {
+  // The longer a small lag lasts, the less it is put up with.
+  const toleratedDeg = pursuing ? Math.max(0.2, TOLERATED_DEG - 0.3 * tracking.sinceSaccadeS) : ON_TARGET_DEG;
+  if (degreesApart(gaze, to) <= toleratedDeg) {
     tracking.wait = null;
   } else if (pursuing ? tracking.sinceSaccadeS >= SHORTEST_GLIDE_S : wait && wait.leftS < STEP_S / 2) {
     const planned = wait?.name === 'latency' ? 'saccade' : 'correction';

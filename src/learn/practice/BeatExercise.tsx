@@ -47,7 +47,7 @@ export function BeatExercise(): ReactNode {
       <View accessible role="img" aria-label={movement}>
         <View aria-hidden>
           <Face widthPx={widthPx} pose={pose} />
-<SideLabels widthPx={widthPx} />
+          <SideLabels widthPx={widthPx} />
         </View>
       </View>
       <IconButton

@@ -25,7 +25,10 @@ export function MuscleExercise(): ReactNode {
   const { t } = useTranslation();
   const quiz = useQuiz(muscleQuestion);
   const { position, eye, answer } = quiz.question;
-  const pose = useMemo(() => settledPose(HEALTHY, { rightDeg: position.x * REACH_DEG, upDeg: -position.y * REACH_DEG }), [position]);
+  const pose = useMemo(
+    () => settledPose(HEALTHY, { rightDeg: position.x * REACH_DEG, upDeg: -position.y * REACH_DEG }),
+    [position],
+  );
 
   const good = quiz.given === answer;
   const muscle = t('model.muscle', { muscle: t(`muscle.${answer}`), nerve: NERVES[answer] });

@@ -30,7 +30,13 @@ function Dwells({ dwells }: { dwells: Dwell[] }): ReactNode {
   return (
     <Direction ltr style={styles.eyes}>
       {EYES.map((eye) => (
-        <View key={eye} role="group" aria-label={t(`model.eye.${SIDE_WORDS[eye]}`)} aria-live="polite" style={styles.eye}>
+        <View
+          key={eye}
+          role="group"
+          aria-label={t(`model.eye.${SIDE_WORDS[eye]}`)}
+          aria-live="polite"
+          style={styles.eye}
+        >
           <Text variant="label" centred>
             {t(`model.eye.${SIDE_WORDS[eye]}`)}
           </Text>
@@ -56,10 +62,13 @@ export function RhythmExercise(): ReactNode {
   const [attempt, setAttempt] = useState<Attempt | null>(null);
   const seconds = useFrameSeconds(clock);
   const changes = useMemo(() => (attempt ? lightChanges(attempt) : []), [attempt]);
-  const inputsAt = useCallback((atS: number) => {
-    'worklet';
-    return litBy(lightAt(changes, atS));
-  }, [changes]);
+  const inputsAt = useCallback(
+    (atS: number) => {
+      'worklet';
+      return litBy(lightAt(changes, atS));
+    },
+    [changes],
+  );
   const pose = usePatient(HEALTHY, inputsAt, seconds);
   const held = useDerivedValue<Held>(() => ({ torchX: lightAt(changes, seconds.get()).x }));
 
@@ -85,7 +94,12 @@ export function RhythmExercise(): ReactNode {
   return (
     <Exercise
       title={t('practice.rhythm.name')}
-      picture={(widthPx) => <><Face {...{ widthPx, pose, held }} /><SideLabels widthPx={widthPx} /></>}
+      picture={(widthPx) => (
+        <>
+          <Face {...{ widthPx, pose, held }} />
+          <SideLabels widthPx={widthPx} />
+        </>
+      )}
       prompt={t('practice.rhythm.prompt')}
       feedback={
         advice && {

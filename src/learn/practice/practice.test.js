@@ -33,7 +33,9 @@ test('the answer to a beat is the way that the drawn eyes move fastest', () => {
   const questions = series(beatQuestion, 60);
   for (const { stripes, speedDegS, answer } of questions) {
     const poses = runTrial([], [{ atS: 0, drum: stripes, drumDegS: speedDegS }], secondsBetween(0, 1, 0.01));
-    const moves = poses.slice(1).map(({ R }, i) => ({ x: R.rightDeg - poses[i].R.rightDeg, y: poses[i].R.upDeg - R.upDeg }));
+    const moves = poses
+      .slice(1)
+      .map(({ R }, i) => ({ x: R.rightDeg - poses[i].R.rightDeg, y: poses[i].R.upDeg - R.upDeg }));
     const { x, y } = moves.reduce((a, b) => (Math.hypot(a.x, a.y) > Math.hypot(b.x, b.y) ? a : b));
     expect(answer).toBe(Math.abs(x) > Math.abs(y) ? (x > 0 ? 'R' : 'L') : y > 0 ? 'D' : 'U');
   }

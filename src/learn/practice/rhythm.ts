@@ -22,8 +22,7 @@ export interface Dwell {
   pace: 'short' | 'good' | 'long';
 }
 
-export const eyeAt = ({ first }: Attempt, dwell: number): Eye =>
-  dwell % 2 === 0 ? first : OTHER[first];
+export const eyeAt = ({ first }: Attempt, dwell: number): Eye => (dwell % 2 === 0 ? first : OTHER[first]);
 
 const landedS = ({ swingsS }: Attempt, dwell: number) => (dwell === 0 ? 0 : swingsS[dwell - 1] + CROSSING_S);
 
