@@ -95,7 +95,7 @@ export const ROUTE_GROUPS = {
       parent: 'learn',
       query: v.object({ id: v.optional(Demonstration), ...PatientSetUp.entries }),
     }),
-    modelStage: stage<{ id: v.InferOutput<typeof Demonstration>; rate: number }>(),
+    modelStage: stage<{ id: v.InferOutput<typeof Demonstration>; rate: number } & v.InferOutput<typeof PatientSetUp>>(),
     lesson: page<{ id: string } | { linked: Lesson }, 'learn'>('lesson', {
       parent: 'learn',
       query: v.object({ id: v.string() }),

@@ -1,15 +1,16 @@
+import Grid from 'lucide-react-native/icons/grid-3x3';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type DerivedValue, useAnimatedReaction } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import type { DerivedValue } from 'react-native-reanimated';
 
 import type { Size } from '@/optics/geometry';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Direction } from '@/ui/Direction';
 import { Pressable } from '@/ui/Pressable';
 import { Text } from '@/ui/Text';
+import { TOUCH_PX } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
 import { type Lesion, type Site, SITE_GROUPS } from '../physiology/lesions';
@@ -21,6 +22,8 @@ import { nameOfEye } from './words';
 
 const SIGHT: readonly Site[] = SITE_GROUPS.sight;
 const GAP_PX = 6;
+/** In less width than this, the images leave room only for a button that opens the charts. */
+const BOTH_PX = 300;
 /** As the patient has them: the left eye's is on the left. */
 const AS_CHARTED = ['L', 'R'] as const;
 
@@ -43,20 +46,20 @@ function Fields({ lesions, ...size }: Size & { lesions: readonly Lesion[] }): Re
   const { t } = useTranslation();
   const screen = useLayout();
   const [enlarged, setEnlarged] = useState(false);
+  const enlarge = () => setEnlarged(true);
   const close = () => setEnlarged(false);
   const sidePx = Math.floor(Math.min(pictureIn(size).heightPx, (size.widthPx - GAP_PX) / 2));
   const dialogPx = Math.min(400, screen.widthPx - 72);
   const largePx = Math.floor(screen.landscape ? (dialogPx - GAP_PX) / 2 : Math.min(dialogPx, 0.28 * screen.heightPx));
   return (
     <>
-      <Pressable
-        role="button"
-        aria-label={t('help.enlarge')}
-        onPress={() => setEnlarged(true)}
-        style={{ width: size.widthPx }}
-      >
-        <Charts {...{ lesions, sidePx }} zoom={zoomOf(size)} />
-      </Pressable>
+      {size.widthPx > TOUCH_PX ? (
+        <Pressable role="button" aria-label={t('help.enlarge')} onPress={enlarge} style={{ width: size.widthPx }}>
+          <Charts {...{ lesions, sidePx }} zoom={zoomOf(size)} />
+        </Pressable>
+      ) : (
+        <IconButton kind="outlined" glyph={Grid} label={t('help.enlarge')} onPress={enlarge} />
+      )}
       {enlarged && (
         <Dialog
           title={t('help.theirView')}
@@ -70,24 +73,25 @@ function Fields({ lesions, ...size }: Size & { lesions: readonly Lesion[] }): Re
   );
 }
 
-/** Each eye's Amsler chart when sight is harmed, and otherwise the two images. With both, a cover shows the charts. */
+/** The two images, or each eye's Amsler chart when sight is harmed, or both when other lesions are there too. */
 export function TheirView({
   pose,
   lesions,
   ...size
 }: Size & { pose: DerivedValue<Pose>; lesions: readonly Lesion[] }): ReactNode {
-  const [covered, setCovered] = useState(false);
-  useAnimatedReaction(
-    () => pose.get().inputs.cover !== null,
-    (now, before) => {
-      if (now !== before) scheduleOnRN(setCovered, now);
-    },
-  );
   const ofSight = lesions.filter(({ site }) => SIGHT.includes(site)).length;
-  const charts = ofSight > 0 && (covered || ofSight === lesions.length);
-  return charts ? <Fields lesions={lesions} {...size} /> : <TwoImages pose={pose} {...size} />;
+  if (ofSight === 0) return <TwoImages pose={pose} {...size} />;
+  if (ofSight === lesions.length) return <Fields lesions={lesions} {...size} />;
+  const chartsPx = size.widthPx >= BOTH_PX ? Math.floor(size.widthPx / 2) : TOUCH_PX;
+  return (
+    <View style={styles.both}>
+      <TwoImages pose={pose} {...size} widthPx={size.widthPx - chartsPx - GAP_PX} />
+      <Fields lesions={lesions} {...size} widthPx={chartsPx} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  both: { flexDirection: 'row', alignItems: 'center', gap: GAP_PX },
   charts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: GAP_PX },
 });

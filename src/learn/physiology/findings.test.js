@@ -92,6 +92,9 @@ test('no two choices have the same lesions, so each is known again from them', (
 });
 
 test('healthy pupils that are lit before they have widened are not called fixed', () => {
-  const steps = [{ atS: 3, room: 'dim' }, { atS: 3.1, torch: 'R' }];
+  const steps = [
+    { atS: 3, room: 'dim' },
+    { atS: 3.1, torch: 'R' },
+  ];
   expect(named(findingsOf([], { steps, durationS: 6 }))).not.toContain('noLightReaction both');
 });

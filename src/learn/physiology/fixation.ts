@@ -170,7 +170,9 @@ function isRejoining({ fixing, needs, effort, vergence }: Fixation): boolean {
   'worklet';
   if (!fixing) return false;
   const { rightDeg, upDeg } = vergence[OTHER[fixing]];
-  return degreesApart(needs[OTHER[fixing]], { rightDeg: effort.rightDeg + rightDeg, upDeg: effort.upDeg + upDeg }) > 0.05;
+  return (
+    degreesApart(needs[OTHER[fixing]], { rightDeg: effort.rightDeg + rightDeg, upDeg: effort.upDeg + upDeg }) > 0.05
+  );
 }
 
 /** An eye that takes up fixation keeps its place until the saccade, and so does the one that gives it up. */

@@ -20,7 +20,8 @@ function toLight(history: History): Finding[] {
   if (!before?.value) {
     // A pupil that has had no time to widen has little room to narrow.
     const earlier = since(history, lengthS(poses) + 2.5);
-    const rested = torchAlone(earlier) && earlier.every((pose) => pose.seconds >= poses[0].seconds || !pose.inputs.torch);
+    const rested =
+      torchAlone(earlier) && earlier.every((pose) => pose.seconds >= poses[0].seconds || !pose.inputs.torch);
     return forEachEye((eye) => {
       const narrowedMm = poses[0][eye].pupilMm - Math.min(...poses.map((pose) => pose[eye].pupilMm));
       return narrowedMm > 0.2 ? 'lightReaction' : rested ? 'noLightReaction' : null;
