@@ -112,6 +112,7 @@ test('Present fills a projector, hides every word, and keeps the place both ways
 
   await page.keyboard.press('PageUp');
   await expect(stage).toHaveText('');
+  expect(await stage.ariaSnapshot()).not.toMatch(/fourth/i);
   await page.keyboard.press('PageDown');
   await button(page, 'Show the controls').click();
   await expect(radio(page, '¼×')).toBeChecked();
@@ -121,8 +122,12 @@ test('Present fills a projector, hides every word, and keeps the place both ways
   await expect(radio(page, 'Tilt to their left shoulder')).toBeChecked();
 });
 
-test('the nine positions export as a slide, and the address follows the face', async ({ page }) => {
+test('a screen reader hears the findings, the address follows the face, and the nine positions export', async ({
+  page,
+}) => {
   await open(page, '/patient?lesions=mlf.L.1');
+  await button(page, 'To their right').press('Enter');
+  await expect(page.getByTestId('spoken')).toContainText('Left eye');
   await button(page, 'Help and face').click();
   await radio(page, 'Olive skin, hazel irises').click();
   await button(page, 'Done').click();

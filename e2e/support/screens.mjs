@@ -68,6 +68,7 @@ const DRAW = ['amsler.name', 'amsler.draw.action', 'amsler.draw.withButtons'];
 const CHARTS = ['recordings.name', 'radio:amsler.shelf.title'];
 const LEGACY = ['recordings.name', 'radio:legacy.name'];
 const PICKED = [...CHARTS, 'recordings.compare', 'checkbox:"Case A"', 'checkbox:"Later"'];
+const PATIENT = ['learn.name', 'patient.name'];
 const MODEL = ['learn.name', 'model.name'];
 const LESSON = ['learn.name', 'lessons.pupils.name'];
 const OWN_STEP = ['learn.name', '"Morning class"', 'lessons.editStep'];
@@ -117,6 +118,14 @@ const SCREENS = {
   legacyRecord: [...LEGACY, '"Old case"'],
   learn: ['learn.name'],
   card: ['learn.name', 'reflex.name'],
+  patient: PATIENT,
+  patientChooser: [...PATIENT, 'patient.conditionIs'],
+  patientPrism: [...PATIENT, 'radio:patient.tool.cover', 'radio:patient.prism.name', 'radio:model.eye.right'],
+  patientDrops: [...PATIENT, 'radio:patient.tool.drops'],
+  patientHead: [...PATIENT, 'radio:patient.tool.head'],
+  patientHelp: [...PATIENT, 'radio:patient.tool.head', 'patient.help.name'],
+  patientSheet: [...PATIENT, 'patient.sheet'],
+  patientStage: [...PATIENT, 'model.present'],
   modelEyes: MODEL,
   modelGaze: [...MODEL, 'radio:gaze.name'],
   modelPupils: [...MODEL, 'radio:gaze.name', 'radio:model.pupils'],

@@ -2,6 +2,9 @@
 const { createElement, useLayoutEffect, useState } = require('react');
 const { AppState, Platform, View } = require('react-native');
 
+// Jest's sandbox lacks this. Skia names methods by it as it loads, so another library must not define it later.
+Symbol.dispose ??= Symbol('Symbol.dispose');
+
 const DRAW_MS = 16;
 
 const quirks = {

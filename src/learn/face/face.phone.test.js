@@ -71,7 +71,8 @@ describe.each(['R', 'L'])('the %s eye', (eye) => {
   });
 });
 
-test('a blink shuts both eyes', () => {
+test('a blink shuts both eyes, but not those of a paused patient', () => {
+  expect(findPupils(picture({ blink: 1, held: { paused: true } }))).toHaveLength(2);
   const pixels = picture({ blink: 1 });
   expect([...iris(pixels, 'R'), ...iris(pixels, 'L')]).toEqual([]);
 });
@@ -79,5 +80,7 @@ test('a blink shuts both eyes', () => {
 test("a tilt to their right shoulder lowers their right eye, and a turn to their right goes to the viewer's left", () => {
   const [right, left] = findPupils(picture({ head: { tiltDeg: 20 } }));
   expect(Math.atan2(right.y - left.y, left.x - right.x)).toBeCloseTo((20 * Math.PI) / 180, 1);
+  const [lower] = findPupils(picture({ head: { tiltDeg: 30 } }));
+  expect(SIZE.heightPx - lower.y).toBeGreaterThan(6 * PX_PER_MM);
   expect(mmFrom(CENTRE.L, findPupils(picture({ head: { turnDeg: 20 } }))[1]).x).toBeLessThan(-3);
 });

@@ -20,7 +20,7 @@ function paintEar(painter: Painter, { skin, shade, blush, light }: Looks) {
   painter.restore();
 }
 
-function paintRelief(painter: Painter, { shade, light, blush, bridge }: Looks) {
+function paintRelief(painter: Painter, { shade, light, blush, bridge, creaseMm }: Looks) {
   // The head turns away from the light towards the temple and the jaw.
   glow(painter, [-76, 10, 36, 150], shade, 0.72);
   glow(painter, [-63, -20, 15, 24], shade, 0.2);
@@ -34,10 +34,12 @@ function paintRelief(painter: Painter, { shade, light, blush, bridge }: Looks) {
   glow(painter, [-31, -2, 27, 19], shade, 0.2);
   glow(painter, [-16, -6, 9, 13, -0.35], shade, 0.44 * bridge);
   glow(painter, [-27, -10.5, 17, 5.5, -0.08], shade, 0.24 * bridge);
+  glow(painter, [-31, -creaseMm, 15, 2.6], shade, 0.16);
   glow(painter, [-47, -1, 8, 8], shade, 0.24);
   glow(painter, [-42, -12.5, 11, 4, -0.25], light, 0.46);
   glow(painter, [-28, -27, 22, 6], light, 0.24);
   glow(painter, [-13.4, 2, 4.4, 6], light, 0.18);
+  for (const x of [-42.5, -19.5]) glow(painter, [x, -2.5, 6, 6], shade, 0.22);
   // The roll of the lower lid, and the trough under it.
   painter.fill('M-44 4.5Q-32 11.5-21 5.5Q-32 3-44 4.5Z', shade, { alpha: 0.2, blur: 0.7 });
   painter.fill('M-42 6.6Q-32 10.2-22 6.6Q-32 12.2-42 6.6Z', light, { alpha: 0.34, blur: 0.5 });

@@ -11,7 +11,7 @@ const XS = [-13.8, -11.2, -6.6, 0, 5, 8.6, 11.4, 12.9, 14.3, 14.8];
 /** How far each point of the lower margin sags, and how far the upper one stands from it, as shares of the middle's. */
 const SAG = [0, 0.56, 1.08, 1, 0.94, 0.6, 0.33, 0.2, 0.26, 0];
 const GAP = [0, 0.53, 1.01, 1, 0.99, 0.72, 0.37, 0.19, 0.2, 0];
-/** The line between the corners, under the pupil. Folds stretch about it. */
+/** The line between the corners, under the pupil. The crease rises from it. */
 const CORNERS_MM = 1.3;
 
 interface Margins {
@@ -34,7 +34,7 @@ function marginsOf(upperMm: number, lowerMm: number, slantMm: number, corneaMm: 
 function trace(pen: Pen, xs: number[], ys: number[]) {
   'worklet';
   pen.moveTo(xs[0], ys[0]);
-  for (let i = 1; i < 9; i += 3) pen.cubicTo(xs[i], ys[i], xs[i + 1], ys[i + 1], xs[i + 2], ys[i + 2]);
+  for (let i = 1; i < xs.length; i += 3) pen.cubicTo(xs[i], ys[i], xs[i + 1], ys[i + 1], xs[i + 2], ys[i + 2]);
 }
 
 /** The area between two lines that share their ends. */
@@ -42,7 +42,8 @@ function between(xs: number[], out: number[], back: number[]) {
   'worklet';
   return (pen: Pen) => {
     trace(pen, xs, out);
-    for (let i = 8; i > 0; i -= 3) pen.cubicTo(xs[i], back[i], xs[i - 1], back[i - 1], xs[i - 2], back[i - 2]);
+    for (let i = xs.length - 2; i > 0; i -= 3)
+      pen.cubicTo(xs[i], back[i], xs[i - 1], back[i - 1], xs[i - 2], back[i - 2]);
     pen.close();
   };
 }
@@ -72,45 +73,43 @@ function traceLashes(pen: Pen, lashes: number[][], xs: number[], ys: number[], l
   }
 }
 
-/** The upper lid's crease, painted 9 mm above the corners. */
-export const CREASE: Part = {
-  box: { x: -17.5, y: -12.8, width: 33, height: 12.4 },
-  paint(painter, { shade, light }) {
-    const fold = (depth: number) =>
-      `M-16.6-1.2C-13-6-7.5-9 .3-9C6.5-9 11.5-6.4 14.6-1.6` +
-      `C11.5 ${-6.4 - depth} 6.5 ${-9 - depth} .3 ${-9 - depth}C-7.5 ${-9 - depth} -13 ${-6 - depth} -16.6-1.2Z`;
-    painter.fill(fold(2), shade, { alpha: 0.3, blur: 0.8 });
-    painter.fill(fold(-1), shade, { alpha: 0.55, blur: 0.5 });
-    painter.fill(fold(0.3), shade, { alpha: 0.72, blur: 0.11 });
-    glow(painter, [-2, -10.6, 9, 1.2], light, 0.14);
-  },
+/** The light on the eyeball's roundness under a lowered lid. It is stretched from the crease to the lashes. */
+export const LID: Part = {
+  box: { x: -9, y: -5, width: 18, height: 10 },
+  soft: true,
+  paint: (painter, { light }) => glow(painter, [0, 0, 9, 4.6], light, 0.62),
 };
 
-/** The roundness of the eyeball under the upper lid. It is stretched from the crease to the lashes. */
-export const LID: Part = {
-  box: { x: -17, y: -5, width: 34, height: 10 },
-  soft: true,
-  paint(painter, { shade, light }) {
-    glow(painter, [0, 0, 9, 4.6], light, 0.62);
-    for (const x of [-11, 11]) glow(painter, [x, 0.6, 5.6, 4.4], shade, 0.34);
-  },
-};
+/** The crease's shading, as crescents from its line: how far each reaches up, and its strength. */
+const CREASE = [
+  [1.3, 0.05],
+  [0.8, 0.06],
+  [0.45, 0.12],
+  [0.24, 0.48],
+  [-0.22, 0.2],
+  [-0.5, 0.09],
+  [-0.85, 0.07],
+  [-1.3, 0.05],
+];
+const CREASE_XS = [-16.6, -13, -7.5, 0.3, 6.5, 11.5, 14.6];
+/** The share of its height that each point of the crease has. */
+const CREASE_RISE = [0.13, 0.67, 1, 1, 1, 0.71, 0.18];
 
 function paintFolds(painter: Painter, { looks, parts }: Portrait, upperMm: number, sunkMm: number) {
   'worklet';
   const creaseMm = Math.max(upperMm + 1.3, looks.creaseMm + 0.22 * (upperMm - LID_MM));
   const lowered = Math.min(1, Math.max(0, (LID_MM - 0.5 - upperMm) / 6));
-  const lidBox = { x: -17, y: -creaseMm - 0.5, width: 34, height: creaseMm - upperMm + 1.5 };
+  const lidBox = { ...parts.lid.box, y: -creaseMm - 0.5, height: creaseMm - upperMm + 1.5 };
   if (lowered > 0) painter.sprite(parts.lid.sprite, lidBox, lowered);
-  const crease = (heightMm: number, alpha: number) => {
-    painter.save();
-    painter.transform(1, looks.slantMm / 20 + 0.02, 0, (heightMm + CORNERS_MM) / 9, 0, CORNERS_MM);
-    painter.sprite(parts.crease.sprite, parts.crease.box, alpha);
-    painter.restore();
-  };
-  crease(creaseMm, 1 - 0.62 * lowered);
+
+  const slope = looks.slantMm / 20 + 0.02;
+  const line = CREASE_XS.map((x, i) => CORNERS_MM + slope * x - CREASE_RISE[i] * (creaseMm + CORNERS_MM));
   // A sunken eye deepens it.
-  if (sunkMm > 0.05) crease(creaseMm + 0.8, Math.min(0.7, sunkMm / 4));
+  const depth = (1 - 0.6 * lowered) * (1 + 0.3 * sunkMm);
+  for (const [mm, strength] of CREASE) {
+    const edge = line.map((y, i) => (i % 6 === 0 ? y : y - mm));
+    painter.fill(between(CREASE_XS, line, edge), faded(looks.shade, strength * depth));
+  }
 }
 
 /** One eye with its lids and lashes, over skin that is already painted. */

@@ -3,7 +3,7 @@ import { DEGREE } from '@/optics/angles';
 import type { Eye } from '@/optics/eye';
 import type { Point, Size } from '@/optics/geometry';
 
-import type { Head, Pose } from '../physiology/pose';
+import { EYES, type Head, type Pose } from '../physiology/pose';
 import { EYE_OFFSET_MM, type FaceId } from './faces';
 import { EVERYWHERE, paintBeam, paintLidHolder, paintOccluder, paintPrism, paintTorch } from './instruments';
 import { paintEye } from './lids';
@@ -27,17 +27,22 @@ export interface Held {
   torchX?: number | null;
   occluderX?: number | null;
   seeThrough?: boolean;
+  /** Time stands still, and must not do so in the middle of a blink. */
+  paused?: boolean;
 }
 
 /** Where a face lies in a picture: the point midway between its pupils, and its scale. */
 export interface Frame extends Point {
   pxPerMm: number;
+  /** How far the face rises as it tilts, so that a flat picture keeps the lower eye. */
+  risePx?: number;
 }
 
 /** How the face fills a picture of this size. */
 export function framing({ widthPx, heightPx }: Size): Frame {
   const pxPerMm = Math.min(widthPx / BAND_MM.width, heightPx / BAND_MM.height);
-  return { pxPerMm, x: widthPx / 2, y: 27 * pxPerMm + 0.24 * (heightPx - BAND_MM.height * pxPerMm) };
+  const y = 27 * pxPerMm + 0.24 * (heightPx - BAND_MM.height * pxPerMm);
+  return { pxPerMm, x: widthPx / 2, y, risePx: Math.max(0, y - heightPx / 2) };
 }
 
 /** Their right is the viewer's left. */
@@ -77,14 +82,14 @@ function paintHead(painter: Painter, { parts }: Portrait, head: Head) {
   painter.restore();
 }
 
-function paintSide(painter: Painter, portrait: Portrait, pose: Pose, eye: Eye) {
+function paintSide(painter: Painter, portrait: Portrait, pose: Pose, eye: Eye, blink: number) {
   'worklet';
   const { head, inputs } = pose;
   const side = sideOf(eye)!;
   const lifted = inputs.lift === eye || inputs.lift === 'both';
   enterHalf(painter, side, head);
   painter.translate(-EYE_OFFSET_MM, 0);
-  paintEye(painter, portrait, pose[eye], lifted ? 0 : pose.blink, {
+  paintEye(painter, portrait, pose[eye], lifted ? 0 : blink, {
     nasalRad: -side * pose[eye].rightDeg * DEGREE,
     downRad: -pose[eye].upDeg * DEGREE,
     viewerNasalRad: side * head.turnDeg * DEGREE,
@@ -122,10 +127,10 @@ function paintHeld(painter: Painter, { head, inputs }: Pose, held: Held) {
 }
 
 /** Scales to mm about the point midway between the pupils, and follows the head. */
-function enterHead(painter: Painter, { x, y, pxPerMm }: Frame, { tiltDeg, turnDeg, chinDeg }: Head) {
+function enterHead(painter: Painter, { x, y, pxPerMm, risePx = 0 }: Frame, { tiltDeg, turnDeg, chinDeg }: Head) {
   'worklet';
   painter.save();
-  painter.translate(x, y);
+  painter.translate(x, y - risePx * Math.min(1, Math.abs(tiltDeg) / 30));
   painter.scale(pxPerMm, pxPerMm);
   painter.rotate(-tiltDeg * DEGREE);
   painter.translate(-NECK_MM * Math.sin(turnDeg * DEGREE), -NECK_MM * Math.sin(chinDeg * DEGREE));
@@ -144,8 +149,7 @@ export function paintSkin(painter: Painter, portrait: Portrait, frame: Frame, he
 export function paintEyes(painter: Painter, portrait: Portrait, frame: Frame, pose: Pose, held: Held = {}): void {
   'worklet';
   enterHead(painter, frame, pose.head);
-  paintSide(painter, portrait, pose, 'R');
-  paintSide(painter, portrait, pose, 'L');
+  for (const eye of EYES) paintSide(painter, portrait, pose, eye, held.paused ? 0 : pose.blink);
   paintHeld(painter, pose, held);
   painter.restore();
 }

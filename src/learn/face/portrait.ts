@@ -5,7 +5,7 @@ import { createRandom, type Part } from './brush';
 import { type FaceId, FACES, type Looks } from './faces';
 import { CARUNCLE, COLLARETTE, IRIS } from './globe';
 import { BROW, HALF_HEAD, NOSE } from './head';
-import { CREASE, LID } from './lids';
+import { LID } from './lids';
 
 const PARTS = {
   halfHead: HALF_HEAD,
@@ -14,7 +14,6 @@ const PARTS = {
   iris: IRIS,
   collarette: COLLARETTE,
   caruncle: CARUNCLE,
-  crease: CREASE,
   lid: LID,
 };
 

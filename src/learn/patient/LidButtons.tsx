@@ -10,6 +10,7 @@ import { Button } from '@/ui/Button';
 import { themedStyles } from '@/ui/theme';
 
 import type { Lesion } from '../physiology/lesions';
+import { EYES } from '../physiology/pose';
 import type { Examiner } from './examiner';
 import { droopingLids, liftOf } from './lids';
 
@@ -28,7 +29,7 @@ export function LidButtons({ lesions, examiner, small }: Props): ReactNode {
   const drooping = useMemo(() => droopingLids(lesions), [lesions]);
   const lifted = (eye: Eye) => lift === eye || lift === 'both';
   const flip = (eye: Eye) => examiner.act({ lift: liftOf((each) => lifted(each) !== (each === eye)) });
-  return drooping.map((eye) => (
+  return EYES.filter((eye) => lifted(eye) || drooping.includes(eye)).map((eye) => (
     <View key={eye} style={[styles.corner, styles[eye]]}>
       <Button
         iconOnly={small || lifted(eye)}

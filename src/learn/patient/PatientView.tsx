@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { SpokenOnly } from '@/device/controls/SpokenOnly';
 import { clamp } from '@/optics/geometry';
 import { IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -17,9 +18,9 @@ import type { FaceId } from '../face/faces';
 import { Caption } from '../help/Caption';
 import { TheirView } from '../help/TheirView';
 import { Trace } from '../help/Trace';
+import { useCaption } from '../help/useCaption';
 import type { Lesion } from '../physiology/lesions';
 import { FaceGrip } from './FaceGrip';
-import { Findings } from './Findings';
 import { LidButtons } from './LidButtons';
 import type { Running } from './useExamination';
 
@@ -58,6 +59,11 @@ function Transport({ running: { examiner, playing } }: { running: Running }): Re
   );
 }
 
+/** The caption for a screen reader alone. It tells what anyone else can see, and names no condition. */
+function Findings({ running }: { running: Running }): ReactNode {
+  return <SpokenOnly text={useCaption(running.pose)} />;
+}
+
 interface Props {
   running: Running;
   lesions: readonly Lesion[];
@@ -73,7 +79,7 @@ interface Props {
 /** The face, in all the room that the side labels and the help leave it. */
 export function PatientView({ running, lesions, face, help, title, words, controls, zoom }: Props): ReactNode {
   const { pose, held, examiner } = running;
-  const { textScale } = useLayout();
+  const { textScale, largeText } = useLayout();
   const [room, onLayout] = useMeasured();
   const size = room && {
     widthPx: Math.floor(Math.min(room.widthPx, room.heightPx * FLATTEST_ASPECT)),
@@ -88,12 +94,13 @@ export function PatientView({ running, lesions, face, help, title, words, contro
     widthPx: Math.floor(clamp((room.widthPx - GAP_PX) / columns - GAP_PX, 0, 440 * zoom)),
     heightPx: Math.round(PANEL_PX * zoom),
   };
+  const transport = controls && <Transport running={running} />;
   const caption = captioned && <Caption pose={pose} zoom={zoom} />;
   return (
     <View style={styles.view}>
       <View style={styles.room} onLayout={onLayout}>
         {size && (
-          <Direction ltr style={styles.face}>
+          <Direction ltr style={[styles.face, { bottom: words ? 0 : (room.heightPx - size.heightPx) / 2 }]}>
             <Face {...{ pose, held, face }} {...size} />
             <FaceGrip {...{ running, size }} showsTarget={!controls} />
             {controls && (
@@ -104,15 +111,16 @@ export function PatientView({ running, lesions, face, help, title, words, contro
       </View>
       {size && words && (
         <SideLabels widthPx={size.widthPx} zoom={zoom}>
-          {controls && <Transport running={running} />}
+          {!largeText && transport}
         </SideLabels>
       )}
+      {largeText && <View style={styles.ownLine}>{transport}</View>}
       {words && title ? (
-        <Text variant="title" centred zoom={zoom}>
+        <Text variant="title" centred zoom={zoom} style={styles.title}>
           {title}
         </Text>
       ) : null}
-      {words && !caption && <Findings pose={pose} />}
+      {words && !caption && <Findings running={running} />}
       {!oneRow && caption}
       {panel && panels > 0 && (
         <View style={styles.panels}>
@@ -129,7 +137,9 @@ const styles = StyleSheet.create({
   view: { flexGrow: 1 },
   room: { flexGrow: 1, minHeight: 110 },
   // Out of the flow, so that the room can shrink under it.
-  face: { position: 'absolute', alignSelf: 'center', bottom: 0 },
+  face: { position: 'absolute', alignSelf: 'center' },
+  ownLine: { alignItems: 'center', paddingTop: 4 },
+  title: { marginBottom: 6, paddingHorizontal: 8 },
   transport: { flexDirection: 'row', alignItems: 'center', marginTop: -6, marginBottom: -4 },
   panels: { flexDirection: 'row', justifyContent: 'center', alignItems: 'center', gap: GAP_PX, paddingBottom: 4 },
 });

@@ -30,6 +30,8 @@ const AROUND_PX = 320;
 function Sheet({ lesions, face, widthPx }: SetUp & { widthPx: number }): ReactNode {
   const { t } = useTranslation();
   const { scale } = useWindowDimensions();
+  // Large words would break in a third of a phone, and each picture's place tells its position too.
+  const { cramped } = useLayout();
   const poses = useMemo(() => ninePoses(lesions), [lesions]);
   const cellPx = Math.floor((widthPx - 2 * GAP_PX) / 3);
   const cell = { widthPx: cellPx, heightPx: Math.ceil(cellPx / FACE_ASPECT) };
@@ -51,11 +53,12 @@ function Sheet({ lesions, face, widthPx }: SetUp & { widthPx: number }): ReactNo
           <Painting drawing={drawing} />
         </View>
         <View style={styles.names}>
-          {NINE_POSITIONS.slice(first, first + 3).map(({ name }) => (
-            <Text key={name} variant="caption" tone="muted" centred style={styles.name}>
-              {t(`model.position.${name}`)}
-            </Text>
-          ))}
+          {!cramped &&
+            NINE_POSITIONS.slice(first, first + 3).map(({ name }) => (
+              <Text key={name} variant="caption" tone="muted" centred style={styles.name}>
+                {t(`model.position.${name}`)}
+              </Text>
+            ))}
         </View>
       </Direction>
     );

@@ -43,7 +43,7 @@ function paintSlide(painter: Painter, face: FaceId, pictures: Picture[]) {
   for (const { x, y, pose, held, ...size } of pictures) {
     painter.save();
     painter.translate(x, y);
-    paintFace(painter, face, size, 1, { ...pose, blink: 0 }, held);
+    paintFace(painter, face, size, 1, pose, { ...held, paused: true });
     painter.restore();
   }
 }

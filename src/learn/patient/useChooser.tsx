@@ -18,7 +18,8 @@ import { writeSetUp } from './setUp';
 function ConditionButton({ lesions, onPress }: { lesions: readonly Lesion[]; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const condition = describeLesions(lesions);
+  const name = describeLesions(lesions);
+  const condition = lesions.length > 0 ? name : t('patient.chooseCondition', { condition: name });
   return (
     <View style={styles.column}>
       <Pressable
@@ -28,7 +29,7 @@ function ConditionButton({ lesions, onPress }: { lesions: readonly Lesion[]; onP
         style={({ pressed, hovered }) => [styles.button, (pressed || hovered) && styles.pressed]}
       >
         <Text variant="label" style={styles.name}>
-          {lesions.length > 0 ? condition : t('patient.chooseCondition', { condition })}
+          {condition}
         </Text>
         <Icon glyph={ChevronDown} size={18} />
       </Pressable>

@@ -69,6 +69,6 @@ export function useExamination(lesions: readonly Lesion[], examiner: Examiner): 
 
   const seconds = useFrameSeconds(focused ? clock : STOPPED);
   const pose = usePatient(lesions, inputsAt, seconds);
-  const held = useDerivedValue<Held>(() => now.get().held);
+  const held = useDerivedValue<Held>(() => ({ ...now.get().held, paused: !playing }));
   return { examiner, pose, held, playing };
 }

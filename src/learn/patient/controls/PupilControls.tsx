@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/ui/Text';
+import { useLayout } from '@/ui/useLayout';
 
 import { DROPS } from '../../physiology/inputs';
 import type { Running } from '../useExamination';
@@ -22,10 +23,16 @@ export function TorchControls({ running: { examiner } }: { running: Running }): 
 
 export function DropsControls({ running: { examiner } }: { running: Running }): ReactNode {
   const { t } = useTranslation();
+  const { largeText } = useLayout();
   const options = [null, ...DROPS].map((value) => ({ value, label: t(`patient.drops.${value ?? 'none'}`) }));
   return (
     <>
-      <InputChoice input="drops" label={t('patient.drops.name')} columns={2} {...{ options, examiner }} />
+      <InputChoice
+        input="drops"
+        label={t('patient.drops.name')}
+        columns={largeText ? 1 : 2}
+        {...{ options, examiner }}
+      />
       <Text variant="caption" tone="muted">
         {t('patient.drops.quick')}
       </Text>

@@ -135,5 +135,5 @@ const useStyles = themedStyles((colours) => ({
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16, paddingTop: 4 },
   distance: { flexGrow: 1, flexBasis: 130 },
-  distanceName: { marginBottom: -10, pointerEvents: 'none' },
+  distanceName: { marginBottom: -6, pointerEvents: 'none' },
 }));
