@@ -92,7 +92,6 @@ module.exports = defineConfig([
     plugins: { i18next },
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       'i18next/no-literal-string': [

@@ -5,8 +5,6 @@ const transform = (platform) => {
 };
 
 const shared = {
-  // Projects with one id share their compiled files.
-  id: 'eyekit',
   // Inside Jest's sandbox a global takes many times as long to look up as a variable.
   sandboxInjectedGlobals: ['Array', 'Boolean', 'Error', 'Math', 'Number', 'Object', 'Reflect', 'String'],
   roots: ['<rootDir>/src', '<rootDir>/test'],
@@ -17,6 +15,7 @@ const shared = {
 const phone = (platform) => ({
   ...shared,
   displayName: platform,
+  globals: { PROJECT: platform },
   transform: transform(platform),
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.phone.test.js'],

@@ -34,7 +34,7 @@ async function runOnEveryCore(commands) {
 
 if (process.argv.includes('--quick')) await runOnEveryCore(QUICK);
 else {
-  await runOnEveryCore([...SLOW, ...QUICK, 'npx knip']);
+  await runOnEveryCore([...SLOW, ...QUICK, 'npx knip && npx knip --cycles']);
   // The browser tests run in real time, so they have the machine to themselves.
   if (!process.exitCode) await run('npx playwright test');
 }

@@ -41,3 +41,6 @@ if (require('react-native').Platform.OS === 'ios') {
     });
   }
 }
+
+// Projects that share a worker must not share its resolver, or one platform's code would be tested twice.
+beforeAll(() => expect(require('react-native').Platform.OS).toBe(globalThis.PROJECT));

@@ -1,6 +1,6 @@
 // Babel for Jest. A file is compiled once for all projects, unless it asks which platform it is on.
 const { createHash } = require('node:crypto');
-const { readFileSync } = require('node:fs');
+const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
 const { relative } = require('node:path');
 
 const babelJest = require('babel-jest');
@@ -19,10 +19,23 @@ const babelFor = (platform) =>
   });
 const BABELS = { ios: babelFor('ios'), android: babelFor('android') };
 
+/** Jest's own cache is apart for each project. */
+const CACHE = '.cache/babel';
+mkdirSync(CACHE, { recursive: true });
+
 exports.createTransformer = ({ platform }) => {
   const platformFor = (code) => (code.includes('EXPO_OS') ? platform : 'ios');
+  const getCacheKey = (code, path, { instrument }) => hash(TOOLS, code, path, platformFor(code), instrument);
   return {
-    getCacheKey: (code, path, { instrument }) => hash(TOOLS, code, relative('.', path), platformFor(code), instrument),
-    process: (code, path, options) => BABELS[platformFor(code)].process(code, path, options),
+    getCacheKey,
+    process(code, path, options) {
+      const cached = `${CACHE}/${getCacheKey(code, path, options)}`;
+      if (existsSync(cached)) return JSON.parse(readFileSync(cached, 'utf8'));
+      const compiled = BABELS[platformFor(code)].process(code, path, options);
+      // Another worker may read it at any moment.
+      writeFileSync(`${cached}.${process.pid}`, JSON.stringify(compiled));
+      renameSync(`${cached}.${process.pid}`, cached);
+      return compiled;
+    },
   };
 };

@@ -83,6 +83,7 @@ function one(steps) {
 window.driver = {
   all,
   one,
+  count: (steps) => all(steps).length,
   installClock() {
     const timers = ['Timeout', 'Interval'].flatMap((kind) => [`set${kind}`, `clear${kind}`]);
     const toFake = [...timers, 'Date', 'performance', 'requestAnimationFrame', 'cancelAnimationFrame'];

@@ -24,7 +24,15 @@ export class Locator {
     }
   }
 
-  #ask = (method, ...args) => this.#page.evaluate(`driver.${method}(...${toSource([this.#steps, ...args])})`);
+  /** Asks again while the page is between two documents, or more than one element matches. */
+  async #ask(method, ...args) {
+    let answer;
+    const ask = async () =>
+      (answer = await this.#page.evaluate(`driver.${method}(...${toSource([this.#steps, ...args])})`));
+    await ask().catch(() => expect(ask).toPass({ ...POLLING, timeout: 15_000 }));
+    return answer;
+  }
+
   #state = () => this.#ask('stateOf');
   #poll = (read, options) => expect.poll(read, { ...POLLING, message: toSource(this.#steps), ...options });
 
@@ -36,7 +44,7 @@ export class Locator {
 
   first = () => this.nth(0);
   last = () => this.nth(-1);
-  count = () => this.#page.evaluate(`driver.all(${toSource(this.#steps)}).length`);
+  count = () => this.#ask('count');
   evaluateAll = (action) => this.#page.evaluate(`(${action})(driver.all(${toSource(this.#steps)}))`);
   isVisible = async () => (await this.#state())?.visible ?? false;
   isEnabled = async () => (await this.#settledState()).enabled;
