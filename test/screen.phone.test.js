@@ -1,7 +1,7 @@
 // What a phone's screen does to pictures, brightness and true size.
-import { act, render } from '@testing-library/react-native';
+import { act, render, renderHook } from '@testing-library/react-native';
 import { backlight } from 'expo-brightness';
-import { makeMutable } from 'react-native-reanimated';
+import { makeMutable, useAnimatedStyle } from 'react-native-reanimated';
 
 import { LivePainting } from '@/device/drawing/LivePainting';
 import { Painting } from '@/device/drawing/Painting';
@@ -73,6 +73,12 @@ test('a live painting follows its value', async () => {
   colour.set(BLUE);
   await wait(16);
   expect(shown()).toBe(BLUE);
+});
+
+test('every phone test fails on a style whose shear Android would drop', async () => {
+  const useSheared = () =>
+    useAnimatedStyle(() => ({ transform: [{ rotate: '1rad' }, { scaleX: 0.5 }, { rotate: '-1rad' }] }));
+  await expect(renderHook(useSheared)).rejects.toThrow('drop the shear');
 });
 
 test('leaving in the middle of a flash gives the brightness back, and a glance at the switcher does not dim it for good', async () => {

@@ -21,6 +21,9 @@ export function missingWorklets(worklet, name = 'callback', seen = new Set()) {
   return names.flatMap((key, index) => inspect(worklet.__closure[index], key));
 }
 
+/** Android splits a view's transform into a move, a turn and a scale. Skew, or rotate–scale–rotate, needs a painter. */
+const shears = (worklet) => /\bskew[XY]:|\brotate:.*\bscale[XY]:.*\brotate:/s.test(worklet.__initData?.code ?? '');
+
 /** A library whose hooks throw when given what a phone could not run. `workletsIn` finds them among the arguments. */
 function checking(library, hooks, workletsIn) {
   const checked = hooks.map((hook) => [
@@ -29,6 +32,8 @@ function checking(library, hooks, workletsIn) {
       const missing = workletsIn(args).flatMap((each) => (typeof each === 'function' ? missingWorklets(each) : []));
       if (missing.length > 0)
         throw new Error(`${hook} would call ${missing.join(', ')} on the UI thread without 'worklet'.`);
+      if (hook === 'useAnimatedStyle' && shears(args[0]))
+        throw new Error('Android would drop the shear of this style.');
       return library[hook](...args);
     },
   ]);
