@@ -19,19 +19,19 @@ const babelFor = (platform) =>
   });
 const BABELS = { ios: babelFor('ios'), android: babelFor('android') };
 
-/** Jest's own cache is apart for each project. */
-const CACHE = '.cache/babel';
-mkdirSync(CACHE, { recursive: true });
-
 exports.createTransformer = ({ platform }) => {
   const platformFor = (code) => (code.includes('EXPO_OS') ? platform : 'ios');
-  const getCacheKey = (code, path, { instrument }) => hash(TOOLS, code, path, platformFor(code), instrument);
+  const getCacheKey = (code, path, { instrument }) =>
+    hash(TOOLS, code, relative('.', path), platformFor(code), instrument);
   return {
     getCacheKey,
     process(code, path, options) {
-      const cached = `${CACHE}/${getCacheKey(code, path, options)}`;
+      // Jest's own cache is apart for each project.
+      const folder = `${options.config.cacheDirectory}/eyekit-babel`;
+      const cached = `${folder}/${getCacheKey(code, path, options)}`;
       if (existsSync(cached)) return JSON.parse(readFileSync(cached, 'utf8'));
       const compiled = BABELS[platformFor(code)].process(code, path, options);
+      mkdirSync(folder, { recursive: true });
       // Another worker may read it at any moment.
       writeFileSync(`${cached}.${process.pid}`, JSON.stringify(compiled));
       renameSync(`${cached}.${process.pid}`, cached);
