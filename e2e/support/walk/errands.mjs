@@ -1,4 +1,5 @@
 // Chance alone seldom gets far from Home, so the walk runs an errand to somewhere deep, and then wanders from there.
+import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { stored } from '../app.mjs';
@@ -21,6 +22,7 @@ import { named } from './words.mjs';
 
 /** An errand is given up after this long, as when the camera is denied or a setting has hidden its next control. */
 const SEEKING_MS = 1500;
+const SAMPLE_CODE = readFileSync('test/samples/backup-1/code.txt', 'utf8').trim();
 const WAYS_OUT = [
   'notice.accept',
   'lessons.discard',
@@ -71,6 +73,7 @@ const known = async (walker) => void (walker.device.recognises || (await recogni
 const lockOn = async (walker) => walker.view.lockOn || keyed('lock.name')(walker);
 
 const eraseWord = keyed('erase.typeWord', (walker, field) => type(walker, field, eraseWordFor(field)));
+const code = keyed('backup.code', (walker, field) => type(walker, field, SAMPLE_CODE));
 const anyOf = (...keys) => seek((walker) => keys.flatMap((key) => matching(walker, key)));
 const twice = (key) => keyed(key, doubleTap);
 const forward = (walker) => travel(walker, 1);
@@ -116,6 +119,11 @@ export const ERRANDS = [
   ['settings.name', 'language.label', language],
   ['settings.name', 'calibration.name'],
   ['settings.name', 'notice.name'],
+  [...RECORDINGS, 'backup.name', 'backup.copy', 'backup.kept'],
+  [...RECORDINGS, 'selection.select', nthBox(0), 'selection.send', 'backup.download'],
+  [known, 'settings.name', 'restore.name', 'restore.choose', code, 'common.open', 'restore.name'],
+  [...RECORDINGS, 'selection.select', 'selection.all', ...DELETE],
+  [known, 'settings.name', 'handOn.name', 'handOn.remove', eraseWord, 'handOn.confirm', 'common.done', pause(500)],
   [...RECORDINGS, anyOf('recordings.videos', 'amsler.shelf.title', 'legacy.name'), item, ...DELETE],
   ['learn.name', ownLesson, 'lessons.delete', ...DELETE.slice(1)],
   [known, 'settings.name', 'erase.name', eraseWord, 'erase.confirm', pause(500)],
