@@ -1,4 +1,6 @@
 // Every screen and main dialog, and the way to each in any language. Needs a camera: see `WITH_CAMERA`.
+import { readFileSync } from 'node:fs';
+
 import { launchOptions } from '../../scripts/chromium.mjs';
 import { readSample } from '../../test/support/sample.js';
 import { catalogue } from './catalogues.mjs';
@@ -64,6 +66,18 @@ async function erase(page, words) {
 const lock = (page) => putFiles(page, { lock: '' });
 
 const RECORDED = ['reflex.name', 'capture.record', 'capture.stop', 'capture.skip'];
+const BACKUP_SAMPLE = 'test/samples/backup-1';
+const codeShown = (page) => page.getByTestId('backup-code').waitFor();
+async function chooseBackup(page, words) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), take(page, 'restore.choose', words)]);
+  await chooser.setFiles(`${BACKUP_SAMPLE}/backup.eyekit`);
+  await page.getByRole('textbox').fill(readFileSync(`${BACKUP_SAMPLE}/code.txt`, 'utf8'));
+}
+const planShown = (page, words) => page.getByText(words.restore.fresh).waitFor();
+
+const SELECTED = ['recordings.name', 'selection.select', 'selection.all'];
+const BACKUP = ['settings.name', 'backup.name', codeShown];
+const RESTORE = ['settings.name', 'restore.name', chooseBackup];
 const DRAW = ['amsler.name', 'amsler.draw.action', 'amsler.draw.withButtons'];
 const CHARTS = ['recordings.name', 'radio:amsler.shelf.title'];
 const LEGACY = ['recordings.name', 'radio:legacy.name'];
@@ -143,6 +157,13 @@ const SCREENS = {
   practiceAnswer: ['learn.name', 'practice.beat.name', 'model.beat.L'],
   practiceMuscles: ['learn.name', 'practice.muscles.name'],
   practiceRhythm: ['learn.name', 'practice.rhythm.name'],
+  selection: SELECTED,
+  send: [...SELECTED, 'selection.send', codeShown],
+  backup: BACKUP,
+  confirmCode: [...BACKUP, 'backup.kept'],
+  restoreCode: RESTORE,
+  restorePlan: [...RESTORE, 'common.open', planShown],
+  handOn: ['settings.name', 'handOn.name'],
   deleteAll: ERASED.slice(0, 2),
   firstRun: ERASED,
   homeUncalibrated: AFRESH,
