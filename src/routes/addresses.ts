@@ -41,7 +41,7 @@ export function routesOfLink(link: string): OpenRoute[] {
 export function addressOf({ name, params = {} }: OpenRoute): string | null {
   const texts = Object.entries(params).flatMap(([key, value]) => (value === undefined ? [] : [[key, String(value)]]));
   const route = routeWith(name, Object.fromEntries(texts));
-  return route && ROUTES[name].address + queryOf((route.params ?? {}) as LinkParams);
+  return route && ROUTES[name].address + queryOf((route.params ?? {}) as LinkParams, ROUTES[name].mark);
 }
 
 /** The pages at these addresses, up to the first that has none. */

@@ -14,6 +14,8 @@ export interface Route<Params = unknown> {
   parent?: string;
   /** Reads the parameters in an address. It drops any other, so they never reach the address bar either. */
   query: v.GenericSchema<unknown, Params>;
+  /** Puts them in the fragment, for those that hold a user's words. */
+  mark?: '#';
 }
 
 const NO_QUERY: v.GenericSchema = v.pipe(
@@ -23,7 +25,7 @@ const NO_QUERY: v.GenericSchema = v.pipe(
 
 const page = <Params = undefined, const Parent extends string = never>(
   address: string,
-  options: { parent?: Parent; query?: v.GenericSchema<unknown, Params> } = {},
+  options: { parent?: Parent; query?: v.GenericSchema<unknown, Params>; mark?: '#' } = {},
 ) => ({ address, query: NO_QUERY as v.GenericSchema<unknown, Params>, ...options });
 
 /** Covers the whole screen, and has no back swipe. */
@@ -86,7 +88,7 @@ export const ROUTE_GROUPS = {
     send: page<{ kind: KindName; ids: string[] }>('send', { query: v.never() }),
   },
   learn: {
-    learn: page('learn', { query: v.object({ lesson: optionalText }) }),
+    learn: page('learn', { query: v.object({ lesson: optionalText }), mark: '#' }),
     patient: page('patient', { parent: 'learn', query: PatientSetUp }),
     patientSheet: page('positions', { parent: 'patient', query: PatientSetUp }),
     patientStage: stage<undefined>(),

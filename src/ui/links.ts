@@ -2,15 +2,15 @@ import { page } from '@/device/page';
 
 export type LinkParams = Record<string, string>;
 
-/** Empty, or the parameters after their "?". */
-export function queryOf(params: LinkParams): string {
+/** Empty, or the parameters after their mark. What follows a "#" is never sent to a server. */
+export function queryOf(params: LinkParams, mark: '?' | '#' = '?'): string {
   const query = new URLSearchParams(params).toString().replaceAll('%2C', ',');
-  return query && `?${query}`;
+  return query && mark + query;
 }
 
 /** A link to a page, under this app's address or scheme. */
-export function linkTo(address: string, params: LinkParams): string {
-  return page.linkPrefix + address + queryOf(params);
+export function linkTo(address: string, params: LinkParams, mark?: '?' | '#'): string {
+  return page.linkPrefix + address + queryOf(params, mark);
 }
 
 /** What mailing lists and social sites add to a link. */
