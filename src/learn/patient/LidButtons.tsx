@@ -17,11 +17,11 @@ import { droopingLids, liftOf } from './lids';
 interface Props {
   lesions: readonly Lesion[];
   examiner: Examiner;
-  /** Words would cover the eye. */
+  /** The picture has no cheek to put words on. */
   small: boolean;
 }
 
-/** Under a lid that hides its pupil, the way to see behind it. It tells nothing that the face does not show. */
+/** Beside a lid that hides its pupil, the way to see behind it. It tells nothing that the face does not show. */
 export function LidButtons({ lesions, examiner, small }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -30,7 +30,7 @@ export function LidButtons({ lesions, examiner, small }: Props): ReactNode {
   const lifted = (eye: Eye) => lift === eye || lift === 'both';
   const flip = (eye: Eye) => examiner.act({ lift: liftOf((each) => lifted(each) !== (each === eye)) });
   return EYES.filter((eye) => lifted(eye) || drooping.includes(eye)).map((eye) => (
-    <View key={eye} style={[styles.corner, styles[eye]]}>
+    <View key={eye} style={[styles.corner, styles[eye], small ? styles.overBrow : styles.overCheek]}>
       <Button
         iconOnly={small || lifted(eye)}
         glyph={lifted(eye) ? X : small ? ArrowUpFromLine : undefined}
@@ -43,7 +43,9 @@ export function LidButtons({ lesions, examiner, small }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colours) => ({
-  corner: { position: 'absolute', bottom: 6, maxWidth: '46%' },
+  corner: { position: 'absolute', maxWidth: '46%' },
+  overBrow: { top: 2 },
+  overCheek: { bottom: 6 },
   R: { left: 6 },
   L: { right: 6 },
   button: { backgroundColor: colours.paper },

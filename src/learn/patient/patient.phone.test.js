@@ -3,6 +3,7 @@ import i18next from 'i18next';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { loadLanguage } from '@/i18n/language';
+import { columnOf, rowOf, stripeShift } from '@test/measure.mjs';
 import { findPupils, litSide, TOUR, wayFrom } from '@test/modelEyes.mjs';
 import { CALIBRATED, launch, press, screen, wait } from '@test/phone';
 import { pixelsOf } from '@test/phonePixels';
@@ -73,6 +74,22 @@ test('one tool shows its controls at a time, and putting the drum down stops it'
   expect(groups()).not.toContain('Stripes up');
   await press('Drum', 'radio');
   checked('Stop');
+});
+
+test("the drum's stripes go to the viewer's left when they go to their right, and up when they go up", async () => {
+  await launch({ settings: CALIBRATED, link: 'patient' });
+  await press('Drum', 'radio');
+  const stripes = () => pixelsOf(screen.getByTestId('drum'), 92, 92);
+  for (const [name, lineOf] of [
+    ['Stripes to their right', rowOf],
+    ['Stripes up', columnOf],
+  ]) {
+    await press(name, 'radio');
+    await wait(100);
+    const before = lineOf(stripes(), 40);
+    await wait(160);
+    expect(stripeShift(before, lineOf(stripes(), 40), 23)).toBeCloseTo(-5, 0);
+  }
 });
 
 test('a link names what it could not read, and leaves a healthy patient', async () => {
