@@ -5,6 +5,7 @@ import type { CameraHandle, Facing, TakeResult } from '@/device/camera/cameraTyp
 import { withDeadline } from '@/device/deadline';
 import { files } from '@/device/files/files';
 import { speak } from '@/i18n/speech';
+import { middleOf } from '@/optics/crop';
 import { newItemId } from '@/storage/itemKind';
 import { describeVideo, logName, type Recording, recordings, videoStem } from '@/storage/recordings';
 import { addThumbnail, whileMaking } from '@/storage/recordingsRecovery';
@@ -113,7 +114,7 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
   }
 
   async function make(camera: CameraHandle, id: string, maxBytes: number): Promise<void> {
-    const { name, full } = await film(camera, id, maxBytes);
+    const { name, full, digitalZoom = 1 } = await film(camera, id, maxBytes);
     const { beganMs } = use.getState();
     // Another tab may have deleted all data meanwhile.
     if (!name || (await files.sizeBytes(name)) === null) {
@@ -121,7 +122,7 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
       return files.remove(logName(id));
     }
     const durationS = beganMs && (performance.now() - beganMs) / 1000;
-    const last = { ...(await describeVideo(id, name)), durationS };
+    const last = { ...(await describeVideo(id, name)), durationS, crop: digitalZoom > 1 ? middleOf(digitalZoom) : null };
     await recordings.put(last);
     use.setState({ last, askLabel: true, trouble: full ? 'full' : stopAsked ? null : 'interrupted' });
     void addThumbnail(last);

@@ -66,7 +66,11 @@ export function Camera({ facing, cameraId, sound, torch, zoom, onReady, onError,
         canTakeStill: true,
         canRecord: true,
         takeStill,
-        record: (options) => startBrowserTake(live, latest.current.sound, options),
+        record(options) {
+          const take = startBrowserTake(live, latest.current.sound, options);
+          const ended = take.ended.then((result) => ({ ...result, digitalZoom: latest.current.digitalZoom }));
+          return { ...take, ended };
+        },
       });
     }
 

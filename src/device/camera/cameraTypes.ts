@@ -25,6 +25,8 @@ export interface TakeResult {
   name: string | null;
   /** It ended because there was no more room. */
   full: boolean;
+  /** How much the preview was enlarged at the end, where that does not reach the video. */
+  digitalZoom?: number;
 }
 
 /** One video in the making. */
