@@ -134,6 +134,8 @@ const SCREENS = {
   card: ['learn.name', 'reflex.name'],
   patient: PATIENT,
   patientChooser: [...PATIENT, 'patient.conditionIs'],
+  patientGrades: [...PATIENT, 'patient.conditionIs', 'radio:condition.thirdNerve'],
+  patientBuilder: [...PATIENT, 'patient.conditionIs', 'radio:condition.thirdNerve', 'radio:chooser.own'],
   patientPrism: [...PATIENT, 'radio:patient.tool.cover', 'radio:patient.prism.name', 'radio:model.eye.right'],
   patientDrops: [...PATIENT, 'radio:patient.tool.drops'],
   patientHead: [...PATIENT, 'radio:patient.tool.head'],

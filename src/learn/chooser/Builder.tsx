@@ -10,6 +10,7 @@ import { Pressable } from '@/ui/Pressable';
 import { Fold } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { RADIUS_PX, themedStyles, TOUCH_PX } from '@/ui/theme';
+import { useLayout } from '@/ui/useLayout';
 
 import { GRADES, USUAL_SEVERITIES } from '../physiology/conditions';
 import { harmOf, type Lesion, MIDLINE_SITES, type Site, SITE_GROUPS, type SiteGroup } from '../physiology/lesions';
@@ -35,13 +36,23 @@ const nearest = (severity: number) =>
 function SiteRow({ site, severities, set }: SiteProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  // The switches drop to a line of their own where the name's longest word would not fit beside them.
+  const namePx =
+    10 *
+    useLayout().textScale *
+    Math.max(
+      10,
+      ...nameOfSite(site)
+        .split(' ')
+        .map((word) => word.length),
+    );
   const midline = MIDLINE_SITES.includes(site);
   const sides = midline ? EYES.slice(0, 1) : EYES;
   const grades = GRADES.map((grade, index) => ({ value: USUAL_SEVERITIES[index], label: t(`chooser.grade.${grade}`) }));
   return (
     <View style={styles.site}>
       <View style={styles.line}>
-        <Text aria-hidden style={styles.name}>
+        <Text aria-hidden style={[styles.name, { flexBasis: namePx }]}>
           {nameOfSite(site)}
         </Text>
         <Direction ltr style={styles.switches}>
@@ -112,7 +123,7 @@ export function Builder({ lesions, onChange }: Props): ReactNode {
 const useStyles = themedStyles((colours) => ({
   site: { paddingVertical: 3 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: 6 },
-  name: { flexGrow: 1, flexBasis: 120 },
+  name: { flexGrow: 1 },
   switches: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, minWidth: 124, maxWidth: '100%' },
   switch: {
     flexGrow: 1,

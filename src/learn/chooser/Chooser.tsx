@@ -9,6 +9,7 @@ import { Dialog } from '@/ui/Dialog';
 import { type LinkParams, linkTo } from '@/ui/links';
 import { Fold } from '@/ui/Section';
 import { ShareLink } from '@/ui/ShareLink';
+import { useColours } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
 import {
@@ -40,33 +41,46 @@ const [COMMON, ...FOLDED] = Object.keys(CONDITION_GROUPS) as ConditionGroup[];
 
 const idsIn = (group: ConditionGroup) => Object.keys(CONDITION_GROUPS[group]) as ConditionId[];
 
-function Conditions({
-  value,
-  onChange,
-}: {
+/** A longer word than this would break in half of a phone's width. */
+const LONGEST_WORD = 15;
+
+interface ConditionsProps {
+  /** Null is healthy, and lesions that have no name give none. */
   value?: ConditionId | null;
   onChange: (id: ConditionId | null) => void;
-}): ReactNode {
+  /** Stands under the group that holds the chosen condition. */
+  details: ReactNode;
+}
+
+function Conditions({ value, onChange, details }: ConditionsProps): ReactNode {
   const { t } = useTranslation();
   const { largeText } = useLayout();
-  const choice = (group: ConditionGroup) => (
-    <Choice
-      label={t(`chooser.conditions.${group}`)}
-      hideLabel
-      columns={largeText ? 1 : 2}
-      options={[
-        ...idsIn(group).map((id) => ({ value: id, label: t(`condition.${id}`) })),
-        ...(group === COMMON ? [{ value: null, label: t('chooser.healthy') }] : []),
-      ]}
-      value={value}
-      onChange={(id) => onChange(id ?? null)}
-    />
-  );
+  const holdsChosen = (group: ConditionGroup) => idsIn(group).some((id) => id === value);
+  function choice(group: ConditionGroup) {
+    const options = [
+      ...idsIn(group).map((id) => ({ value: id, label: t(`condition.${id}`) })),
+      ...(group === COMMON ? [{ value: null, label: t('chooser.healthy') }] : []),
+    ];
+    const narrow = options.every(({ label }) => label.split(/[\s-]/).every((word) => word.length <= LONGEST_WORD));
+    return (
+      <>
+        <Choice
+          label={t(`chooser.conditions.${group}`)}
+          hideLabel={group !== COMMON}
+          columns={narrow && !largeText ? 2 : 1}
+          options={options}
+          value={value}
+          onChange={(id) => onChange(id ?? null)}
+        />
+        {holdsChosen(group) && details}
+      </>
+    );
+  }
   return (
     <View>
       {choice(COMMON)}
       {FOLDED.map((group) => (
-        <Fold key={group} title={t(`chooser.conditions.${group}`)} startsOpen={idsIn(group).some((id) => id === value)}>
+        <Fold key={group} title={t(`chooser.conditions.${group}`)} startsOpen={holdsChosen(group)}>
           {choice(group)}
         </Fold>
       ))}
@@ -77,7 +91,7 @@ function Conditions({
 function SideAndGrade({ named, onChange }: { named: Named; onChange: (named: Named) => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={styles.whole}>
+    <View style={[styles.details, { borderColor: useColours().edge }]}>
       {!CONDITIONS[named.id].symmetric && (
         <Choice
           ltr
@@ -140,11 +154,11 @@ export function Chooser({ lesions, onChange, onClose, linkParams }: Props): Reac
           value={building}
           onChange={setBuilding}
         />
-        {!pinned && details}
         {building ? (
           <Builder {...{ lesions, onChange }} />
         ) : (
           <Conditions
+            details={!pinned && details}
             value={lesions.length === 0 ? null : named?.id}
             onChange={(id) => (id ? choose({ ...wish, id }) : onChange([]))}
           />
@@ -162,4 +176,7 @@ export function Chooser({ lesions, onChange, onClose, linkParams }: Props): Reac
   );
 }
 
-const styles = StyleSheet.create({ whole: { width: '100%' }, done: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  details: { width: '100%', borderTopWidth: 1, paddingTop: 2 },
+  done: { flexGrow: 1 },
+});

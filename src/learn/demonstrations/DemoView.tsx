@@ -28,7 +28,7 @@ function arrange({ widthPx, heightPx }: Size, textScale: number) {
   const pictureHeightPx = heightPx - CAPTIONS_PX * zoom * textScale;
   const upright = heightPx > 0.8 * widthPx;
   const facePx = Math.floor(Math.min(widthPx, Math.max(upright ? widthPx : 240, 0.66 * pictureHeightPx * FACE_ASPECT)));
-  const stacked = widthPx < 420 * textScale;
+  const stacked = widthPx < (heightPx < 340 ? 370 : 420) * textScale;
   const roomPx = pictureHeightPx - facePx / FACE_ASPECT - (stacked ? NOTES_PX * textScale : 0) - 30 * zoom;
   return {
     zoom,

@@ -98,11 +98,12 @@ export function Trace({ pose, ...size }: Size & { pose: DerivedValue<Pose> }): R
   );
 
   const paint = useMemo(() => {
-    const look = { pens: pensOf(colours, zoom), rule: colours.rule };
+    const look = { pens: pensOf(colours, zoom), rule: colours.rule, edge: colours.edge };
     return (painter: Painter, shown: Pose[]) => {
       'worklet';
       if (shown.length === 0) return;
       lanes.forEach((lane, index) => {
+        painter.fill({ x: 0, y: (index + 1) * lanePx - 1, width: widthPx, height: 1 }, look.edge);
         paintLane(painter, shown, lane, spanS, { x: 0, y: index * lanePx, width: widthPx - 4, height: lanePx }, look);
       });
     };
@@ -117,7 +118,7 @@ export function Trace({ pose, ...size }: Size & { pose: DerivedValue<Pose> }): R
           variant="caption"
           tone="muted"
           zoom={0.85 * zoom}
-          style={[styles.lane, { top: index * lanePx }]}
+          style={[styles.lane, { top: index * lanePx + 1, backgroundColor: colours.card }]}
         >
           {t(name)}
         </Text>
@@ -126,4 +127,4 @@ export function Trace({ pose, ...size }: Size & { pose: DerivedValue<Pose> }): R
   );
 }
 
-const styles = StyleSheet.create({ lane: { position: 'absolute', left: 4 } });
+const styles = StyleSheet.create({ lane: { position: 'absolute', left: 2, paddingHorizontal: 2 } });

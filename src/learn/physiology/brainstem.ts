@@ -63,7 +63,7 @@ export function createBrainstem(harm: Harm): Brainstem {
   const pursuit = 1 - 0.75 * R.pursuit;
   const sideways = (eye: Eye): Way => {
     const { nucleus6, horizontalBurst, parietal } = harm[eye];
-    const maxCommandDeg = MAX_COMMAND_DEG * Math.pow(1 - nucleus6, 1.6);
+    const maxCommandDeg = MAX_COMMAND_DEG * (1 - nucleus6) ** 2;
     const way = wayOf(RANGE_DEG.in, maxCommandDeg, horizontalBurst, 0, pursuit * (1 - 0.8 * parietal));
     return { ...way, slowness: way.slowness + 2 * nucleus6, quickPhase: way.quickPhase * (1 - nucleus6) };
   };

@@ -53,6 +53,8 @@ export interface Patient {
   before: Record<Eye, EyePose>;
   now: Record<Eye, EyePose>;
   inputs: Inputs;
+  /** The second last asked for, and whether the clock ran up to it. One that it was set to never falls in a blink. */
+  shown: { seconds: number; running: boolean };
 }
 
 /** A weak muscle cannot give the burst that a saccade needs. A tethered one can. */
@@ -209,6 +211,7 @@ export function createPatient(lesions: readonly Lesion[], inputs?: Inputs, atS =
     before: AT_REST,
     now: AT_REST,
     inputs: given,
+    shown: { seconds: atS, running: false },
   };
   // The second fills `before`, and lets the choice of eye take account of a tired lid.
   step(patient, given, FOREVER_S);
@@ -265,7 +268,7 @@ function poseOf(patient: Patient, seconds: number): Pose {
     seconds,
     R,
     L,
-    blink: blinkAt(seconds),
+    blink: patient.shown.running ? blinkAt(seconds) : 0,
     head: { tiltDeg: head.tiltDeg, turnDeg: head.turnDeg, chinDeg: head.chinDeg },
     fixing: patient.fixation.fixing,
     images: { R: imageOf(patient, 'R', R), L: imageOf(patient, 'L', L) },
@@ -278,6 +281,8 @@ function poseOf(patient: Patient, seconds: number): Pose {
 /** Steps the patient on to a later second, and gives their pose then. */
 export function advance(patient: Patient, inputsAt: InputsAt, toS: number): Pose {
   'worklet';
+  const { seconds } = patient.shown;
+  if (toS !== seconds) patient.shown = { seconds: toS, running: toS - seconds < 0.2 };
   const last = Math.ceil(toS / STEP_S - 1e-6);
   while (patient.steps < last) {
     // The nudge keeps an input that is given for a step's very start from being rounded into the next.

@@ -14,7 +14,7 @@ import {
 } from '@test/patient';
 import { missingWorklets } from '@test/worklets';
 
-import { AT_EASE, DROPS, scripted } from './inputs';
+import { DROPS, scripted } from './inputs';
 import { LesionError, readLesions, SITE_GROUPS, SITES, writeLesions } from './lesions';
 import { advance, createPatient, readyFor, settledPose } from './patient';
 import { degreesApart } from './pose';
@@ -216,9 +216,16 @@ test('a clock that is set back or far ahead shows that moment, without stepping 
   expect(inputsAt.mock.calls.length).toBeLessThan(500);
 });
 
+test('they blink while the clock runs, but not in a picture that it was set to', () => {
+  const { seconds } = runTrial([], [], secondsBetween(0, 6, 0.02)).find(({ blink }) => blink > 0.9);
+  expect(runTrial([], [], [seconds])[0].blink).toBe(0);
+});
+
 test('all of it can run on the UI thread', () => {
   for (const worklet of [advance, readyFor, settledPose, scripted([])]) expect(missingWorklets(worklet)).toEqual([]);
-  expect(JSON.parse(JSON.stringify(createPatient([], AT_EASE)))).toMatchObject({ inputs: AT_EASE });
+  // A worklet captures what it uses where it is defined, so a helper that comes later in its file is missing.
+  const captured = (worklet) => Object.values(worklet?.__closure ?? []).flatMap((each) => [each, ...captured(each)]);
+  expect([advance, readyFor].flatMap(captured)).not.toContain(undefined);
 });
 
 describe("a link's lesions", () => {
