@@ -36,5 +36,5 @@ test('single sites add up to a condition that has a name, or to one that has non
   await open();
   await press('Switch all off');
   await press('Done');
-  chosen('Healthy');
+  chosen('Healthy. Choose a condition');
 });
