@@ -11,8 +11,8 @@ test('a deep link has its parents under it, for Back, Forward and a reload', EVE
   await open(page, '/guide?tool=gaze');
   await expect(button(page, 'Try it')).toBeVisible();
   await travel(page, -1);
-  await expect(heading(page, 'Learn')).toBeVisible();
-  await expectAddress(page, '/learn');
+  await expect(heading(page, 'Technique')).toBeVisible();
+  await expectAddress(page, '/technique');
   await travel(page, 1);
   await button(page, 'Try it').click();
   await expectAddress(page, '/gaze');

@@ -29,7 +29,7 @@ const SAVES = [
   ],
   [
     'a lesson',
-    '/learn',
+    '/lessons',
     async (page) => {
       await button(page, 'New lesson').click();
       await field(page, 'Lesson name').fill('Morning');

@@ -11,7 +11,7 @@ const shown = (page, testId) => page.getByTestId(testId).filter({ visible: true 
 for (const language of ['en', 'ar']) {
   test(`model eyes in ${language}: labels, muscles, target and torch are on the true sides`, async ({ page }) => {
     const words = catalogue(language);
-    await open(page, '/learn', { language });
+    await open(page, '/technique', { language });
     await button(page, words.model.name).click();
     await radio(page, words.gaze.name).click();
     await expect(page.locator('html')).toHaveAttribute('dir', language === 'ar' ? 'rtl' : 'ltr');
@@ -57,7 +57,7 @@ test('the presentation fills a projector, starts paused under Reduce Motion, and
   page,
 }) => {
   await page.setViewportSize({ width: 1920, height: 1080 });
-  await open(page, '/learn');
+  await open(page, '/technique');
   await button(page, 'Model eyes').click();
   await radio(page, 'Saccade').click();
   await button(page, 'Present').click();

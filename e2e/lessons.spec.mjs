@@ -33,7 +33,7 @@ async function passUntil(page, isSo) {
 async function openLesson(page, name) {
   const [torch, spoken] = [await fitTorch(page), await listen(page)];
   await page.clock.install();
-  await open(page, '/learn', { pxPerMm: 5 });
+  await open(page, '/lessons', { pxPerMm: 5 });
   await button(page, name).click();
   await expect(button(page, 'Keep a copy')).toBeVisible();
   await freezeTime(page);
@@ -99,7 +99,7 @@ test('with Reduce Motion on, a step waits to be asked', async ({ page }) => {
 });
 
 test('in inches, a lesson says so; skipping keeps its pause, and a chart names its eye', async ({ page }) => {
-  await open(page, '/learn', { pxPerMm: 5, distanceUnit: 'in' });
+  await open(page, '/lessons', { pxPerMm: 5, distanceUnit: 'in' });
   await button(page, 'The whole examination').click();
   await expect(page.getByText(/^Hold the screen 16 inches/)).toBeVisible();
   for (const name of ['Start', 'Pause', 'Next step']) await button(page, name).click();
@@ -110,7 +110,7 @@ test('in inches, a lesson says so; skipping keeps its pause, and a chart names i
 });
 
 test('a step is changed from its own set-up, and Back asks before it drops the change', async ({ page }) => {
-  await open(page, '/learn', { pxPerMm: 5 });
+  await open(page, '/lessons', { pxPerMm: 5 });
   await button(page, 'Eye movements in three minutes').click();
   await button(page, 'Keep a copy').click();
   for (const [ending, setUp] of [
@@ -143,7 +143,7 @@ test("a teacher's lesson survives a restart and a trip through its link, and a c
   page,
 }) => {
   const name = 'Année 2 <i>瞳</i> & co';
-  await open(page, '/learn', { pxPerMm: 5 });
+  await open(page, '/lessons', { pxPerMm: 5 });
   await button(page, 'New lesson').click();
   await field(page, 'Lesson name').fill(name);
   await button(page, 'Save').click();

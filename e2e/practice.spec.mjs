@@ -10,7 +10,7 @@ async function openExercise(page, name) {
     Math.random = () => (state = (state * 48271) % 2147483647) / 2147483647;
   });
   await page.clock.install();
-  await open(page, '/learn', { pxPerMm: 8 });
+  await open(page, '/cases', { pxPerMm: 8 });
   await button(page, name).click();
   await expect(page.getByText(/A drawing, not a person/)).toBeVisible();
 }

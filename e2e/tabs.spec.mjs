@@ -13,7 +13,7 @@ async function twoTabs(page, link) {
 }
 
 test('a step added in one tab outlasts a move in the other, and a deleted lesson stays deleted', async ({ page }) => {
-  const other = await twoTabs(page, '/learn');
+  const other = await twoTabs(page, '/lessons');
   for (const tab of [page, other]) await button(tab, /^Morning class/).click();
   async function addStep(instruction) {
     await button(page, 'Add a step').click();

@@ -85,7 +85,7 @@ for (const [way, viewport] of Object.entries({
 
     test("a lesson's vertical saccades are clear, running and paused", async ({ page }) => {
       const steps = ['Eye movements in three minutes', 'Start', ...Array(4).fill('Next step'), 'Begin now'];
-      await start(page, '/learn', steps);
+      await start(page, '/lessons', steps);
       const look = { colour: '255,210,63', ground: '0,0,0' };
       await expectTargetClear(page, look);
       await page.clock.runFor(1600);

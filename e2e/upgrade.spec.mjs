@@ -62,7 +62,7 @@ test('a kill at any step of the move loses nothing', async ({ baseURL }, info) =
 test('rows whose removal from localStorage never reached the disk do not come back', async ({ page }) => {
   await installFormat1(page, { rows, files });
   const before = await page.evaluate(() => ({ ...localStorage }));
-  await page.goto('/learn');
+  await page.goto('/lessons');
   await button(page, /^Morning class/).click();
   await button(page, 'Delete lesson').click();
   await button(page.getByRole('dialog'), 'Delete').click();
@@ -86,7 +86,7 @@ test('on a full disk the rows are read where they are, and moved once there is r
   await page.evaluate(() => (sessionStorage.full = 'yes'));
   await page.goto('/recordings');
   await expectLocked(page);
-  await page.goto('/learn');
+  await page.goto('/lessons');
   await expect(button(page, /^Morning class/)).toBeVisible();
   await page.goto('/settings');
   await expect(radio(page, 'Inches')).toBeChecked();

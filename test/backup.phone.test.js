@@ -203,7 +203,7 @@ test('selected items are sent under a fresh code or deleted, and those that a se
 
 test('lessons are selected too', async () => {
   storeSample();
-  await launch({ settings, link: 'learn' });
+  await launch({ settings, link: 'lessons' });
   await press('Select lessons');
   await press(/^Morning class/, 'checkbox');
   await press('Send');

@@ -65,7 +65,7 @@ describe.each([
   });
 
   test("a lesson's vertical saccades are clear", async () => {
-    await start('learn', 'Eye movements in three minutes', 'Start', ...Array(4).fill('Next step'), 'Begin now');
+    await start('lessons', 'Eye movements in three minutes', 'Start', ...Array(4).fill('Next step'), 'Begin now');
     expectClear();
     await wait(1600);
     expectClear();

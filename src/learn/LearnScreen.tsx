@@ -3,74 +3,69 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { TOOLS } from '@/tools/entries';
-import { useNavigator } from '@/ui/navigation';
+import { useNavigator, useParams } from '@/ui/navigation';
 import { Pressable } from '@/ui/Pressable';
 import { Row } from '@/ui/Row';
 import { Column, Header, Screen } from '@/ui/Screen';
-import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { RADIUS_PX } from '@/ui/theme';
+import { COLUMN_PX, RADIUS_PX } from '@/ui/theme';
 import { useLayout, useMeasured } from '@/ui/useLayout';
 
 import { Face, FACE_ASPECT } from './face/Face';
-import { LessonsSection } from './lessons/LessonsSection';
+import { LinkedLesson } from './lessons/LinkedLesson';
 import { AT_REST } from './physiology/pose';
-import { PracticeSection } from './practice/PracticeSection';
+
+/** Each part's route, name and summary. */
+const PARTS = [
+  ['patient', 'learn.examine', 'patient.summary'],
+  ['cases', 'learn.cases', 'learn.casesDetail'],
+  ['signs', 'signs.name', 'signs.summary'],
+  ['technique', 'learn.technique', 'learn.techniqueDetail'],
+  ['lessons', 'lessons.title', 'learn.lessonsDetail'],
+] as const;
+
+const TWO_COLUMNS_PX = 920;
 
 export function LearnScreen(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const layout = useLayout();
-  const twoColumns = layout.wide && !layout.largeText;
+  const { lesson } = useParams<'learn'>();
+  const { wide, landscape, largeText } = useLayout();
+  const beside = wide && landscape && !largeText;
   const [picture, onLayout] = useMeasured();
   const pose = useSharedValue(AT_REST);
-  const openPatient = () => navigator.navigate('patient');
   return (
     <Screen>
       <Header title={t('learn.name')} />
-      <Column>
-        <View style={twoColumns && styles.sideBySide}>
-          {/* The row beside it does the same, and is the one that a screen reader or a keyboard reaches. */}
+      <Column maxWidth={beside ? TWO_COLUMNS_PX : COLUMN_PX}>
+        <View style={beside && styles.sideBySide}>
+          {/* The first row does the same, and is the one that a screen reader or a keyboard reaches. */}
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={openPatient}
-            style={[styles.picture, twoColumns && styles.half]}
+            onPress={() => navigator.navigate('patient')}
+            style={[styles.picture, beside && styles.half]}
           >
             <View style={styles.fill} onLayout={onLayout}>
               {picture && <Face pose={pose} widthPx={picture.widthPx} />}
             </View>
           </Pressable>
-          <View style={twoColumns && styles.half}>
-            <Row prominent label={t('patient.name')} detail={t('patient.summary')} onPress={openPatient} />
-            <Row
-              prominent
-              label={t('model.name')}
-              detail={t('model.summary')}
-              onPress={() => navigator.navigate('model')}
-            />
-            <Text variant="caption" tone="muted" style={styles.disclaimer}>
-              {t('patient.illustration')}
-            </Text>
-          </View>
-        </View>
-        <Section title={t('learn.technique')}>
-          <View style={styles.cards}>
-            {TOOLS.map(({ id, Picture }) => (
-              <View key={id} style={twoColumns ? styles.half : styles.whole}>
-                <Row
-                  prominent
-                  label={t(`${id}.name`)}
-                  leading={<Picture />}
-                  onPress={() => navigator.navigate('guide', { tool: id })}
-                />
-              </View>
+          <View style={beside ? styles.rest : styles.under}>
+            {PARTS.map(([route, name, summary]) => (
+              <Row
+                key={route}
+                prominent
+                label={t(name)}
+                detail={t(summary)}
+                onPress={() => navigator.navigate(route)}
+              />
             ))}
           </View>
-        </Section>
-        <LessonsSection />
-        <PracticeSection />
+        </View>
+        {lesson !== undefined && <LinkedLesson code={lesson} />}
+        <Text variant="caption" tone="muted" style={styles.under}>
+          {t('patient.illustration')}
+        </Text>
       </Column>
     </Screen>
   );
@@ -78,10 +73,9 @@ export function LearnScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sideBySide: { flexDirection: 'row', justifyContent: 'space-between', alignItems: 'center' },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 24 },
   picture: { aspectRatio: FACE_ASPECT, borderRadius: RADIUS_PX, overflow: 'hidden' },
-  disclaimer: { marginTop: 8 },
-  cards: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  whole: { width: '100%' },
-  half: { width: '48%' },
+  half: { width: '42%' },
+  rest: { flex: 1 },
+  under: { marginTop: 8 },
 });

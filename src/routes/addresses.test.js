@@ -53,8 +53,8 @@ test.each([
 
 test('a page opens above its parents, and a bad parameter leaves only them', () => {
   const names = (link) => routesOfLink(link).map(({ name }) => name);
-  expect(names('step?id=a&stepId=b')).toEqual(['learn', 'lesson', 'lessonStep']);
-  expect(names('guide?tool=nothing')).toEqual(['learn']);
+  expect(names('step?id=a&stepId=b')).toEqual(['learn', 'lessons', 'lesson', 'lessonStep']);
+  expect(names('guide?tool=nothing')).toEqual(['learn', 'technique']);
   expect(names('compare?ids=a')).toEqual(['recordings']);
   expect(names('nowhere')).toEqual([]);
 });

@@ -47,7 +47,8 @@ const SET_UPS = {
   amsler: setUp('amsler'),
 };
 
-const Tool = v.picklist(Object.keys(SET_UPS) as (keyof typeof SET_UPS)[]);
+const Card = v.picklist([...(Object.keys(SET_UPS) as (keyof typeof SET_UPS)[]), 'cover', 'near', 'lightAndDark']);
+const Exam = v.picklist(['movements', 'pupils', 'cover', 'optokinetic', 'amsler']);
 const Demonstration = v.picklist(['optokinetic', 'pursuit', 'saccade', 'gaze', 'pupils']);
 const PatientSetUp = v.object({ lesions: optionalText, face: optionalText });
 const Exercise = v.picklist(['size', 'beat', 'muscles', 'rhythm']);
@@ -92,19 +93,25 @@ export const ROUTE_GROUPS = {
     patient: page('patient', { parent: 'learn', query: PatientSetUp }),
     patientSheet: page('positions', { parent: 'patient', query: PatientSetUp }),
     patientStage: stage<undefined>(),
-    guide: page('guide', { parent: 'learn', query: v.object({ tool: Tool }) }),
+    signs: page('signs', { parent: 'learn' }),
+    sign: page('sign', { parent: 'signs', query: v.object({ id: v.string() }) }),
+    technique: page('technique', { parent: 'learn' }),
+    guide: page('guide', { parent: 'technique', query: v.object({ tool: Card }) }),
+    checklist: page('checklist', { parent: 'technique', query: v.object({ exam: Exam }) }),
     model: page('model', {
-      parent: 'learn',
+      parent: 'technique',
       query: v.object({ id: v.optional(Demonstration), ...PatientSetUp.entries }),
     }),
     modelStage: stage<{ id: v.InferOutput<typeof Demonstration>; rate: number } & v.InferOutput<typeof PatientSetUp>>(),
-    lesson: page<{ id: string } | { linked: Lesson }, 'learn'>('lesson', {
-      parent: 'learn',
+    lessons: page('lessons', { parent: 'learn' }),
+    lesson: page<{ id: string } | { linked: Lesson }, 'lessons'>('lesson', {
+      parent: 'lessons',
       query: v.object({ id: v.string() }),
     }),
     lessonStep: page('step', { parent: 'lesson', query: v.object({ id: v.string(), stepId: optionalText }) }),
     lessonStage: stage<{ lesson: Lesson }>(),
-    practice: page('practice', { parent: 'learn', query: v.object({ exercise: Exercise }) }),
+    cases: page('cases', { parent: 'learn' }),
+    practice: page('practice', { parent: 'cases', query: v.object({ exercise: Exercise }) }),
   },
 };
 

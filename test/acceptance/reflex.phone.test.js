@@ -39,7 +39,7 @@ async function startSwingLesson() {
   const step = { id: 's', tool: 'reflex', preset: { type: 'alternating' }, durationS: null, instruction: '' };
   const createdAt = ACCEPTED.disclaimerAcceptedAt;
   store('lesson/l', { id: 'l', createdAt, name: 'Swing', language: 'en', steps: [step] });
-  await open('learn');
+  await open('lessons');
   await press(/^Swing$/);
   await press('Start');
 }

@@ -192,7 +192,7 @@ test('the light of all steps is added up, and the step that would pass 30 s of i
 
 test('a teacher builds a lesson from current set-ups; nothing is lost to a failed save, Back or a restart', async () => {
   store('preset/optokinetic', { id: 'a', preset: { direction: 'U', stripeWidthMm: 33 } });
-  await launch({ settings: CALIBRATED, link: 'learn' });
+  await launch({ settings: CALIBRATED, link: 'lessons' });
   await press('New lesson');
   await press('Save');
   expect(screen.getByText(/Enter a name/)).toBeOnTheScreen();
@@ -217,7 +217,7 @@ test('a teacher builds a lesson from current set-ups; nothing is lost to a faile
   await press('Save');
   await press('Move step 2 up');
 
-  await restart({ link: 'learn' });
+  await restart({ link: 'lessons' });
   await press('Monday');
   expect(screen.getByText('Bars · Up · 20 s')).toBeOnTheScreen();
   expect(storedLessons()[0].steps).toMatchObject([
@@ -301,7 +301,7 @@ test.each([
   ['cm', '40 centimetres', '30 centimetres', '40 cm'],
   ['in', '16 inches', '12 inches', '16 in'],
 ])('in %s, lessons write and say the distance that the card gives', async (distanceUnit, gaze, grid, card) => {
-  await launch({ settings: { ...CALIBRATED, distanceUnit }, link: 'learn' });
+  await launch({ settings: { ...CALIBRATED, distanceUnit }, link: 'lessons' });
   await press('Nine Gaze');
   expect(screen.getByText(card)).toBeOnTheScreen();
   await press('Back');
@@ -312,7 +312,7 @@ test.each([
 });
 
 test('every exercise takes an answer and explains it, and nothing is stored', async () => {
-  await launch({ settings: CALIBRATED, link: 'learn' });
+  await launch({ settings: CALIBRATED, link: 'lessons' });
   const before = [...AsyncStorage.rows];
 
   await press('Size a pupil');

@@ -7,7 +7,7 @@ import { Section } from '@/ui/Section';
 
 import { type ExerciseId, EXERCISES } from './PracticeScreen';
 
-/** The exercises, on the Learn screen. */
+/** The exercises, among the cases. */
 export function PracticeSection(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();

@@ -8,26 +8,38 @@ import { useNavigator, useParams } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 import { Row } from '@/ui/Row';
 import { Column, Footer, Header, Screen } from '@/ui/Screen';
-import { Fold } from '@/ui/Section';
+import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
-import { CARDS } from './cards';
+import { nameOfExam } from '../checklists/checklists';
+import { HEALTHY } from '../physiology/lesions';
+import { TESTS } from '../physiology/tellingTests';
+import { SignRow } from '../signs/SignRow';
+import { TestPlayer } from '../signs/TestPlayer';
+import { CARDS, isHandCard, nameOfCard, signsRevealedBy } from './cards';
 import { Positioning } from './Positioning';
+import { Sources } from './Sources';
 
 const PARTS = ['position', 'say', 'watch', 'normal', 'mistakes'] as const;
 
-/** A tool's technique, in a minute's reading. */
+/** A test's technique, in a minute's reading. */
 export function CardScreen(): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const { tool } = useParams<'guide'>();
-  const { demo, flickers, sources } = CARDS[tool];
+  const { demo, flickers, exam, sources } = CARDS[tool];
   return (
     <Screen>
-      <Header title={t(`${tool}.name`)} />
+      <Header title={nameOfCard(tool)} />
       <Column>
         <Text variant="heading">{t(`card.${tool}.purpose`)}</Text>
-        <Positioning tool={tool} />
+        {isHandCard(tool) ? (
+          <View style={styles.patient}>
+            <TestPlayer lesions={HEALTHY} test={TESTS[tool]} />
+          </View>
+        ) : (
+          <Positioning tool={tool} />
+        )}
         {PARTS.map((part) => (
           <View key={part} style={styles.part}>
             <Text role="heading" aria-level={2} variant="label" tone="muted">
@@ -44,16 +56,17 @@ export function CardScreen(): ReactNode {
             onPress={() => navigator.navigate('model', { id: demo })}
           />
         )}
-        <Fold title={t('card.sources')}>
-          {sources.map(([citation, address]) => (
-            <View key={address} style={styles.part}>
-              <Text variant="caption">{citation}</Text>
-              <Text selectable variant="caption" tone="muted">
-                {address}
-              </Text>
-            </View>
+        <Row
+          label={t('checklist.name')}
+          detail={nameOfExam(exam)}
+          onPress={() => navigator.push('checklist', { exam })}
+        />
+        <Section title={t('card.signs')}>
+          {signsRevealedBy(tool).map((id) => (
+            <SignRow key={id} id={id} />
           ))}
-        </Fold>
+        </Section>
+        <Sources sources={sources} rest={t('card.unsourced')} />
         <Text variant="caption" tone="muted" style={styles.unreviewed}>
           {t('card.unreviewed')}
         </Text>
@@ -63,11 +76,17 @@ export function CardScreen(): ReactNode {
         <Button
           kind="primary"
           label={t('card.try')}
-          onPress={() => navigator.navigate(tool, {}, { pop: true, merge: true })}
+          onPress={() =>
+            isHandCard(tool) ? navigator.push('patient') : navigator.navigate(tool, {}, { pop: true, merge: true })
+          }
         />
       </Footer>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ part: { marginBottom: 12 }, unreviewed: { marginTop: 12 } });
+const styles = StyleSheet.create({
+  patient: { width: '100%', maxWidth: 480, alignSelf: 'center', marginVertical: 12 },
+  part: { marginBottom: 12 },
+  unreviewed: { marginTop: 12 },
+});

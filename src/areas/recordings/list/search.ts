@@ -1,23 +1,11 @@
 import type { LabelledItem } from '@/feature/featureModule';
 import { formatDate, formatLongDate } from '@/i18n/dates';
+import { folded, isIn, isLong, wordsOf } from '@/i18n/matching';
 
 import type { ListSection } from '../sections';
 
-/** Case, accents, full-width forms, Arabic-Indic digits and invisible marks make no difference to a search. */
-const folded = (text: string) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f\u064b-\u065f\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) & 15))
-    .toLowerCase();
-
-const wordsOf = (text: string) => text.split(/[\s,.;:/()[\]_·，、،–-]+/).filter(Boolean);
 const unspaced = (text: string) => text.replace(/\s/g, '');
 const withoutZeros = (word: string) => word.replace(/^0+(?=\d)/, '');
-
-/** A letter or two is inside most words, so it has to start one. A Chinese or Japanese character is a word. */
-const isLong = (wanted: string) => wanted.length > 2 || wanted > '\u2e80';
-const isIn = (word: string, wanted: string) => (isLong(wanted) ? word.includes(wanted) : word.startsWith(wanted));
 
 /** The wanted words that are left once each of `words` has answered for one. */
 function unanswered(wanted: string[], words: string[]): string[] {
