@@ -1,7 +1,7 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatDuration } from '@/i18n/numbers';
 import { Icon } from '@/ui/Icon';
@@ -13,7 +13,13 @@ import type { Recorder } from './recorder';
 const LOOK_EVERY_MS = 100;
 const secondsSince = (ms: number) => Math.floor((performance.now() - ms) / 1000);
 
-function Ticking({ beganMs, silent }: { beganMs: number; silent: boolean }): ReactNode {
+interface Props {
+  recorder: Recorder;
+  /** Shows nothing, and fills its parent with the time for a screen reader. */
+  unseen?: boolean;
+}
+
+function Ticking({ beganMs, silent, unseen }: { beganMs: number; silent: boolean; unseen?: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [seconds, setSeconds] = useState(() => secondsSince(beganMs));
@@ -22,8 +28,10 @@ function Ticking({ beganMs, silent }: { beganMs: number; silent: boolean }): Rea
     return () => clearInterval(timer);
   }, [beganMs]);
   const time = formatDuration(seconds);
+  const named = { accessible: true, role: 'timer', 'aria-label': t('capture.elapsed', { time }) } as const;
+  if (unseen) return <View {...named} style={StyleSheet.absoluteFill} />;
   return (
-    <View accessible role="timer" aria-label={t('capture.elapsed', { time })} style={styles.badge}>
+    <View {...named} style={styles.badge}>
       <View style={styles.dot} />
       <Text variant="caption" style={styles.time}>
         {time}
@@ -34,9 +42,9 @@ function Ticking({ beganMs, silent }: { beganMs: number; silent: boolean }): Rea
 }
 
 /** The time recorded so far. Nothing else renders as it ticks, and its dot does not blink, which would draw the gaze. */
-export function Elapsed({ recorder }: { recorder: Recorder }): ReactNode {
+export function Elapsed({ recorder, unseen }: Props): ReactNode {
   const { phase, beganMs, silent } = recorder.use();
-  return phase === 'recording' ? <Ticking beganMs={beganMs} silent={silent} /> : null;
+  return phase === 'recording' ? <Ticking beganMs={beganMs} silent={silent} unseen={unseen} /> : null;
 }
 
 const useStyles = themedStyles((colours) => ({

@@ -10,6 +10,9 @@ export function spokenLanguage(): string | undefined {
   return [i18next.language, 'en'].find((language) => speaker.voiceFor(language));
 }
 
+/** Whether cues are heard, and in the chosen language, so that they need not be written too. */
+export const cuesAreSpoken = (): boolean => useSettings.getState().voiceCues && spokenLanguage() === i18next.language;
+
 /** Says a cue, if voice cues are on, and returns at once. */
 export function speak({ key, count }: Phrase): void {
   const lng = spokenLanguage();

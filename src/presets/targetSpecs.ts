@@ -1,4 +1,4 @@
-import { choiceSpec, colourSpec, numberSpec, type PresetOf } from './specs';
+import { choiceSpec, colourSpec, numberSpec, type PresetOf, toggleSpec } from './specs';
 
 /** The settings of a small target, which more than one tool has. */
 export const targetLookSpecs = {
@@ -13,3 +13,8 @@ export const targetLookSpecs = {
 };
 
 export type TargetLook = PresetOf<typeof targetLookSpecs>;
+
+/** What helps with an infant, who cannot be asked to look, or not to touch. */
+export const infantSpecs = { chime: toggleSpec('setUp.chime', false), guard: toggleSpec('setUp.guard', false) };
+
+export type ForInfants = PresetOf<typeof infantSpecs>;

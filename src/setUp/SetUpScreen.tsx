@@ -1,12 +1,10 @@
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Play from 'lucide-react-native/icons/play';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useArming } from '@/capture/useArming';
+import { StartBar } from '@/capture/StartBar';
 import { speaker } from '@/device/speaker';
 import { LinkFaults, ShareSetUp } from '@/presets/presetLink';
 import type { Preset } from '@/presets/specs';
@@ -15,7 +13,7 @@ import { useUnits } from '@/presets/useUnits';
 import { Figures } from '@/stimulus/Figures';
 import type { Stimulus } from '@/stimulus/scene';
 import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
-import { Button, IconButton } from '@/ui/Button';
+import { IconButton } from '@/ui/Button';
 import { GuideButton } from '@/ui/GuideButton';
 import { useNavigator } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
@@ -28,6 +26,7 @@ import { useKeyboardOpen, useLayout } from '@/ui/useLayout';
 
 import { LastRun } from './LastRun';
 import { LeadInChoice, useLeadIn, withLeadIn } from './leadIn';
+import { KeepSetUp, NamedSetUpChoice } from './NamedSetUps';
 import { Preview } from './Preview';
 import { ScaleNote } from './ScaleNote';
 
@@ -51,7 +50,6 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
   const { preset, change, reset } = usePreset(stimulus, store, geometry);
   const leadInS = useLeadIn(geometry);
   const [sharing, setSharing] = useState(false);
-  const arming = useArming();
   useEffect(() => void speaker.loadVoices(), []);
 
   const scene = useMemo(
@@ -60,9 +58,9 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
   );
   const form = { rules: stimulus, preset, geometry, units, change };
 
-  function start() {
+  function start(record: boolean) {
     change({});
-    navigator.navigate(`${stimulus.id}Stage`, { preset, record: arming.armed });
+    navigator.navigate(`${stimulus.id}Stage`, { preset, record });
   }
 
   // Where height is short, the controls keep it and the rest scrolls with them or steps aside.
@@ -98,25 +96,20 @@ export function SetUpScreen<P extends Preset>({ stimulus, store }: Props<P>): Re
           {largeText && safety}
           {largeText && figures}
           <ScaleNote />
+          <NamedSetUpChoice tool={stimulus.id} form={form} />
           <stimulus.Controls form={form} />
-          {arming.control}
           <Fold title={t('setUp.more')}>
             {stimulus.MoreControls && <stimulus.MoreControls form={form} />}
             <LeadInChoice />
           </Fold>
+          <KeepSetUp tool={stimulus.id} form={form} />
           <LastRun stimulus={stimulus} />
         </Column>
         <Footer>
           {scene.blank && <Note caution text={t('setUp.sameColours')} />}
           {!scene.fits && <Note caution text={t('setUp.noRoom')} />}
           {!largeText && !typing && safety}
-          <Button
-            kind="primary"
-            glyph={arming.armed ? CircleDot : Play}
-            label={t('setUp.start')}
-            disabled={!scene.fits}
-            onPress={start}
-          />
+          <StartBar disabled={!scene.fits} onStart={start} />
         </Footer>
       </SplitLayout>
       {sharing && (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
 import { CameraPreview } from '@/capture/CameraPreview';
@@ -9,48 +9,66 @@ import { Direction } from '@/ui/Direction';
 import { RADIUS_PX, themedStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
-import type { Box } from './placement';
+import { type Box, clearOfPath } from './placement';
+import type { Run } from './useRun';
 
-/** The preview's longer side. */
-export const PREVIEW_PX = { small: 56, large: 140 };
+export const MARK_PX = 12;
+/** The preview's longer side, where there is room and where there is little. */
+const PREVIEWS_PX = [140, 56];
 const TIMER_PX = { width: 72, height: 24 };
 
-interface Props {
-  recorder: Recorder;
-  large: boolean;
+export interface Corner {
+  /** Nothing moves, so the camera's picture can show. */
+  aiming: boolean;
   /** It takes a corner of the first of these that holds it. */
   areas: Box[];
 }
 
+/** Tells the corner, which outlives a run, what the run leaves it. */
+export function useCornerOf({ scene, geometry, phase, paused }: Run, onCorner?: (corner: Corner) => void): void {
+  const aiming = paused || phase !== 'showing';
+  useLayoutEffect(
+    () => onCorner?.({ aiming, areas: clearOfPath(scene, geometry) }),
+    [aiming, scene, geometry, onCorner],
+  );
+}
+
 /**
- * All that a full-screen view needs besides its Record button and notes. The preview is `large` for aiming, where
- * there is room, and otherwise too small to draw the gaze. It is never hidden, since Android may then stop recording.
+ * All that a full-screen view needs besides its Record button and notes: the camera's picture and the time for aiming,
+ * and otherwise only a small mark. The picture then lies under the mark, since Android may stop recording without one.
  */
-export function RecordingCorner({ recorder, large, areas }: Props): ReactNode {
+export function RecordingCorner({ recorder, aiming, areas }: Corner & { recorder: Recorder }): ReactNode {
   const styles = useStyles();
   const { widthPx, heightPx, textScale } = useLayout();
   const filming = recorder.use(isFilming);
 
-  const choices = [...(large ? [PREVIEW_PX.large] : []), PREVIEW_PX.small].flatMap((long) => {
-    const size = widthPx > heightPx ? { width: long, height: long * 0.75 } : { width: long * 0.75, height: long };
-    return areas.map((area) => ({ area, size }));
-  });
   const [timerWidth, timerHeight] = [TIMER_PX.width * textScale, TIMER_PX.height * textScale];
-  const fitting = choices.find(
-    ({ area, size }) =>
-      area.width >= Math.max(size.width, timerWidth) &&
-      area.height >= size.height + (area.width >= size.width + timerWidth ? 0 : timerHeight),
-  );
-  const { area, size } = fitting ?? choices.at(-1) ?? {};
+  const preview = (aiming ? PREVIEWS_PX : [])
+    .flatMap((long) => {
+      const size = widthPx > heightPx ? { width: long, height: long * 0.75 } : { width: long * 0.75, height: long };
+      return areas.map((area) => ({ area, size }));
+    })
+    .find(
+      ({ area, size }) =>
+        area.width >= Math.max(size.width, timerWidth) &&
+        area.height >= size.height + (area.width >= size.width + timerWidth ? 0 : timerHeight),
+    );
+  const area = preview?.area ?? areas.find(({ width, height }) => Math.min(width, height) >= MARK_PX) ?? areas[0];
 
   return (
     <>
       {filming && (
         <Direction ltr testID="stage-camera" style={[styles.area, area]}>
-          <View style={[styles.frame, size]}>
+          <View collapsable={false} style={preview ? [styles.frame, preview.size] : styles.underMark}>
             <CameraPreview recorder={recorder} style={styles.fill} />
           </View>
-          <Elapsed recorder={recorder} />
+          {preview ? (
+            <Elapsed recorder={recorder} />
+          ) : (
+            <View testID="recording-mark" style={styles.mark}>
+              <Elapsed recorder={recorder} unseen />
+            </View>
+          )}
         </Direction>
       )}
       <RecordingKeeper recorder={recorder} />
@@ -75,6 +93,16 @@ const useStyles = themedStyles((colours) => ({
     borderWidth: 1,
     borderColor: colours.rule,
     backgroundColor: colours.paper,
+  },
+  underMark: { width: MARK_PX / 2, height: MARK_PX / 2, margin: MARK_PX / 4, overflow: 'hidden' },
+  mark: {
+    position: 'absolute',
+    width: MARK_PX,
+    height: MARK_PX,
+    borderRadius: MARK_PX / 2,
+    borderWidth: 2,
+    borderColor: colours.paper,
+    backgroundColor: colours.accent,
   },
   fill: { flex: 1 },
 }));

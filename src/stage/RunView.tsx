@@ -6,6 +6,7 @@ import { useKeys } from '@/device/controls/useKeys';
 import { display } from '@/device/screen/display';
 import { useOnBackground } from '@/device/useOnBackground';
 import type { Key } from '@/i18n/language';
+import { Control } from '@/presets/Control';
 import { Figures } from '@/stimulus/Figures';
 import type { Scene } from '@/stimulus/scene';
 import { SceneView } from '@/stimulus/SceneView';
@@ -18,13 +19,15 @@ import { ControlPanel } from './ControlPanel';
 import { placesFor } from './placement';
 import { StageSurface } from './StageSurface';
 import { Steering } from './Steering';
+import { useChime } from './useChime';
 import { useControls } from './useControls';
 import type { Run } from './useRun';
 import { WrittenCue } from './WrittenCue';
 
 /** How to pause, steer and leave a running scene, with what this device has. */
-function hintFor({ tapSteps, steering }: Scene): Key {
+function hintFor({ tapSteps, steering, guard }: Scene): Key {
   if (display.desktop) return steering ? 'stage.hintArrows' : 'stage.hintKeys';
+  if (guard) return 'stage.hintGuard';
   return tapSteps ? 'stage.hintStep' : steering === 'turn' ? 'stage.hintTurn' : 'stage.hint';
 }
 
@@ -33,13 +36,15 @@ interface Props {
   onExit: () => void;
   /** The children hold something that the examiner must see, so the controls stay. */
   caution?: boolean;
+  /** The screen already faces the person, so the controls wait for a pause. */
+  turnedAway?: boolean;
   buttons: ReactNode;
   /** Go at the top of the controls. */
   children: ReactNode;
 }
 
 /** A run on the whole screen: its picture, written cue and controls, and the touches and keys that steer it. */
-export function RunView({ run, onExit, caution = false, buttons, children }: Props): ReactNode {
+export function RunView({ run, onExit, caution = false, turnedAway, buttons, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const seconds = useFrameSeconds(run.clock);
@@ -48,7 +53,8 @@ export function RunView({ run, onExit, caution = false, buttons, children }: Pro
 
   const { textScale } = useLayout();
   const stopped = paused || phase === 'ended';
-  const controls = useControls(stopped || caution);
+  const controls = useControls(stopped || caution, !turnedAway);
+  useChime(Boolean(scene.chime) && phase === 'showing' && !paused);
   const places = placesFor(scene, geometry, { stopped, atS: run.markS, textScale });
   // Where the target's path leaves no room for the controls, whatever calls for them pauses it.
   useKeys(places.panel ? {} : { Tab: run.pause });
@@ -94,12 +100,13 @@ export function RunView({ run, onExit, caution = false, buttons, children }: Pro
           </Text>
         </View>
       ) : (
-        <WrittenCue text={stopped ? null : words} area={places.cue} textScale={textScale} />
+        <WrittenCue text={stopped ? null : words} area={places.cue} textScale={textScale} always={scene.writesCues} />
       )}
       <StageSurface
         label={t(tapSteps ? 'stage.tapToStep' : paused ? 'stage.tapToResume' : 'stage.tapToPause')}
         onTap={tapSteps ? () => steer('next') : togglePause}
         repeats={tapSteps}
+        guarded={scene.guard}
         onLongPress={run.pause}
         onSwipe={(direction) => (direction === 'D' ? onExit() : steer(direction))}
       />
@@ -109,11 +116,12 @@ export function RunView({ run, onExit, caution = false, buttons, children }: Pro
         buttons={
           <>
             {stopped && <Steering run={run} />}
-            {buttons}
+            {!(scene.guard && controls.lingering) && buttons}
           </>
         }
       >
         {children}
+        {paused && run.choices.names.map((name) => <Control key={name} form={run.choices.form} name={name} hideLabel />)}
         {stopped && words && phase !== 'leadIn' ? (
           <Text aria-live="polite" variant="heading">
             {words}

@@ -1,6 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Recorder } from '@/capture/recorder';
@@ -14,9 +14,9 @@ import { useSettings } from '@/storage/settings';
 import { useParams } from '@/ui/navigation';
 
 import { useLastRuns } from './lastRuns';
-import { clearOfPath } from './placement';
+import { clearAreas } from './placement';
 import { CameraStarting, useRecordFirst } from './recordFirst';
-import { RecordingCorner } from './RecordingCorner';
+import { type Corner, RecordingCorner, useCornerOf } from './RecordingCorner';
 import { RunView } from './RunView';
 import { StageButtons } from './StageButtons';
 import { StageFrame, useStageExit } from './StageFrame';
@@ -24,19 +24,20 @@ import { type RunOptions, useRun } from './useRun';
 
 interface RoundProps<P extends Preset> extends RunOptions<P> {
   recorder: Recorder;
-  /** While nothing moves, the camera's preview can be large enough to aim by. */
-  onAiming: (aiming: boolean) => void;
+  onCorner: (corner: Corner) => void;
   onAgain: () => void;
   onExit: () => void;
 }
 
-function Round<P extends Preset>({ recorder, onAiming, onAgain, onExit, ...options }: RoundProps<P>): ReactNode {
+function Round<P extends Preset>({ recorder, onCorner, onAgain, onExit, ...options }: RoundProps<P>): ReactNode {
   const { t } = useTranslation();
   const run = useRun(options);
   const stopped = run.paused || run.phase === 'ended';
   const caution = useRecordingCaution(recorder);
-  const aiming = stopped || run.phase === 'leadIn';
-  useEffect(() => onAiming(aiming), [aiming, onAiming]);
+  useCornerOf(run, onCorner);
+  useEffect(() => void (run.phase === 'ended' && recorder.stop()), [run.phase, recorder]);
+  const { AfterRecording } = options.stimulus;
+  const savedId = recorder.use((state) => (state.phase === 'idle' ? state.last?.id : undefined));
 
   // The dialog that follows a recording covers the stimulus, which should not run on behind it.
   const saved = recorder.use((state) => state.askLabel);
@@ -53,6 +54,7 @@ function Round<P extends Preset>({ recorder, onAiming, onAgain, onExit, ...optio
   return (
     <RunView {...{ run, caution, onExit }} buttons={<StageButtons {...{ recorder, main, onExit }} />}>
       <RecordingNotes recorder={recorder} />
+      {stopped && savedId && AfterRecording ? <AfterRecording id={savedId} /> : null}
     </RunView>
   );
 }
@@ -68,11 +70,7 @@ export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus
   const [round, setRound] = useState(0);
   const recorder = useRecording({ tool: stimulus.id, facing: 'front', log });
   const { waiting, cancelled } = useRecordFirst(recorder, record);
-  const clear = useMemo(
-    () => clearOfPath(stimulus.scene({ preset, geometry, seed: 1, inputs: [] }), geometry),
-    [stimulus, preset, geometry],
-  );
-  const [aiming, setAiming] = useState(true);
+  const [corner, setCorner] = useState<Corner>({ aiming: true, areas: clearAreas(geometry, []) });
   useEffect(
     () => () => void (log.events.length > 0 && useLastRuns.setState({ [stimulus.id]: log.events })),
     [log, stimulus],
@@ -87,12 +85,12 @@ export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus
           key={round}
           {...{ stimulus, preset, geometry, log, leadInS, recorder }}
           startPaused={cancelled && round === 0}
-          onAiming={setAiming}
+          onCorner={setCorner}
           onAgain={() => setRound(round + 1)}
           onExit={exit}
         />
       )}
-      <RecordingCorner recorder={recorder} large={aiming} areas={clear} />
+      <RecordingCorner recorder={recorder} {...corner} />
     </StageFrame>
   );
 }

@@ -21,19 +21,21 @@ interface Props {
   onTap: () => void;
   /** Each tap steps on, so a quick second one counts. */
   repeats?: boolean;
+  /** Against an infant's hands: taps and swipes do nothing. */
+  guarded?: boolean;
   onLongPress: () => void;
   /** Directions are the screen's, in every language. */
   onSwipe: (direction: 'L' | 'R' | 'U' | 'D') => void;
 }
 
 /** The touch area over a full-screen stimulus. */
-export function StageSurface({ label, onTap, repeats, onLongPress, onSwipe }: Props): ReactNode {
+export function StageSurface({ label, onTap, repeats, guarded, onLongPress, onSwipe }: Props): ReactNode {
   const tap = useTapGesture({
     testID: 'stage-tap',
     disableReanimated: true,
     maxDistance: 20,
     maxDuration: 600,
-    onActivate: ({ absoluteX: x, absoluteY: y }) => void (acceptTap(x && y ? { x, y } : null, repeats) && onTap()),
+    onActivate: ({ absoluteX: x, absoluteY: y }) => void (!guarded && acceptTap(x && y ? { x, y } : null, repeats) && onTap()),
   });
   const hold = useLongPressGesture({
     testID: 'stage-hold',
@@ -46,7 +48,7 @@ export function StageSurface({ label, onTap, repeats, onLongPress, onSwipe }: Pr
     disableReanimated: true,
     minDistance: 20,
     onDeactivate({ translationX: x, translationY: y, canceled }) {
-      if (canceled || Math.hypot(x, y) < SWIPE_PX) return;
+      if (guarded || canceled || Math.hypot(x, y) < SWIPE_PX) return;
       if (Math.abs(x) > Math.abs(y)) onSwipe(x < 0 ? 'L' : 'R');
       else onSwipe(y < 0 ? 'U' : 'D');
     },

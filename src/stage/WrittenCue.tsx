@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { cuesAreSpoken } from '@/i18n/speech';
 import { LiveRegion } from '@/ui/LiveRegion';
 import { Text } from '@/ui/Text';
 import { RADIUS_PX, themedStyles } from '@/ui/theme';
@@ -10,15 +11,17 @@ interface Props {
   text: string | null;
   area: Box | undefined;
   textScale: number;
+  /** Writes it even where a voice says it. */
+  always?: boolean;
 }
 
-/** What is being said, in writing, in the middle of an area that it never leaves. */
-export function WrittenCue({ text, area, textScale }: Props): ReactNode {
+/** A cue that no voice says, in writing, in the middle of an area that it never leaves. */
+export function WrittenCue({ text, area, textScale, always }: Props): ReactNode {
   const styles = useStyles();
   const size = { fontSize: 16 * textScale, lineHeight: 23 * textScale };
   return (
     <LiveRegion testID="stage-cue" text={text} style={[styles.area, area]}>
-      {text && area ? (
+      {text && area && (always || !cuesAreSpoken()) ? (
         <Text centred tone="muted" allowFontScaling={false} style={[styles.words, size]}>
           {text}
         </Text>

@@ -9,13 +9,15 @@ export const FADE_MS = 300;
 export interface Controls {
   visibility: 'shown' | 'fading' | 'gone';
   held: boolean;
+  /** They show only because the stage has just opened. */
+  lingering: boolean;
   /** Takes them away at once, unless they are held. */
   dismiss(): void;
 }
 
-/** Whether a stage's controls show. They fade soon after it starts, stay while `held`, and then go at once. */
-export function useControls(held: boolean): Controls {
-  const [visibility, setVisibility] = useState<Controls['visibility']>('shown');
+/** Whether a stage's controls show. They `linger` for a moment at first, stay while `held`, and then go at once. */
+export function useControls(held: boolean, linger = true): Controls {
+  const [visibility, setVisibility] = useState<Controls['visibility']>(linger ? 'shown' : 'gone');
   useEffect(() => {
     const timers = [
       setTimeout(() => setVisibility((now) => (now === 'shown' ? 'fading' : now)), LINGER_MS),
@@ -34,5 +36,6 @@ export function useControls(held: boolean): Controls {
   }
   if (held && (visibility !== 'gone' || called)) dismiss();
 
-  return { visibility: useScreenReader() || held || called ? 'shown' : visibility, held, dismiss };
+  const wanted = useScreenReader() || held || called;
+  return { visibility: wanted ? 'shown' : visibility, held, lingering: !wanted, dismiss };
 }

@@ -5,6 +5,8 @@ import { speaker } from '@/device/speaker';
 import type { Phrase } from '@/i18n/language';
 import { speak } from '@/i18n/speech';
 import type { ScreenGeometry } from '@/optics/geometry';
+import type { Form } from '@/presets/Control';
+import { changePreset } from '@/presets/presets';
 import type { Preset } from '@/presets/specs';
 import { useUnits } from '@/presets/useUnits';
 import type { Figure, Scene, SceneInput, Stimulus } from '@/stimulus/scene';
@@ -36,6 +38,8 @@ export interface Run {
   pause(): void;
   resume(): void;
   steer(input: Input): void;
+  /** The settings that a pause offers. Changing one begins afresh, still paused. */
+  choices: { names: string[]; form: Pick<Form<Preset>, 'rules' | 'preset' | 'change'> };
 }
 
 /** A cue's moment is read just after its deadline, so that rounding cannot give the position before it. */
@@ -58,13 +62,15 @@ function stepsOf({ cues, endS }: Scene, leadInS: number): Step[] {
 /** One run of a stimulus, from mount to unmount: its clock, its cues, the examiner's inputs, and the log of them all. */
 export function useRun<P extends Preset>({
   stimulus,
-  preset,
+  preset: given,
   geometry,
   log,
   leadInS,
   startPaused = false,
 }: RunOptions<P>): Run {
   const [clock] = useState(() => createClock(-leadInS));
+  const [changed, setChanged] = useState<P | null>(null);
+  const preset = changed ?? given;
   const [seed] = useState(() => Math.floor(Math.random() * 2 ** 31));
   const [inputs, setInputs] = useState<SceneInput<P>['inputs']>([]);
   const [phase, setPhase] = useState<Run['phase']>(leadInS > 0 ? 'leadIn' : 'showing');
@@ -134,6 +140,17 @@ export function useRun<P extends Preset>({
     setInputs((before) => [...before, { atS, input }]);
   }
 
+  function change(settings: Partial<P>) {
+    const next = changePreset(stimulus, preset, settings, geometry);
+    if (!paused || !stimulus.scene({ preset: next, geometry, seed, inputs: [] }).fits) return;
+    log.add({ type: 'end', atS: clock.now() });
+    clock.set(0, Math.min(0, clock.now()));
+    log.add({ type: 'start', atS: clock.now(), preset: next, field: geometry, seed });
+    log.add({ type: 'pause', atS: clock.now() });
+    setChanged(next);
+    setMarkS(0);
+  }
+
   const figures = () => [
     ...(stimulus.figuresAt?.({ preset, geometry, seed, inputs }, markS) ?? []),
     ...stimulus.figures(preset, geometry, units),
@@ -151,5 +168,7 @@ export function useRun<P extends Preset>({
     pause: () => setRunning(false),
     resume: () => setRunning(true),
     steer,
+    // The controls reach the preset only through its own specs, so its type can be forgotten.
+    choices: { names: stimulus.changeOnPause ?? [], form: { rules: stimulus, preset, change } } as unknown as Run['choices'],
   };
 }

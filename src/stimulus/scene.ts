@@ -33,12 +33,18 @@ export interface Scene {
   target?: { sizePx: number; stops?: Point[] };
   /** What is said and written, from the last input on. */
   cues: (Timed & Phrase)[];
+  /** The cues stay written even where a voice says them. */
+  writesCues?: boolean;
   /** When it is over. Null if it runs until the examiner leaves. */
   endS: number | null;
   /** The inputs that it answers to. */
   steering: 'turn' | 'step' | null;
   /** A tap steps on, and a long press pauses. */
   tapSteps: boolean;
+  /** It chimes while it runs. */
+  chime?: boolean;
+  /** Of all touches, only a long press counts. */
+  guard?: boolean;
   /** Flicker or saturated red: it must not move until someone asks it to. */
   photosensitiveRisk: boolean;
   /** Its two colours are too alike for it to be seen. */
@@ -74,4 +80,8 @@ export interface Stimulus<P extends Preset = Preset> extends PresetRules<P> {
   Controls: ComponentType<{ form: Form<P> }>;
   /** The controls under "More options". */
   MoreControls?: ComponentType<{ form: Form<P> }>;
+  /** The settings that a pause offers to change. */
+  changeOnPause?: (keyof P & string)[];
+  /** Goes in the stopped stage's controls, once a recording has been saved. */
+  AfterRecording?: ComponentType<{ id: string }>;
 }

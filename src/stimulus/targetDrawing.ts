@@ -61,6 +61,12 @@ const SHAPES: Record<TargetLook['shape'], (palette: Palette) => void> = {
   },
 };
 
+/** Paints round the origin, and leaves the painter scaled. */
+export function paintShape(painter: Painter, { shape, color }: Pick<TargetLook, 'shape' | 'color'>, diameterPx: number): void {
+  painter.scale(diameterPx / 200, diameterPx / 200);
+  SHAPES[shape]({ painter, colour: color, ink: contrast(color, '#000000') > 3 ? '#000000' : '#FFFFFF' });
+}
+
 /** A clear border, so that the target's edge is not cut when it stands between pixels. */
 const BORDER_PX = 2;
 
@@ -74,9 +80,7 @@ export function targetDrawing({ shape, sizeMm, color }: TargetLook, pxPerMm: num
     heightPx: sidePx,
     paint(painter) {
       painter.translate(sidePx / 2, sidePx / 2);
-      painter.scale(diameterPx / 200, diameterPx / 200);
-      const ink = contrast(color, '#000000') > 3 ? '#000000' : '#FFFFFF';
-      SHAPES[shape]({ painter, colour: color, ink });
+      paintShape(painter, { shape, color }, diameterPx);
     },
   };
 }

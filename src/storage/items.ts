@@ -13,8 +13,9 @@ import { legacy } from './legacy';
 import { lessons } from './lessons';
 import { recordings } from './recordings';
 import { rescueRecordings } from './recordingsRecovery';
+import { setUps } from './setUps';
 
-const REGISTERED = { recording: recordings, chart: charts, draft: drafts, legacy, lesson: lessons };
+const REGISTERED = { recording: recordings, chart: charts, draft: drafts, legacy, lesson: lessons, setUp: setUps };
 
 export type KindName = keyof typeof REGISTERED;
 
@@ -67,7 +68,7 @@ export const addItem = (kind: KindName, item: Item, newFiles: NewFiles): Promise
 export const inBulk = <R>(job: () => Promise<R>): Promise<R> =>
   Object.values(COLLECTIONS).reduce((inner, collection) => () => collection.inBulk(inner), job)();
 
-/** Deletes everything about examined people, whether or not it can be listed. Lessons, settings and the lock stay. */
+/** Deletes everything about examined people, whether or not it can be listed. Lessons, set-ups, settings and the lock stay. */
 export async function removePersonalItems(): Promise<void> {
   // A video that is still in the camera's cache would be listed later.
   if (!(await rescueRecordings())) throw new Error('A video is left in the cache.');

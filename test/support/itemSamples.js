@@ -72,6 +72,11 @@ const itemSamples = {
       change: { label: 'Renamed' },
     };
   },
+  setUp: (n) => ({
+    item: { id: uuid(n), createdAt, tool: 'optokinetic', name: `Infants ${n}`, preset: { pattern: 'pictures' } },
+    files: {},
+    change: { name: 'Renamed' },
+  }),
   lesson: (n) => ({
     item: {
       id: uuid(n),

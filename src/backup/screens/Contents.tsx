@@ -15,6 +15,7 @@ export const KIND_TITLES: Record<KindName, Key> = {
   draft: 'backup.drafts',
   legacy: 'legacy.name',
   lesson: 'lessons.title',
+  setUp: 'setUp.named.title',
 };
 
 export function Line({ label, detail, value }: { label: string; detail?: string; value?: number }): ReactNode {

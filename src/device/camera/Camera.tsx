@@ -43,6 +43,11 @@ function useSuspended(inForeground: boolean): boolean {
   return suspended;
 }
 
+const sessions = { open: 0, closedAtMs: -Infinity };
+
+/** Whether another screen's camera is open, or has only just closed. */
+const isHandingOver = () => sessions.open > 0 || Math.abs(performance.now() - sessions.closedAtMs) < HANDOVER_MS;
+
 function Session({ facing, mode, sound, torch, zoom, onReady, onError, style }: CameraProps): ReactNode {
   const view = useRef<CameraView>(null);
   const onBegan = useRef<TakeOptions['onBegan']>(null);
@@ -53,6 +58,11 @@ function Session({ facing, mode, sound, torch, zoom, onReady, onError, style }: 
   const suspended = useSuspended(inForeground);
   const splitView = useSplitViewStopsCamera();
   const ready = opened && !suspended && !splitView;
+
+  useEffect(() => {
+    sessions.open++;
+    return () => void Object.assign(sessions, { open: sessions.open - 1, closedAtMs: performance.now() });
+  }, []);
 
   const fail = useEffectEvent(onError);
   const deadline = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -110,7 +120,7 @@ function Session({ facing, mode, sound, torch, zoom, onReady, onError, style }: 
 /** The live picture. Mount one at a time, and only with permission. iOS reports readiness only once for each mount. */
 export function Camera(props: CameraProps): ReactNode {
   const wanted = `${props.facing} ${props.mode}`;
-  const [opened, setOpened] = useState(wanted);
+  const [opened, setOpened] = useState(() => (isHandingOver() ? null : wanted));
   useEffect(() => {
     const timer = setTimeout(() => setOpened(wanted), HANDOVER_MS);
     return () => clearTimeout(timer);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatIn } from '@/i18n/units';
 import { Control, type Form } from '@/presets/Control';
+import { InfantControls } from '@/setUp/InfantControls';
 import { ARROWS } from '@/stimulus/arrows';
 import { Button } from '@/ui/Button';
 import { Note } from '@/ui/Note';
@@ -60,6 +61,7 @@ export function MoreDrumControls({ form }: { form: Form<OknPreset> }): ReactNode
     <>
       <Control form={form} name="reverse" />
       {form.preset.reverse && <Control form={form} name="reverseEveryS" />}
+      <InfantControls form={form} />
     </>
   );
 }

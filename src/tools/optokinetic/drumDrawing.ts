@@ -1,6 +1,7 @@
-import { type Drawing, type Ink, wholeOf } from '@/device/drawing/painter';
+import { type Drawing, type Ink, type Painter, wholeOf } from '@/device/drawing/painter';
 import { mixLight } from '@/optics/colour';
 import type { Size } from '@/optics/geometry';
+import { paintShape } from '@/stimulus/targetDrawing';
 
 import type { Drift } from './drum';
 import type { OknPreset } from './preset';
@@ -14,6 +15,28 @@ function sineInk(colorA: string, colorB: string, periodPx: number): Ink {
     return [at, mixLight(colorA, colorB, (1 + Math.cos(2 * Math.PI * at)) / 2)] as const;
   });
   return { from: { x: 0, y: 0 }, to: { x: periodPx, y: 0 }, stops };
+}
+
+/** None is a saturated red. */
+const PICTURES = [
+  ['face', '#FFD23F'],
+  ['flower', '#FF9EC7'],
+  ['star', '#6FD3FF'],
+  ['ladybird', '#FF9A52'],
+] as const;
+
+/** Upright pictures down the stripe that starts at `x`. Every stripe has the same, since the pattern must repeat. */
+function paintPictures(painter: Painter, x: number, stripePx: number, acrossPx: number, vertical: boolean): void {
+  const apartPx = 1.2 * stripePx;
+  const rows = Math.ceil(acrossPx / 2 / apartPx);
+  for (let row = -rows; row < rows; row++) {
+    const [shape, color] = PICTURES.at(row % PICTURES.length)!;
+    painter.save();
+    painter.translate(x + stripePx / 2, (row + 0.5) * apartPx);
+    if (vertical) painter.rotate(-Math.PI / 2);
+    paintShape(painter, { shape, color }, 0.8 * stripePx);
+    painter.restore();
+  }
 }
 
 /** The pattern, one period longer than the view. Stripes lie across the motion, and one of colour A starts at the centre. */
@@ -52,6 +75,7 @@ export function drumDrawing(
         for (let pair = -pairs; pair <= pairs; pair++) {
           const x = pair * periodPx + (row & 1) * stripePx;
           painter.fill({ x, y: (row - 0.5) * cellPx, width: stripePx, height: cellPx }, colorA);
+          if (pattern === 'pictures') paintPictures(painter, x, stripePx, acrossPx, vertical);
         }
       }
     },

@@ -31,6 +31,8 @@ export const optokinetic = stimulusModule<OknPreset>({
       endS: null,
       steering: 'turn',
       tapSteps: false,
+      chime: preset.chime,
+      guard: preset.guard,
       photosensitiveRisk:
         planDrum(preset, geometry).pairsS > CAUTION_PAIRS_S || [preset.colorA, preset.colorB].some(isSaturatedRed),
       blank: areAlike(preset.colorA, preset.colorB),

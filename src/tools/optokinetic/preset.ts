@@ -3,6 +3,7 @@ import { offsetDeg, offsetMm } from '@/optics/angles';
 import { clamp, type ScreenGeometry } from '@/optics/geometry';
 import type { PresetRules } from '@/presets/presets';
 import { choiceSpec, colourSpec, distanceSpec, numberSpec, type PresetOf, toggleSpec } from '@/presets/specs';
+import { infantSpecs } from '@/presets/targetSpecs';
 
 const WIDTH_MM = { min: 2, max: 50, step: 1 };
 const SPEED_DEG_S = { min: 1, max: 60, step: 1 };
@@ -17,7 +18,7 @@ function defaultWidthMm({ widthPx, heightPx, pxPerMm }: ScreenGeometry): number 
 const specs = {
   pattern: choiceSpec(
     'optokinetic.pattern',
-    { bars: 'optokinetic.bars', checker: 'optokinetic.checker', sine: 'optokinetic.sine' },
+    { bars: 'optokinetic.bars', checker: 'optokinetic.checker', sine: 'optokinetic.sine', pictures: 'optokinetic.pictures' },
     'bars',
   ),
   direction: choiceSpec(
@@ -34,6 +35,7 @@ const specs = {
   colorB: colourSpec('optokinetic.colourB', '#FFFFFF'),
   reverse: toggleSpec('optokinetic.reverse', false),
   reverseEveryS: numberSpec('optokinetic.reverseEvery', { unit: SECONDS, min: 5, max: 60, step: 1 }, 10),
+  ...infantSpecs,
 };
 
 export type OknPreset = PresetOf<typeof specs>;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatIn } from '@/i18n/units';
 import { Control, type Form } from '@/presets/Control';
+import { InfantControls } from '@/setUp/InfantControls';
 import { TargetLookControls } from '@/setUp/TargetLookControls';
 import { Button } from '@/ui/Button';
 import { Note } from '@/ui/Note';
@@ -76,7 +77,7 @@ export function TargetControls({ form }: Props): ReactNode {
   );
 }
 
-export function MoreTargetControls({ form }: Props): ReactNode {
+function Variations({ form }: Props): ReactNode {
   const { t } = useTranslation();
   const { mode, path, randomTiming, randomPosition } = form.preset;
   if (mode === 'pursuit') {
@@ -94,6 +95,15 @@ export function MoreTargetControls({ form }: Props): ReactNode {
           </Text>
         </>
       )}
+    </>
+  );
+}
+
+export function MoreTargetControls({ form }: Props): ReactNode {
+  return (
+    <>
+      <Variations form={form} />
+      <InfantControls form={form} />
     </>
   );
 }

@@ -15,6 +15,7 @@ export const target = stimulusModule<TargetPreset>({
   figures: targetFigures,
   Controls: TargetControls,
   MoreControls: MoreTargetControls,
+  changeOnPause: ['mode', 'path'],
 
   scene({ preset, geometry, seed }) {
     const motion = planMotion(preset, geometry, seed);
@@ -36,6 +37,8 @@ export const target = stimulusModule<TargetPreset>({
       endS: null,
       steering: null,
       tapSteps: false,
+      chime: preset.chime,
+      guard: preset.guard,
       photosensitiveRisk: [preset.color, preset.bg].some(isSaturatedRed),
       blank: areAlike(preset.color, preset.bg),
       fits: motion.amplitudeDeg > 0,

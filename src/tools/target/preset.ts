@@ -3,7 +3,7 @@ import { spanDeg } from '@/optics/angles';
 import { clamp, type ScreenGeometry, roomMm } from '@/optics/geometry';
 import type { PresetRules } from '@/presets/presets';
 import { choiceSpec, distanceSpec, numberSpec, type PresetOf, toggleSpec } from '@/presets/specs';
-import { targetLookSpecs } from '@/presets/targetSpecs';
+import { infantSpecs, targetLookSpecs } from '@/presets/targetSpecs';
 
 const SPEED_DEG_S = { min: 2, max: 40, step: 1 };
 const DEFAULT_AMPLITUDE_DEG = 20;
@@ -30,6 +30,7 @@ const specs = {
   randomPosition: toggleSpec('target.randomPosition', false),
   // 0 draws a new seed for each run.
   seed: numberSpec('target.seed', { unit: COUNT, min: 0, max: 99, step: 1, whole: true }, 0),
+  ...infantSpecs,
 };
 
 export type TargetPreset = PresetOf<typeof specs>;

@@ -11,6 +11,7 @@ import { useRecording } from '@/capture/useRecording';
 import { useKeys } from '@/device/controls/useKeys';
 import { speaker } from '@/device/speaker';
 import { useOnBackground } from '@/device/useOnBackground';
+import { cuesAreSpoken } from '@/i18n/speech';
 import { ControlPanel } from '@/stage/ControlPanel';
 import { holdsCue, roomiest } from '@/stage/placement';
 import { RecordingCorner } from '@/stage/RecordingCorner';
@@ -51,7 +52,7 @@ export function AmslerStage(): ReactNode {
   const controls = useControls(held || caution);
   const withControls = controls.visibility !== 'gone';
 
-  const unattended: Beside = question ? 'question' : filming ? 'camera' : null;
+  const unattended: Beside = question && !cuesAreSpoken() ? 'question' : filming ? 'mark' : null;
   const beside = controls.held || (withControls && question) ? 'details' : withControls ? 'controls' : unattended;
   const full = useMemo(
     () => chartGeometry(geometry, preset.whole, { pxPerMm, projector }),
@@ -127,7 +128,7 @@ export function AmslerStage(): ReactNode {
           {t(held ? 'amsler.ask.hintAsking' : 'amsler.ask.hint')}
         </Text>
       </ControlPanel>
-      <RecordingCorner recorder={recorder} large={held} areas={clear} />
+      <RecordingCorner recorder={recorder} aiming={held} areas={clear} />
     </StageFrame>
   );
 }

@@ -1,6 +1,6 @@
 import type { ScreenGeometry } from '@/optics/geometry';
 import { type Box, centredBox, CLEARANCE_PX, clearAreas, cueHeightPx, WORD_PX } from '@/stage/placement';
-import { PREVIEW_PX } from '@/stage/RecordingCorner';
+import { MARK_PX } from '@/stage/RecordingCorner';
 
 import { onStage } from '../chart/layout';
 
@@ -9,8 +9,8 @@ export const QUESTION_LENGTH_PX = 680;
 /** Larger words would take most of a phone's chart. The controls have the question at full size. */
 export const questionScale = (textScale: number): number => Math.min(textScale, 1.3);
 
-/** What stands beside the chart: the controls, with their details or without, a question, or the camera's preview. */
-export type Beside = 'details' | 'controls' | 'question' | 'camera' | null;
+/** What stands beside the chart: the controls, with their details or without, a question, or the recording's mark. */
+export type Beside = 'details' | 'controls' | 'question' | 'mark' | null;
 
 function roomFor(beside: NonNullable<Beside>, widthPx: number, textScale: number): { underPx: number; sidePx: number } {
   const scale = questionScale(textScale);
@@ -18,10 +18,10 @@ function roomFor(beside: NonNullable<Beside>, widthPx: number, textScale: number
     details: { underPx: 220 * scale, sidePx: 270 * scale },
     controls: { underPx: 120 * textScale, sidePx: 220 * scale },
     question: {
-      underPx: Math.max(PREVIEW_PX.small, cueHeightPx(QUESTION_LENGTH_PX, widthPx, scale)),
+      underPx: cueHeightPx(QUESTION_LENGTH_PX, widthPx, scale),
       sidePx: WORD_PX * scale,
     },
-    camera: { underPx: PREVIEW_PX.small, sidePx: WORD_PX },
+    mark: { underPx: MARK_PX, sidePx: MARK_PX },
   }[beside];
 }
 
