@@ -31,7 +31,7 @@ describe.each([
   ['turned', { width: 844, height: 390 }],
 ])('%s', (_, display) => {
   async function start(link, ...names) {
-    await launch({ settings: CALIBRATED, link, display });
+    await launch({ settings: { ...CALIBRATED, voiceCues: false }, link, display });
     for (const name of names) await press(name);
   }
 

@@ -18,7 +18,8 @@ interface Props {
 
 /** The camera that a recorder films with. It closes under another screen, once any recording has been saved. */
 export function CameraPreview({ recorder, torch = false, zoom = 0, style }: Props): ReactNode {
-  const { facing, use: useRecorder } = recorder;
+  const useRecorder = recorder.use;
+  const facing = useRecorder((state) => state.facing);
   const filming = useRecorder(isFilming);
   const silent = useRecorder((state) => state.silent);
   const failed = useRecorder((state) => state.cameraFailed);

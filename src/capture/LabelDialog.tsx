@@ -21,12 +21,14 @@ async function labelToOffer({ createdAt }: Recording): Promise<string | null> {
 
 interface Props {
   recording: Recording;
+  /** All that take the label: it, and the earlier parts of its examination. */
+  ids: string[];
   cutShort: 'full' | 'interrupted' | null;
   onClose: () => void;
 }
 
 /** Asks for the label of a recording that is already safe. */
-export function LabelDialog({ recording, cutShort, onClose }: Props): ReactNode {
+export function LabelDialog({ recording, ids, cutShort, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const locked = useLockOn();
   const [offer, setOffer] = useState<string | null>();
@@ -38,7 +40,7 @@ export function LabelDialog({ recording, cutShort, onClose }: Props): ReactNode 
   if (offer === undefined) return null;
 
   async function save(_: Details, changed: Partial<Details>) {
-    await recordings.update(recording.id, changed);
+    for (const id of ids) await recordings.update(id, changed);
     lastLabelled = { id: recording.id, atMs: Date.now() };
   }
 

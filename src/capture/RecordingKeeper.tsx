@@ -12,14 +12,14 @@ export function RecordingKeeper({ recorder }: { recorder: Recorder }): ReactNode
   const navigator = useNavigator();
   const focused = useIsFocused();
   const state = recorder.use();
-  const { last, askLabel, trouble } = state;
+  const { last, askLabel, parts, trouble } = state;
   const filming = isFilming(state);
 
   const leaving = useRef<NavigationAction>(null);
-  const busy = filming || (askLabel && focused);
+  const busy = filming || ((askLabel || parts.length > 0) && focused);
   usePreventRemove(busy, ({ data }) => {
     leaving.current = data.action;
-    recorder.stop();
+    void recorder.finish();
   });
   useEffect(() => {
     const action = leaving.current;
@@ -30,12 +30,13 @@ export function RecordingKeeper({ recorder }: { recorder: Recorder }): ReactNode
   }, [busy, navigator, trouble]);
 
   if (filming) return <KeepAwake />;
-  if (!last || !busy) return null;
+  if (!last || !askLabel || !focused) return null;
   return (
     <LabelDialog
       recording={last}
+      ids={parts.length > 0 ? parts : [last.id]}
       cutShort={trouble === 'full' || trouble === 'interrupted' ? trouble : null}
-      onClose={() => recorder.use.setState({ askLabel: false, trouble: null })}
+      onClose={() => recorder.use.setState({ askLabel: false, parts: [], trouble: null })}
     />
   );
 }

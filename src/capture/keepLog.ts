@@ -15,7 +15,13 @@ interface KeptLog {
 }
 
 /** Keeps a stage's log in a recording's file as it grows, so that a crash or a reload loses next to none of it. */
-export function keepLog(id: string, log: StageLog, about: Pick<RecordingLog, 'tool' | 'facing'>): KeptLog {
+export function keepLog(
+  id: string,
+  log: StageLog,
+  about: Pick<RecordingLog, 'tool' | 'facing' | 'examinationId'>,
+): KeptLog {
+  // A part of an examination begins between steps, and those before it have a video of their own.
+  const first = about.examinationId ? log.events.length : 0;
   let videoBeganMs = log.nowMs();
   const inTurn = createQueue();
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -23,7 +29,9 @@ export function keepLog(id: string, log: StageLog, about: Pick<RecordingLog, 'to
   function write() {
     clearTimeout(timer);
     timer = undefined;
-    return inTurn(() => writeRecordingLog(id, { ...about, videoBeganMs, events: [...log.events] })).catch(() => {});
+    return inTurn(() => writeRecordingLog(id, { ...about, videoBeganMs, events: log.events.slice(first) })).catch(
+      () => {},
+    );
   }
   const unsubscribe = log.subscribe(() => (timer ??= setTimeout(write, GATHER_MS)));
 

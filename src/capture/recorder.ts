@@ -20,6 +20,9 @@ export type Trouble = 'denied' | 'unavailable' | 'noSpace' | 'failed' | 'notList
 interface RecorderState {
   /** While `asking`, a permission prompt may be up. */
   phase: 'idle' | 'asking' | 'starting' | 'recording' | 'saving';
+  /** What the next video is of, and the camera that makes it. Change them only while it is idle. */
+  tool: string;
+  facing: Facing;
   camera: CameraHandle | null;
   /** It would not open, or was lost. Clearing this opens it again. */
   cameraFailed: boolean;
@@ -32,29 +35,35 @@ interface RecorderState {
   /** The latest that was saved, and whether its label is still to be asked for. */
   last: Recording | null;
   askLabel: boolean;
+  /** The ids of an examination's videos so far, until their one label has been asked for. */
+  parts: string[];
 }
 
 export interface RecorderOptions {
   tool: string;
   facing: Facing;
   log: StageLog;
+  /** Its videos are the parts of one examination, whose label waits for `finish`. */
+  inParts?: boolean;
 }
 
 /** Makes recordings, one after another. It lives outside React, so a save finishes whatever becomes of the screen. */
 export interface Recorder {
-  facing: Facing;
   use: UseBoundStore<StoreApi<RecorderState>>;
   /** Resolves to true once video is being written, or to false if it came to nothing or one is under way. */
   start(): Promise<boolean>;
   /** Safe at any moment. What has been captured is saved. */
   stop(): void;
+  /** Stops, and resolves once it is idle, with the label asked for if anything was saved. */
+  finish(): Promise<void>;
 }
 
 /** How long a camera may take to open, to begin, or to finish its file. */
 const PATIENCE_MS = 15_000;
 
-export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder {
+export function createRecorder({ log, inParts, ...subject }: RecorderOptions): Recorder {
   const use = create<RecorderState>(() => ({
+    ...subject,
     phase: 'idle',
     camera: null,
     cameraFailed: false,
@@ -64,6 +73,7 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
     beganMs: 0,
     last: null,
     askLabel: false,
+    parts: [],
   }));
   let stopAsked = false;
 
@@ -80,7 +90,8 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
 
   /** Rejects if the camera hangs. What it wrote is then found by recovery. */
   async function film(camera: CameraHandle, id: string, maxBytes: number): Promise<TakeResult> {
-    const kept = keepLog(id, log, { tool, facing });
+    const { tool, facing, parts } = use.getState();
+    const kept = keepLog(id, log, { tool, facing, examinationId: inParts ? (parts[0] ?? id) : undefined });
     await kept.write();
     let over = false;
     const take = camera.record({
@@ -122,9 +133,17 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
       return files.remove(logName(id));
     }
     const durationS = beganMs && (performance.now() - beganMs) / 1000;
-    const last = { ...(await describeVideo(id, name)), durationS, crop: digitalZoom > 1 ? middleOf(digitalZoom) : null };
+    const last = {
+      ...(await describeVideo(id, name)),
+      durationS,
+      crop: digitalZoom > 1 ? middleOf(digitalZoom) : null,
+    };
     await recordings.put(last);
-    use.setState({ last, askLabel: true, trouble: full ? 'full' : stopAsked ? null : 'interrupted' });
+    use.setState(({ parts }) => ({
+      last,
+      ...(inParts ? { parts: [...parts, id] } : { askLabel: true }),
+      trouble: full ? 'full' : stopAsked ? null : 'interrupted',
+    }));
     void addThumbnail(last);
   }
 
@@ -148,8 +167,13 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
     await whileMaking(id, () => make(camera, id, roomBytes));
   }
 
+  function stop() {
+    stopAsked = true;
+    // Wakes whatever waits in `until`.
+    use.setState({});
+  }
+
   return {
-    facing,
     use,
     async start() {
       if (use.getState().phase !== 'idle') return false;
@@ -165,10 +189,11 @@ export function createRecorder({ tool, facing, log }: RecorderOptions): Recorder
       await until(({ phase }) => phase === 'recording' || phase === 'idle');
       return use.getState().phase === 'recording' && !stopAsked;
     },
-    stop() {
-      stopAsked = true;
-      // Wakes whatever waits in `until`.
-      use.setState({});
+    stop,
+    async finish() {
+      stop();
+      await until(({ phase }) => phase === 'idle');
+      if (use.getState().parts.length > 0) use.setState({ askLabel: true });
     },
   };
 }

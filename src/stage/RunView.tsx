@@ -121,7 +121,8 @@ export function RunView({ run, onExit, caution = false, turnedAway, buttons, chi
         }
       >
         {children}
-        {paused && run.choices.names.map((name) => <Control key={name} form={run.choices.form} name={name} hideLabel />)}
+        {paused &&
+          run.choices.names.map((name) => <Control key={name} form={run.choices.form} name={name} hideLabel />)}
         {stopped && words && phase !== 'leadIn' ? (
           <Text aria-live="polite" variant="heading">
             {words}

@@ -35,7 +35,8 @@ export function StageSurface({ label, onTap, repeats, guarded, onLongPress, onSw
     disableReanimated: true,
     maxDistance: 20,
     maxDuration: 600,
-    onActivate: ({ absoluteX: x, absoluteY: y }) => void (!guarded && acceptTap(x && y ? { x, y } : null, repeats) && onTap()),
+    onActivate: ({ absoluteX: x, absoluteY: y }) =>
+      void (!guarded && acceptTap(x && y ? { x, y } : null, repeats) && onTap()),
   });
   const hold = useLongPressGesture({
     testID: 'stage-hold',

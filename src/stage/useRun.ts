@@ -169,6 +169,9 @@ export function useRun<P extends Preset>({
     resume: () => setRunning(true),
     steer,
     // The controls reach the preset only through its own specs, so its type can be forgotten.
-    choices: { names: stimulus.changeOnPause ?? [], form: { rules: stimulus, preset, change } } as unknown as Run['choices'],
+    choices: {
+      names: stimulus.changeOnPause ?? [],
+      form: { rules: stimulus, preset, change },
+    } as unknown as Run['choices'],
   };
 }

@@ -62,7 +62,11 @@ const SHAPES: Record<TargetLook['shape'], (palette: Palette) => void> = {
 };
 
 /** Paints round the origin, and leaves the painter scaled. */
-export function paintShape(painter: Painter, { shape, color }: Pick<TargetLook, 'shape' | 'color'>, diameterPx: number): void {
+export function paintShape(
+  painter: Painter,
+  { shape, color }: Pick<TargetLook, 'shape' | 'color'>,
+  diameterPx: number,
+): void {
   painter.scale(diameterPx / 200, diameterPx / 200);
   SHAPES[shape]({ painter, colour: color, ink: contrast(color, '#000000') > 3 ? '#000000' : '#FFFFFF' });
 }

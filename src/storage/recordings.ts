@@ -49,6 +49,8 @@ const RecordingSchema = v.object({
   id: v.string(),
   /** Null for a video that was found without its log. */
   tool: v.nullable(v.string()),
+  /** The same on every video of an examination, which has a new one wherever the camera changed or stopped. */
+  examinationId: v.optional(v.nullable(v.string()), null),
   label: v.nullable(v.string()),
   /** A name for `files`, as is `thumbUri`, which is null until a thumbnail has been made. */
   fileUri: v.string(),
@@ -69,6 +71,7 @@ const RecordingSchema = v.object({
 const RecordingLogSchema = v.object({
   tool: v.string(),
   facing: v.picklist(['front', 'back']),
+  examinationId: v.optional(v.string()),
   /** The log's time at the video's first frame. Events before it say what was already showing. */
   videoBeganMs: v.number(),
   events: v.array(StageEventSchema),
@@ -98,9 +101,11 @@ export async function readRecordingLog(id: string): Promise<RecordingLog | null>
 
 /** What a video and its log say of themselves. Its length and thumbnail follow once it has been opened. */
 export async function describeVideo(id: string, fileUri: string): Promise<Recording> {
+  const log = await readRecordingLog(id).catch(() => null);
   return {
     id,
-    tool: (await readRecordingLog(id).catch(() => null))?.tool ?? null,
+    tool: log?.tool ?? null,
+    examinationId: log?.examinationId ?? null,
     label: null,
     fileUri,
     thumbUri: null,

@@ -41,7 +41,11 @@ export function NameDialog({ title, label, detail, initial, replaces, onSave, on
   const actions = (
     <>
       <Button label={t('common.cancel')} onPress={onClose} />
-      <Button kind="primary" label={replaced ? t('common.replace', { name: replaced }) : t('common.save')} onPress={save} />
+      <Button
+        kind="primary"
+        label={replaced ? t('common.replace', { name: replaced }) : t('common.save')}
+        onPress={save}
+      />
     </>
   );
   return (
@@ -55,7 +59,11 @@ export function NameDialog({ title, label, detail, initial, replaces, onSave, on
         onChangeText={setText}
         onSubmitEditing={replaced ? undefined : save}
       />
-      {detail && <Text variant="caption" tone="muted">{detail}</Text>}
+      {detail && (
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      )}
       {failed && <Note caution text={t('storage.writeFailed')} />}
     </Dialog>
   );

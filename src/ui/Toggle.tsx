@@ -67,7 +67,14 @@ export function SmallToggle({ name, label, value, onChange }: SmallProps): React
 }
 
 const useStyles = themedStyles((colours) => ({
-  small: { minHeight: TOUCH_PX, paddingEnd: 6, flexDirection: 'row', alignItems: 'center', gap: 8, borderRadius: RADIUS_PX },
+  small: {
+    minHeight: TOUCH_PX,
+    paddingEnd: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    borderRadius: RADIUS_PX,
+  },
   pressed: { backgroundColor: colours.sunken },
   track: { width: 48, padding: 3, borderRadius: 14, borderWidth: 1, borderColor: colours.edge, flexDirection: 'row' },
   trackOn: { backgroundColor: colours.ink, borderColor: colours.ink, justifyContent: 'flex-end' },

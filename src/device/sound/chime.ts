@@ -23,7 +23,7 @@ function waveFile(samples: Float32Array): Uint8Array {
 /** Throws if there is no space for its file. */
 export function openChime(): Chime {
   const file = new File(Paths.cache, 'chime.wav');
-  file.write(waveFile(chimeSamples()));
+  file.writeSync(waveFile(chimeSamples()));
   // iOS would otherwise end the audio session after each chime, though the camera may be recording through it.
   const player = createAudioPlayer(file.uri, { keepAudioSessionActive: true, allowsExternalPlayback: false });
   let open = true;

@@ -18,7 +18,12 @@ function defaultWidthMm({ widthPx, heightPx, pxPerMm }: ScreenGeometry): number 
 const specs = {
   pattern: choiceSpec(
     'optokinetic.pattern',
-    { bars: 'optokinetic.bars', checker: 'optokinetic.checker', sine: 'optokinetic.sine', pictures: 'optokinetic.pictures' },
+    {
+      bars: 'optokinetic.bars',
+      checker: 'optokinetic.checker',
+      sine: 'optokinetic.sine',
+      pictures: 'optokinetic.pictures',
+    },
     'bars',
   ),
   direction: choiceSpec(
