@@ -1,5 +1,5 @@
 // The stage at the bedside: what the person sees, what a pause offers, named set-ups and the aids for infants.
-import { within } from '@testing-library/react-native';
+import { act, within } from '@testing-library/react-native';
 import { audio } from 'expo-audio';
 import { camera } from 'expo-camera';
 import { engine } from 'expo-speech';
@@ -37,7 +37,7 @@ describe('the screen that faces the person', () => {
     expect(pictureSize()).toBe(140);
     expect(screen.getByText('0:02')).toBeOnTheScreen();
 
-    await pass(3000);
+    await pass(3500);
     expect(said().at(-1)).toBe('Look up');
     expect(words()).toEqual([]);
     expect(camera.view).toBe(view);
@@ -108,11 +108,11 @@ test('a named set-up outlasts a reset and a restart, and is replaced or deleted 
 
   await type('Stripe width', '25');
   await keep('infants', 'Replace “Infants”');
-  const kept = (await listItems('setUp')).map(({ row }) => JSON.parse(row).data);
+  const kept = (await act(() => listItems('setUp'))).map(({ row }) => JSON.parse(row).data);
   expect(kept).toMatchObject([{ name: 'infants', preset: { stripeWidthMm: 25, guard: true } }]);
   await press('Delete “infants”');
   await press('Delete');
-  expect(await listItems('setUp')).toEqual([]);
+  expect(await act(() => listItems('setUp'))).toEqual([]);
 });
 
 describe('for infants', () => {

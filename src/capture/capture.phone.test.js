@@ -128,7 +128,7 @@ describe('on the stage', () => {
     await launch({ settings: CALIBRATED, link: 'gaze' });
     await press(/Record from the start/, 'switch');
     await press('Start');
-    for (const ms of [100, 900, 1000]) await wait(ms);
+    for (const ms of [100, 100, 900, 1000]) await wait(ms);
     await gesture('stage-swipe', { translationY: 200 });
     const { events, videoBeganMs } = await readRecordingLog(storedRows()[0].id);
     expect(events[0].type).toBe('start');
@@ -261,6 +261,8 @@ describe('whatever goes wrong', () => {
   async function bareRecorder() {
     const recorder = createRecorder({ tool: 'gaze', facing: 'front', log: createStageLog() });
     const onReady = (handle) => recorder.use.setState({ camera: handle });
+    // The last test's camera has only just closed.
+    await wait(100);
     await render(<Camera facing="front" mode="video" sound zoom={0} onReady={onReady} />);
     await wait(100);
     return recorder;

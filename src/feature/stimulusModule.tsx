@@ -3,6 +3,7 @@ import { createPresetStore, setUpOf } from '@/presets/usePreset';
 import { SetUpScreen } from '@/setUp/SetUpScreen';
 import { StageScreen } from '@/stage/StageScreen';
 import type { Stimulus } from '@/stimulus/scene';
+import { setUps } from '@/storage/setUps';
 
 import type { FeatureModule } from './featureModule';
 
@@ -14,7 +15,7 @@ export function stimulusModule<P extends Preset>(stimulus: Stimulus<P>): Feature
       [stimulus.id]: () => <SetUpScreen stimulus={stimulus} store={store} />,
       [`${stimulus.id}Stage`]: () => <StageScreen stimulus={stimulus} />,
     },
-    load: store.load,
+    load: async () => void (await Promise.all([store.load(), setUps.load()])),
     setUp: setUpOf(stimulus, store),
     stimulus: stimulus as unknown as Stimulus,
   };

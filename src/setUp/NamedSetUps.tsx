@@ -1,6 +1,6 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { shallow } from 'zustand/shallow';
@@ -48,7 +48,6 @@ function useNamed<P extends Preset>({ tool, form }: Props<P>): { all: Usable<P>[
 export function NamedSetUpChoice<P extends Preset>(props: Props<P>): ReactNode {
   const { t } = useTranslation();
   const { all, current } = useNamed(props);
-  useEffect(() => void setUps.load(), []);
   if (all.length === 0) return null;
   return (
     <Choice

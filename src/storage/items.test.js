@@ -226,7 +226,7 @@ test('on a full disk, a video without its row is still listed, and can be delete
 });
 
 test("removing people's records leaves no byte of them, and all of the lessons, settings and lock", async () => {
-  await add('lesson', itemSamples.lesson(1));
+  for (const kind of ['lesson', 'setUp']) await add(kind, itemSamples[kind](1));
   AsyncStorage.rows.set('eyekit/settings', '{"format":2,"data":{}}');
   disk.put(`${PRIVATE}lock`, '');
   const kept = everything();

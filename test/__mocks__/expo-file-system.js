@@ -161,6 +161,9 @@ class File extends Entry {
   }
   async write(content) {
     await null;
+    this.writeSync(content);
+  }
+  writeSync(content) {
     this.step('write', { mustExist: false });
     check(this.parentDirectory.exists, `${this.uri} has no parent`);
     check(content.length <= (disk.freeBytes ?? Infinity), 'No space left on device');

@@ -22,6 +22,7 @@ const itemSamples = {
         createdAt,
         sizeBytes: 5,
         damaged: false,
+        examinationId: uuid(1),
         estimates: [],
         crop: { x: 0.25, y: 0.25, width: 0.5, height: 0.25 },
         trim: { fromS: 1, toS: 2 },
