@@ -9,7 +9,7 @@ import { keptLessons } from './lessons/keptLessons';
 import { LessonScreen } from './lessons/LessonScreen';
 import { LessonsScreen } from './lessons/LessonsScreen';
 import { LessonStage } from './lessons/player/LessonStage';
-import { StepScreen } from './lessons/StepScreen';
+import { StepScreen } from './lessons/editor/StepScreen';
 import { PatientScreen } from './patient/PatientScreen';
 import { PatientStage } from './patient/PatientStage';
 import { SheetScreen } from './patient/SheetScreen';

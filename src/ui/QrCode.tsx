@@ -12,7 +12,9 @@ const QUIET_MODULES = 4;
 /** Each run of dark modules in a row is one rectangle. */
 function pathOf(rows: boolean[][]): string {
   const runsIn = (row: boolean[]) => [...row.map(Number).join('').matchAll(/1+/g)];
-  return rows.flatMap((row, y) => runsIn(row).map(({ 0: { length }, index }) => `M${index} ${y}h${length}v1h-${length}z`)).join('');
+  return rows
+    .flatMap((row, y) => runsIn(row).map(({ 0: { length }, index }) => `M${index} ${y}h${length}v1h-${length}z`))
+    .join('');
 }
 
 export function QrCode({ link, sidePx }: { link: string; sidePx: number }): ReactNode {

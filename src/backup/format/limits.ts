@@ -2,7 +2,7 @@
 export const MAX_ROWS = 100_000;
 /** A recording is a row and three files, and other tar programs add entries of their own. */
 export const MAX_ENTRIES = 1_000_000;
-/** A lesson of 50 steps, the longest row, is a tenth of this. */
+/** A lesson of 50 steps, the longest row, is under half of this. */
 export const MAX_ROW_BYTES = 1_000_000;
 /** All rows are in memory during a restore. */
 export const MAX_ROWS_BYTES = 100_000_000;

@@ -47,19 +47,22 @@ const LONGEST_WORD = 15;
 interface ConditionsProps {
   /** Null is healthy, and lesions that have no name give none. */
   value?: ConditionId | null;
+  /** Offers a healthy patient too. */
+  orHealthy?: boolean;
   onChange: (id: ConditionId | null) => void;
   /** Stands under the group that holds the chosen condition. */
   details: ReactNode;
 }
 
-function Conditions({ value, onChange, details }: ConditionsProps): ReactNode {
+/** One condition of them all, with the rarer ones folded away. */
+export function Conditions({ value, orHealthy, onChange, details }: ConditionsProps): ReactNode {
   const { t } = useTranslation();
   const { largeText } = useLayout();
   const holdsChosen = (group: ConditionGroup) => idsIn(group).some((id) => id === value);
   function choice(group: ConditionGroup) {
     const options = [
       ...idsIn(group).map((id) => ({ value: id, label: t(`condition.${id}`) })),
-      ...(group === COMMON ? [{ value: null, label: t('chooser.healthy') }] : []),
+      ...(orHealthy && group === COMMON ? [{ value: null, label: t('chooser.healthy') }] : []),
     ];
     const narrow = options.every(({ label }) => label.split(/[\s-]/).every((word) => word.length <= LONGEST_WORD));
     return (
@@ -158,6 +161,7 @@ export function Chooser({ lesions, onChange, onClose, linkParams }: Props): Reac
           <Builder {...{ lesions, onChange }} />
         ) : (
           <Conditions
+            orHealthy
             details={!pinned && details}
             value={lesions.length === 0 ? null : named?.id}
             onChange={(id) => (id ? choose({ ...wish, id }) : onChange([]))}

@@ -38,8 +38,10 @@ function arrange({ widthPx, heightPx }: Size, textScale: number) {
   };
 }
 
+type Shown = Pick<DemoPlayback, 'id' | 'demo' | 'clock' | 'torch' | 'lesions' | 'face'>;
+
 /** The eyes, the stimulus that they answer and the captions, fitted to a size. */
-export function DemoView({ player, size }: { player: DemoPlayback; size: Size }): ReactNode {
+export function DemoView({ player, size }: { player: Shown; size: Size }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { textScale } = useLayout();
@@ -86,7 +88,7 @@ export function DemoView({ player, size }: { player: DemoPlayback; size: Size })
         </View>
       </Direction>
       {stacked && field}
-      {(torch || size.heightPx > 340) && (
+      {(torch || (scene && size.heightPx > 340)) && (
         <Text aria-hidden variant="caption" tone="muted" centred zoom={Math.max(1, 0.7 * zoom)}>
           {t(torch ? 'model.drag' : 'model.field')}
         </Text>

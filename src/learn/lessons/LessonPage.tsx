@@ -9,6 +9,7 @@ import { speaker } from '@/device/speaker';
 import { formatIn, SECONDS } from '@/i18n/units';
 import { ScaleNote } from '@/setUp/ScaleNote';
 import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
+import { useSettings } from '@/storage/settings';
 import { ScreenOffer } from '@/tools/reflex/light/ScreenOffer';
 import { sourceStore } from '@/tools/reflex/light/source';
 import { Button } from '@/ui/Button';
@@ -17,9 +18,11 @@ import { Note } from '@/ui/Note';
 import { Column, Footer, Header, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
-import { type Lesson, type Step, textOf } from './lesson';
+import { isBuiltIn, isToolStep, type Lesson, type Step } from './lesson';
 import { lightOf } from './light';
+import { ShareLesson } from './ShareLesson';
 import { StepRow } from './StepRow';
+import { textOf } from './words';
 
 interface Props {
   lesson: Lesson;
@@ -38,7 +41,9 @@ export function LessonPage({ lesson, actions, failed, editing, lead, children }:
   const navigator = useNavigator();
   const geometry = useScreenGeometry('setUp');
   const { steps } = lesson;
-  const light = useMemo(() => lightOf(steps, geometry), [steps, geometry]);
+  const projector = useSettings((state) => state.projector);
+  const light = useMemo(() => lightOf(steps, geometry, projector), [steps, geometry, projector]);
+  const runsTools = steps.some(isToolStep);
   useEffect(() => void speaker.loadVoices(), []);
 
   const [asking, setAsking] = useState(false);
@@ -64,15 +69,20 @@ export function LessonPage({ lesson, actions, failed, editing, lead, children }:
 
   return (
     <Screen>
-      <Header title={t('lessons.lesson')}>{actions}</Header>
+      <Header title={t('lessons.lesson')}>
+        {actions}
+        <ShareLesson {...{ lesson, geometry }} />
+      </Header>
       <Column>
-        <Text role="heading" aria-level={2} variant="display">
+        <Text role="heading" aria-level={2} variant="display" style={styles.name}>
           {textOf(lesson.name)}
         </Text>
-        <Text variant="caption" tone="muted" style={styles.about}>
-          {t('lessons.about')}
-        </Text>
-        <ScaleNote />
+        {isBuiltIn(lesson) && (
+          <Text variant="caption" tone="muted" style={styles.about}>
+            {t('lessons.about')}
+          </Text>
+        )}
+        {runsTools && <ScaleNote />}
         {light.totalS > 0 && <Note text={t('lessons.light', { total: formatIn(SECONDS, light.totalS) })} />}
         {lead}
         {steps.length === 0 ? (
@@ -94,13 +104,15 @@ export function LessonPage({ lesson, actions, failed, editing, lead, children }:
       <Footer>
         {unanswered && <ScreenOffer onAccept={begin} />}
         {failed && <Note caution text={t('storage.writeFailed')} />}
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
-          {t('setUp.safety')}
-        </Text>
+        {runsTools && (
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
+            {t('setUp.safety')}
+          </Text>
+        )}
         <Button kind="primary" glyph={Play} label={t('setUp.start')} disabled={steps.length === 0} onPress={start} />
       </Footer>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ about: { marginTop: 4, marginBottom: 8 } });
+const styles = StyleSheet.create({ name: { marginBottom: 4 }, about: { marginBottom: 8 } });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
 import { Button } from '@/ui/Button';
 import { useNavigator, useParams } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
@@ -10,7 +11,7 @@ import { Column, Header, Screen } from '@/ui/Screen';
 import { useAttempt } from '@/ui/useAttempt';
 
 import { BUILT_IN } from './builtIn';
-import { keepLesson, useKeptLesson } from './keptLessons';
+import { keepCopy, useKeptLesson } from './keptLessons';
 import type { Lesson } from './lesson';
 import { LessonPage } from './LessonPage';
 import { OwnLesson } from './OwnLesson';
@@ -19,8 +20,9 @@ import { OwnLesson } from './OwnLesson';
 function GivenLesson({ lesson }: { lesson: Lesson }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  const geometry = useScreenGeometry('setUp');
   const { failed, run } = useAttempt();
-  const keep = () => run(async () => navigator.replaceParams({ id: await keepLesson(lesson) }));
+  const keep = () => run(async () => navigator.replaceParams({ id: await keepCopy(lesson, geometry) }));
   const lead = <Button glyph={CopyPlus} label={t('lessons.keepCopy')} onPress={keep} style={styles.above} />;
   return <LessonPage {...{ lesson, failed, lead }} />;
 }

@@ -12,9 +12,9 @@ import { Row } from '@/ui/Row';
 import { Column, Header, Screen } from '@/ui/Screen';
 
 import { BUILT_IN } from './builtIn';
-import { keepLesson, keptLessons } from './keptLessons';
-import { textOf } from './lesson';
+import { keptLessons, startLesson } from './keptLessons';
 import { NameDialog } from './NameDialog';
+import { textOf } from './words';
 
 /** The built-in lessons and the teacher's own. */
 export function LessonsScreen(): ReactNode {
@@ -63,7 +63,7 @@ export function LessonsScreen(): ReactNode {
           <NameDialog
             title={t('lessons.new')}
             initial=""
-            onSave={async (name) => open(await keepLesson({ name, steps: [] }))}
+            onSave={async (name) => open(await startLesson(name))}
             onClose={() => setNaming(false)}
           />
         )}

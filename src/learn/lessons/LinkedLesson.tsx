@@ -10,7 +10,7 @@ import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 
 import { MAX_STEPS } from './lesson';
-import { lessonFromCode, type Refusal, SERVER_LIMIT_CHARS } from './lessonLink';
+import { lessonFromCode, type Refusal } from './lessonLink';
 
 function Refused({ refusal, onClose }: { refusal: Refusal; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -32,15 +32,10 @@ function Refused({ refusal, onClose }: { refusal: Refusal; onClose: () => void }
 export function LinkedLesson({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const [field] = useState(useScreenGeometry('setUp'));
-  const lesson = useMemo(() => lessonFromCode(code, field), [code, field]);
+  const [geometry] = useState(useScreenGeometry('setUp'));
+  const lesson = useMemo(() => lessonFromCode(code, geometry), [code, geometry]);
   const open = () => void ('steps' in lesson && navigator.navigate('lesson', { linked: lesson }));
-  const arrive = useEffectEvent(() => {
-    if ('reason' in lesson) return;
-    open();
-    // Left in a browser's address bar, it would make a reload fail.
-    if (code.length > SERVER_LIMIT_CHARS) navigator.replaceParams({});
-  });
+  const arrive = useEffectEvent(open);
   useEffect(() => arrive(), [code]);
 
   if ('reason' in lesson) return <Refused refusal={lesson} onClose={() => navigator.replaceParams({})} />;

@@ -9,7 +9,7 @@ import { Note } from '@/ui/Note';
 import { TextField } from '@/ui/TextField';
 import { useAttempt } from '@/ui/useAttempt';
 
-import { MAX_NAME_CHARS, NameSchema } from './lesson';
+import { MAX_NAME_CHARS, NameSchema } from './words';
 
 interface Props {
   title: string;

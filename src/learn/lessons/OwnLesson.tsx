@@ -1,23 +1,18 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatNumber } from '@/i18n/numbers';
-import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
 import { Button, IconButton } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
-import { linkTo } from '@/ui/links';
 import { useNavigator } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
-import { ShareLink } from '@/ui/ShareLink';
 
 import { changeLesson, type KeptLesson, keptLessons, withStepMoved } from './keptLessons';
 import { MAX_STEPS } from './lesson';
-import { lessonToCode, SERVER_LIMIT_CHARS } from './lessonLink';
 import { LessonPage } from './LessonPage';
 import { NameDialog } from './NameDialog';
 
@@ -25,10 +20,8 @@ import { NameDialog } from './NameDialog';
 export function OwnLesson({ lesson }: { lesson: KeptLesson }): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const geometry = useScreenGeometry('setUp');
-  const [dialog, setDialog] = useState<'rename' | 'share' | 'delete' | null>(null);
+  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const [failed, setFailed] = useState(false);
-  const link = useMemo(() => linkTo('learn', { lesson: lessonToCode(lesson, geometry) }), [lesson, geometry]);
   const { id, name, steps } = lesson;
   const close = () => setDialog(null);
 
@@ -48,12 +41,6 @@ export function OwnLesson({ lesson }: { lesson: KeptLesson }): ReactNode {
     <>
       <IconButton glyph={Pencil} label={t('lessons.rename')} onPress={() => setDialog('rename')} />
       <IconButton glyph={Trash} label={t('lessons.delete')} onPress={() => setDialog('delete')} />
-      <IconButton
-        glyph={QrCode}
-        label={t('lessons.share')}
-        disabled={steps.length === 0}
-        onPress={() => setDialog('share')}
-      />
     </>
   );
   return (
@@ -66,8 +53,6 @@ export function OwnLesson({ lesson }: { lesson: KeptLesson }): ReactNode {
         style={styles.below}
       />
       {steps.length >= MAX_STEPS && <Note text={t('lessons.full', { max: formatNumber(MAX_STEPS) })} />}
-      {link.length > SERVER_LIMIT_CHARS && <Note text={t('lessons.longLink')} />}
-      {dialog === 'share' && <ShareLink title={t('lessons.share')} link={link} onClose={close} />}
       {dialog === 'rename' && (
         <NameDialog
           title={t('lessons.rename')}

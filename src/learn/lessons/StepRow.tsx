@@ -14,7 +14,7 @@ import { themedStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
 import { cautionFor, describeStep } from './describeStep';
-import { sceneOn, type Step, textOf } from './lesson';
+import { isToolStep, sceneOn, type Step } from './lesson';
 
 interface Props {
   step: Step & { id?: string };
@@ -33,8 +33,8 @@ export const StepRow = memo(function StepRow({ step, index, last, geometry, rest
   const { textScale } = useLayout();
   const stepId = step.id;
   const number = formatNumber(index + 1);
-  const [detail, instruction] = [describeStep(step, geometry), textOf(step.instruction)];
-  const caution = cautionFor(sceneOn(step, geometry), restsBefore);
+  const { title, detail, words } = describeStep(step, geometry, Boolean(editing));
+  const caution = isToolStep(step) && cautionFor(sceneOn(step, geometry), restsBefore);
   return (
     <View role="listitem" style={styles.row}>
       <Text variant="heading" tone="accent" style={styles.number}>
@@ -43,7 +43,7 @@ export const StepRow = memo(function StepRow({ step, index, last, geometry, rest
       <View style={styles.body}>
         <View style={styles.head}>
           <View style={[styles.title, { width: 150 * textScale }]}>
-            <Text variant="heading">{t(`${step.tool}.name`)}</Text>
+            <Text variant="heading">{title}</Text>
             {detail ? (
               <Text variant="caption" tone="muted">
                 {detail}
@@ -72,7 +72,7 @@ export const StepRow = memo(function StepRow({ step, index, last, geometry, rest
             </View>
           )}
         </View>
-        {instruction ? <Text>{instruction}</Text> : null}
+        {words ? <Text>{words}</Text> : null}
         {caution && <Note caution text={caution} />}
       </View>
     </View>

@@ -1,11 +1,12 @@
 import type { Phrase } from '@/i18n/language';
 import type english from '@/i18n/locales/en.json';
 
-import type { Lesson, Step } from './lesson';
+import { CLASS, REVISION } from './course';
+import type { Lesson, Step, ToolStep } from './lesson';
 
 type Say = keyof typeof english.lessons.say;
 
-const step = (say: Say, tool: Step['tool'], preset: Step['preset'], durationS: number | null = null): Step => ({
+const step = (say: Say, tool: ToolStep['tool'], preset: ToolStep['preset'], durationS: number | null = null): Step => ({
   tool,
   preset,
   durationS,
@@ -36,14 +37,20 @@ const PUPILS = [
 
 const GRID = [step('gridRight', 'amsler', { eye: 'R' }, 20), step('gridLeft', 'amsler', { eye: 'L' }, 20)];
 
-// The grid comes first and the light last, since a lit eye sees an after-image for a while.
-const STEPS = { movements: MOVEMENTS, pupils: PUPILS, whole: [...GRID, ...MOVEMENTS, ...PUPILS] };
+const STEPS = {
+  class: CLASS,
+  revision: REVISION,
+  movements: MOVEMENTS,
+  pupils: PUPILS,
+  // The grid comes first and the light last, since a lit eye sees an after-image for a while.
+  whole: [...GRID, ...MOVEMENTS, ...PUPILS],
+};
 
-export const BUILT_IN: (Lesson & { id: string; summary: Phrase })[] = (['movements', 'pupils', 'whole'] as const).map(
-  (id) => ({
-    id,
-    name: { key: `lessons.${id}.name` },
-    summary: { key: `lessons.${id}.summary` },
-    steps: STEPS[id],
-  }),
-);
+export const BUILT_IN: (Lesson & { id: string; summary: Phrase })[] = (
+  Object.keys(STEPS) as (keyof typeof STEPS)[]
+).map((id) => ({
+  id,
+  name: { key: `lessons.${id}.name` },
+  summary: { key: `lessons.${id}.summary` },
+  steps: STEPS[id],
+}));

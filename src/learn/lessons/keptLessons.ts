@@ -3,13 +3,16 @@ import * as v from 'valibot';
 import { create } from 'zustand';
 
 import { newId } from '@/device/ids';
+import type { ScreenGeometry } from '@/optics/geometry';
 import type { Item } from '@/storage/collection';
 import { IsoDate } from '@/storage/format';
 import { lessons, type StoredLesson } from '@/storage/lessons';
 import { reportProblem } from '@/storage/problems';
 import type { Language } from '@/storage/settings';
 
-import { LanguageSchema, type Lesson, MAX_STEPS, NameSchema, type Step, StepSchema, textOf } from './lesson';
+import { inOwnWords, LanguageSchema, type Lesson, MAX_STEPS, type Step, StepSchema } from './lesson';
+import { outlineOf } from './lessonLink';
+import { NameSchema, textOf } from './words';
 
 export type KeptStep = Step<string> & { id: string };
 
@@ -49,19 +52,33 @@ lessons.use.subscribe(() => keptLessons.use.setState(usableNow()));
 export const useKeptLesson = (id: string | undefined): KeptLesson | undefined =>
   keptLessons.use(({ items }) => items?.find((lesson) => lesson.id === id));
 
-/** Stores a new lesson, and resolves to its id. Built-in words become the teacher's own, in the current language. */
-export async function keepLesson({ name, steps, language }: Lesson): Promise<string> {
-  const id = newId();
-  await lessons.add(
-    checked({
-      id,
-      createdAt: new Date().toISOString(),
-      name: textOf(name),
-      language: language ?? (i18next.language as Language),
-      steps: steps.map((step) => ({ ...step, id: newId(), instruction: textOf(step.instruction) })),
-    }),
-  );
-  return id;
+/** Built-in words become the teacher's own, in the current language. */
+const asOwn = ({ name, steps, language }: Lesson) =>
+  checked({
+    id: newId(),
+    createdAt: new Date().toISOString(),
+    name: textOf(name),
+    language: language ?? (i18next.language as Language),
+    steps: steps.map((step) => ({ ...inOwnWords(step), id: newId() })),
+  });
+
+/** Stores a lesson with no steps, and resolves to its id. */
+export async function startLesson(name: string): Promise<string> {
+  const lesson = asOwn({ name, steps: [] });
+  await lessons.add(lesson);
+  return lesson.id;
+}
+
+/** Resolves to the id of a stored copy. One is made only if none is there unchanged, in this tab or another. */
+export function keepCopy(lesson: Lesson, geometry: ScreenGeometry): Promise<string> {
+  const contentOf = (kept: KeptLesson) => JSON.stringify(outlineOf(kept, geometry));
+  return lessons.whileWriting('copy', async () => {
+    const copy = asOwn(lesson);
+    const namesakes = (await lessons.readAll()).flatMap(ifUsable).filter(({ name }) => name === copy.name);
+    const same = namesakes.find((kept) => contentOf(kept) === contentOf(copy));
+    if (!same) await lessons.add(copy);
+    return (same ?? copy).id;
+  });
 }
 
 /** `change` is given the lesson as it is stored at that moment, and may be called twice. A deleted lesson stays deleted. */

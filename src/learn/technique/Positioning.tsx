@@ -114,14 +114,14 @@ const SCENES: Record<ToolId, (colours: Colours) => ReactNode> = {
 };
 
 /** Where the person and the device stand, and how far apart. */
-export function Positioning({ tool }: { tool: ToolId }): ReactNode {
+export function Positioning({ tool, zoom = 1 }: { tool: ToolId; zoom?: number }): ReactNode {
   const colours = useColours();
   const { distance } = useUnits(useScreenGeometry('setUp'));
   const inWholes = { ...distance, decimals: 0 };
   const [fromCm, toCm] = CARDS[tool].distanceCm;
   const written = toCm ? formatRange(distance, fromCm, toCm) : fromCm && formatIn(inWholes, fromCm);
   return (
-    <Direction ltr style={styles.figure}>
+    <Direction ltr style={[styles.figure, { maxWidth: 400 * zoom }]}>
       <View aria-hidden style={styles.drawing}>
         <Svg width="100%" height="100%" viewBox="0 8 320 130">
           <G fill="none" stroke={colours.ink} strokeWidth={1.5} strokeLinecap="round" strokeLinejoin="round">
@@ -130,7 +130,7 @@ export function Positioning({ tool }: { tool: ToolId }): ReactNode {
         </Svg>
       </View>
       {written ? (
-        <Text variant="heading" centred style={tool === 'reflex' ? styles.near : styles.far}>
+        <Text variant="heading" centred zoom={zoom} style={tool === 'reflex' ? styles.near : styles.far}>
           {written}
         </Text>
       ) : null}
@@ -139,7 +139,7 @@ export function Positioning({ tool }: { tool: ToolId }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figure: { width: '100%', maxWidth: 400, alignSelf: 'center', marginVertical: 12 },
+  figure: { width: '100%', alignSelf: 'center', marginVertical: 12 },
   drawing: { width: '100%', aspectRatio: 320 / 130 },
   // Under the middle of the line that it measures.
   near: { paddingRight: '28%' },

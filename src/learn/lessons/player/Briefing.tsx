@@ -2,7 +2,6 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useKeys } from '@/device/controls/useKeys';
 import { useScreenReader } from '@/device/controls/useScreenReader';
 import { speaker } from '@/device/speaker';
 import { speak, speakText } from '@/i18n/speech';
@@ -15,12 +14,15 @@ import { MARGIN_PX } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
 import { cautionFor } from '../describeStep';
-import { briefingS, phraseOf, STEP_TOOLS, textOf } from '../lesson';
+import { STEP_TOOLS, type ToolStep } from '../lesson';
+import { briefingS, phraseOf, textOf } from '../words';
 import { type LessonPosition, Progress, StepButtons } from './StepButtons';
+import { useClicker } from './useClicker';
 import { useDeadline, usePause, useStepClock } from './useStepClock';
+import { useZoom } from './useZoom';
 
 interface Props {
-  place: LessonPosition;
+  place: LessonPosition<ToolStep>;
   language: string;
   scene: Scene | undefined;
   restsBefore: boolean;
@@ -32,6 +34,7 @@ interface Props {
 export function Briefing({ place, language, scene, restsBefore, startPaused, onBegin }: Props): ReactNode {
   const { t } = useTranslation();
   const { widthPx, heightPx, textScale } = useLayout();
+  const zoom = useZoom();
   const { instruction, tool } = place.step;
   const text = textOf(instruction);
   const fits = scene?.fits ?? true;
@@ -45,7 +48,7 @@ export function Briefing({ place, language, scene, restsBefore, startPaused, onB
   const leftS = briefingS(text) - elapsedS;
   useDeadline(clock, briefingS(text), onBegin);
   useDeadline(clock, leftS > 1 ? elapsedS + 1 : null, () => setElapsedS(elapsedS + 1));
-  useKeys({ PageDown: fits ? onBegin : () => place.move(1, paused), PageUp: () => place.move(-1, paused) });
+  useClicker(fits ? onBegin : () => place.move(1, paused), () => place.move(-1, paused));
 
   const say = useEffectEvent(() =>
     typeof instruction === 'string' ? speakText(instruction, language) : speak(phraseOf(instruction)),
@@ -61,7 +64,7 @@ export function Briefing({ place, language, scene, restsBefore, startPaused, onB
   const fontSize = Math.max(22, 16 * textScale, Math.min(widthPx, heightPx) / 18);
   return (
     <View style={styles.briefing}>
-      <Progress place={place} />
+      <Progress place={place} zoom={zoom} />
       <ScrollView tabIndex={0} contentContainerStyle={styles.middle}>
         {heightPx > 500 && <Picture />}
         <Text

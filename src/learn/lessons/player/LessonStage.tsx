@@ -1,80 +1,45 @@
 import i18next from 'i18next';
 import Play from 'lucide-react-native/icons/play';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { speak } from '@/i18n/speech';
 import { StageFrame, useStageExit } from '@/stage/StageFrame';
-import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
-import { TOOL_MODULES } from '@/tools/modules';
 import { Button } from '@/ui/Button';
 import { useParams } from '@/ui/navigation';
 import { Text } from '@/ui/Text';
-import { MARGIN_PX, themedStyles } from '@/ui/theme';
+import { MARGIN_PX } from '@/ui/theme';
 
-import { type Lesson, presetOn, sceneOn, textOf } from '../lesson';
-import { lightOf } from '../light';
-import { Briefing } from './Briefing';
-import { MovingStep } from './MovingStep';
-import type { LessonPosition } from './StepButtons';
-import { ToolStep } from './ToolStep';
+import { isBuiltIn, isToolStep } from '../lesson';
+import { textOf } from '../words';
+import { Sheet } from './Sheet';
+import { SlideView } from './SlideView';
+import { ToolStepView } from './ToolStepView';
+import { useClicker } from './useClicker';
+import { useZoom } from './useZoom';
 
-function Sheet({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyles();
-  const { top, bottom, left, right } = useSafeAreaInsets();
-  const clear = { paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) };
-  return <View style={[styles.sheet, clear]}>{children}</View>;
+interface FinishedProps {
+  name: string;
+  /** The screen may be facing away from the examiner. */
+  spoken: boolean;
+  onBack: () => void;
+  onAgain: () => void;
+  onExit: () => void;
 }
 
-interface StepViewProps {
-  place: LessonPosition;
-  language: string;
-  steps: Lesson['steps'];
-  /** The lesson was paused when it moved here. */
-  paused: boolean;
-}
-
-/** One step, from its instruction to its end. Leaving it unmounts whatever it had going. */
-function StepView({ place, language, steps, paused }: StepViewProps): ReactNode {
-  const { step } = place;
-  const { stimulus, Step } = TOOL_MODULES[step.tool];
-  const geometry = useScreenGeometry('stage');
-  const reducedMotion = useReducedMotion();
-  // Defaults are taken once, so that turning the device does not change a step that is under way.
-  const [preset] = useState(() => presetOn(step, geometry));
-  const scene = useMemo(() => sceneOn({ tool: step.tool, preset }, geometry), [step.tool, preset, geometry]);
-  const [restsBefore] = useState(() => lightOf(steps, geometry).restsBefore[place.index]);
-
-  const [phase, setPhase] = useState<'briefing' | 'showing' | 'lostRoom'>('briefing');
-  if (phase === 'showing' && scene?.fits === false) setPhase('lostRoom');
-
-  if (phase !== 'showing') {
-    const startPaused =
-      paused || reducedMotion || restsBefore || phase === 'lostRoom' || Boolean(scene?.photosensitiveRisk);
-    return (
-      <Sheet>
-        <Briefing {...{ place, language, scene, restsBefore, startPaused }} onBegin={() => setPhase('showing')} />
-      </Sheet>
-    );
-  }
-  if (stimulus) return <MovingStep {...{ place, stimulus, preset, geometry }} />;
-  return <Sheet>{Step && <ToolStep {...{ place, Step, preset }} />}</Sheet>;
-}
-
-function Finished({ name, onAgain, onExit }: { name: string; onAgain: () => void; onExit: () => void }): ReactNode {
+function Finished({ name, spoken, onBack, onAgain, onExit }: FinishedProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  useEffect(() => speak({ key: 'lessons.finished' }), []);
+  const zoom = useZoom();
+  useClicker(undefined, onBack);
+  useEffect(() => void (spoken && speak({ key: 'lessons.finished' })), [spoken]);
   return (
     <Sheet>
       <View style={styles.ending}>
-        <Text role="heading" aria-level={1} aria-live="polite" variant="display" centred>
+        <Text role="heading" aria-level={1} aria-live="polite" variant="display" centred zoom={zoom}>
           {t('lessons.finished')}
         </Text>
-        <Text tone="muted" centred>
+        <Text tone="muted" centred zoom={zoom}>
           {name}
         </Text>
       </View>
@@ -89,30 +54,34 @@ function Finished({ name, onAgain, onExit }: { name: string; onAgain: () => void
 /** Plays a lesson on the whole screen. */
 export function LessonStage(): ReactNode {
   const exit = useStageExit();
-  const { name, steps, language = i18next.language } = useParams<'lessonStage'>().lesson;
+  const { lesson } = useParams<'lessonStage'>();
+  const { name, steps, language = i18next.language } = lesson;
   const [{ index, paused }, goTo] = useState({ index: 0, paused: false });
 
-  const place: LessonPosition = {
-    step: steps[index],
-    index,
-    count: steps.length,
-    // A step's time and its own end may fall together, and must still move on by one.
-    move: (by, stayPaused) => goTo({ index: Math.max(0, index + by), paused: stayPaused }),
-    exit,
-  };
+  // A step's time and its own end may fall together, and must still move on by one.
+  const move = (by: 1 | -1, stayPaused: boolean) => goTo({ index: Math.max(0, index + by), paused: stayPaused });
+  const place = { index, count: steps.length, move, exit };
+  const step = steps.at(index);
   return (
     <StageFrame>
-      {index < steps.length ? (
-        <StepView key={index} {...{ place, language, steps, paused }} />
+      {!step ? (
+        <Finished
+          name={textOf(name)}
+          spoken={isToolStep(steps[index - 1])}
+          onBack={() => move(-1, false)}
+          onAgain={() => goTo({ index: 0, paused: false })}
+          onExit={exit}
+        />
+      ) : isToolStep(step) ? (
+        <ToolStepView key={index} place={{ ...place, step }} {...{ language, steps, paused }} />
       ) : (
-        <Finished name={textOf(name)} onAgain={() => goTo({ index: 0, paused: false })} onExit={exit} />
+        <SlideView key={index} place={{ ...place, step }} builtIn={isBuiltIn(lesson)} />
       )}
     </StageFrame>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
-  sheet: { flex: 1, backgroundColor: colours.paper },
+const styles = StyleSheet.create({
   ending: { flex: 1, justifyContent: 'center', gap: 8, padding: MARGIN_PX },
   buttons: {
     flexDirection: 'row',
@@ -124,4 +93,4 @@ const useStyles = themedStyles((colours) => ({
     padding: MARGIN_PX,
   },
   button: { flexGrow: 1 },
-}));
+});

@@ -1,7 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { createStageLog } from '@/capture/stageLog';
-import { useKeys } from '@/device/controls/useKeys';
 import type { ScreenGeometry } from '@/optics/geometry';
 import type { Preset } from '@/presets/specs';
 import { RunView } from '@/stage/RunView';
@@ -9,12 +8,15 @@ import { useRun } from '@/stage/useRun';
 import type { Stimulus } from '@/stimulus/scene';
 import { Text } from '@/ui/Text';
 
-import { textOf } from '../lesson';
+import type { ToolStep } from '../lesson';
+import { textOf } from '../words';
 import { type LessonPosition, Progress, StepButtons } from './StepButtons';
+import { useClicker } from './useClicker';
 import { useDeadline } from './useStepClock';
+import { useZoom } from './useZoom';
 
 interface Props {
-  place: LessonPosition;
+  place: LessonPosition<ToolStep>;
   stimulus: Stimulus;
   preset: Preset;
   geometry: ScreenGeometry;
@@ -33,14 +35,20 @@ export function MovingStep({ place, stimulus, preset, geometry }: Props): ReactN
     if (phase === 'ended') onEnded();
   }, [phase]);
   // A clicker steps through the positions of a tour, and otherwise through the lesson.
-  useKeys(scene.steering === 'step' ? {} : { PageDown: next, PageUp: previous });
+  const touring = scene.steering === 'step';
+  useClicker(touring ? undefined : next, touring ? undefined : previous, !scene.steering);
+  const zoom = useZoom();
 
   const instruction = textOf(place.step.instruction);
   const buttons = <StepButtons place={place} paused={paused} onToggle={paused ? run.resume : run.pause} />;
   return (
     <RunView run={run} buttons={buttons} onExit={place.exit}>
       <Progress place={place} />
-      {paused && instruction ? <Text variant="caption">{instruction}</Text> : null}
+      {paused && instruction ? (
+        <Text variant="caption" zoom={zoom}>
+          {instruction}
+        </Text>
+      ) : null}
     </RunView>
   );
 }

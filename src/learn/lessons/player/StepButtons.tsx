@@ -14,11 +14,12 @@ import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
+import { nameOfStep } from '../describeStep';
 import type { Step } from '../lesson';
 
 /** A step's place in its lesson, and the ways out of it. */
-export interface LessonPosition {
-  step: Step;
+export interface LessonPosition<S extends Step = Step> {
+  step: S;
   index: number;
   count: number;
   /** Goes to a neighbouring step. A lesson that is paused stays so. */
@@ -27,18 +28,27 @@ export interface LessonPosition {
 }
 
 /** One mark a step, and where the lesson stands in words. */
-export function Progress({ place: { step, index, count } }: { place: LessonPosition }): ReactNode {
+export function Progress({
+  place: { step, index, count },
+  zoom = 1,
+}: {
+  place: LessonPosition;
+  zoom?: number;
+}): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const words = { number: formatNumber(index + 1), total: formatNumber(count), tool: t(`${step.tool}.name`) };
+  const words = { number: formatNumber(index + 1), total: formatNumber(count), tool: nameOfStep(step) };
   return (
     <View style={styles.progress}>
       <View aria-hidden style={styles.marks}>
         {Array.from({ length: count }, (_, i) => (
-          <View key={i} style={[styles.mark, i < index && styles.done, i === index && styles.current]} />
+          <View
+            key={i}
+            style={[styles.mark, { height: 3 * zoom }, i < index && styles.done, i === index && styles.current]}
+          />
         ))}
       </View>
-      <Text role="heading" aria-level={1} variant="caption" tone="muted">
+      <Text role="heading" aria-level={1} variant="caption" tone="muted" zoom={zoom}>
         {t('lessons.place', words)}
       </Text>
     </View>
@@ -91,7 +101,7 @@ export function StepButtons({ place, paused, onToggle }: Props): ReactNode {
 const useStyles = themedStyles((colours) => ({
   progress: { gap: 6 },
   marks: { flexDirection: 'row', gap: 3 },
-  mark: { flex: 1, height: 3, backgroundColor: colours.rule },
+  mark: { flex: 1, backgroundColor: colours.rule },
   done: { backgroundColor: colours.edge },
   current: { backgroundColor: colours.accent },
   transport: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },

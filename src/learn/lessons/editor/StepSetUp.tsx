@@ -19,8 +19,8 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { RADIUS_PX, themedStyles } from '@/ui/theme';
 
-import { cautionFor, describeSetUp, plainFigures } from './describeStep';
-import { rulesOf, sceneOn } from './lesson';
+import { cautionFor, describeSetUp, plainFigures } from '../describeStep';
+import { rulesOf, sceneOn } from '../lesson';
 
 interface Props {
   tool: ToolId;
