@@ -6,6 +6,7 @@ import { button, drag, expect, field, line, open, radio, stored, test as base } 
 import { catalogue, LANGUAGES } from './support/catalogues.mjs';
 import { watchPolicy } from './support/policy.mjs';
 import { WITH_CAMERA } from './support/screens.mjs';
+import { exported } from './support/video.mjs';
 
 /** A copy of the site under /teaching/kit/ on a host of its own. */
 const test = base.extend({
@@ -134,7 +135,7 @@ test.describe('installed', () => {
     await expect(page.getByText(/mm, educational estimate/)).toBeVisible();
 
     await expectToPlay(page, 'Case A');
-    expect(await exportedBytes(page)).toBeGreaterThan(1000);
+    expect(statSync(await (await exported(page, { recording: true })).path()).size).toBeGreaterThan(1000);
 
     await page.goto('amsler');
     await button(page, 'Draw').click();

@@ -79,7 +79,7 @@ test('a recording is listed at its full length, and its export has a duration', 
   await expect(row.locator('img')).toHaveCount(1);
   const listed = await row.evaluate((element) => element.getAttribute('aria-label').match(/· 0:(\d\d)/)[1]);
   await row.click();
-  const path = await (await exported(page)).path();
+  const path = await (await exported(page, { recording: true })).path();
   const { format, streams } = ffprobe(path);
   expect(streams.map((stream) => stream.codec_name).sort()).toEqual(['opus', 'vp8']);
   expect(Number(format.duration)).toBeGreaterThan(4.5);

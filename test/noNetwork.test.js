@@ -13,7 +13,7 @@ const OFFLINE_PACKAGES = `
   expo-image-manipulator expo-keep-awake expo-local-authentication expo-localization expo-navigation-bar expo-print
   expo-screen-capture expo-sharing expo-speech expo-splash-screen expo-status-bar expo-system-ui expo-video
   fflate
-  i18next idb intl-pluralrules lucide-react-native mediabunny pure-rand react react-dom react-error-boundary react-i18next
+  gifenc i18next idb intl-pluralrules lucide-react-native mediabunny pure-rand react react-dom react-error-boundary react-i18next
   react-native react-native-gesture-handler react-native-reanimated react-native-safe-area-context
   react-native-screens react-native-svg react-native-web react-native-worklets simplify-js uqr valibot zustand
 `

@@ -44,7 +44,7 @@ test(
     }
     expect(steps.filter((px) => px > 0).length).toBeGreaterThanOrEqual(2);
 
-    const download = await exported(page);
+    const download = await exported(page, { recording: true });
     expect(download.suggestedFilename()).toMatch(/^optokinetic-\d{4}-\d\d-\d\d-\d{4}\.(mp4|webm)$/);
     const { format, streams } = ffprobe(await download.path());
     expect(streams.map((stream) => stream.codec_type).sort()).toEqual(['audio', 'video']);

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 
 import { film } from '../../test/support/films.mjs';
 import { recordingOf } from '../../test/support/numberedFilm.mjs';
-import { button, expect, field, open, tap } from './app.mjs';
+import { button, expect, field, open, radio, tap } from './app.mjs';
 import { installFormat1 } from './storage.mjs';
 
 export const ffprobe = (path) =>
@@ -24,10 +24,14 @@ export const videoState = (page) =>
 export const videoLoaded = (page) =>
   expect.poll(() => page.locator('video').evaluate((video) => video.readyState)).toBeGreaterThan(1);
 
-export async function exported(page) {
+/** From a legacy video's player, or for a `recording` from its own. It ends there too. */
+export async function exported(page, { recording = false } = {}) {
   await button(page, 'Export').click();
+  if (recording) await radio(page, 'Original').click();
   const download = page.waitForEvent('download');
-  await button(page.getByRole('dialog'), 'Export').click();
+  await button(recording ? page : page.getByRole('dialog'), 'Export').click();
+  await download;
+  if (recording) await button(page, 'Back').click();
   return download;
 }
 

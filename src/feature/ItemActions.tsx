@@ -27,6 +27,8 @@ export function ItemActions<T extends LabelledItem>({ section, item, opened }: P
   const navigator = useNavigator();
   const [asking, ask] = useState<'rename' | 'export' | 'delete' | null>(null);
   const close = () => ask(null);
+  const beginExport = () =>
+    section.exportRoute ? navigator.navigate(section.exportRoute, { id: item.id }) : ask('export');
   async function remove() {
     await section.collection.remove(item.id);
     if (opened) navigator.goBack();
@@ -37,7 +39,7 @@ export function ItemActions<T extends LabelledItem>({ section, item, opened }: P
         {!section.readOnly && (
           <Button glyph={Pencil} label={t('recordings.rename')} onPress={() => ask('rename')} style={styles.button} />
         )}
-        <Button glyph={Share} label={t('recordings.export')} onPress={() => ask('export')} style={styles.button} />
+        <Button glyph={Share} label={t('recordings.export')} onPress={beginExport} style={styles.button} />
         <Button glyph={Trash} label={t('common.delete')} onPress={() => ask('delete')} style={styles.button} />
       </View>
       {asking === 'rename' && (

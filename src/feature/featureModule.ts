@@ -53,5 +53,7 @@ export interface StoredItems<T extends LabelledItem = LabelledItem> {
   route: ItemRoute;
   /** The page that shows two side by side. */
   compareRoute?: RouteTaking<{ ids: string[] }>;
+  /** The page that exports one, where there is more to choose than the label. */
+  exportRoute?: ItemRoute;
   share(item: T, options: { withLabel: boolean }): Promise<void>;
 }

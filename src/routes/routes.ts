@@ -79,6 +79,9 @@ export const ROUTE_GROUPS = {
   recordings: {
     recordings: page('recordings', { query: v.object({ section: optionalText, compare: optionalText }) }),
     recordingPlayer: itemPage('recording'),
+    recordingEdit: itemPage('crop'),
+    recordingExport: itemPage('export'),
+    recordingStage: stage<{ section: string; id: string }>(),
     legacyRecord: itemPage('legacy'),
   },
   backup: {

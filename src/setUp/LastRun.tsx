@@ -38,6 +38,7 @@ function linesOf<P extends Preset>(stimulus: Stimulus<P>, events: readonly Stage
       case 'pause':
         return [t('log.pause'), ...changing().map(brief)].join(' · ');
       case 'light':
+      case 'chapter':
         return '';
       default:
         return t(`log.${event.type}`);

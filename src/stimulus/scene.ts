@@ -31,6 +31,8 @@ export interface Scene {
   extent: Size | null;
   /** A target's diameter, and the only places where it stands, if it has few. The stage keeps clear of it. */
   target?: { sizePx: number; stops?: Point[] };
+  /** It turns back by itself at this interval, counted from the last input. */
+  reverses?: { sinceS: number; everyS: number };
   /** What is said and written, from the last input on. */
   cues: (Timed & Phrase)[];
   /** The cues stay written even where a voice says them. */

@@ -17,7 +17,8 @@ function localStamp(isoDate: string): string {
 interface Parts {
   /** The tool, or what else the item is, in the app's own ASCII words. */
   kind: string;
-  createdAt: string;
+  /** Null leaves the date out. */
+  createdAt: string | null;
   /** Only when the user has asked for it. */
   label?: string | null;
   extension: string;
@@ -25,7 +26,7 @@ interface Parts {
 
 /** A name for an exported file, such as `optokinetic-2027-01-06-0925.mp4`. */
 export function exportName({ kind, createdAt, label, extension }: Parts): string {
-  const stem = [plain(kind), localStamp(createdAt), plain(label ?? '')].filter(Boolean).join('-');
+  const stem = [plain(kind), createdAt && localStamp(createdAt), plain(label ?? '')].filter(Boolean).join('-');
   const suffix = extension.toLowerCase().replace(/[^a-z0-9]/g, '');
   return `${stem}.${suffix.slice(0, EXTENSION_MAX_LENGTH) || 'bin'}`;
 }

@@ -19,6 +19,8 @@ const InputSchema = v.picklist(['L', 'R', 'U', 'D', 'next', 'previous']);
 const when = { atMs: v.number(), atS: v.number() };
 
 export const StageEventSchema = v.variant('type', [
+  // What follows belongs to this tool.
+  v.object({ ...when, type: v.literal('chapter'), tool: v.string() }),
   // Begins a run. The clock runs from here unless a pause follows.
   v.object({
     ...when,

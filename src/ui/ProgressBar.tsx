@@ -4,18 +4,21 @@ import { View } from 'react-native';
 
 import type { ByteProgress } from '@/device/files/bytes';
 import { KeepAwake } from '@/device/screen/KeepAwake';
+import { formatNumber } from '@/i18n/numbers';
 import { formatBytes } from '@/i18n/sizes';
 
 import { Text } from './Text';
 import { themedStyles } from './theme';
 
-/** How far a long copy has got. The screen stays awake for it, since a phone that sleeps stops the work. */
-export function ProgressBar({ label, progress }: { label: string; progress: ByteProgress }): ReactNode {
+/** How far a long job has got, in bytes or as a share. The screen stays awake for it, since a phone that sleeps stops the work. */
+export function ProgressBar({ label, progress }: { label: string; progress: ByteProgress | number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { doneBytes, totalBytes } = progress;
-  const percent = Math.floor((100 * doneBytes) / Math.max(1, totalBytes));
-  const text = t('size.progress', { done: formatBytes(doneBytes), total: formatBytes(totalBytes) });
+  const isShare = typeof progress === 'number';
+  const percent = Math.floor(100 * (isShare ? progress : progress.doneBytes / Math.max(1, progress.totalBytes)));
+  const text = isShare
+    ? t('reflex.percent', { value: formatNumber(percent) })
+    : t('size.progress', { done: formatBytes(progress.doneBytes), total: formatBytes(progress.totalBytes) });
   return (
     <View
       accessible

@@ -122,6 +122,8 @@ describe('every way to a stored item', () => {
 
   const PARAMS = {
     recordingPlayer: { id: 'case-a' },
+    recordingEdit: { id: 'case-a' },
+    recordingExport: { id: 'case-a' },
     legacyRecord: { id: 'case-d' },
     amslerChart: { id: 'case-B' },
     amslerCompare: { ids: ['case-B', 'case-C'] },
@@ -200,6 +202,7 @@ describe('opening and closing', () => {
     await launchLocked({ link: 'recordings' });
     await press('Actions: Case A');
     await press('Export');
+    await press('Original', 'radio');
     let close;
     sheet.closed = new Promise((resolve) => (close = resolve));
     await begin('Export');
@@ -231,7 +234,7 @@ describe('opening and closing', () => {
 
     await setAppState('active');
     await press('Unlock');
-    await press('Present');
+    await press('Stop presenting');
     await press('Back');
     expect(shield).toEqual(hidden);
     await press('Back');

@@ -195,15 +195,15 @@ test('a damaged video is listed as such, and is exported with its label only whe
   expect(screen.getByText(/cannot be played here/)).toBeOnTheScreen();
 
   await press('Export');
-  await confirm('Export');
   await press('Export');
   await press('Include the name or ID', 'switch');
-  await confirm('Export');
+  await press('Export');
   expect(sheet.shared.map(({ name, bytes }) => [name, String(bytes)])).toEqual([
     ['gaze-2026-03-05-0930.mp4', 'video of Case A'],
     ['gaze-2026-03-05-0930-Case-A.mp4', 'video of Case A'],
   ]);
 
+  await press('Back');
   await press('Delete');
   await confirm('Delete');
   expect(disk.paths()).toEqual([]);

@@ -20,7 +20,7 @@ export function numberedFilm({ durationS, quiet = { fromS: 0, toS: durationS }, 
   const sound = `aevalsrc='sin(2*PI*440*t)*if(between(t,${quiet.fromS},${quiet.toS}),0.1,0.9)':d=${durationS}:s=48000`;
   const tags = `-metadata title=${SECRET} -metadata creation_time=2026-03-05T09:00:00Z -metadata location=+51.5-000.1/`;
   const codecs = name.endsWith('.webm')
-    ? '-c:v libvpx -crf 4 -b:v 1M -c:a libopus'
+    ? '-c:v libvpx -crf 4 -b:v 1M -c:a libopus -avoid_negative_ts disabled'
     : '-c:v libx264 -preset veryfast -crf 10 -c:a aac';
   const args = `-f lavfi -i ${picture}${turned ? ',transpose=clock' : ''} -f lavfi -i ${sound} -g 30 ${codecs} ${tags}`;
   const made = film(name, `${args} ${name.endsWith('.webm') ? '' : '-movflags faststart'}`.trim());

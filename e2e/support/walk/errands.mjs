@@ -107,6 +107,7 @@ export const ERRANDS = [
     'common.save',
   ],
   [...RECORDINGS, 'recordings.videos', item],
+  [...RECORDINGS, 'recordings.videos', item, anyOf('edit.name', 'edit.note', 'lock.present', 'recordings.export')],
   [...RECORDINGS, 'amsler.shelf.title', item],
   [...RECORDINGS, 'amsler.shelf.title', 'recordings.compare', nthBox(0), nthBox(1), 'recordings.compare'],
   [...RECORDINGS, 'legacy.name', 'legacy.import', item],

@@ -4,6 +4,9 @@ import { named, textsOf } from './words.mjs';
 export const LOCKED_ROUTES = [
   'recordings',
   'recordingPlayer',
+  'recordingEdit',
+  'recordingExport',
+  'recordingStage',
   'legacyRecord',
   'amslerChart',
   'amslerCompare',

@@ -29,6 +29,10 @@ export interface ListSection<T extends LabelledItem = LabelledItem> extends Stor
   toolOf?(item: T): ToolId | undefined;
   /** How long an item is, or what is wrong with it. */
   length?(item: T): string;
+  /** It is a video, which Present can show. */
+  isVideo?(item: T): boolean;
+  /** Present shows only a part of its picture. */
+  isCropped?(item: T): boolean;
 }
 
 const fileNameOf = (kind: string, item: LabelledItem & { fileUri: string }, withLabel: boolean) =>
@@ -47,6 +51,9 @@ export const videoSection: ListSection<Recording> = {
   title: 'recordings.videos',
   empty: 'recordings.empty',
   route: 'recordingPlayer',
+  exportRoute: 'recordingExport',
+  isVideo: () => true,
+  isCropped: ({ crop }) => crop !== null,
   collection: recordings,
   load: loadRecordings,
   toolOf,
@@ -71,6 +78,7 @@ export const legacySection: ListSection<LegacyRecord> = {
   empty: 'legacy.empty',
   route: 'legacyRecord',
   readOnly: true,
+  isVideo: ({ kind }) => kind === 'video',
   collection: legacy,
   load: legacy.load,
   describe: ({ kind }) => t(`legacy.kind.${kind}`),
@@ -108,7 +116,12 @@ export const headingOf = <T extends LabelledItem>(section: ListSection<T>, item:
 export function factsOf<T extends LabelledItem>(section: ListSection<T>, item: T): string[] {
   const lines = [
     [formatDate(item.createdAt), !section.readOnly && formatTime(item.createdAt)],
-    [item.label !== null && section.describe(item), section.length?.(item), formatBytes(section.sizeBytes(item))],
+    [
+      item.label !== null && section.describe(item),
+      section.length?.(item),
+      formatBytes(section.sizeBytes(item)),
+      section.isCropped?.(item) && t('recordings.cropped'),
+    ],
   ];
   return lines.map((parts) => parts.filter(Boolean).join(' · '));
 }

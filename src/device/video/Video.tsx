@@ -2,6 +2,11 @@ import { useVideoPlayer, type VideoTrack, VideoView } from 'expo-video';
 import { type ReactNode, type Ref, useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import type { Size } from '@/optics/geometry';
+
+/** expo-video does not tell when a seek has ended. One in a local file takes less than this. */
+const SEEK_MS = 400;
+
 export interface Frame {
   fromS: number;
   toS: number;
@@ -19,8 +24,11 @@ export interface VideoProps {
   /** It never changes: another video takes another `key`. */
   uri: string;
   ref: Ref<VideoControl>;
-  /** It can be played. Either figure is null when the file or the system does not tell it. */
-  onReady: (video: { durationS: number | null; framesS: number | null }) => void;
+  muted: boolean;
+  /** It shows the place that it was sent to. */
+  onSought?: () => void;
+  /** It can be played. A figure is null when the file or the system does not tell it. */
+  onReady: (video: { durationS: number | null; framesS: number | null; size: Size | null }) => void;
   /** When it starts or stops, for whatever reason, and a few times a second while it plays. */
   onProgress: (atS: number, playing: boolean) => void;
   /** It will not play, or only as sound. */
@@ -28,11 +36,12 @@ export interface VideoProps {
 }
 
 /** A video with no controls of its own, fitted into its parent. It never leaves the app for another screen. */
-export function Video({ uri, ref, onReady, onProgress, onError }: VideoProps): ReactNode {
+export function Video({ uri, ref, muted, onSought, onReady, onProgress, onError }: VideoProps): ReactNode {
   const player = useVideoPlayer(uri, (made) => {
     made.allowsExternalPlayback = false;
     made.timeUpdateEventInterval = 0.25;
   });
+  useEffect(() => void Object.assign(player, { muted }), [player, muted]);
 
   useImperativeHandle(ref, () => ({
     play(rate) {
@@ -41,7 +50,10 @@ export function Video({ uri, ref, onReady, onProgress, onError }: VideoProps): R
       player.play();
     },
     pause: () => player.pause(),
-    seek: (atS) => void (player.currentTime = atS),
+    seek(atS) {
+      player.currentTime = atS;
+      if (onSought) setTimeout(onSought, SEEK_MS);
+    },
     // Android shows the first frame at or after a time, and iOS the frame that spans it.
     showFrame: ({ fromS, toS }) => void (player.currentTime = Platform.OS === 'android' ? fromS : (fromS + toS) / 2),
     position: () => player.currentTime,
@@ -50,7 +62,8 @@ export function Video({ uri, ref, onReady, onProgress, onError }: VideoProps): R
   const onStatus = useEffectEvent((status: string) => {
     if (status === 'error') onError();
     if (status === 'readyToPlay')
-      onReady({ durationS: player.duration || null, framesS: player.videoTrack?.frameRate || null });
+      // A track's size may be from before its rotation.
+      onReady({ durationS: player.duration || null, framesS: player.videoTrack?.frameRate || null, size: null });
   });
   // With no decoder for the picture, a phone plays the sound alone.
   const onTracks = useEffectEvent((tracks: VideoTrack[]) => {

@@ -3,8 +3,16 @@ import { type ReactNode, type SyntheticEvent, useImperativeHandle, useRef } from
 import type { VideoProps } from './Video';
 
 /** A plain video element. expo-video's own tells of no duration, and leaves a refused `play` unhandled. */
-export function Video({ uri, ref, onReady, onProgress, onError }: VideoProps): ReactNode {
+export function Video({ uri, ref, muted, onSought, onReady, onProgress, onError }: VideoProps): ReactNode {
   const element = useRef<HTMLVideoElement>(null);
+  /** WebKit loses a seek that comes before the first frame, so that one is made again. */
+  const hasFrame = useRef(false);
+  const earlyS = useRef<number | null>(null);
+  function seek(atS: number) {
+    const video = element.current!;
+    video.currentTime = atS;
+    if (!hasFrame.current) earlyS.current = atS;
+  }
   useImperativeHandle(ref, () => ({
     play(rate) {
       const video = element.current!;
@@ -13,14 +21,24 @@ export function Video({ uri, ref, onReady, onProgress, onError }: VideoProps): R
       video.play().catch(() => {});
     },
     pause: () => element.current!.pause(),
-    seek: (atS) => void (element.current!.currentTime = atS),
+    seek,
     // Late in the frame, since a file may state that the one before lasts into it.
-    showFrame: ({ fromS, toS }) => void (element.current!.currentTime = fromS + 0.75 * (toS - fromS)),
+    showFrame: ({ fromS, toS }) => seek(fromS + 0.75 * (toS - fromS)),
     position: () => element.current!.currentTime,
   }));
 
-  const ready = ({ currentTarget: { duration } }: SyntheticEvent<HTMLVideoElement>) =>
-    onReady({ durationS: Number.isFinite(duration) ? duration : null, framesS: null });
+  const ready = ({ currentTarget: { duration, videoWidth, videoHeight } }: SyntheticEvent<HTMLVideoElement>) =>
+    onReady({
+      durationS: Number.isFinite(duration) ? duration : null,
+      framesS: null,
+      size: videoWidth > 0 ? { widthPx: videoWidth, heightPx: videoHeight } : null,
+    });
+  function loaded({ currentTarget }: SyntheticEvent<HTMLVideoElement>) {
+    // With no decoder for the picture, a browser plays the sound alone.
+    if (currentTarget.videoWidth === 0) return onError();
+    hasFrame.current = true;
+    if (earlyS.current !== null) seek(earlyS.current);
+  }
   const report = ({ currentTarget: video }: SyntheticEvent<HTMLVideoElement>) =>
     onProgress(video.currentTime, !video.paused);
   return (
@@ -28,12 +46,14 @@ export function Video({ uri, ref, onReady, onProgress, onError }: VideoProps): R
       ref={element}
       src={uri}
       preload="auto"
+      muted={muted}
       playsInline
       disablePictureInPicture
       disableRemotePlayback
       onDurationChange={ready}
-      // With no decoder for the picture, a browser plays the sound alone.
-      onLoadedData={({ currentTarget }) => currentTarget.videoWidth === 0 && onError()}
+      onLoadedMetadata={ready}
+      onSeeked={onSought}
+      onLoadedData={loaded}
       onPlaying={report}
       onPause={report}
       onTimeUpdate={(event) => event.currentTarget.paused || report(event)}

@@ -1,4 +1,4 @@
-// All that a browser does with mediabunny, as one download.
+// All that a browser needs to read and write videos, as one download.
 import { VideoSampleSink } from 'mediabunny';
 
 import type { Container } from './container';
@@ -6,6 +6,8 @@ import { UnreadableVideoError } from './framesTypes';
 import type { DrawFrame } from './readFrames.web';
 
 export { openContainer, withIndex } from './container';
+export { encodeVideo, videoFormat } from './encodeVideo.web';
+export { encodeGif } from './gif';
 
 export const canDecode = ({ track }: Container): Promise<boolean> => track.canDecode().catch(() => false);
 

@@ -68,18 +68,22 @@ export async function openContainer(file: Blob | ByteSource): Promise<Container 
   }
 }
 
+/** A file in the making. The browser keeps a large Blob on the disk. */
+export function createBlobTarget(): { target: StreamTarget; blob(): Blob } {
+  let blob = new Blob();
+  function write({ data, position }: StreamTargetChunk) {
+    blob = new Blob([blob.slice(0, position), data, blob.slice(position + data.length)]);
+  }
+  return { target: new StreamTarget(new WritableStream({ write }), { chunked: true }), blob: () => blob };
+}
+
 /** The frames and the sound are only copied. */
 async function copyAsWebM(input: Input): Promise<Blob> {
-  // The browser keeps a large Blob on the disk.
-  let copy = new Blob();
-  function write({ data, position }: StreamTargetChunk) {
-    copy = new Blob([copy.slice(0, position), data, copy.slice(position + data.length)]);
-  }
-  const target = new StreamTarget(new WritableStream({ write }), { chunked: true });
+  const { target, blob } = createBlobTarget();
   const conversion = await Conversion.init({ input, output: new Output({ format: new WebMOutputFormat(), target }) });
   if (conversion.discardedTracks.length > 0) throw new Error('A track would be lost.');
   await conversion.execute();
-  return new Blob([copy], { type: WEBM.mimeType });
+  return new Blob([blob()], { type: WEBM.mimeType });
 }
 
 /** For a WebM that was written as it was filmed, a copy with a duration and an index. Any other file is given back. */

@@ -27,6 +27,7 @@ export const optokinetic = stimulusModule<OknPreset>({
         return drumPositionAt(drift, seconds);
       },
       extent: null,
+      reverses: drift.reverseEveryS === null ? undefined : { sinceS: drift.sinceS, everyS: drift.reverseEveryS },
       cues: [],
       endS: null,
       steering: 'turn',

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LabelledItem } from '@/feature/featureModule';
 import { SelectionBar, useSelection } from '@/feature/Selection';
+import { useSettings } from '@/storage/settings';
 import { TOOLS } from '@/tools/entries';
 import { Button, IconButton } from '@/ui/Button';
 import { Loading } from '@/ui/Loading';
@@ -40,6 +41,8 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
   const [filter, setFilter] = useState<Filter>({ query: '', tool: null });
   const [unfoldedId, unfold] = useState<string | null>(null);
   const [pickedIds, setPickedIds] = useState<string[] | null>(startPicking ? [] : null);
+  const [revealed, setRevealed] = useState(false);
+  const discreet = useSettings((settings) => settings.projector) && !revealed;
 
   const { query, tool } = useDeferredValue(filter);
   const shown = useMemo(() => search(section, all, query, tool), [section, all, query, tool]);
@@ -59,10 +62,13 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
   const onPress = useCallback(
     (id: string) => {
       if (selecting) return toggle(id);
+      const item = section.collection.use.getState().items?.find((each) => each.id === id);
+      if (discreet && item && section.isVideo?.(item))
+        return navigator.navigate('recordingStage', { section: section.id, id });
       if (!picking) return navigator.navigate(section.route, { id });
       setPickedIds((ids) => (ids?.includes(id) ? ids.filter((other) => other !== id) : [...(ids ?? []), id].slice(-2)));
     },
-    [navigator, section, picking, selecting, toggle],
+    [navigator, section, picking, selecting, toggle, discreet],
   );
 
   const list = useRef<FlashListRef<LabelledItem>>(null);
@@ -86,7 +92,12 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
 
   const header = (
     <View style={styles.column}>
-      {report && <ImportReport report={report} />}
+      {discreet && all.length > 0 && (
+        <Note text={t('recordings.projectorOn')}>
+          <Button label={t('recordings.reveal')} onPress={() => setRevealed(true)} />
+        </Note>
+      )}
+      {report && !(discreet && all.length > 0) && <ImportReport report={report} />}
       {startPicking && all.length === 1 && <Note text={t('recordings.needTwo')} />}
       {all.length > 0 && (
         <>
@@ -95,7 +106,7 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
               kind="outlined"
               glyph={ListChecks}
               label={t('selection.select')}
-              disabled={selecting}
+              disabled={selecting || discreet}
               onPress={() => selection.select([])}
             />
           </Filters>
@@ -132,8 +143,9 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
             item={item}
             picked={selected ? selected.has(item.id) : picked && picked.includes(item.id)}
             unfolded={item.id === unfoldedId}
+            discreet={discreet}
             onPress={onPress}
-            onLongPress={picking ? undefined : toggle}
+            onLongPress={picking || discreet ? undefined : toggle}
             onUnfold={unfold}
           />
         )}

@@ -1,5 +1,6 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import { Row } from '@/ui/Row';
 import { COLUMN, RADIUS_PX, themedStyles, TOUCH_PX } from '@/ui/theme';
 
 import { factsOf, type ListSection, titleOf } from '../sections';
+import { Thumbnail } from '../Thumbnail';
 
 const THUMBNAIL_PX = 60;
 
@@ -22,6 +24,8 @@ interface Props {
   picked: boolean | null;
   /** Its actions are showing. */
   unfolded: boolean;
+  /** A room may be watching: it shows no label, picture or actions. */
+  discreet: boolean;
   onPress: (id: string) => void;
   onLongPress?: (id: string) => void;
   onUnfold: (id: string | null) => void;
@@ -29,15 +33,17 @@ interface Props {
 
 export const ItemRow = memo(function ItemRow({
   section,
-  item,
+  item: stored,
   picked,
   unfolded,
+  discreet,
   onPress,
   onLongPress,
   onUnfold,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const item = discreet ? { ...stored, label: null } : stored;
   const title = titleOf(section, item);
   const facts = factsOf(section, item);
   const press = () => onPress(item.id);
@@ -54,13 +60,17 @@ export const ItemRow = memo(function ItemRow({
           onLongPress={onLongPress && (() => onLongPress(item.id))}
           leading={
             <View aria-hidden style={styles.thumbnail}>
-              <section.Thumbnail item={item} sizePx={THUMBNAIL_PX} />
+              {discreet ? (
+                <Thumbnail name={null} glyph={EyeOff} sizePx={THUMBNAIL_PX} />
+              ) : (
+                <section.Thumbnail item={item} sizePx={THUMBNAIL_PX} />
+              )}
             </View>
           }
           trailing={<View style={styles.trailing} />}
           {...(picking && checkboxProps(picked, press))}
         />
-        {!picking && (
+        {!picking && !discreet && (
           <IconButton
             glyph={unfolded ? ChevronUp : Ellipsis}
             label={t(unfolded ? 'recordings.hideActions' : 'recordings.actions', { name: title })}
@@ -69,7 +79,7 @@ export const ItemRow = memo(function ItemRow({
           />
         )}
       </View>
-      {unfolded && !picking && (
+      {unfolded && !picking && !discreet && (
         <View style={styles.actions}>
           <ItemActions key={item.id} section={section} item={item} />
         </View>

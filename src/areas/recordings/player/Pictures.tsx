@@ -4,46 +4,74 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Size } from '@/optics/geometry';
+import { type Crop, sizeOfCrop, UNCROPPED } from '@/optics/crop';
 import { Direction } from '@/ui/Direction';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
-import { useMeasured } from '@/ui/useLayout';
+import { useLayout, useMeasured } from '@/ui/useLayout';
+
+import { Zoomable } from '../Zoomable';
+import { CroppedVideo } from './CroppedVideo';
+import { Replay } from './Replay';
+import { isDrawn } from './replayRuns';
+import { cueOf } from './replayStates';
+import type { Viewing } from './useViewing';
+
+/** A room this wide has the two side by side, however wide the crop. */
+const WIDE_ROOM = 1.5;
 
 interface Props {
-  video: ReactNode;
-  replay: ReactNode;
-  /** The shape of the screen that was recorded on, which is how the video lies too. Null if that is not known. */
-  shape: Size | null;
-  /** What was said or done at this moment. */
-  cue: string;
+  viewing: Viewing;
+  crop: Crop | null;
+  zoomable?: boolean;
+  /** Leaves out the stimulus and the words. */
+  videoOnly?: boolean;
+  /** Enlarges the words for a projector. */
+  zoom?: number;
 }
 
 /** The video and the replay, side by side or one above the other, whichever leaves the video larger. */
-export function Pictures({ video, replay, shape, cue }: Props): ReactNode {
+export function Pictures({ viewing, crop, zoomable, videoOnly, zoom }: Props): ReactNode {
   const { t } = useTranslation();
+  const screen = useLayout();
   const [room, onLayout] = useMeasured();
-  const stacked = room && shape && room.widthPx / room.heightPx < shape.widthPx / shape.heightPx;
+  const { playback, replayState, run, logged } = viewing;
+  // Until the video tells, it is taken to lie as the screen that it was recorded on did.
+  const shape = sizeOfCrop(crop ?? UNCROPPED, playback.size ?? run?.sceneInput.geometry ?? screen);
+  const stacked = room && room.widthPx / room.heightPx < Math.min(WIDE_ROOM, shape.widthPx / shape.heightPx);
+  const video = <CroppedVideo viewing={viewing} crop={crop} />;
+  const cue = cueOf(replayState);
   return (
     <View style={styles.fill}>
       <Direction ltr style={[styles.panes, !stacked && styles.beside]} onLayout={onLayout}>
-        <View style={styles.video}>{video}</View>
-        {replay ? <View style={styles.replay}>{replay}</View> : null}
+        <View style={styles.video}>
+          {zoomable ? <Zoomable label={t('legacy.kind.video')}>{video}</Zoomable> : video}
+        </View>
+        {!videoOnly && isDrawn(run) && (
+          <View style={stacked || !crop ? styles.replay : styles.narrowReplay}>
+            <Replay
+              feature={run.feature}
+              sceneInput={replayState.sceneInput && run.sceneInput}
+              replayState={replayState}
+              videoClock={playback.clock}
+            />
+          </View>
+        )}
       </Direction>
-      {shape && (
+      {logged && !videoOnly && (
         <>
           <Direction ltr style={styles.sides}>
             <Icon glyph={ArrowLeft} tone="muted" size={14} />
-            <Text variant="caption" tone="muted" style={styles.fill}>
+            <Text variant="caption" tone="muted" zoom={zoom} style={styles.fill}>
               {t('player.theirRight')}
             </Text>
-            <Text variant="caption" tone="muted" style={styles.shrink}>
+            <Text variant="caption" tone="muted" zoom={zoom} style={styles.shrink}>
               {t('player.theirLeft')}
             </Text>
             <Icon glyph={ArrowRight} tone="muted" size={14} />
           </Direction>
-          <Text testID="cue" variant="heading" centred style={styles.cue}>
-            {cue || ' '}
+          <Text testID="cue" variant="heading" centred zoom={zoom} style={styles.cue}>
+            {cue ? t(cue.key, { count: cue.count }) : ' '}
           </Text>
         </>
       )}
@@ -58,6 +86,7 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row' },
   video: { flex: 5 },
   replay: { flex: 3 },
+  narrowReplay: { flex: 1.6 },
   sides: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 8, paddingTop: 4 },
   cue: { paddingHorizontal: 8, paddingBottom: 4 },
 });

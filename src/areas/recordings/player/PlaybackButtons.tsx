@@ -6,12 +6,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useKeys } from '@/device/controls/useKeys';
 import { IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Direction } from '@/ui/Direction';
 
 import type { Playback } from './usePlayback';
+import { useScreenKeys } from './useScreenKeys';
 
 const RATES = [
   { value: 0.25, label: '¼×' },
@@ -19,17 +19,29 @@ const RATES = [
   { value: 1, label: '1×' },
 ];
 
-export function PlaybackButtons({ playback }: { playback: Playback }): ReactNode {
+export function RateChoice({ playback, hideLabel }: { playback: Playback; hideLabel?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { playing, toggle, step, rate, setRate } = playback;
+  const { rate, setRate } = playback;
+  return <Choice hideLabel={hideLabel} ltr label={t('setUp.speed')} options={RATES} value={rate} onChange={setRate} />;
+}
+
+interface Props {
+  playback: Playback;
+  /** The screen's main action, where that is not Play. It takes the place of the speeds. */
+  action?: ReactNode;
+}
+
+export function PlaybackButtons({ playback, action }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { playing, toggle, step } = playback;
   const [back, forward] = [() => step(-1), () => step(1)];
-  useKeys({ ' ': toggle, ArrowLeft: back, ArrowRight: forward, PageUp: back, PageDown: forward });
+  useScreenKeys({ ' ': toggle, ArrowLeft: back, ArrowRight: forward });
   return (
     <Direction ltr style={styles.row}>
       <View style={styles.buttons}>
         <IconButton repeats glyph={StepBack} label={t('player.frameBack')} onPress={back} />
         <IconButton
-          kind="primary"
+          kind={action ? 'outlined' : 'primary'}
           glyph={playing ? Pause : Play}
           label={t(playing ? 'stage.pause' : 'player.play')}
           onPress={toggle}
@@ -37,8 +49,8 @@ export function PlaybackButtons({ playback }: { playback: Playback }): ReactNode
         />
         <IconButton repeats glyph={StepForward} label={t('player.frameForward')} onPress={forward} />
       </View>
-      <View style={styles.rates}>
-        <Choice hideLabel ltr label={t('setUp.speed')} options={RATES} value={rate} onChange={setRate} />
+      <View style={action ? styles.action : styles.rates}>
+        {action ?? <RateChoice hideLabel playback={playback} />}
       </View>
     </Direction>
   );
@@ -49,4 +61,5 @@ const styles = StyleSheet.create({
   buttons: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
   play: { flexGrow: 1, minWidth: 56 },
   rates: { flexGrow: 1 },
+  action: { flexGrow: 3, maxWidth: '100%', paddingVertical: 6 },
 });

@@ -1,35 +1,26 @@
 import Presentation from 'lucide-react-native/icons/presentation';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Video } from '@/device/video/Video';
 import type { LabelledItem } from '@/feature/featureModule';
 import { ItemActions } from '@/feature/ItemActions';
-import { usePresent } from '@/lock/Locked';
-import type { RecordingLog } from '@/storage/recordings';
-import { TOOL_MODULES } from '@/tools/modules';
+import { type Edit, type RecordingLog, UNEDITED } from '@/storage/recordings';
 import { Button } from '@/ui/Button';
+import { useNavigator } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
-import { Column, Footer, Header } from '@/ui/Screen';
-import { SplitLayout, useSplit } from '@/ui/SplitLayout';
+import { Column, Header } from '@/ui/Screen';
+import { SplitLayout } from '@/ui/SplitLayout';
 import { Text } from '@/ui/Text';
-import { MARGIN_PX } from '@/ui/theme';
-import { useLayout } from '@/ui/useLayout';
 
 import { ItemFacts } from '../ItemFacts';
-import { headingOf, type ListSection, toolOf } from '../sections';
-import { Zoomable } from '../Zoomable';
-import { checkSceneInput } from './checkSceneInput';
+import { headingOf, type ListSection } from '../sections';
+import { Panel } from './Panel';
 import { Pictures } from './Pictures';
 import { PlaybackButtons } from './PlaybackButtons';
-import { Replay } from './Replay';
-import { cueOf, litSpans, replayStatesOf } from './replayStates';
 import { RunSettings } from './RunSettings';
 import { Scrubber } from './Scrubber';
-import { useOpenVideo } from './useOpenVideo';
-import { usePlayback } from './usePlayback';
-import { useReplayState } from './useReplayState';
+import { useViewing } from './useViewing';
 
 interface Props<T extends LabelledItem> {
   section: ListSection<T>;
@@ -37,44 +28,33 @@ interface Props<T extends LabelledItem> {
   /** As far as it is known before the video has loaded. */
   durationS: number;
   log: RecordingLog | null;
-  /** Further details, which are hidden while presenting. */
+  edit?: Edit;
+  /** Buttons that need a video that plays. */
+  tools?: ReactNode;
+  /** Further details. */
   children?: ReactNode;
 }
 
 /** A video, and beside it what the person was shown at each moment. It measures nothing. */
-export function Player<T extends LabelledItem>({ section, item, durationS, log, children }: Props<T>): ReactNode {
+export function Player<T extends LabelledItem>(props: Props<T>): ReactNode {
+  const { section, item, durationS, log, edit = UNEDITED, tools, children } = props;
   const { t } = useTranslation();
-  const { widthPx, heightPx } = useLayout();
-  const { beside } = useSplit();
-  const [presenting, setPresenting] = usePresent();
-  const video = useOpenVideo(item.fileUri);
-  const playback = usePlayback(video?.container ?? null, durationS);
-  const replayStates = useMemo(() => replayStatesOf(log), [log]);
-  const replayState = useReplayState(replayStates, playback.clock);
+  const navigator = useNavigator();
+  const viewing = useViewing(item.fileUri, log, { durationS, trim: edit.trim, muted: edit.muted, handsOn: item.id });
+  const { failure, playback, run } = viewing;
 
-  const tool = log && toolOf(log);
-  const feature = tool ? TOOL_MODULES[tool] : null;
-  // Before the first run the layout and the settings are already that run's, so that nothing jumps when it begins.
-  const logged = replayState.sceneInput ?? replayStates.find((later) => later.sceneInput)?.sceneInput ?? null;
-  const sceneInput = useMemo(() => feature && checkSceneInput(feature, logged), [feature, logged]);
-
-  const title = presenting ? section.describe(item) : headingOf(section, item);
-  const facts = !presenting && (
-    <>
-      <ItemFacts section={section} item={item} />
-      {children}
-    </>
-  );
-  const actions = !presenting && <ItemActions opened section={section} item={item} />;
-  if (playback.failed || video === null) {
-    const cause = video?.container ? 'player.noPicture' : 'player.failed';
+  const title = headingOf(section, item);
+  const facts = <ItemFacts section={section} item={item} />;
+  const actions = <ItemActions opened section={section} item={item} />;
+  if (failure) {
     return (
       <>
         <Header title={title} />
         <Column>
           <View style={styles.failed}>
-            <Note caution text={t(video ? cause : 'player.missing')} />
+            <Note caution text={t(failure)} />
             {facts}
+            {children}
             {actions}
           </View>
         </Column>
@@ -82,73 +62,40 @@ export function Player<T extends LabelledItem>({ section, item, durationS, log, 
     );
   }
 
-  const cue = cueOf(replayState);
   return (
     <>
       <Header title={title}>
         <Button
-          kind={presenting ? 'outlined' : 'quiet'}
+          kind="quiet"
           glyph={Presentation}
-          label={t(presenting ? 'lock.stopPresenting' : 'lock.present')}
-          onPress={() => setPresenting(!presenting)}
+          label={t('lock.present')}
+          onPress={() => navigator.navigate('recordingStage', { section: section.id, id: item.id })}
           style={styles.present}
         />
       </Header>
-      <SplitLayout
-        picture={
-          <Pictures
-            shape={log && (logged?.geometry ?? { widthPx, heightPx })}
-            cue={cue ? t(cue.key, { count: cue.count }) : ''}
-            video={
-              <Zoomable label={t('legacy.kind.video')}>
-                {video && <Video uri={video.uri} {...playback.video} />}
-              </Zoomable>
-            }
-            replay={
-              sceneInput &&
-              (feature?.stimulus || feature?.still) && (
-                <Replay
-                  feature={feature}
-                  sceneInput={replayState.sceneInput && sceneInput}
-                  replayState={replayState}
-                  videoClock={playback.clock}
-                />
-              )
-            }
-          />
-        }
-      >
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          style={beside ? styles.fill : styles.shrink}
-          contentContainerStyle={styles.details}
+      <SplitLayout picture={<Pictures zoomable viewing={viewing} crop={edit.crop} />}>
+        <Panel
+          transport={
+            <>
+              <Scrubber viewing={viewing} />
+              <PlaybackButtons playback={playback} />
+            </>
+          }
         >
           {facts}
-          {feature && sceneInput && <RunSettings feature={feature} sceneInput={sceneInput} />}
+          {tools}
+          {actions}
+          {children}
+          {run && <RunSettings {...run} />}
           {log && (
             <Text variant="caption" tone="muted">
               {t('player.approximate')}
             </Text>
           )}
-          {actions}
-        </ScrollView>
-        <Footer>
-          <View style={styles.transport}>
-            <Scrubber playback={playback} lit={litSpans(replayStates, playback.durationS)} />
-            <PlaybackButtons playback={playback} />
-          </View>
-        </Footer>
+        </Panel>
       </SplitLayout>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexGrow: 0, flexShrink: 1 },
-  details: { gap: 6, paddingHorizontal: MARGIN_PX, paddingVertical: 8 },
-  failed: { gap: 8 },
-  transport: { marginTop: -8, marginBottom: -6 },
-  present: { flexShrink: 1, marginEnd: 4 },
-});
+const styles = StyleSheet.create({ failed: { gap: 8 }, present: { flexShrink: 1, marginEnd: 4 } });

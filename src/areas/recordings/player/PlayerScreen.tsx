@@ -1,34 +1,51 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import CropGlyph from 'lucide-react-native/icons/crop';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { readRecordingLog, type Recording, type RecordingLog } from '@/storage/recordings';
-import { Loading } from '@/ui/Loading';
-import { Header } from '@/ui/Screen';
+import { Button } from '@/ui/Button';
+import { useNavigator } from '@/ui/navigation';
+import { Note } from '@/ui/Note';
 
 import { ItemScreen } from '../ItemScreen';
-import { headingOf, videoSection } from '../sections';
+import { videoSection } from '../sections';
 import { Estimates } from './Estimates';
+import { NoteDialog } from './NoteDialog';
 import { Player } from './Player';
+import { type RecordingProps, withLog } from './withLog';
 
-function Viewer({ item }: { item: Recording }): ReactNode {
-  const { id, durationS, estimates } = item;
-  const [log, setLog] = useState<RecordingLog | null>();
-  useEffect(() => void readRecordingLog(id).then(setLog, () => setLog(null)), [id]);
-
-  if (log === undefined) {
-    return (
-      <>
-        <Header title={headingOf(videoSection, item)} />
-        <Loading />
-      </>
-    );
-  }
+function Tools({ item }: Pick<RecordingProps, 'item'>): ReactNode {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const [noting, setNoting] = useState(false);
+  const edit = () => navigator.navigate('recordingEdit', { id: item.id });
   return (
-    <Player section={videoSection} item={item} durationS={durationS} log={log}>
+    <View style={styles.buttons}>
+      <Button glyph={CropGlyph} label={t('edit.name')} onPress={edit} style={styles.button} />
+      <Button glyph={StickyNote} label={t('edit.note')} onPress={() => setNoting(true)} style={styles.button} />
+      {noting && <NoteDialog item={item} onClose={() => setNoting(false)} />}
+    </View>
+  );
+}
+
+function RecordingPlayer({ item, log }: RecordingProps): ReactNode {
+  const { durationS, note, estimates } = item;
+  return (
+    <Player section={videoSection} {...{ item, durationS, log }} edit={item} tools={<Tools item={item} />}>
+      {note ? <Note text={note} /> : null}
       <Estimates estimates={estimates} />
     </Player>
   );
 }
 
+const Viewer = withLog(RecordingPlayer);
+
 export function PlayerScreen(): ReactNode {
   return <ItemScreen section={videoSection} Viewer={Viewer} />;
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  button: { flexGrow: 1, paddingHorizontal: 8, gap: 6 },
+});

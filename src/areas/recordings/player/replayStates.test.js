@@ -50,7 +50,7 @@ test('inputs and rotations count from their moment, and a new run forgets them',
 test("the light's phases are cut to the video", () => {
   const light = (atMs, on) => event('light', atMs, 0, { on });
   const lights = [light(0, true), light(500, false), light(800, true), light(2000, false), light(3000, true)];
-  expect(litSpans(replay(1000, ...lights, light(3500, true)).replayStates, 4)).toEqual([
+  expect(litSpans(replay(1000, ...lights, light(3500, true)).replayStates, { fromS: 0, toS: 4 })).toEqual([
     { fromS: 0, toS: 1 },
     { fromS: 2, toS: 4 },
   ]);

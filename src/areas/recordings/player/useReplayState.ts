@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { Clock } from '@/time/clock';
 
-import type { ReplayState } from './replayStates';
+import { indexAt, type ReplayState } from './replayStates';
 
 /** The moment at the video's clock, through playing, seeking and changes of speed. */
 export function useReplayState(replayStates: ReplayState[], clock: Clock): ReplayState {
@@ -12,7 +12,7 @@ export function useReplayState(replayStates: ReplayState[], clock: Clock): Repla
     function follow() {
       clearTimeout(timer);
       const nowS = clock.now();
-      const current = replayStates.findLastIndex(({ fromS }) => fromS <= nowS);
+      const current = indexAt(replayStates, nowS);
       setIndex(current);
       const next = replayStates[current + 1];
       if (next && clock.rate() > 0) timer = setTimeout(follow, Math.ceil((1000 * (next.fromS - nowS)) / clock.rate()));
