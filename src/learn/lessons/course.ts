@@ -47,9 +47,10 @@ const unknown = (id: ConditionId, side: Eye, face: FaceId, grade: Grade = 'compl
   instruction: '',
 });
 
-/** The room looks first, and is then told. */
-const taught = (id: ConditionId, side: Eye, face: FaceId): Step[] => [
+/** The room looks first, and is then told. A question comes before the sign, which would answer it. */
+const taught = (id: ConditionId, side: Eye, face: FaceId, ...questions: Step[]): Step[] => [
   unknown(id, side, face),
+  ...questions,
   { kind: 'sign', condition: id, side },
 ];
 
@@ -65,8 +66,7 @@ export const CLASS: Step[] = [
 
   text('lessons.class.palsies', 'lessons.class.aboutPalsies'),
   ...taught('sixthNerve', 'R', 'darkBrown'),
-  ...taught('thirdNerve', 'L', 'hazel'),
-  question('aneurysm'),
+  ...taught('thirdNerve', 'L', 'hazel', question('aneurysm')),
   ...taught('fourthNerve', 'R', 'blue'),
   ...taught('ino', 'L', 'black'),
   card('cover'),
@@ -75,16 +75,15 @@ export const CLASS: Step[] = [
   text('model.pupils', 'lessons.class.aboutPupils'),
   card('reflex'),
   healthy('swing', 'lessons.say.swinging'),
-  ...taught('rapd', 'L', 'blue'),
-  question('afferent'),
+  ...taught('rapd', 'L', 'blue', question('afferent')),
+  question('unequal'),
   card('lightAndDark'),
   ...taught('horner', 'R', 'blue'),
-  ...taught('adie', 'L', 'hazel'),
-  question('unequal'),
+  ...taught('adie', 'L', 'blue'),
 
   text('lessons.class.yourTurn', 'lessons.class.aboutTurn'),
   unknown('ino', 'R', 'brown'),
-  unknown('horner', 'L', 'hazel'),
+  unknown('horner', 'L', 'blue'),
   unknown('sixthNerve', 'L', 'black', 'moderate'),
   text('lessons.class.urgent', 'lessons.class.aboutUrgent'),
 ];
@@ -98,6 +97,6 @@ export const REVISION: Step[] = [
   unknown('ino', 'L', 'darkBrown'),
   unknown('horner', 'L', 'blue'),
   unknown('sixthNerve', 'R', 'brown', 'moderate'),
-  unknown('adie', 'R', 'hazel'),
+  unknown('adie', 'R', 'blue'),
   question('unequal'),
 ];

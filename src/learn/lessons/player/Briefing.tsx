@@ -66,7 +66,11 @@ export function Briefing({ place, language, scene, restsBefore, startPaused, onB
     <View style={styles.briefing}>
       <Progress place={place} zoom={zoom} />
       <ScrollView tabIndex={0} contentContainerStyle={styles.middle}>
-        {heightPx > 500 && <Picture />}
+        {heightPx > 500 && (
+          <View style={{ transform: [{ scale: zoom }], marginVertical: 32 * (zoom - 1) }}>
+            <Picture />
+          </View>
+        )}
         <Text
           aria-live="polite"
           variant="display"

@@ -89,8 +89,9 @@ export function PatientSlideView({ slide, asking, paused, zoom }: PatientProps):
   const { t } = useTranslation();
   const lesions = useMemo(() => readLesions(slide.lesions), [slide.lesions]);
   const test = useMemo(() => testFor(slide.test, slide.side), [slide.test, slide.side]);
-  const [name, instruction] = [describeLesions(lesions), textOf(slide.instruction)];
-  const heading = asking ? instruction || t('lessons.whatIsWrong') : name;
+  const instruction = textOf(slide.instruction);
+  const healthy = lesions.length === 0;
+  const heading = asking ? instruction || t('lessons.whatIsWrong') : describeLesions(lesions);
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.patient}>
       <Text role="heading" aria-level={2} aria-live="polite" variant="title" centred zoom={zoom}>
@@ -102,7 +103,14 @@ export function PatientSlideView({ slide, asking, paused, zoom }: PatientProps):
         </Text>
       ) : null}
       <View style={styles.picture}>
-        <TestPlayer fill {...{ lesions, test, zoom, paused }} face={slide.face} findings={!asking} />
+        {/* The answer plays the test again from its start. */}
+        <TestPlayer
+          key={String(asking)}
+          fill
+          {...{ lesions, test, zoom, paused }}
+          face={slide.face}
+          findings={!asking && !healthy}
+        />
       </View>
     </ScrollView>
   );
