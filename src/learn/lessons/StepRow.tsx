@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { formatNumber } from '@/i18n/numbers';
 import type { ScreenGeometry } from '@/optics/geometry';
+import { useSettings } from '@/storage/settings';
 import { IconButton } from '@/ui/Button';
 import { Note } from '@/ui/Note';
 import { Text } from '@/ui/Text';
@@ -31,9 +32,11 @@ export const StepRow = memo(function StepRow({ step, index, last, geometry, rest
   const { t } = useTranslation();
   const styles = useStyles();
   const { textScale } = useLayout();
+  // The room may be looking at this page.
+  const projector = useSettings((state) => state.projector);
   const stepId = step.id;
   const number = formatNumber(index + 1);
-  const { title, detail, words } = describeStep(step, geometry, Boolean(editing));
+  const { title, detail, words } = describeStep(step, geometry, Boolean(editing) && !projector);
   const caution = isToolStep(step) && cautionFor(sceneOn(step, geometry), restsBefore);
   return (
     <View role="listitem" style={styles.row}>

@@ -128,6 +128,15 @@ test('an answer, and the name of an unknown patient, are nowhere until they are 
   expect(screen.getByText('Lesson finished')).toBeOnTheScreen();
 });
 
+test.each([false, true])(
+  'with Projector %s, the page of a kept lesson lists its answers or hides them',
+  async (projector) => {
+    await open(codeOf(QUESTION, PATIENT), { projector });
+    await press('Keep a copy');
+    expect(screen.queryAllByText(/sixth/i)).toHaveLength(projector ? 0 : 2);
+  },
+);
+
 test('a teacher makes a step of every kind, and trying another kind loses no words', async () => {
   await open(codeOf(QUESTION));
   await press('Keep a copy');

@@ -48,7 +48,7 @@ interface Summary {
   words?: string;
 }
 
-/** A step as its lesson's page lists it. Only its author's page has the `answers`. */
+/** A step as its lesson's page lists it. The `answers` are for its author alone. */
 export function describeStep(step: Step, geometry: ScreenGeometry, answers: boolean): Summary {
   const detail = nameOfStep(step);
   switch (step.kind) {

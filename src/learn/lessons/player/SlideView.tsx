@@ -46,6 +46,7 @@ export function SlideView({ place, builtIn }: Props): ReactNode {
   useClicker(next, previous);
 
   const moves = slide.kind === 'patient' || (slide.kind === 'card' && isHandCard(slide.card));
+  const glyph = asking ? Eye : ArrowRight;
   const kitsWords = builtIn || slide.kind === 'sign' || slide.kind === 'card';
   return (
     <Sheet>
@@ -82,7 +83,7 @@ export function SlideView({ place, builtIn }: Props): ReactNode {
             )}
             <Button
               kind="primary"
-              glyph={asking ? Eye : ArrowRight}
+              glyph={wide || largeText ? glyph : undefined}
               mirrors
               iconOnly={largeText}
               label={t(asking ? 'lessons.showAnswer' : 'lessons.next')}

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/ui/Text';
 import { useColours } from '@/ui/theme';
+import { useLayout } from '@/ui/useLayout';
 
 import { describeLesions } from '../../chooser/describe';
 import { readLesions } from '../../physiology/lesions';
@@ -90,6 +91,7 @@ export function PatientSlideView({ slide, asking, paused, zoom }: PatientProps):
   const lesions = useMemo(() => readLesions(slide.lesions), [slide.lesions]);
   const test = useMemo(() => testFor(slide.test, slide.side), [slide.test, slide.side]);
   const instruction = textOf(slide.instruction);
+  const { landscape } = useLayout();
   const healthy = lesions.length === 0;
   const heading = asking ? instruction || t('lessons.whatIsWrong') : describeLesions(lesions);
   return (
@@ -102,11 +104,11 @@ export function PatientSlideView({ slide, asking, paused, zoom }: PatientProps):
           {instruction}
         </Text>
       ) : null}
-      <View style={styles.picture}>
+      <View style={landscape && styles.picture}>
         {/* The answer plays the test again from its start. */}
         <TestPlayer
           key={String(asking)}
-          fill
+          fill={landscape}
           {...{ lesions, test, zoom, paused }}
           face={slide.face}
           findings={!asking && !healthy}
@@ -118,6 +120,6 @@ export function PatientSlideView({ slide, asking, paused, zoom }: PatientProps):
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, width: '100%', alignSelf: 'center', justifyContent: 'center' },
-  patient: { flexGrow: 1, gap: 6 },
+  patient: { flexGrow: 1, justifyContent: 'center', gap: 6 },
   picture: { flexGrow: 1 },
 });
