@@ -108,9 +108,6 @@ function Editor({ item, log }: RecordingProps): ReactNode {
         <View>
           <Toggle label={t('edit.crop')} value={crop !== null} onChange={setCropping} />
           {crop && <CropButtons crop={crop} onChange={(next) => change({ crop: next })} />}
-          {video?.container?.hasSound !== false && (
-            <Toggle label={t('edit.mute')} value={muted} onChange={(on) => change({ muted: on })} />
-          )}
         </View>
         <Direction ltr style={styles.trim}>
           <Button label={t('edit.startHere')} onPress={() => void startHere()} style={styles.end} />
@@ -127,6 +124,9 @@ function Editor({ item, log }: RecordingProps): ReactNode {
             ? t('edit.kept', { from: formatNumber(trim.fromS, 2, 2), to: formatNumber(trim.toS, 2, 2) })
             : t('edit.original')}
         </Text>
+          {video?.container?.hasSound !== false && (
+            <Toggle label={t('edit.mute')} value={muted} onChange={(on) => change({ muted: on })} />
+          )}
       </Panel>
     </SplitLayout>
   );

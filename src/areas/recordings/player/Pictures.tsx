@@ -26,7 +26,7 @@ interface Props {
   zoomable?: boolean;
   /** Leaves out the stimulus and the words. */
   videoOnly?: boolean;
-  /** Enlarges the words for a projector. */
+  /** For a projector: how much to enlarge the words. The stimulus then lies on the bare page. */
   zoom?: number;
 }
 
@@ -54,6 +54,7 @@ export function Pictures({ viewing, crop, zoomable, videoOnly, zoom }: Props): R
               sceneInput={replayState.sceneInput && run.sceneInput}
               replayState={replayState}
               videoClock={playback.clock}
+              bare={zoom !== undefined}
             />
           </View>
         )}

@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 12,
     paddingHorizontal: MARGIN_PX,
+    paddingBottom: 4,
   },
   faded: { opacity: 0 },
   timeline: { flexGrow: 100, flexBasis: 260, flexDirection: 'row', alignItems: 'center', gap: 8 },

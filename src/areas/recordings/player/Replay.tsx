@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Painting } from '@/device/drawing/Painting';
 import type { FeatureModule } from '@/feature/featureModule';
+import { fitted } from '@/optics/crop';
 import type { Size } from '@/optics/geometry';
 import type { Preset } from '@/presets/specs';
 import type { SceneInput, Stimulus } from '@/stimulus/scene';
@@ -20,9 +21,11 @@ interface Props {
   sceneInput: SceneInput<Preset> | null;
   replayState: ReplayState;
   videoClock: Clock;
+  /** On a black page, where only a hairline sets it off. */
+  bare?: boolean;
 }
 
-type MotionProps = Omit<Props, 'feature'> & { stimulus: Stimulus; sceneInput: SceneInput<Preset>; size: Size };
+type MotionProps = Omit<Props, 'feature' | 'bare'> & { stimulus: Stimulus; sceneInput: SceneInput<Preset>; size: Size };
 
 function Motion({ stimulus, sceneInput, replayState, videoClock, size }: MotionProps): ReactNode {
   const [clock] = useState(() => createClock(stimulusSeconds(replayState, videoClock.now())));
@@ -49,7 +52,7 @@ function Motion({ stimulus, sceneInput, replayState, videoClock, size }: MotionP
 }
 
 /** A miniature of the screen that the person saw, drawn from the examiner's side so that it moves with their eyes. */
-export function Replay({ feature, sceneInput, replayState, videoClock }: Props): ReactNode {
+export function Replay({ feature, sceneInput, replayState, videoClock, bare }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [room, onLayout] = useMeasured();
@@ -57,8 +60,8 @@ export function Replay({ feature, sceneInput, replayState, videoClock }: Props):
   function picture() {
     if (!room || !sceneInput || inLeadIn(replayState)) return null;
     const { geometry } = sceneInput;
-    const scale = Math.min(room.widthPx / geometry.widthPx, room.heightPx / geometry.heightPx);
-    const size = { widthPx: geometry.widthPx * scale, heightPx: geometry.heightPx * scale };
+    const edgesPx = bare ? 2 : 0;
+    const size = fitted(geometry, { widthPx: room.widthPx - edgesPx, heightPx: room.heightPx - edgesPx });
     if (feature.stimulus)
       return <Motion stimulus={feature.stimulus} {...{ sceneInput, replayState, videoClock, size }} />;
     return (
@@ -69,14 +72,16 @@ export function Replay({ feature, sceneInput, replayState, videoClock }: Props):
   }
 
   return (
-    <View accessible role="img" aria-label={t('player.stimulus')} style={styles.pane} onLayout={onLayout}>
-      <View style={styles.centre}>{picture()}</View>
+    <View accessible role="img" aria-label={t('player.stimulus')} style={[styles.pane, !bare && styles.ground]} onLayout={onLayout}>
+      <View style={styles.centre}><View style={bare && styles.hairline}>{picture()}</View></View>
     </View>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  pane: { flex: 1, overflow: 'hidden', backgroundColor: colours.sunken },
+  pane: { flex: 1, overflow: 'hidden' },
+  ground: { backgroundColor: colours.sunken },
+  hairline: { borderWidth: 1, borderColor: colours.rule },
   centre: { position: 'absolute', width: '100%', height: '100%', alignItems: 'center', justifyContent: 'center' },
   mirrored: { transform: [{ scaleX: -1 }] },
 }));
