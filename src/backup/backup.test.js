@@ -98,6 +98,22 @@ test("another device gets every file, field, set-up and setting, and none of the
   expect(await plan(file)).toMatchObject({ fresh: [], known: 7, different: [], leftOut: 0, settings: null });
 });
 
+test("a recording's crop, trim, muting and note go with it", async () => {
+  await fullDevice();
+  const edit = {
+    crop: { x: 0.1, y: 0.2, width: 0.5, height: 0.25 },
+    trim: { fromS: 1, toS: 2 },
+    muted: true,
+    note: 'Consent',
+  };
+  const { id } = (await listContents()).find(({ kind }) => kind === 'recording');
+  await COLLECTIONS.recording.update(id, edit);
+  const file = await backUp();
+  await emptyDevice();
+  await restoreAll(file);
+  expect((await items())[`recording/${id}`]).toMatchObject(edit);
+});
+
 test('the committed sample of backup format 1 restores whole', async () => {
   const { code } = parseCode(readFileSync('test/samples/backup-1/code.txt', 'utf8'));
   await fullDevice();

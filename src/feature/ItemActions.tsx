@@ -8,14 +8,14 @@ import { StyleSheet, View } from 'react-native';
 import { shortLabel } from '@/i18n/labels';
 import { Button } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
-import { DetailsDialog } from '@/ui/DetailsDialog';
+import { type Details, DetailsDialog } from '@/ui/DetailsDialog';
 import { ExportDialog } from '@/ui/ExportDialog';
 import { useNavigator } from '@/ui/navigation';
 
 import type { LabelledItem, StoredItems } from './featureModule';
 
 interface Props<T extends LabelledItem> {
-  section: StoredItems<T> & { readOnly?: boolean };
+  section: StoredItems<T> & { readOnly?: boolean; rename?(item: T, changed: Partial<Details>): Promise<unknown> };
   item: T;
   /** The screen shows this item alone, and is left when it is deleted. */
   opened?: boolean;
@@ -46,7 +46,9 @@ export function ItemActions<T extends LabelledItem>({ section, item, opened }: P
         <DetailsDialog
           title={t('recordings.rename')}
           initial={item}
-          onSave={(_, changed) => section.collection.update(item.id, changed as Partial<T>)}
+          onSave={(_, changed) =>
+            section.rename?.(item, changed) ?? section.collection.update(item.id, changed as Partial<T>)
+          }
           onClose={close}
         />
       )}

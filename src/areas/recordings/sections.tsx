@@ -17,7 +17,9 @@ import { type Recording, recordings } from '@/storage/recordings';
 import { loadRecordings } from '@/storage/recordingsRecovery';
 import { type ToolId, TOOLS } from '@/tools/entries';
 import { TOOL_MODULES } from '@/tools/modules';
+import type { Details } from '@/ui/DetailsDialog';
 
+import { partsOf, renameParts } from './parts';
 import { Thumbnail } from './Thumbnail';
 
 /** One of the lists in Recordings. */
@@ -29,6 +31,9 @@ export interface ListSection<T extends LabelledItem = LabelledItem> extends Stor
   toolOf?(item: T): ToolId | undefined;
   /** How long an item is, or what is wrong with it. */
   length?(item: T): string;
+  /** The items that are kept together with one, itself included, and how they are all renamed. */
+  partsOf?(item: T): T[];
+  rename?(item: T, changed: Partial<Details>): Promise<unknown>;
   /** It is a video, which Present can show. */
   isVideo?(item: T): boolean;
   /** Present shows only a part of its picture. */
@@ -46,6 +51,15 @@ const fileNameOf = (kind: string, item: LabelledItem & { fileUri: string }, with
 export const toolOf = ({ tool }: { tool: string | null }): ToolId | undefined =>
   TOOLS.find(({ id }) => id === tool)?.id;
 
+/** What an exported file's name calls it. */
+export const kindOf = (item: Recording): string => (item.examinationId ? 'examination' : (toolOf(item) ?? 'recording'));
+
+function describePart(item: Recording): string {
+  const parts = partsOf(item);
+  const place = { number: parts.findIndex(({ id }) => id === item.id) + 1, total: parts.length };
+  return [t('examination.name'), ...(parts.length > 1 ? [t('examination.part', place)] : [])].join(' · ');
+}
+
 export const videoSection: ListSection<Recording> = {
   id: 'videos',
   title: 'recordings.videos',
@@ -57,7 +71,10 @@ export const videoSection: ListSection<Recording> = {
   collection: recordings,
   load: loadRecordings,
   toolOf,
+  partsOf,
+  rename: renameParts,
   describe(item) {
+    if (item.examinationId) return describePart(item);
     const tool = toolOf(item);
     return t(tool ? `${tool}.name` : 'recordings.recovered');
   },
@@ -66,8 +83,7 @@ export const videoSection: ListSection<Recording> = {
   Thumbnail: ({ item, sizePx }) => (
     <Thumbnail name={item.thumbUri} glyph={item.damaged ? TriangleAlert : Film} sizePx={sizePx} />
   ),
-  share: (item, { withLabel }) =>
-    shareRecording(item.fileUri, fileNameOf(toolOf(item) ?? 'recording', item, withLabel)),
+  share: (item, { withLabel }) => shareRecording(item.fileUri, fileNameOf(kindOf(item), item, withLabel)),
 };
 
 const LEGACY_GLYPHS = { video: Film, photo: ImageGlyph, metrics: FileText };

@@ -247,3 +247,17 @@ test("marks lead to positions, turns and chapters, and each chapter replays its 
   await press('Previous mark');
   expect(screen.getByLabelText('Position').props.value).toBeCloseTo(14);
 });
+
+test('the parts of an examination lead to one another, and are renamed together', async () => {
+  const [first, second] = [1, 2].map((number) => `01a2e9c6-1ca9-77af-b959-00000000000${number}`);
+  storeFilm(film, { ...CASE, id: first, examinationId: first });
+  storeFilm(film, { ...CASE, id: second, examinationId: first, note: 'The pupils' });
+  await launch({ settings: ACCEPTED, link: 'recordings' });
+  await press(/^Case A, .*Examination · Part 1 of 2/);
+  await press('Part 2 of 2', 'radio');
+  expect(screen.getByText('The pupils')).toBeOnTheScreen();
+  await press('Rename');
+  await type('Name or ID (optional)', 'Case Z');
+  await press('Save');
+  expect([first, second].map((id) => stored(`recording/${id}`).label)).toEqual(['Case Z', 'Case Z']);
+});

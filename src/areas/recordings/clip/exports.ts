@@ -10,7 +10,7 @@ import type { Recording, RecordingLog } from '@/storage/recordings';
 import { INSTANT_S } from '../player/frames';
 import { runOf } from '../player/replayRuns';
 import type { Span } from '../player/replayStates';
-import { toolOf } from '../sections';
+import { kindOf } from '../sections';
 import { type Composer, createComposer, statesDuring } from './compose';
 import type { Room } from './layout';
 
@@ -37,7 +37,7 @@ export interface ClipRequest extends Request {
 
 function fileNameOf({ item, withLabel, withDate }: Request, what: string, extension: string): string {
   const [label, createdAt] = [withLabel ? item.label : null, withDate ? item.createdAt : null];
-  return exportName({ kind: `${toolOf(item) ?? 'recording'} ${what}`, label, createdAt, extension });
+  return exportName({ kind: `${kindOf(item)} ${what}`, label, createdAt, extension });
 }
 
 async function compose(request: Request, span: Span, room: Room, work: (composer: Composer) => Promise<void>) {

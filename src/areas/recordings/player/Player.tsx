@@ -7,6 +7,7 @@ import type { LabelledItem } from '@/feature/featureModule';
 import { ItemActions } from '@/feature/ItemActions';
 import { type Edit, type RecordingLog, UNEDITED } from '@/storage/recordings';
 import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Choice';
 import { useNavigator } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 import { Column, Header } from '@/ui/Screen';
@@ -44,7 +45,24 @@ export function Player<T extends LabelledItem>(props: Props<T>): ReactNode {
   const { failure, playback, run } = viewing;
 
   const title = headingOf(section, item);
-  const facts = <ItemFacts section={section} item={item} />;
+  const parts = section.partsOf?.(item) ?? [];
+  const facts = (
+    <>
+      {parts.length > 1 && (
+        <Choice
+          hideLabel
+          label={t('examination.name')}
+          options={parts.map(({ id }, index) => ({
+            value: id,
+            label: t('examination.part', { number: index + 1, total: parts.length }),
+          }))}
+          value={item.id}
+          onChange={(id) => navigator.replaceParams({ id })}
+        />
+      )}
+      <ItemFacts section={section} item={item} />
+    </>
+  );
   const actions = <ItemActions opened section={section} item={item} />;
   if (failure) {
     return (
