@@ -24,7 +24,7 @@ export const useRecordingCaution = (recorder: Recorder): boolean =>
   recorder.use(({ trouble, lowSpace }) => trouble !== null || lowSpace);
 
 /** What the examiner should know about the recording, if anything. */
-export function RecordingNotes({ recorder }: { recorder: Recorder }): ReactNode {
+export function RecordingNotes({ recorder, onRetry }: { recorder: Recorder; onRetry?: () => void }): ReactNode {
   const { t } = useTranslation();
   const state = recorder.use();
   const { trouble, lowSpace, silent, askLabel, cameraFailed } = state;
@@ -34,7 +34,7 @@ export function RecordingNotes({ recorder }: { recorder: Recorder }): ReactNode 
   if (state.phase === 'asking') return <CameraRefused state="asking" onRetry={clear} />;
   if (trouble === 'denied' || trouble === 'unavailable') {
     return (
-      <CameraRefused state={trouble} onRetry={() => void recorder.start()}>
+      <CameraRefused state={trouble} onRetry={onRetry ?? (() => void recorder.start())}>
         {dismiss}
       </CameraRefused>
     );

@@ -58,6 +58,15 @@ export interface Recorder {
   finish(): Promise<void>;
 }
 
+/** A recording under way, as a tool sees it when its step is part of an examination. */
+export interface Filming {
+  recorder: Recorder;
+  facing: Facing;
+  log: StageLog;
+  /** Lights the rear camera's torch. */
+  torch: StoreApi<boolean>;
+}
+
 /** How long a camera may take to open, to begin, or to finish its file. */
 const PATIENCE_MS = 15_000;
 

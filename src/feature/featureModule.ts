@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Filming } from '@/capture/recorder';
 import type { Drawing } from '@/device/drawing/painter';
 import type { Key } from '@/i18n/language';
 import type { Size } from '@/optics/geometry';
@@ -30,6 +31,8 @@ export interface StepProps {
   paused: boolean;
   /** It has run to its end. A step that has none never calls this. */
   onEnd(): void;
+  /** It is part of a recorded examination, whose camera and log it uses. */
+  filming?: Filming;
 }
 
 export interface LabelledItem extends Item {

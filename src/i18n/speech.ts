@@ -10,8 +10,9 @@ export function spokenLanguage(): string | undefined {
   return [i18next.language, 'en'].find((language) => speaker.voiceFor(language));
 }
 
-/** Whether cues are heard, and in the chosen language, so that they need not be written too. */
-export const cuesAreSpoken = (): boolean => useSettings.getState().voiceCues && spokenLanguage() === i18next.language;
+/** Whether words of this language are heard, so that they need not be written too. */
+export const cuesAreSpoken = (language = i18next.language): boolean =>
+  useSettings.getState().voiceCues && speaker.voiceFor(language) !== undefined;
 
 /** Says a cue, if voice cues are on, and returns at once. */
 export function speak({ key, count }: Phrase): void {

@@ -112,7 +112,7 @@ export const ROUTE_GROUPS = {
       query: v.object({ id: v.string() }),
     }),
     lessonStep: page('step', { parent: 'lesson', query: v.object({ id: v.string(), stepId: optionalText }) }),
-    lessonStage: stage<{ lesson: Lesson }>(),
+    lessonStage: stage<{ lesson: Lesson; record?: boolean }>(),
     cases: page('cases', { parent: 'learn' }),
     practice: page('practice', { parent: 'cases', query: v.object({ exercise: Exercise }) }),
   },

@@ -14,7 +14,7 @@ import type { Run } from './useRun';
 
 export const MARK_PX = 12;
 /** The preview's longer side, where there is room and where there is little. */
-const PREVIEWS_PX = [140, 56];
+export const PREVIEW_PX = { large: 140, small: 56 };
 const TIMER_PX = { width: 72, height: 24 };
 
 export interface Corner {
@@ -25,12 +25,12 @@ export interface Corner {
 }
 
 /** Tells the corner, which outlives a run, what the run leaves it. */
-export function useCornerOf({ scene, geometry, phase, paused }: Run, onCorner?: (corner: Corner) => void): void {
+export function useCornerOf({ scene, geometry, phase, paused }: Run, onCorner?: (corner: Corner | null) => void): void {
   const aiming = paused || phase !== 'showing';
-  useLayoutEffect(
-    () => onCorner?.({ aiming, areas: clearOfPath(scene, geometry) }),
-    [aiming, scene, geometry, onCorner],
-  );
+  useLayoutEffect(() => {
+    onCorner?.({ aiming, areas: clearOfPath(scene, geometry) });
+    return () => onCorner?.(null);
+  }, [aiming, scene, geometry, onCorner]);
 }
 
 /**
@@ -41,9 +41,11 @@ export function RecordingCorner({ recorder, aiming, areas }: Corner & { recorder
   const styles = useStyles();
   const { widthPx, heightPx, textScale } = useLayout();
   const filming = recorder.use(isFilming);
+  // The rear camera's picture faces the examiner, and fills the screen.
+  const front = recorder.use(({ facing }) => facing === 'front');
 
   const [timerWidth, timerHeight] = [TIMER_PX.width * textScale, TIMER_PX.height * textScale];
-  const preview = (aiming ? PREVIEWS_PX : [])
+  const preview = (aiming ? Object.values(PREVIEW_PX) : [])
     .flatMap((long) => {
       const size = widthPx > heightPx ? { width: long, height: long * 0.75 } : { width: long * 0.75, height: long };
       return areas.map((area) => ({ area, size }));
@@ -60,7 +62,7 @@ export function RecordingCorner({ recorder, aiming, areas }: Corner & { recorder
       {filming && (
         <Direction ltr testID="stage-camera" style={[styles.area, area]}>
           <View collapsable={false} style={preview ? [styles.frame, preview.size] : styles.underMark}>
-            <CameraPreview recorder={recorder} style={styles.fill} />
+            {front && <CameraPreview recorder={recorder} style={styles.fill} />}
           </View>
           {preview ? (
             <Elapsed recorder={recorder} />

@@ -24,7 +24,7 @@ import { type RunOptions, useRun } from './useRun';
 
 interface RoundProps<P extends Preset> extends RunOptions<P> {
   recorder: Recorder;
-  onCorner: (corner: Corner) => void;
+  onCorner: (corner: Corner | null) => void;
   onAgain: () => void;
   onExit: () => void;
 }
@@ -70,7 +70,7 @@ export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus
   const [round, setRound] = useState(0);
   const recorder = useRecording({ tool: stimulus.id, facing: 'front', log });
   const { waiting, cancelled } = useRecordFirst(recorder, record);
-  const [corner, setCorner] = useState<Corner>({ aiming: true, areas: clearAreas(geometry, []) });
+  const [corner, setCorner] = useState<Corner | null>(null);
   useEffect(
     () => () => void (log.events.length > 0 && useLastRuns.setState({ [stimulus.id]: log.events })),
     [log, stimulus],
@@ -90,7 +90,7 @@ export function StageScreen<P extends Preset>({ stimulus }: { stimulus: Stimulus
           onExit={exit}
         />
       )}
-      <RecordingCorner recorder={recorder} {...corner} />
+      <RecordingCorner recorder={recorder} {...(corner ?? { aiming: true, areas: clearAreas(geometry, []) })} />
     </StageFrame>
   );
 }

@@ -39,7 +39,7 @@ export async function setAppState(state) {
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Jest lays nothing out, so every view that measures itself is told that it has the window's width and most of its height. */
-async function layOut() {
+export async function layOut() {
   const { width, height } = Dimensions.get('window');
   const nativeEvent = { layout: { x: 0, y: 0, width, height: height - 200 } };
   for (const view of screen.container.queryAll((node) => node.type === 'View' && node.props.onLayout)) {

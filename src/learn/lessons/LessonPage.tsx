@@ -3,6 +3,7 @@ import { type ComponentProps, type ReactNode, useEffect, useEffectEvent, useMemo
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { StartBar } from '@/capture/StartBar';
 import { useUnanswered } from '@/capture/useCameraAccess';
 import { cameraAccess } from '@/device/camera/cameraAccess';
 import { speaker } from '@/device/speaker';
@@ -18,6 +19,8 @@ import { Note } from '@/ui/Note';
 import { Column, Footer, Header, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
+import { isFilmed } from './examination/examination';
+import { RecordedSteps } from './examination/RecordedSteps';
 import { isBuiltIn, isToolStep, type Lesson, type Step } from './lesson';
 import { lightOf } from './light';
 import { ShareLesson } from './ShareLesson';
@@ -61,7 +64,8 @@ export function LessonPage({ lesson, actions, failed, editing, lead, children }:
     return () => void (awaited = false);
   }, [asking]);
 
-  function start() {
+  function start(record: boolean) {
+    if (record) return navigator.navigate('lessonStage', { lesson, record });
     // The torch needs the camera. A prompt in mid-lesson would face the examined person, and end full screen.
     if (light.totalS > 0 && sourceStore.use.getState().source === 'torch') setAsking(true);
     else begin();
@@ -109,7 +113,19 @@ export function LessonPage({ lesson, actions, failed, editing, lead, children }:
             {t('setUp.safety')}
           </Text>
         )}
-        <Button kind="primary" glyph={Play} label={t('setUp.start')} disabled={steps.length === 0} onPress={start} />
+        {steps.some(isFilmed) ? (
+          <StartBar onStart={start}>
+            <RecordedSteps steps={steps} />
+          </StartBar>
+        ) : (
+          <Button
+            kind="primary"
+            glyph={Play}
+            label={t('setUp.start')}
+            disabled={steps.length === 0}
+            onPress={() => start(false)}
+          />
+        )}
       </Footer>
     </Screen>
   );

@@ -7,13 +7,13 @@ import { checkboxProps, SelectionBar, useSelection } from '@/feature/Selection';
 import { shortLabel } from '@/i18n/labels';
 import { lessons } from '@/storage/lessons';
 import { Icon } from '@/ui/Icon';
+import { NameDialog } from '@/ui/NameDialog';
 import { useNavigator } from '@/ui/navigation';
 import { Row } from '@/ui/Row';
 import { Column, Header, Screen } from '@/ui/Screen';
 
 import { BUILT_IN } from './builtIn';
 import { keptLessons, startLesson } from './keptLessons';
-import { NameDialog } from './NameDialog';
 import { textOf } from './words';
 
 /** The built-in lessons and the teacher's own. */
@@ -61,6 +61,7 @@ export function LessonsScreen(): ReactNode {
         )}
         {naming && (
           <NameDialog
+            label={t('lessons.name')}
             title={t('lessons.new')}
             initial=""
             onSave={async (name) => open(await startLesson(name))}

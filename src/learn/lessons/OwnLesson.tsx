@@ -8,13 +8,13 @@ import { StyleSheet } from 'react-native';
 import { formatNumber } from '@/i18n/numbers';
 import { Button, IconButton } from '@/ui/Button';
 import { ConfirmDialog } from '@/ui/ConfirmDialog';
+import { NameDialog } from '@/ui/NameDialog';
 import { useNavigator } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 
 import { changeLesson, type KeptLesson, keptLessons, withStepMoved } from './keptLessons';
 import { MAX_STEPS } from './lesson';
 import { LessonPage } from './LessonPage';
-import { NameDialog } from './NameDialog';
 
 /** A teacher's lesson. Every change is stored at once. */
 export function OwnLesson({ lesson }: { lesson: KeptLesson }): ReactNode {
@@ -55,6 +55,7 @@ export function OwnLesson({ lesson }: { lesson: KeptLesson }): ReactNode {
       {steps.length >= MAX_STEPS && <Note text={t('lessons.full', { max: formatNumber(MAX_STEPS) })} />}
       {dialog === 'rename' && (
         <NameDialog
+          label={t('lessons.name')}
           title={t('lessons.rename')}
           initial={name}
           onSave={(next) => changeLesson(id, () => ({ name: next }))}

@@ -37,9 +37,21 @@ const PUPILS = [
 
 const GRID = [step('gridRight', 'amsler', { eye: 'R' }, 20), step('gridLeft', 'amsler', { eye: 'L' }, 20)];
 
+// All that faces the person comes first, so the device is turned round only once.
+const BEDSIDE = [
+  ...GRID.map((grid) => ({ ...grid, durationS: 15 })),
+  step('gaze', 'gaze', { auto: true, dwellS: 2 }),
+  step('pursuitAcross', 'target', { mode: 'pursuit', path: 'h' }, 10),
+  step('saccadesAcross', 'target', { mode: 'saccade', path: 'h', intervalMs: 1500 }, 10),
+  step('stripesLeft', 'optokinetic', { direction: 'L' }, 10),
+  step('stripesRight', 'optokinetic', { direction: 'R' }, 10),
+  step('swinging', 'reflex', { type: 'alternating', eye: 'L', cycles: 2 }),
+];
+
 const STEPS = {
   class: CLASS,
   revision: REVISION,
+  bedside: BEDSIDE,
   movements: MOVEMENTS,
   pupils: PUPILS,
   // The grid comes first and the light last, since a lit eye sees an after-image for a while.

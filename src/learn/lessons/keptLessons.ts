@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { create } from 'zustand';
 
 import { newId } from '@/device/ids';
+import { NameSchema } from '@/i18n/plainText';
 import type { ScreenGeometry } from '@/optics/geometry';
 import type { Item } from '@/storage/collection';
 import { IsoDate } from '@/storage/format';
@@ -12,7 +13,7 @@ import type { Language } from '@/storage/settings';
 
 import { inOwnWords, LanguageSchema, type Lesson, MAX_STEPS, type Step, StepSchema } from './lesson';
 import { outlineOf } from './lessonLink';
-import { NameSchema, textOf } from './words';
+import { textOf } from './words';
 
 export type KeptStep = Step<string> & { id: string };
 

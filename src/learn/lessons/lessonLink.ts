@@ -1,6 +1,7 @@
 import { deflateSync, Inflate } from 'fflate';
 import * as v from 'valibot';
 
+import { NameSchema } from '@/i18n/plainText';
 import type { ScreenGeometry } from '@/optics/geometry';
 import type { Preset } from '@/presets/specs';
 
@@ -15,7 +16,6 @@ import {
   StepSchema,
   ToolStepSchema,
 } from './lesson';
-import { NameSchema } from './words';
 
 /** Version 1 is the same, uncompressed. */
 const VERSION = 2;

@@ -1,6 +1,7 @@
 // The steps that run no tool. Each stays until the next click.
 import * as v from 'valibot';
 
+import { NameSchema } from '@/i18n/plainText';
 import type { Eye } from '@/optics/eye';
 
 import { FACE_IDS, type FaceId } from '../face/faces';
@@ -9,7 +10,7 @@ import { CONDITION_IDS, type ConditionId, CONDITIONS, type Named } from '../phys
 import { EYES } from '../physiology/pose';
 import { type TestId, TESTS } from '../physiology/tellingTests';
 import { CARD_IDS, type CardId } from '../technique/cards';
-import { InstructionSchema, NameSchema, TextSchema, type Words } from './words';
+import { InstructionSchema, TextSchema, type Words } from './words';
 
 export interface PatientSlide<W extends Words = Words> {
   kind: 'patient';

@@ -1,10 +1,9 @@
 import { t } from 'i18next';
-import * as v from 'valibot';
 
 import type { Key, Phrase } from '@/i18n/language';
+import { asLine, plainText } from '@/i18n/plainText';
 import { useSettings } from '@/storage/settings';
 
-export const MAX_NAME_CHARS = 60;
 export const MAX_INSTRUCTION_CHARS = 200;
 export const MAX_TEXT_CHARS = 300;
 
@@ -18,9 +17,6 @@ export function phraseOf({ key, inInches }: Exclude<Words, string>): Phrase {
 
 export const textOf = (words: Words): string => (typeof words === 'string' ? words : t(phraseOf(words).key));
 
-/** Control characters go, and so do the overrides that would turn the words around them backwards. */
-const asLine = (text: string) => text.replace(/[\p{Cc}\u202a-\u202e\u2066-\u2069]+/gu, ' ').trim();
-
 const asLines = (text: string) =>
   text
     .split(/[\r\n]/)
@@ -28,10 +24,6 @@ const asLines = (text: string) =>
     .filter(Boolean)
     .join('\n');
 
-const plainText = (maxChars: number, clean: (text: string) => string) =>
-  v.pipe(v.string(), v.maxLength(maxChars), v.transform(clean));
-
-export const NameSchema = v.pipe(plainText(MAX_NAME_CHARS, asLine), v.nonEmpty());
 export const InstructionSchema = plainText(MAX_INSTRUCTION_CHARS, asLine);
 /** It keeps its lines. */
 export const TextSchema = plainText(MAX_TEXT_CHARS, asLines);

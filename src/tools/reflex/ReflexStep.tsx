@@ -1,12 +1,14 @@
 import { type ReactNode, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Filming } from '@/capture/recorder';
 import { createStageLog } from '@/capture/stageLog';
 import { useCameraAccess } from '@/capture/useCameraAccess';
 import { useRecording } from '@/capture/useRecording';
 import type { StepProps } from '@/feature/featureModule';
 import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
 import { Column, Footer } from '@/ui/Screen';
+import { useColours } from '@/ui/theme';
 
 import { Cue } from './light/Cue';
 import { Flash } from './light/Flash';
@@ -18,9 +20,9 @@ import { type LightRun, useLight } from './light/useLight';
 import type { ReflexPreset } from './preset';
 
 /** Half a sequence shows nothing, so after a pause it starts again from its countdown. */
-function useSequence({ preset, paused, onEnd }: StepProps, ready: boolean): LightRun {
+function useSequence({ preset, paused, onEnd, filming }: StepProps, ready: boolean): LightRun {
   const [log] = useState(createStageLog);
-  const light = useLight(log, useScreenGeometry('stage'), onEnd);
+  const light = useLight(filming?.log ?? log, useScreenGeometry('stage'), onEnd);
   const follow = useEffectEvent((running: boolean) => (running ? light.run(preset as ReflexPreset) : light.stop()));
   useLayoutEffect(() => follow(ready && !paused), [ready, paused]);
   return light;
@@ -63,10 +65,43 @@ function TorchStep(step: StepProps): ReactNode {
   );
 }
 
+/** Over the picture of an examination's rear camera, with its torch. */
+function FilmedStep(step: StepProps & { filming: Filming }): ReactNode {
+  const { paper } = useColours();
+  const light = useSequence(step, true);
+  const [{ lit }, { torch }] = [light, step.filming];
+  useLayoutEffect(() => {
+    const unsubscribe = lit.subscribe((on) => torch.setState(on));
+    return () => {
+      unsubscribe();
+      torch.setState(false);
+    };
+  }, [lit, torch]);
+  return (
+    <>
+      <View style={styles.picture}>
+        <Cue cue={light.cue} />
+      </View>
+      {light.programme && (
+        <View style={{ backgroundColor: paper }}>
+          <Footer>
+            <SequenceTrace phases={light.programme.phases} clock={light.programme.clock} />
+          </Footer>
+        </View>
+      )}
+    </>
+  );
+}
+
 /** A sequence as a lesson's step. With the screen as the light, it never asks for the camera. */
 export function ReflexStep(step: StepProps): ReactNode {
   const source = sourceStore.use((state) => state.source);
-  return <View style={styles.step}>{source === 'torch' ? <TorchStep {...step} /> : <ScreenStep {...step} />}</View>;
+  const { filming } = step;
+  function light() {
+    if (filming?.facing === 'back') return <FilmedStep {...step} filming={filming} />;
+    return source === 'torch' && !filming ? <TorchStep {...step} /> : <ScreenStep {...step} />;
+  }
+  return <View style={styles.step}>{light()}</View>;
 }
 
 const styles = StyleSheet.create({

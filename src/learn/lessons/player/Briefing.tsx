@@ -1,10 +1,10 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useScreenReader } from '@/device/controls/useScreenReader';
 import { speaker } from '@/device/speaker';
-import { speak, speakText } from '@/i18n/speech';
+import { cuesAreSpoken, speak, speakText } from '@/i18n/speech';
 import { formatIn, SECONDS } from '@/i18n/units';
 import type { Scene } from '@/stimulus/scene';
 import { Button } from '@/ui/Button';
@@ -14,6 +14,8 @@ import { MARGIN_PX } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
 import { cautionFor } from '../describeStep';
+import { ConcealedBriefing } from '../examination/Concealed';
+import { ExaminationContext } from '../examination/examination';
 import { STEP_TOOLS, type ToolStep } from '../lesson';
 import { briefingS, phraseOf, textOf } from '../words';
 import { type LessonPosition, Progress, StepButtons } from './StepButtons';
@@ -57,6 +59,13 @@ export function Briefing({ place, language, scene, restsBefore, startPaused, onB
     say();
     return speaker.hush;
   }, []);
+
+  const examination = use(ExaminationContext);
+  if (examination?.facing === 'front' && counting) {
+    const spoken = cuesAreSpoken(typeof instruction === 'string' ? language : undefined);
+    const written = spoken ? null : text;
+    return <ConcealedBriefing {...{ examination, written }} onPause={toggle} onExit={place.exit} />;
+  }
 
   const { Picture } = STEP_TOOLS.find(({ id }) => id === tool)!;
   const caution = cautionFor(scene, restsBefore);

@@ -11,7 +11,8 @@ import { useParams } from '@/ui/navigation';
 import { Text } from '@/ui/Text';
 import { MARGIN_PX } from '@/ui/theme';
 
-import { isBuiltIn, isToolStep } from '../lesson';
+import { ExaminationStage } from '../examination/ExaminationStage';
+import { isBuiltIn, isToolStep, type Lesson } from '../lesson';
 import { textOf } from '../words';
 import { Sheet } from './Sheet';
 import { SlideView } from './SlideView';
@@ -51,10 +52,8 @@ function Finished({ name, spoken, onBack, onAgain, onExit }: FinishedProps): Rea
   );
 }
 
-/** Plays a lesson on the whole screen. */
-export function LessonStage(): ReactNode {
+function Playing({ lesson }: { lesson: Lesson }): ReactNode {
   const exit = useStageExit();
-  const { lesson } = useParams<'lessonStage'>();
   const { name, steps, language = i18next.language } = lesson;
   const [{ index, paused }, goTo] = useState({ index: 0, paused: false });
 
@@ -79,6 +78,12 @@ export function LessonStage(): ReactNode {
       )}
     </StageFrame>
   );
+}
+
+/** Plays a lesson on the whole screen, or records its tools' steps. */
+export function LessonStage(): ReactNode {
+  const { lesson, record } = useParams<'lessonStage'>();
+  return record ? <ExaminationStage lesson={lesson} /> : <Playing lesson={lesson} />;
 }
 
 const styles = StyleSheet.create({

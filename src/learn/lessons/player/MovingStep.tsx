@@ -1,13 +1,15 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState, use } from 'react';
 
 import { createStageLog } from '@/capture/stageLog';
 import type { ScreenGeometry } from '@/optics/geometry';
 import type { Preset } from '@/presets/specs';
+import { useCornerOf } from '@/stage/RecordingCorner';
 import { RunView } from '@/stage/RunView';
 import { useRun } from '@/stage/useRun';
 import type { Stimulus } from '@/stimulus/scene';
 import { Text } from '@/ui/Text';
 
+import { ExaminationContext } from '../examination/examination';
 import type { ToolStep } from '../lesson';
 import { textOf } from '../words';
 import { type LessonPosition, Progress, StepButtons } from './StepButtons';
@@ -25,7 +27,9 @@ interface Props {
 /** A step that shows a moving stimulus, just as its tool's stage does. */
 export function MovingStep({ place, stimulus, preset, geometry }: Props): ReactNode {
   const [log] = useState(createStageLog);
-  const run = useRun({ stimulus, preset, geometry, log, leadInS: 0 });
+  const examination = use(ExaminationContext);
+  const run = useRun({ stimulus, preset, geometry, log: examination?.log ?? log, leadInS: 0 });
+  useCornerOf(run, examination?.onCorner);
   const { paused, phase, scene } = run;
 
   const [next, previous] = [() => place.move(1, paused), () => place.move(-1, paused)];
@@ -42,7 +46,7 @@ export function MovingStep({ place, stimulus, preset, geometry }: Props): ReactN
   const instruction = textOf(place.step.instruction);
   const buttons = <StepButtons place={place} paused={paused} onToggle={paused ? run.resume : run.pause} />;
   return (
-    <RunView run={run} buttons={buttons} onExit={place.exit}>
+    <RunView run={run} turnedAway={examination !== null} buttons={buttons} onExit={place.exit}>
       <Progress place={place} />
       {paused && instruction ? (
         <Text variant="caption" zoom={zoom}>

@@ -1,12 +1,16 @@
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, type ReactNode, use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useScreenReader } from '@/device/controls/useScreenReader';
 import type { StepProps } from '@/feature/featureModule';
 import type { Preset } from '@/presets/specs';
 import { SplitLayout, useSplit } from '@/ui/SplitLayout';
 import { Text } from '@/ui/Text';
+import { useColours } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
+import { Concealed } from '../examination/Concealed';
+import { ExaminationContext } from '../examination/examination';
 import type { ToolStep } from '../lesson';
 import { textOf } from '../words';
 import { type LessonPosition, Progress, StepButtons } from './StepButtons';
@@ -30,9 +34,28 @@ export function StillStep({ place, Step, preset }: Props): ReactNode {
   useClicker(next, () => place.move(-1, paused));
   const zoom = useZoom();
 
+  const examination = use(ExaminationContext);
+  const screenReader = useScreenReader();
+  const { paper } = useColours();
+  const picture = <Step preset={preset} paused={paused} onEnd={next} filming={examination ?? undefined} />;
+  // A light keeps its Pause in view.
+  if (examination && place.step.tool !== 'reflex' && !paused && !screenReader) {
+    return (
+      <Concealed onPause={toggle} onExit={place.exit}>
+        {picture}
+      </Concealed>
+    );
+  }
+
   return (
-    <SplitLayout picture={<Step preset={preset} paused={paused} onEnd={next} />}>
-      <View style={[styles.bar, beside ? styles.fill : { maxHeight: heightPx * (largeText ? 0.45 : 0.28) }]}>
+    <SplitLayout picture={picture}>
+      <View
+        style={[
+          styles.bar,
+          { backgroundColor: paper },
+          beside ? styles.fill : { maxHeight: heightPx * (largeText ? 0.45 : 0.28) },
+        ]}
+      >
         <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
           <Progress place={place} zoom={zoom} />
           <Text variant={beside ? 'body' : 'caption'} zoom={zoom}>

@@ -1,10 +1,11 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState, use } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useScreenGeometry } from '@/stimulus/useScreenGeometry';
 import { useSettings } from '@/storage/settings';
 import { TOOL_MODULES } from '@/tools/modules';
 
+import { ExaminationContext } from '../examination/examination';
 import { type Lesson, presetOn, sceneOn, type ToolStep } from '../lesson';
 import { lightOf } from '../light';
 import { Briefing } from './Briefing';
@@ -13,6 +14,12 @@ import { MovingStep } from './MovingStep';
 import { Sheet } from './Sheet';
 import type { LessonPosition } from './StepButtons';
 import { StillStep } from './StillStep';
+
+/** While recording: dark for the person, and for the examiner a view of the rear camera's picture. */
+const GROUNDS = {
+  front: { briefing: '#000000', showing: '#000000' },
+  back: { briefing: '#000000B3', showing: 'transparent' },
+};
 
 interface Props {
   place: LessonPosition<ToolStep>;
@@ -25,7 +32,10 @@ interface Props {
 /** A tool's step, from its instruction to its end. Leaving it unmounts whatever it had going. */
 export function ToolStepView({ place, language, steps, paused }: Props): ReactNode {
   const { step } = place;
-  const projector = useSettings((state) => state.projector);
+  const examination = use(ExaminationContext);
+  // A real person is being recorded, whatever the picture is thrown on.
+  const projector = useSettings((state) => state.projector) && !examination;
+  const ground = examination ? GROUNDS[examination.facing] : undefined;
   const { stimulus, Step: OwnStep } = TOOL_MODULES[step.tool];
   const Step = projector && step.tool === 'reflex' ? ModelPupils : OwnStep;
   const geometry = useScreenGeometry('stage');
@@ -42,11 +52,11 @@ export function ToolStepView({ place, language, steps, paused }: Props): ReactNo
     const startPaused =
       paused || reducedMotion || restsBefore || phase === 'lostRoom' || Boolean(scene?.photosensitiveRisk);
     return (
-      <Sheet>
+      <Sheet ground={ground?.briefing}>
         <Briefing {...{ place, language, scene, restsBefore, startPaused }} onBegin={() => setPhase('showing')} />
       </Sheet>
     );
   }
   if (stimulus) return <MovingStep {...{ place, stimulus, preset, geometry }} />;
-  return <Sheet>{Step && <StillStep {...{ place, Step, preset }} />}</Sheet>;
+  return <Sheet ground={ground?.showing}>{Step && <StillStep {...{ place, Step, preset }} />}</Sheet>;
 }

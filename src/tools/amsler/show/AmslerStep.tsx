@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { StepProps } from '@/feature/featureModule';
@@ -8,7 +8,7 @@ import { MARGIN_PX } from '@/ui/theme';
 import { useMeasured } from '@/ui/useLayout';
 
 import { ChartArea } from '../chart/ChartArea';
-import { layOut } from '../chart/layout';
+import { chartGeometry, layOut } from '../chart/layout';
 import { ChartStatus } from '../ChartStatus';
 import type { AmslerPreset } from '../preset';
 
@@ -17,15 +17,27 @@ export function AmslerStep(props: StepProps): ReactNode {
   const preset = props.preset as AmslerPreset;
   const geometry = useScreenGeometry('stage');
   const [area, onLayout] = useMeasured();
-  const layout = layOut(area ?? geometry, preset.whole, useScale());
+  const { pxPerMm, projector } = useScale();
+  const layout = layOut(area ?? geometry, preset.whole, { pxPerMm, projector });
+
+  const log = props.filming?.log;
+  useEffect(() => {
+    if (!log || !area) return;
+    const room = { ...geometry, ...area, insetXPx: 0, insetYPx: 0 };
+    const field = chartGeometry(room, preset.whole, { pxPerMm, projector });
+    log.add({ type: 'start', atS: 0, preset, field, seed: 0 });
+  }, [log, area, geometry, preset, pxPerMm, projector]);
+
   return (
     <>
       <View style={styles.chart} onLayout={onLayout}>
         {area && <ChartArea look={preset} layout={layout} />}
       </View>
-      <View style={styles.status}>
-        <ChartStatus pattern={preset.pattern} eye={preset.eye} layout={layout} geometry={geometry} />
-      </View>
+      {(!props.filming || props.paused) && (
+        <View style={styles.status}>
+          <ChartStatus pattern={preset.pattern} eye={preset.eye} layout={layout} geometry={geometry} />
+        </View>
+      )}
     </>
   );
 }
