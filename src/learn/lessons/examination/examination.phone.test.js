@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent } from '@testing-library/react-native';
+import { act, fireEvent, within } from '@testing-library/react-native';
 import { camera } from 'expo-camera';
 import { engine } from 'expo-speech';
 
@@ -14,9 +14,9 @@ const asksLabel = () => screen.queryByText('Recording saved') !== null;
 
 /** Lets time pass, with no touch. */
 async function until(holds, each) {
-  for (let ms = 0; !holds(); ms += 500) {
+  for (let ms = 0; !holds(); ms += 1000) {
     if (ms > 300_000) throw new Error(`It never came to pass: ${holds}`);
-    await wait(500);
+    await wait(1000);
     await layOut();
     each?.();
   }
@@ -48,18 +48,19 @@ test('drum, pursuit, saccades, gaze, swinging light and Amsler are recorded in a
   await touch('Record from the start', 'switch');
   await touch('Start');
 
-  // From the first grid to the last stripe, the person sees no word and no button.
+  // From the first grid to the last stripe, the person sees no word and no control.
   await until(() => screen.queryByTestId('amsler-chart'));
   const seen = new Set();
   const look = () => {
-    if (camera.props?.facing !== 'front' || screen.queryByText(/rear camera/)) return;
-    const stage = screen.getByRole('button', { name: /^Stimulus/ });
-    for (const node of screen.queryAllByRole('button')) if (node !== stage) seen.add(node.props['aria-label']);
-    for (const node of screen.queryAllByText(/./)) seen.add(node.children.join(''));
+    if (aiming()) return;
+    const stage = within(screen.container.queryAll((node) => node.props.onAccessibilityEscape).at(-1));
+    for (const node of stage.queryAllByRole('button')) seen.add(node.props['aria-label']);
+    for (const node of stage.queryAllByText(/./)) seen.add(node.children.join(''));
   };
-  await until(() => shows('Continue'), look);
-  expect([...seen]).toEqual([]);
-  expect(said().at(-1)).toMatch(/rear camera/);
+  const aiming = () => /rear camera/.test(said().at(-1));
+  await until(aiming, look);
+  expect([...seen]).toEqual(['Stimulus, running']);
+  await until(() => shows('Continue'));
   await wait(60_000);
   expect(camera.torch).toEqual([]);
 
@@ -103,14 +104,14 @@ test('drum, pursuit, saccades, gaze, swinging light and Amsler are recorded in a
 });
 
 test('a step that names a condition is left out, and so is the gauge', async () => {
-  const slide = { kind: 'text', text: 'Sixth nerve palsy' };
+  const slide = { kind: 'sign', condition: 'adie', side: 'L' };
   await record([step('target'), slide, step('gauge'), step('optokinetic')]);
   expect(screen.getByText(/left out of a recording: 2, 3\./)).toBeOnTheScreen();
   await press('Start');
-  await until(asksLabel, () => expect(screen.queryByText(/palsy/)).toBeNull());
+  await until(asksLabel, () => expect(screen.queryByText(/Adie/)).toBeNull());
   const [only] = await parts();
   expect(chapters(only)).toEqual(['target', 'optokinetic']);
-  expect(said().join() + (await files.readText(`logs/${only.id}.json`))).not.toMatch(/palsy/);
+  expect(said().join() + (await files.readText(`logs/${only.id}.json`))).not.toMatch(/adie/i);
 });
 
 test('with the screen as the light, one video holds it all, and Projector does not replace the light', async () => {

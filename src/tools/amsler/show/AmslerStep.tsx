@@ -21,12 +21,13 @@ export function AmslerStep(props: StepProps): ReactNode {
   const layout = layOut(area ?? geometry, preset.whole, { pxPerMm, projector });
 
   const log = props.filming?.log;
+  const { widthPx, heightPx } = area ?? {};
   useEffect(() => {
-    if (!log || !area) return;
-    const room = { ...geometry, ...area, insetXPx: 0, insetYPx: 0 };
+    if (!log || !widthPx || !heightPx) return;
+    const room = { ...geometry, widthPx, heightPx, insetXPx: 0, insetYPx: 0 };
     const field = chartGeometry(room, preset.whole, { pxPerMm, projector });
     log.add({ type: 'start', atS: 0, preset, field, seed: 0 });
-  }, [log, area, geometry, preset, pxPerMm, projector]);
+  }, [log, widthPx, heightPx, geometry, preset, pxPerMm, projector]);
 
   return (
     <>
