@@ -2,6 +2,7 @@ import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
 import { button, expect, field, open, pixels, test } from './support/app.mjs';
+import { catalogue } from './support/catalogues.mjs';
 
 test.use({ viewport: { width: 1920, height: 1080 }, deviceScaleFactor: 1, isMobile: false, hasTouch: false });
 
@@ -90,7 +91,7 @@ async function shrunk(page, picture, sidePx) {
 
 // Russian's is the densest code.
 test('the code of eight steps fills the screen, reads at 400 px, and sends the server no word', async ({ page }) => {
-  const { default: ru } = await import('../src/i18n/locales/ru.json', { with: { type: 'json' } });
+  const ru = catalogue('ru');
   const asked = [];
   page.on('request', (request) => asked.push(request.url().split('#')[0]));
   await open(page, '/lesson?id=movements', { language: 'ru' });
@@ -98,7 +99,7 @@ test('the code of eight steps fills the screen, reads at 400 px, and sends the s
   await expect(button(page, ru.lessons.addStep)).toBeVisible();
   await button(page, ru.lessons.share).click();
   const link = await field(page, ru.link.field).inputValue();
-  await button(page, ru.link.fillScreen ?? 'Fill the screen').click();
+  await button(page, ru.link.fillScreen).click();
 
   const code = page.getByRole('img', { name: ru.link.qr }).last();
   await expect.poll(async () => (await code.boundingBox()).height).toBe(1080);

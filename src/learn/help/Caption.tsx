@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 
+import { SpokenOnly } from '@/device/controls/SpokenOnly';
 import { Text, TYPE } from '@/ui/Text';
 
 import type { Pose } from '../physiology/pose';
@@ -23,6 +24,11 @@ export function Caption({ pose, zoom = 1 }: { pose: DerivedValue<Pose>; zoom?: n
       </Text>
     </View>
   );
+}
+
+/** The caption for a screen reader alone. It tells what anyone else can see, and names no condition. */
+export function SpokenCaption({ pose }: { pose: DerivedValue<Pose> }): ReactNode {
+  return <SpokenOnly text={useCaption(pose)} />;
 }
 
 const styles = StyleSheet.create({

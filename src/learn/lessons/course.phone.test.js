@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { camera } from 'expo-camera';
 import i18next from 'i18next';
-import * as v from 'valibot';
 import { encode } from 'uqr';
+import * as v from 'valibot';
 
 import { addressOf, routesOfLink } from '@/routes/addresses';
 import { LANGUAGES } from '@/storage/settings';

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SpokenOnly } from '@/device/controls/SpokenOnly';
 import { clamp } from '@/optics/geometry';
 import { IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -15,10 +14,9 @@ import { useLayout, useMeasured } from '@/ui/useLayout';
 
 import { Face, FACE_ASPECT, SideLabels } from '../face/Face';
 import type { FaceId } from '../face/faces';
-import { Caption } from '../help/Caption';
+import { Caption, SpokenCaption } from '../help/Caption';
 import { TheirView } from '../help/TheirView';
 import { Trace } from '../help/Trace';
-import { useCaption } from '../help/useCaption';
 import type { Lesion } from '../physiology/lesions';
 import { FaceGrip } from './FaceGrip';
 import { LidButtons } from './LidButtons';
@@ -57,11 +55,6 @@ function Transport({ running: { examiner, playing } }: { running: Running }): Re
       />
     </View>
   );
-}
-
-/** The caption for a screen reader alone. It tells what anyone else can see, and names no condition. */
-function Findings({ running }: { running: Running }): ReactNode {
-  return <SpokenOnly text={useCaption(running.pose)} />;
 }
 
 interface Props {
@@ -120,7 +113,7 @@ export function PatientView({ running, lesions, face, help, title, words, contro
           {title}
         </Text>
       ) : null}
-      {words && !caption && <Findings running={running} />}
+      {words && !caption && <SpokenCaption pose={pose} />}
       {!oneRow && caption}
       {panel && panels > 0 && (
         <View style={styles.panels}>

@@ -10,7 +10,7 @@ import { useMeasured } from '@/ui/useLayout';
 
 import { Face, SideLabels } from '../face/Face';
 import type { FaceId } from '../face/faces';
-import { Caption } from '../help/Caption';
+import { Caption, SpokenCaption } from '../help/Caption';
 import { SeenChart } from '../help/SeenChart';
 import { nameOfEye } from '../help/words';
 import type { Lesion } from '../physiology/lesions';
@@ -30,8 +30,8 @@ interface PatientProps {
   face?: FaceId;
   /** Enlarges the words for a projector. */
   zoom?: number;
-  /** Writes what the eyes are doing. It names signs, and never a condition. */
-  findings?: boolean;
+  /** Writes what the eyes are doing, or tells only a screen reader. It names signs, and never a condition. */
+  findings?: boolean | 'spoken';
   /** Fits the parent's height as well as its width. */
   fill?: boolean;
 }
@@ -89,7 +89,9 @@ export function TestedPatient({
         )}
       </View>
       {room && (run.ofFields ? <ChartLabels {...{ widthPx, zoom }} /> : <SideLabels {...{ widthPx, zoom }} />)}
-      {findings && !run.ofFields && <Caption {...{ pose, zoom }} />}
+      {findings &&
+        !run.ofFields &&
+        (findings === 'spoken' ? <SpokenCaption pose={pose} /> : <Caption {...{ pose, zoom }} />)}
     </View>
   );
 }

@@ -111,7 +111,7 @@ export function PatientSlideView({ slide, asking, paused, zoom }: PatientProps):
           fill={landscape}
           {...{ lesions, test, zoom, paused }}
           face={slide.face}
-          findings={!asking && !healthy}
+          findings={asking || healthy ? 'spoken' : true}
         />
       </View>
     </ScrollView>
