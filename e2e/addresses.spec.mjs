@@ -77,6 +77,7 @@ test('stored items reload at addresses that hold no label', async ({ page }) => 
 test('after a deep link, Back still asks before it drops unsaved work', async ({ page }) => {
   await openWithSample(page);
   await button(page, 'Learn').click();
+  await button(page, 'Lessons').click();
   await button(page, 'Morning class').click();
   await button(page, 'Add a step').click();
   await expect(page).toHaveURL(/\/step\?id=/);

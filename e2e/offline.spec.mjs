@@ -101,6 +101,16 @@ test.describe('installed', () => {
       await page.goto(index % 2 ? `${link}?a=b` : `${link}/`);
       await expect(heading(page, catalogue('en')[link].name)).toBeVisible();
     }
+    for (const [address, title] of [
+      ['signs', 'Signs'],
+      ['sign?id=horner', 'Horner syndrome'],
+      ['technique', 'Technique'],
+      ['guide?tool=near', 'Near response'],
+      ['checklist?exam=pupils', 'Pupils'],
+    ]) {
+      await page.goto(address);
+      await expect(heading(page, title)).toBeVisible();
+    }
     await page.goto('settings');
     let words = catalogue('en');
     for (const language of LANGUAGES) {

@@ -12,5 +12,5 @@ const pages = Object.values(ROUTES).filter(({ address }) => address);
 /** Every page's address but Home's. */
 export const ADDRESSES = pages.map(({ address }) => address);
 
-/** Those that lie straight above Home. Each names its section of the catalogues. */
-export const LINKS = pages.flatMap(({ address, parent }) => (parent ? [] : address));
+/** Those that lie straight above Home, and that a link can open. Each names its section of the catalogues. */
+export const LINKS = pages.flatMap(({ address, parent, query }) => (parent || query.type === 'never' ? [] : address));

@@ -317,6 +317,7 @@ test('the stored-data sample of format 1 opens whole, and nothing in it is chang
   await press('Back');
 
   await press('Learn');
+  await press('Lessons');
   await press(/Morning class/);
   expect(screen.getByText(/Count the stripes/)).toBeOnTheScreen();
 

@@ -98,13 +98,13 @@ export const TESTS = {
     durationS: 44,
   },
   cover: inTurn(['cover'], 2.5, [{ cover: 'L' }, { cover: null }, { cover: 'R' }, { cover: null }]),
-  near: inTurn(['near'], 4, [{ distanceCm: 30, overS: 1 }, { distanceCm: 7, overS: 2 }, { distanceCm: 600 }]),
+  near: inTurn(['near'], 4, [{ distanceCm: 30, overS: 1 }, { distanceCm: 7, overS: 2 }, {}, { distanceCm: 600 }]),
   swing: inTurn(['torch'], 3, [{ torch: 'L' }, { torch: 'R' }, { torch: 'L' }, { torch: 'R' }], { room: 'dim' }),
   lightAndDark: inTurn(['room'], 5, [{ room: 'dim' }, {}, {}, { room: 'bright' }]),
   lightThenNear: inTurn(['torch', 'near'], 4, [{ torch: 'R' }, { torch: null }, NEAR, {}, { distanceCm: 600 }], {
     room: 'dim',
   }),
-  strongDrops: inTurn(['torch', 'drops'], 4, [{ torch: 'R' }, { torch: null, drops: 'pilocarpine' }]),
+  strongDrops: inTurn(['torch', 'drops'], 4, [{ torch: 'R' }, { torch: null, drops: 'pilocarpine' }, {}]),
   amsler: inTurn(['amsler'], 3, [{ cover: 'R' }], { cover: 'L' }),
 } satisfies Record<string, TellingTest>;
 

@@ -52,7 +52,7 @@ function Sign({ id }: { id: ConditionId }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigator = useNavigator();
-  const { wide, largeText } = useLayout();
+  const { wide, largeText, heightPx } = useLayout();
   const [sharing, setSharing] = useState(false);
   const { like, sources } = SIGNS[id];
   const words = wordsOfSign(id);
@@ -60,6 +60,8 @@ function Sign({ id }: { id: ConditionId }): ReactNode {
   const run = useTestRun(tellingTest(id, 'R'));
 
   const beside = wide && !largeText;
+  // On a turned phone a footer would cut the faces off.
+  const low = heightPx < 500;
   const heading = (text: string) => (
     <Text role="heading" aria-level={2} variant="label" tone="muted" style={styles.heading}>
       {text}
@@ -77,6 +79,7 @@ function Sign({ id }: { id: ConditionId }): ReactNode {
       <TestBar run={run} />
       {heading(t('signs.lookFor'))}
       <Text>{words.look}</Text>
+      <Urgency id={id} />
     </>
   );
   const lookAlike = (
@@ -89,6 +92,13 @@ function Sign({ id }: { id: ConditionId }): ReactNode {
       <Row label={t(`condition.${like}`)} onPress={() => navigator.push('sign', { id: like })} />
     </>
   );
+  const examine = (
+    <Button
+      kind="primary"
+      label={t('signs.examine')}
+      onPress={() => navigator.push('patient', { lesions: writeLesions(lesions) })}
+    />
+  );
   return (
     <Screen>
       <Header title={words.name}>
@@ -99,7 +109,7 @@ function Sign({ id }: { id: ConditionId }): ReactNode {
           <View style={beside && styles.fill}>{patient}</View>
           <View style={beside && styles.fill}>{lookAlike}</View>
         </View>
-        <Urgency id={id} />
+        {low && <View style={styles.heading}>{examine}</View>}
         <Section title={t('signs.where')}>
           <View style={styles.apart}>
             <Pathways lesions={lesions} />
@@ -118,13 +128,7 @@ function Sign({ id }: { id: ConditionId }): ReactNode {
           {t('signs.unreviewed')}
         </Text>
       </Column>
-      <Footer>
-        <Button
-          kind="primary"
-          label={t('signs.examine')}
-          onPress={() => navigator.push('patient', { lesions: writeLesions(lesions) })}
-        />
-      </Footer>
+      {!low && <Footer>{examine}</Footer>}
       {sharing && <ShareLink title={words.name} link={linkTo('sign', { id })} onClose={() => setSharing(false)} />}
     </Screen>
   );
@@ -145,8 +149,8 @@ const useStyles = themedStyles((colours) => ({
   urgency: {
     flexDirection: 'row',
     gap: 10,
-    padding: 12,
-    marginTop: 16,
+    padding: 10,
+    marginTop: 10,
     borderRadius: RADIUS_PX,
     backgroundColor: colours.sunken,
   },

@@ -7,9 +7,9 @@ import type { Site } from '../physiology/lesions';
 export type Kind = 'region' | 'globe' | 'line' | 'dashed' | 'nerve' | 'muscle' | 'nucleus' | 'lobe' | 'hidden';
 
 /** A part's kind, its path, and the model's sites that lie in it. */
-export type Part = [Kind, string, ...Site[]];
+type Part = [Kind, string, ...Site[]];
 
-export interface Diagram {
+interface Diagram {
   box: { x: number; y: number; width: number; height: number };
   parts: Part[];
   /** The cranial nerves, which are written on both sides. */
@@ -95,7 +95,7 @@ const sight: Diagram = {
   parts: [
     ['region', 'M0 160C22 156 36 176 36 200S20 238 0 236'],
     ['lobe', 'M3 286C20 272 50 276 62 290C60 312 30 326 12 322Q3 318 3 286', 'occipital'],
-    ['dashed', 'M24 218C70 262 140 280 140 200V130C140 60 120 10 76 2', 'sympathetic'],
+    ['dashed', 'M24 218C70 262 140 280 140 200V130C140 60 120 4 77 5', 'sympathetic'],
     ['nucleus', oval(140, 170, 3.5, 7), 'sympathetic'],
     ['line', 'M58 190C104 214 92 268 46 290M56 192C84 222 72 262 34 288', 'occipital'],
     ['line', 'M40 162Q36 196 18 210M16 208L7 190M16 210Q-8 216-7 190'],
@@ -105,10 +105,9 @@ const sight: Diagram = {
     ['nerve', 'M47 54Q34 90 10 114', 'opticNerve'],
     ['nerve', 'M10 114L-8 122M10 114Q6 118 8 122', 'chiasm'],
 
-    ['line', 'M42 2Q56-20 70 2'],
+    ['region', 'M40 3Q56-22 72 3'],
     ['globe', oval(56, 26, 29)],
-    ['muscle', 'M41 7H48M64 7H71', 'atropine', 'irisSize'],
-    ['line', oval(56, 17, 10, 4.5)],
+    ['nerve', 'M35 6H51M61 6H77', 'atropine', 'irisSize'],
     ['nucleus', oval(47, 53, 3.4), 'upperDisc', 'lowerDisc'],
     ['nucleus', oval(60, 54, 2.6), 'macula', 'macularSwelling'],
     ['nucleus', oval(96, 81, 4.5), 'ciliaryGanglion'],

@@ -9,7 +9,7 @@ import { OTHER } from '../physiology/pose';
 import type { SOURCES } from './sources';
 
 type Words = typeof english.signs;
-export type Urgency = keyof Words['urgency'];
+type Urgency = keyof Words['urgency'];
 
 /** Each reason belongs to one answer. */
 const URGENCY: Record<keyof Words['why'], Urgency> = {
@@ -52,7 +52,7 @@ export const SIGNS: Record<ConditionId, Sign> = {
   horner: { like: 'physiologicalAnisocoria', apart: 'lag', why: 'dissection', sources: ['wills', 'lag'] },
   rapd: { like: 'adie', apart: 'afferent', why: 'sight', sources: ['rapd'] },
   adie: { like: 'dilatingDrug', apart: 'pilocarpine', why: 'widePupil', sources: ['trobe', 'adie'] },
-  esotropia: { like: 'sixthNerve', apart: 'comitance', why: 'squint', sources: ['cover'] },
+  esotropia: { like: 'esophoria', apart: 'latent', why: 'squint', sources: ['cover'] },
   thyroid: { like: 'floorFracture', apart: 'tether', why: 'orbit', sources: ['thyroid', 'fracture'] },
   hemianopia: { like: 'bitemporal', apart: 'halves', why: 'stroke', sources: ['fields'] },
   pupilSparingThird: { like: 'thirdNerve', apart: 'pupil', why: 'partialThird', sources: ['third'] },
@@ -64,7 +64,7 @@ export const SIGNS: Record<ConditionId, Sign> = {
   exotropia: { like: 'exophoria', apart: 'latent', why: 'squint', sources: ['cover'] },
   esophoria: { like: 'esotropia', apart: 'latent', why: 'harmless', sources: ['articles', 'cover'] },
   exophoria: { like: 'exotropia', apart: 'latent', why: 'harmless', sources: ['articles', 'cover'] },
-  convergenceInsufficiency: { like: 'bilateralIno', apart: 'convergence', why: 'harmless', sources: ['convergence'] },
+  convergenceInsufficiency: { like: 'exophoria', apart: 'nearPoint', why: 'harmless', sources: ['convergence'] },
   gazePalsy: { like: 'sixthNerve', apart: 'nucleus', why: 'stroke', sources: ['walsh'] },
   bilateralIno: { like: 'convergenceInsufficiency', apart: 'convergence', why: 'stroke', sources: ['wills'] },
   oneAndAHalf: { like: 'gazePalsy', apart: 'otherWay', why: 'stroke', sources: ['walsh'] },
