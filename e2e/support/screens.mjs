@@ -79,6 +79,7 @@ const SELECTED = ['recordings.name', 'selection.select', 'selection.all'];
 const BACKUP = ['settings.name', 'backup.name', codeShown];
 const RESTORE = ['settings.name', 'restore.name', chooseBackup];
 const DRAW = ['amsler.name', 'amsler.draw.action', 'amsler.draw.withButtons'];
+const SHEET = ['recordings.name', '"Case A"', 'sheet.name'];
 const CHARTS = ['recordings.name', 'radio:amsler.shelf.title'];
 const LEGACY = ['recordings.name', 'radio:legacy.name'];
 const PICKED = [...CHARTS, 'recordings.compare', 'checkbox:"Case A"', 'checkbox:"Later"'];
@@ -104,6 +105,7 @@ const SCREENS = {
   saccade: ['target.name', 'setUp.more', 'radio:target.saccade'],
   gaze: ['gaze.name', 'setUp.more'],
   gazeStage: ['gaze.name', 'setUp.more', 'setUp.start', pause],
+  gazeCamera: ['gaze.name', 'gaze.camera.open'],
   share: ['gaze.name', 'setUp.share'],
   reflex: ['reflex.name'],
   reflexSettings: ['reflex.name', 'reflex.settings'],
@@ -125,6 +127,8 @@ const SCREENS = {
   crop: ['recordings.name', '"Case A"', 'edit.name', 'switch:edit.crop', 'edit.startHere'],
   export: ['recordings.name', '"Case A"', 'recordings.export'],
   present: ['recordings.name', '"Case A"', 'lock.present'],
+  gazeSheet: SHEET,
+  gazeFrame: [...SHEET, 'model.position.up'],
   reflexPlayer: ['recordings.name', '"Case B"'],
   delete: ['recordings.name', '"Case B"', 'common.delete'],
   charts: CHARTS,

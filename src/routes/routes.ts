@@ -71,6 +71,7 @@ export const ROUTE_GROUPS = {
     optokineticStage: stimulusStage,
     targetStage: stimulusStage,
     gazeStage: stimulusStage,
+    gazeCamera: page('gaze-camera', { parent: 'gaze' }),
     reflexEstimate: page('estimate', { parent: 'reflex' }),
     amslerStage: stage<{ preset: AmslerPreset }>(),
     amslerChart: itemPage('chart'),
@@ -82,6 +83,7 @@ export const ROUTE_GROUPS = {
     recordingEdit: itemPage('crop'),
     recordingExport: itemPage('export'),
     recordingStage: stage<{ section: string; id: string }>(),
+    gazeSheet: itemPage('gaze-sheet'),
     legacyRecord: itemPage('legacy'),
   },
   backup: {

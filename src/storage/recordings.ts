@@ -45,6 +45,9 @@ const EditSchema = v.object({
   muted: v.optional(v.boolean(), false),
 });
 
+/** The frame of each position of gaze, by the position's name. The pictures are read from the video when needed. */
+const SheetSchema = v.record(v.string(), v.object({ atS: Amount, crop: CropSchema }));
+
 const RecordingSchema = v.object({
   id: v.string(),
   /** Null for a video that was found without its log. */
@@ -65,6 +68,8 @@ const RecordingSchema = v.object({
   ...EditSchema.entries,
   /** The user's own words. No export carries them. */
   note: v.optional(v.string(), ''),
+  /** The nine-gaze sheet. Null until it is adjusted: the log then proposes it. */
+  sheet: v.optional(v.nullable(SheetSchema), null),
 });
 
 /** Written before the video begins and kept up to date, so that it can also stand in for a row that is missing. */
@@ -80,6 +85,7 @@ const RecordingLogSchema = v.object({
 export type Edit = v.InferOutput<typeof EditSchema>;
 export const UNEDITED: Edit = v.parse(EditSchema, {});
 
+export type Sheet = v.InferOutput<typeof SheetSchema>;
 export type Recording = v.InferOutput<typeof RecordingSchema>;
 export type RecordingLog = v.InferOutput<typeof RecordingLogSchema>;
 
@@ -116,6 +122,7 @@ export async function describeVideo(id: string, fileUri: string): Promise<Record
     estimates: [],
     ...UNEDITED,
     note: '',
+    sheet: null,
   };
 }
 

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, within } from '@testing-library/react-native';
 import { camera } from 'expo-camera';
 import { disk } from 'expo-file-system';
@@ -14,6 +13,7 @@ import { Dimensions, Platform, StyleSheet } from 'react-native';
 import { charts, readStrokes } from '@/storage/charts';
 import { chartGeometry } from '@/tools/amsler/chart/layout';
 import { still } from '@/tools/amsler/show/still';
+import { watchCaptions } from '@test/captions';
 
 import { FIRST, markedCells, SECOND } from '../support/amslerCells.mjs';
 import { columnOf, risingEdges, rowOf } from '../support/measure.mjs';
@@ -255,10 +255,7 @@ test('the lock hides a draft from an earlier visit, yet a new chart needs no unl
 
 test('a saved chart is exported, printed and deleted, and its label stays text', async () => {
   // CanvasKit has no system fonts to lay captions out in.
-  const captions = [];
-  const line = { layout() {}, paint() {}, getMaxIntrinsicWidth: () => 100 };
-  const builder = { pushStyle: () => builder, addText: (text) => captions.push(text) && builder, build: () => line };
-  jest.spyOn(Skia.ParagraphBuilder, 'Make').mockReturnValue(builder);
+  const captions = watchCaptions();
 
   await startDrawing();
   await draw(FIRST);

@@ -124,6 +124,7 @@ describe('every way to a stored item', () => {
     recordingPlayer: { id: 'case-a' },
     recordingEdit: { id: 'case-a' },
     recordingExport: { id: 'case-a' },
+    gazeSheet: { id: 'case-a' },
     legacyRecord: { id: 'case-d' },
     amslerChart: { id: 'case-B' },
     amslerCompare: { ids: ['case-B', 'case-C'] },

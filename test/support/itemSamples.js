@@ -28,6 +28,7 @@ const itemSamples = {
         trim: { fromS: 1, toS: 2 },
         muted: true,
         note: 'Consent given',
+        sheet: { up: { atS: 1.5, crop: { x: 0.25, y: 0.5, width: 0.5, height: 0.25 } } },
       },
       files: {
         [fileUri]: 'video',

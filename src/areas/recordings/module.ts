@@ -7,6 +7,7 @@ import { RecordingsScreen } from './list/RecordingsScreen';
 import { EditScreen } from './player/EditScreen';
 import { PlayerScreen } from './player/PlayerScreen';
 import { PresentScreen } from './player/PresentScreen';
+import { SheetScreen } from './sheet/SheetScreen';
 
 export const recordings: FeatureModule = {
   screens: {
@@ -15,6 +16,7 @@ export const recordings: FeatureModule = {
     recordingEdit: EditScreen,
     recordingExport: ExportScreen,
     recordingStage: PresentScreen,
+    gazeSheet: SheetScreen,
     legacyRecord: LegacyScreen,
   },
   load: async () => picker.discardCopies(),

@@ -4,11 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Control, type Form } from '@/presets/Control';
 import { TargetLookControls } from '@/setUp/TargetLookControls';
 import { Choice } from '@/ui/Choice';
+import { useNavigator } from '@/ui/navigation';
+import { Note } from '@/ui/Note';
+import { Row } from '@/ui/Row';
 
+import { spansOf } from './positions';
 import type { GazePreset } from './preset';
 
 export function GazeControls({ form }: { form: Form<GazePreset> }): ReactNode {
   const { t } = useTranslation();
+  const navigator = useNavigator();
   const { preset, geometry, change } = form;
   const modes = [
     { value: true, label: t('gaze.auto') },
@@ -16,6 +21,13 @@ export function GazeControls({ form }: { form: Form<GazePreset> }): ReactNode {
   ];
   return (
     <>
+      {spansOf(preset, geometry).some(({ tooSmall }) => tooSmall) && <Note caution text={t('gaze.noRange')} />}
+      <Row
+        label={t('gaze.camera.open')}
+        detail={t('gaze.camera.detail')}
+        onPress={() => navigator.navigate('gazeCamera')}
+      />
+      <Control form={form} name="moveDevice" detail={t('gaze.moveDeviceDetail')} />
       <Choice
         label={t('gaze.advance')}
         hideLabel
@@ -24,7 +36,6 @@ export function GazeControls({ form }: { form: Form<GazePreset> }): ReactNode {
         onChange={(auto) => change({ auto })}
       />
       {preset.auto && <Control form={form} name="dwellS" />}
-      <Control form={form} name="moveDevice" detail={t('gaze.moveDeviceDetail')} />
       {geometry.calibrated && !preset.moveDevice && <Control form={form} name="distanceCm" />}
       <TargetLookControls form={form} />
     </>

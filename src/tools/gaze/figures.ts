@@ -1,22 +1,20 @@
 import { t } from 'i18next';
 
 import { formatIn, SECONDS } from '@/i18n/units';
-import { spanDeg } from '@/optics/angles';
 import type { ScreenGeometry } from '@/optics/geometry';
 import type { Units } from '@/presets/useUnits';
 import type { Figure } from '@/stimulus/scene';
 
-import { POSITIONS, reachMm } from './positions';
+import { POSITIONS, spansOf } from './positions';
 import type { GazePreset } from './preset';
 
 export function gazeFigures(preset: GazePreset, geometry: ScreenGeometry, units: Units): Figure[] {
   const { distanceCm, dwellS, auto, moveDevice, sizeMm } = preset;
-  const reach = reachMm(preset, geometry);
-  const span = (mm: number) => formatIn(units.span(distanceCm), spanDeg(2 * Math.max(0, mm), distanceCm));
-  const spans = [
-    { label: t('gaze.across'), value: span(reach.x) },
-    { label: t('gaze.upDown'), value: span(reach.y) },
-  ];
+  const spans = spansOf(preset, geometry).map(({ deg, tooSmall }, axis) => ({
+    label: t(axis === 0 ? 'gaze.across' : 'gaze.upDown'),
+    value: formatIn(units.span(distanceCm), deg),
+    caution: tooSmall,
+  }));
   return [
     ...(moveDevice ? [] : spans),
     { label: t('setUp.target'), value: formatIn(units.length, sizeMm) },

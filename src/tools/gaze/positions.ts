@@ -1,5 +1,5 @@
 import type { Phrase } from '@/i18n/language';
-import { offsetMm } from '@/optics/angles';
+import { offsetMm, spanDeg } from '@/optics/angles';
 import { clamp, type ScreenGeometry, type Point, roomMm } from '@/optics/geometry';
 import type { SceneInput } from '@/stimulus/scene';
 import type { Timed } from '@/time/sequence';
@@ -19,6 +19,12 @@ export const POSITIONS = [
   { name: 'upLeft', x: -1, y: -1 },
 ] as const;
 
+export type Position = (typeof POSITIONS)[number];
+
+/** The position that a cue calls for, if it calls for one. */
+export const positionOfCue = (key: string): Position | undefined =>
+  POSITIONS.find(({ name }) => key === `gaze.look.${name}` || key === `gaze.carry.${name}`);
+
 /** Further out than this, people turn their heads. */
 const MAX_REACH_DEG = 30;
 /** A display's corners are rounded, and a case may cover its rim. */
@@ -29,6 +35,18 @@ export function reachMm({ sizeMm, distanceCm, moveDevice }: GazePreset, geometry
   const room = roomMm(geometry, sizeMm + 2 * RIM_MM);
   const limitMm = moveDevice ? 0 : offsetMm(MAX_REACH_DEG, distanceCm);
   return { x: Math.min(room.x / 2, limitMm), y: Math.min(room.y / 2, limitMm) };
+}
+
+/** A smaller span keeps the eyes near straight ahead, where even a weak muscle keeps up. */
+const LEAST_SPAN_DEG = { x: 40, y: 30 };
+
+/** The angles between the outer positions, and whether each is too small to test the eyes' range. */
+export function spansOf(preset: GazePreset, geometry: ScreenGeometry): { deg: number; tooSmall: boolean }[] {
+  const reach = reachMm(preset, geometry);
+  return (['x', 'y'] as const).map((axis) => {
+    const deg = spanDeg(2 * Math.max(0, reach[axis]), preset.distanceCm);
+    return { deg, tooSmall: !preset.moveDevice && deg < LEAST_SPAN_DEG[axis] };
+  });
 }
 
 /** The tour of the positions since the examiner last stepped. */

@@ -1,12 +1,10 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type Crop, sizeOfCrop, UNCROPPED } from '@/optics/crop';
 import { Direction } from '@/ui/Direction';
-import { Icon } from '@/ui/Icon';
+import { SideLabels } from '@/ui/SideLabels';
 import { Text } from '@/ui/Text';
 import { useLayout, useMeasured } from '@/ui/useLayout';
 
@@ -61,16 +59,7 @@ export function Pictures({ viewing, crop, zoomable, videoOnly, zoom }: Props): R
       </Direction>
       {logged && !videoOnly && (
         <>
-          <Direction ltr style={styles.sides}>
-            <Icon glyph={ArrowLeft} tone="muted" size={14} />
-            <Text variant="caption" tone="muted" zoom={zoom} style={styles.fill}>
-              {t('player.theirRight')}
-            </Text>
-            <Text variant="caption" tone="muted" zoom={zoom} style={styles.shrink}>
-              {t('player.theirLeft')}
-            </Text>
-            <Icon glyph={ArrowRight} tone="muted" size={14} />
-          </Direction>
+          <SideLabels zoom={zoom} />
           <Text testID="cue" variant="heading" centred zoom={zoom} style={styles.cue}>
             {cue ? t(cue.key, { count: cue.count }) : ' '}
           </Text>
@@ -82,12 +71,10 @@ export function Pictures({ viewing, crop, zoomable, videoOnly, zoom }: Props): R
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
   panes: { flex: 1, gap: 2 },
   beside: { flexDirection: 'row' },
   video: { flex: 5 },
   replay: { flex: 3 },
   narrowReplay: { flex: 1.6 },
-  sides: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 8, paddingTop: 4 },
   cue: { paddingHorizontal: 8, paddingBottom: 4 },
 });

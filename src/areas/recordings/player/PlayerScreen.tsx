@@ -4,18 +4,20 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SheetButton } from '@/tools/gaze/SheetButton';
 import { Button } from '@/ui/Button';
 import { useNavigator } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 
 import { ItemScreen } from '../ItemScreen';
 import { videoSection } from '../sections';
+import { hasSheet } from '../sheet/proposal';
 import { Estimates } from './Estimates';
 import { NoteDialog } from './NoteDialog';
 import { Player } from './Player';
 import { type RecordingProps, withLog } from './withLog';
 
-function Tools({ item }: Pick<RecordingProps, 'item'>): ReactNode {
+function Tools({ item, log }: RecordingProps): ReactNode {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const [noting, setNoting] = useState(false);
@@ -24,6 +26,7 @@ function Tools({ item }: Pick<RecordingProps, 'item'>): ReactNode {
     <View style={styles.buttons}>
       <Button glyph={CropGlyph} label={t('edit.name')} onPress={edit} style={styles.button} />
       <Button glyph={StickyNote} label={t('edit.note')} onPress={() => setNoting(true)} style={styles.button} />
+      {hasSheet(item, log) && <SheetButton id={item.id} style={styles.button} />}
       {noting && <NoteDialog item={item} onClose={() => setNoting(false)} />}
     </View>
   );
@@ -32,7 +35,7 @@ function Tools({ item }: Pick<RecordingProps, 'item'>): ReactNode {
 function RecordingPlayer({ item, log }: RecordingProps): ReactNode {
   const { durationS, note, estimates } = item;
   return (
-    <Player section={videoSection} {...{ item, durationS, log }} edit={item} tools={<Tools item={item} />}>
+    <Player section={videoSection} {...{ item, durationS, log }} edit={item} tools={<Tools {...{ item, log }} />}>
       {note ? <Note text={note} /> : null}
       <Estimates estimates={estimates} />
     </Player>

@@ -1,5 +1,5 @@
-import { stimulusModule } from '@/feature/stimulusModule';
 import { areAlike, isSaturatedRed } from '@/optics/colour';
+import type { Stimulus } from '@/stimulus/scene';
 import { targetDrawing } from '@/stimulus/targetDrawing';
 
 import { gazeFigures } from './figures';
@@ -7,7 +7,7 @@ import { GazeControls } from './GazeControls';
 import { gazePositionAt, planTour, POSITIONS, reachMm, tourCues, tourEndS } from './positions';
 import { type GazePreset, gazeRules } from './preset';
 
-export const gaze = stimulusModule<GazePreset>({
+export const gazeStimulus: Stimulus<GazePreset> = {
   id: 'gaze',
   name: 'gaze.name',
   ...gazeRules,
@@ -33,6 +33,7 @@ export const gaze = stimulusModule<GazePreset>({
         stops: POSITIONS.map(({ x, y }) => ({ x: x * tour.reachPx.x, y: y * tour.reachPx.y })),
       },
       cues: tourCues(tour, preset.moveDevice),
+      writesCues: preset.moveDevice,
       endS: tourEndS(tour),
       steering: 'step',
       tapSteps: !preset.auto,
@@ -41,4 +42,4 @@ export const gaze = stimulusModule<GazePreset>({
       fits: reach.x >= 0 && reach.y >= 0,
     };
   },
-});
+};
