@@ -60,7 +60,7 @@ export function Replay({ feature, sceneInput, replayState, videoClock, bare }: P
   function picture() {
     if (!room || !sceneInput || inLeadIn(replayState)) return null;
     const { geometry } = sceneInput;
-    const edgesPx = bare ? 2 : 0;
+    const edgesPx = bare ? 4 : 0;
     const size = fitted(geometry, { widthPx: room.widthPx - edgesPx, heightPx: room.heightPx - edgesPx });
     if (feature.stimulus)
       return <Motion stimulus={feature.stimulus} {...{ sceneInput, replayState, videoClock, size }} />;
