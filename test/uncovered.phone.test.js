@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 import { Dimensions, StyleSheet } from 'react-native';
 
-import { clearOfPath, placesFor } from '@/stage/placement';
+import { clearOfPath, clearWhenStopped, placesFor } from '@/stage/placement';
 import { TOOL_MODULES } from '@/tools/modules';
 
 import { anyPreset, SEEDED } from './support/arbitraries';
@@ -105,6 +105,9 @@ test.each(['target', 'gaze'])('any %s set-up, on any screen, has room for its pa
       const target = { x: geometry.widthPx / 2 + x, y: geometry.heightPx / 2 + y, width: side, height: side };
       const [paused, running] = [true, false].map((stopped) => placesFor(scene, geometry, { ...when, stopped }));
       const used = [paused.panel, running.panel, running.cue, ...clearOfPath(scene, geometry)];
+      const free = clearWhenStopped(scene, geometry, when);
+      expect(free).not.toEqual([]);
+      used.push(...free);
       expect(used.filter((box) => box && meets(box, target))).toEqual([]);
       expect(Math.min(paused.panel.width, paused.panel.height)).toBeGreaterThan(150);
       expect(running.cue).toBeDefined();

@@ -9,7 +9,7 @@ import { Direction } from '@/ui/Direction';
 import { RADIUS_PX, themedStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
-import { type Box, clearOfPath } from './placement';
+import { type Box, clearOfPath, clearWhenStopped } from './placement';
 import type { Run } from './useRun';
 
 export const MARK_PX = 12;
@@ -25,12 +25,18 @@ export interface Corner {
 }
 
 /** Tells the corner, which outlives a run, what the run leaves it. */
-export function useCornerOf({ scene, geometry, phase, paused }: Run, onCorner?: (corner: Corner | null) => void): void {
+export function useCornerOf(
+  { scene, geometry, phase, paused, markS }: Run,
+  onCorner?: (corner: Corner | null) => void,
+): void {
+  const { textScale } = useLayout();
   const aiming = paused || phase !== 'showing';
+  const atS = aiming ? markS : 0;
   useLayoutEffect(() => {
-    onCorner?.({ aiming, areas: clearOfPath(scene, geometry) });
+    const areas = aiming ? clearWhenStopped(scene, geometry, { atS, textScale }) : clearOfPath(scene, geometry);
+    onCorner?.({ aiming, areas });
     return () => onCorner?.(null);
-  }, [aiming, scene, geometry, onCorner]);
+  }, [aiming, atS, textScale, scene, geometry, onCorner]);
 }
 
 /**

@@ -41,11 +41,11 @@ export function clearAreas(geometry: ScreenGeometry, avoid: Box[]): Box[] {
   return [...bands('top', 'height'), ...bands('left', 'width')];
 }
 
+const targetBoxes = (geometry: ScreenGeometry, sizePx: number, places: Point[]) =>
+  places.map((place) => centredBox(geometry, { widthPx: sizePx, heightPx: sizePx }, place));
+
 const clearOfTargetAt = (geometry: ScreenGeometry, sizePx: number, places: Point[]) =>
-  clearAreas(
-    geometry,
-    places.map((place) => centredBox(geometry, { widthPx: sizePx, heightPx: sizePx }, place)),
-  );
+  clearAreas(geometry, targetBoxes(geometry, sizePx, places));
 
 /** The areas that the target never enters. A pattern has no target, so it leaves the whole screen. */
 export function clearOfPath({ target, extent }: Scene, geometry: ScreenGeometry): Box[] {
@@ -99,4 +99,25 @@ export function placesFor(
   // Between the stops if it fits there, so that it stays under the finger that steps through them.
   const steady = scene.target?.stops ? atLeast(240, 190) : [];
   return { cue, panel: roomiest(steady, textScale) ?? roomiest(now, textScale) };
+}
+
+/** The areas that a stopped stage leaves free, of both its target and its panel. */
+export function clearWhenStopped(
+  scene: Scene,
+  geometry: ScreenGeometry,
+  when: { atS: number; textScale: number },
+): Box[] {
+  const { target } = scene;
+  const taken = target ? targetBoxes(geometry, target.sizePx, target.stops ?? [scene.positionAt(when.atS)]) : [];
+  const area = placesFor(scene, geometry, { ...when, stopped: true }).panel;
+  if (!area) return clearAreas(geometry, taken);
+  const [width, height] = [
+    Math.min(area.width, PANEL_WIDTH_PX),
+    Math.min(area.height, PANEL_HEIGHT_PX * when.textScale),
+  ];
+  const panel = { left: area.left + (area.width - width) / 2, top: area.top + area.height - height, width, height };
+  const free = clearAreas(geometry, [...taken, panel]).filter(
+    (box) => Math.min(box.width, box.height) >= 2 * CLEARANCE_PX,
+  );
+  return free.length > 0 ? free : clearAreas(geometry, taken);
 }

@@ -46,6 +46,17 @@ export function StillStep({ place, Step, preset }: Props): ReactNode {
       </Concealed>
     );
   }
+  // The eyes are in the middle of the rear camera's picture, which a panel at the side would cover.
+  if (examination?.facing === 'back') {
+    return (
+      <>
+        {picture}
+        <View style={[styles.bar, { backgroundColor: paper }]}>
+          <StepButtons place={place} paused={paused} onToggle={toggle} />
+        </View>
+      </>
+    );
+  }
 
   return (
     <SplitLayout picture={picture}>
