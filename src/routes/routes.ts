@@ -115,7 +115,10 @@ export const ROUTE_GROUPS = {
     }),
     lessonStep: page('step', { parent: 'lesson', query: v.object({ id: v.string(), stepId: optionalText }) }),
     lessonStage: stage<{ lesson: Lesson; record?: boolean }>(),
-    cases: page('cases', { parent: 'learn' }),
+    cases: page('cases', {
+      parent: 'learn',
+      query: v.object({ seed: optionalText, topic: optionalText, level: optionalText }),
+    }),
     practice: page('practice', { parent: 'cases', query: v.object({ exercise: Exercise }) }),
   },
 };

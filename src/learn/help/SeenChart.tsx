@@ -7,6 +7,7 @@ import { Painting } from '@/device/drawing/Painting';
 import type { Eye } from '@/optics/eye';
 import type { Point } from '@/optics/geometry';
 
+import { fieldSigns } from '../physiology/fieldFindings';
 import { fieldLoss, seenAt } from '../physiology/fields';
 import { type Harm, harmOf, type Lesion, writeLesions } from '../physiology/lesions';
 import type { Gaze } from '../physiology/pose';
@@ -64,8 +65,12 @@ export function SeenChart({ lesions, eye, sidePx }: Props): ReactNode {
       paintChart(painter, harmOf(lesions), eye, sidePx);
     },
   };
+  const words = [
+    t('help.amsler', { eye: nameOfEye(eye) }),
+    ...fieldSigns(lesions, eye).map((sign) => t(`finding.${sign}`, { size: '' })),
+  ];
   return (
-    <View accessible role="img" aria-label={t('help.amsler', { eye: nameOfEye(eye) })} testID={`seen-${eye}`}>
+    <View accessible role="img" aria-label={words.join(' · ')} testID={`seen-${eye}`}>
       <Painting drawing={drawing} />
     </View>
   );

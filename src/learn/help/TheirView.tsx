@@ -42,15 +42,30 @@ function Charts({ lesions, sidePx, zoom }: { lesions: readonly Lesion[]; sidePx:
   );
 }
 
-function Fields({ lesions, ...size }: Size & { lesions: readonly Lesion[] }): ReactNode {
+/** Each eye's Amsler chart, as large as the screen allows. */
+export function ChartsDialog({ lesions, onClose }: { lesions: readonly Lesion[]; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const screen = useLayout();
+  const dialogPx = Math.min(400, screen.widthPx - 72);
+  // Side by side, they leave room for the eyes' names.
+  const besidePx = Math.min((dialogPx - GAP_PX) / 2, 0.38 * screen.heightPx);
+  const largePx = Math.floor(screen.landscape ? besidePx : Math.min(dialogPx, 0.28 * screen.heightPx));
+  return (
+    <Dialog
+      title={t('help.theirView')}
+      onClose={onClose}
+      actions={<Button label={t('common.close')} onPress={onClose} />}
+    >
+      <Charts lesions={lesions} sidePx={largePx} />
+    </Dialog>
+  );
+}
+
+function Fields({ lesions, ...size }: Size & { lesions: readonly Lesion[] }): ReactNode {
+  const { t } = useTranslation();
   const [enlarged, setEnlarged] = useState(false);
   const enlarge = () => setEnlarged(true);
-  const close = () => setEnlarged(false);
   const sidePx = Math.floor(Math.min(pictureIn(size).heightPx, (size.widthPx - GAP_PX) / 2));
-  const dialogPx = Math.min(400, screen.widthPx - 72);
-  const largePx = Math.floor(screen.landscape ? (dialogPx - GAP_PX) / 2 : Math.min(dialogPx, 0.28 * screen.heightPx));
   return (
     <>
       {size.widthPx > TOUCH_PX ? (
@@ -60,15 +75,7 @@ function Fields({ lesions, ...size }: Size & { lesions: readonly Lesion[] }): Re
       ) : (
         <IconButton kind="outlined" glyph={Grid} label={t('help.enlarge')} onPress={enlarge} />
       )}
-      {enlarged && (
-        <Dialog
-          title={t('help.theirView')}
-          onClose={close}
-          actions={<Button label={t('common.close')} onPress={close} />}
-        >
-          <Charts lesions={lesions} sidePx={largePx} />
-        </Dialog>
-      )}
+      {enlarged && <ChartsDialog lesions={lesions} onClose={() => setEnlarged(false)} />}
     </>
   );
 }

@@ -1,25 +1,17 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, type ScrollViewInstance, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatNumber } from '@/i18n/numbers';
 import { Button, type ButtonProps } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
 import { Footer, Header, Screen } from '@/ui/Screen';
 import { SplitLayout, useSplit } from '@/ui/SplitLayout';
 import { Text } from '@/ui/Text';
-import { COLUMN, COLUMN_PX, MARGIN_PX, RADIUS_PX, themedStyles } from '@/ui/theme';
+import { COLUMN, COLUMN_PX, MARGIN_PX } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
-export interface Feedback {
-  good: boolean;
-  title: string;
-  /** Why, a sentence or two at a time. */
-  reasons: string[];
-}
+import { type Feedback, FeedbackNote } from './FeedbackNote';
 
 interface Props {
   title: string;
@@ -32,25 +24,9 @@ interface Props {
   action: ButtonProps;
 }
 
-function FeedbackNote({ good, title, reasons }: Feedback): ReactNode {
-  const styles = useStyles();
-  return (
-    <View role="alert" style={[styles.feedback, !good && styles.wrong]}>
-      <Icon glyph={good ? CircleCheck : CircleX} tone={good ? 'ink' : 'accent'} />
-      <View style={styles.reasons}>
-        <Text variant="heading">{title}</Text>
-        {reasons.map((reason) => (
-          <Text key={reason}>{reason}</Text>
-        ))}
-      </View>
-    </View>
-  );
-}
-
 /** The page that every exercise shares: drawn eyes, a question, the ways to answer, and what the answer teaches. */
 export function Exercise({ title, picture, prompt, children, feedback, score, action }: Props): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { widthPx, heightPx, largeText } = useLayout();
   const { beside, panelPx } = useSplit();
   const { left, right } = useSafeAreaInsets();
@@ -114,13 +90,10 @@ export function Exercise({ title, picture, prompt, children, feedback, score, ac
   );
 }
 
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
   beside: { flexGrow: 1, justifyContent: 'center' },
   column: { ...COLUMN, paddingBottom: 12, gap: 12 },
   figure: { alignItems: 'center', gap: 4 },
   score: { marginEnd: 12, maxWidth: '60%' },
-  feedback: { flexDirection: 'row', gap: 10, padding: 12, borderRadius: RADIUS_PX, backgroundColor: colours.sunken },
-  wrong: { backgroundColor: colours.accentSoft },
-  reasons: { flex: 1, gap: 4 },
-}));
+});
