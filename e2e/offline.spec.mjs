@@ -111,6 +111,8 @@ test.describe('installed', () => {
       await page.goto(address);
       await expect(heading(page, title)).toBeVisible();
     }
+    await page.goto('cases?seed=7');
+    await expect(heading(page, 'Case 1 of 10')).toBeVisible();
     await page.goto('settings');
     let words = catalogue('en');
     for (const language of LANGUAGES) {
