@@ -7,7 +7,7 @@ export interface Crop extends Point {
 }
 
 export const UNCROPPED: Crop = { x: 0, y: 0, width: 1, height: 1 };
-export const SMALLEST_SIDE = 0.05;
+const SMALLEST_SIDE = 0.05;
 
 /** What a digital zoom of this factor shows. */
 export function middleOf(zoom: number): Crop {

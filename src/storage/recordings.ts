@@ -27,7 +27,7 @@ const Share = v.pipe(Amount, v.maxValue(1));
 const Side = v.pipe(Share, v.gtValue(0));
 
 /** In shares of the upright picture. */
-export const CropSchema = v.object({ x: Share, y: Share, width: Side, height: Side });
+const CropSchema = v.object({ x: Share, y: Share, width: Side, height: Side });
 
 /** What is shown and exported of a video. The file itself is never changed. */
 const EditSchema = v.object({

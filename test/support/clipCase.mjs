@@ -13,7 +13,7 @@ export const FIELD = {
   calibrated: true,
   frameHz: 60,
 };
-export const PURSUIT = { mode: 'pursuit', path: 'h', speedDegS: 20, amplitudeDeg: 12, sizeMm: 12, color: '#00FF00' };
+const PURSUIT = { mode: 'pursuit', path: 'h', speedDegS: 20, amplitudeDeg: 12, sizeMm: 12, color: '#00FF00' };
 /** How far that target moves in a frame, as a share of the screen's width. */
 export const FRAME_OF_TRAVEL = 0.04;
 

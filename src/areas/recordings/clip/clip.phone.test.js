@@ -1,4 +1,3 @@
-import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent } from '@testing-library/react-native';
 import { disk } from 'expo-file-system';
 import { shield } from 'expo-screen-capture';
@@ -8,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { watchCaptions } from '@test/captions';
 import { CASE, caseFilm, FIELD, FIRST_FRAME, FRAME_OF_TRAVEL, LAST_FRAME, readExport, TRIM } from '@test/clipCase.mjs';
 import { SECRET } from '@test/numberedFilm.mjs';
 import { ACCEPTED, launch, press, screen, setAppState, stored, type, wait } from '@test/phone';
@@ -15,14 +15,8 @@ import { storeFilm, withFile } from '@test/phoneFilm';
 
 const film = caseFilm({ turned: true });
 
-/** CanvasKit has no system font, so words are only listed. */
 let captions;
-beforeEach(() => {
-  captions = [];
-  const line = { layout() {}, paint() {}, getMaxIntrinsicWidth: () => 100 };
-  const builder = { pushStyle: () => builder, addText: (text) => captions.push(text) && builder, build: () => line };
-  jest.spyOn(Skia.ParagraphBuilder, 'Make').mockReturnValue(builder);
-});
+beforeEach(() => void (captions = watchCaptions()));
 
 async function openCase(changes, settings) {
   const item = storeFilm(film, { ...CASE, ...changes });

@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row' },
   video: { flex: 5 },
   replay: { flex: 3 },
-  narrowReplay: { flex: 1.6 },
+  narrowReplay: { flex: 1.6, minWidth: 100 },
   cue: { paddingHorizontal: 8, paddingBottom: 4 },
 });
