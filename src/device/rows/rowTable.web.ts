@@ -1,6 +1,6 @@
 import { accessTo, database, startingWith, useUpgradeBlocked } from '../database.web';
 import { localRows } from './localRows.web';
-import type { Row, RowTable } from './rowTableTypes';
+import { dateOfRow, folderOfRow, type Row, type RowTable } from './rowTableTypes';
 
 /** Few enough to check between two frames. */
 const PAGE_ROWS = 250;
@@ -10,8 +10,8 @@ const { read, commit } = accessTo('rows', 'upgrades');
 
 /** An item's row is indexed by its folder and date, so that a list can start with the newest however long it is. */
 function recordOf(name: string, text: string): { text: string; order?: string } {
-  const date = /"createdAt":"([^"]+)"/.exec(text)?.[1];
-  return date ? { text, order: name.slice(0, name.lastIndexOf('/') + 1) + date } : { text };
+  const date = dateOfRow(text);
+  return date ? { text, order: folderOfRow(name) + date } : { text };
 }
 
 /** Copies the rows in localStorage in one transaction, and only then removes them. */

@@ -3,6 +3,12 @@ export type Row = [name: string, text: string];
 /** A row to store, or with null, to remove. */
 export type RowEdit = [name: string, text: string | null];
 
+/** Such as `recording/`. */
+export const folderOfRow = (name: string): string => name.slice(0, name.lastIndexOf('/') + 1);
+
+/** An item's date, found without parsing its row. */
+export const dateOfRow = (text: string): string | undefined => /"createdAt":"([^"]+)"/.exec(text)?.[1];
+
 /** Small texts by name, such as `recording/1`. A write resolves once it is on the disk. Calls reject if storage fails. */
 export interface RowTable {
   /** Leaves out those that do not exist. */
