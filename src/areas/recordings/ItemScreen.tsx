@@ -21,8 +21,9 @@ function Opened<T extends LabelledItem>({ section, Viewer }: Props<T>): ReactNod
   const useItems = section.collection.use;
   const item = useItems(({ items }) => items?.find((candidate) => candidate.id === id));
   // A reload opens this page before its list.
-  const loading = useItems(({ items }) => items === null);
-  useEffect(() => void (loading && section.load()), [loading, section]);
+  const unread = useItems(({ items }) => items === null);
+  useEffect(() => void (unread && section.load()), [unread, section]);
+  const loading = useItems(({ partial }) => partial) || unread;
   return (
     <Screen>
       {item ? (
