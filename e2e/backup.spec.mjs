@@ -174,6 +174,45 @@ test('a browser that is killed during a restore holds only whole items, and a se
   await browser.context.close();
 });
 
+test('a browser that is killed during a backup loses nothing, keeps no copy and counts none', async ({
+  baseURL,
+}, testInfo) => {
+  const start = () => startBrowser(testInfo.outputPath('profile'), baseURL);
+  let browser = await start();
+  await open(browser.page, '/restore');
+  await restore(browser.page, SAMPLE_FILE, SAMPLE_CODE);
+  // So large that the copy is stored in two writes.
+  const buffer = Buffer.alloc(9_500_000, 'not a pattern of any round length');
+  await browser.page.goto('/recordings?section=legacy');
+  await choose(browser.page, 'Import', { name: 'large.mp4', mimeType: 'video/mp4', buffer });
+  await expect(browser.page.getByText(/^Imported: 1/)).toBeVisible();
+  const complete = await itemsIn(browser.page);
+  const code = await confirmCode(browser.page);
+  const first = entriesOf(await download(browser.page), code);
+  await itemsIn(browser.page);
+
+  // With half of the copy stored, before it is committed, and just before it is downloaded.
+  for (const halt of [
+    { method: 'IDBObjectStore.get', argument: 'exports/', count: 1 },
+    { method: 'IDBObjectStore.get', argument: 'exports/', count: 2 },
+    { method: 'HTMLElement.click', count: 1 },
+  ]) {
+    await browser.page.evaluate(haltAt, halt);
+    const halted = browser.page.waitForEvent('dialog');
+    button(browser.page, 'Download')
+      .click()
+      .catch(() => {});
+    await halted;
+    await browser.kill();
+    browser = await start();
+    await expect.poll(() => itemsIn(browser.page)).toEqual(complete);
+    await expect(browser.page.getByText('No backup yet')).toBeVisible();
+  }
+  const last = entriesOf(await download(browser.page), code);
+  expect(Object.keys({ ...first, ...last }).filter((name) => last[name] !== first[name])).toEqual([]);
+  await browser.context.close();
+});
+
 test('a full browser says so, loses nothing, and finishes once there is room', async ({ page }) => {
   // The estimate promises room, so the writes themselves fail.
   await page.addInitScript(() => {

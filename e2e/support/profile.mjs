@@ -25,14 +25,18 @@ export async function startBrowser(folder, baseURL) {
   return { page: context.pages()[0], context, kill };
 }
 
-/** Runs in the page. Halts it, with an alert, just before the `count`th call of a method, such as `Storage.setItem`. */
+/**
+ * Runs in the page. Halts it, with an alert, just before the `count`th call of a method, such as `Storage.setItem`.
+ * With `argument`, only the calls count that are given something that starts so.
+ */
 export function haltAt({ method, count, argument }) {
   const [type, name] = method.split('.');
   const { prototype } = window[type];
   const original = prototype[name];
   let calls = 0;
   prototype[name] = function (...given) {
-    if ((argument === undefined || given.includes(argument)) && ++calls === count) alert('Halted');
+    if ((argument === undefined || given.some((each) => String(each).startsWith(argument))) && ++calls === count)
+      alert('Halted');
     return original.apply(this, given);
   };
 }
