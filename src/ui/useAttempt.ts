@@ -30,5 +30,5 @@ export function useAttempt(): Attempt {
     }
     running.current = false;
   }
-  return { busy: state === 'busy', failed: state === 'failed', cause, run };
+  return { busy: state === 'busy', failed: state === 'failed', cause, run: (job) => void run(job) };
 }
