@@ -25,6 +25,8 @@ interface Props {
   /** One of these fixes a height when the two are stacked. Otherwise the controls take what they need, within reason. */
   pictureHeightPx?: number;
   controlsHeightPx?: number;
+  /** Beside the picture, for controls that need less than the usual width. */
+  controlsWidthPx?: number;
   /** Given here, it stands over the controls when they are beside the picture, which then has the whole height. */
   header?: ReactNode;
   /** The controls. They scroll by themselves, above their `Footer`. */
@@ -37,6 +39,7 @@ export function SplitLayout({
   narrowPicture,
   pictureHeightPx,
   controlsHeightPx,
+  controlsWidthPx,
   header,
   children,
 }: Props): ReactNode {
@@ -53,7 +56,13 @@ export function SplitLayout({
       {!beside && header}
       <View style={[styles.fill, beside && (header ? styles.controlsFirst : styles.pictureFirst)]}>
         <View style={[styles.picture, fixedPicture ? { height: pictureHeightPx } : styles.fill]}>{picture}</View>
-        <View style={beside ? [side, { width: panelPx }] : [stacked, !fixedPicture && styles.under]}>
+        <View
+          style={
+            beside
+              ? [side, { width: Math.min(panelPx, controlsWidthPx ?? panelPx) }]
+              : [stacked, !fixedPicture && styles.under]
+          }
+        >
           {beside && header}
           {children}
         </View>

@@ -5,7 +5,9 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Painting } from '@/device/drawing/Painting';
 import { shortLabel } from '@/i18n/labels';
 import { Direction } from '@/ui/Direction';
+import { SplitLayout } from '@/ui/SplitLayout';
 import { Text } from '@/ui/Text';
+import { COLUMN } from '@/ui/theme';
 import { useLayout, useMeasured } from '@/ui/useLayout';
 import { useZoom, type Zoom, ZoomButton, ZoomFrame } from '@/ui/Zoom';
 
@@ -16,7 +18,7 @@ import type { AmslerChart } from './charts';
 
 const GAP_PX = 8;
 const CAPTION_PX = 76;
-const TOOLS_PX = { below: 172, beside: 196 };
+const TOOLS_PX = 196;
 const MIN_SIDE_PX = 140;
 
 function Pane({ chart, sidePx, zoom }: { chart: AmslerChart; sidePx: number; zoom: Zoom }): ReactNode {
@@ -50,20 +52,16 @@ function Caption({ chart }: { chart: AmslerChart }): ReactNode {
 
 /** One chart, or two side by side at one size. They share one view, and nothing is computed from the pair. */
 export function ChartViewer({ charts, children }: { charts: AmslerChart[]; children?: ReactNode }): ReactNode {
-  const { widthPx, landscape: across, textScale } = useLayout();
+  const { textScale } = useLayout();
   const [area, onLayout] = useMeasured();
   const zoom = useZoom();
 
-  const toolsPx = Math.min(TOOLS_PX.beside * textScale, widthPx * 0.42);
-  const roomPx = area && {
-    x: area.widthPx - GAP_PX - (across ? toolsPx : 0),
-    y: area.heightPx - (CAPTION_PX + (across ? 0 : TOOLS_PX.below)) * textScale - 2 * GAP_PX,
-  };
+  const roomPx = area && { x: area.widthPx - GAP_PX, y: area.heightPx - CAPTION_PX * textScale - 2 * GAP_PX };
   const sidePx = roomPx && Math.floor(Math.min(roomPx.x / charts.length - GAP_PX, Math.max(MIN_SIDE_PX, roomPx.y)));
 
-  return (
+  const picture = (
     <View testID="amsler-viewer" style={styles.fill} onLayout={onLayout}>
-      <ScrollView contentContainerStyle={[styles.content, across && styles.across]}>
+      <ScrollView contentContainerStyle={styles.centred}>
         <Direction ltr style={styles.panes}>
           {sidePx !== null &&
             charts.map((chart) => (
@@ -73,28 +71,31 @@ export function ChartViewer({ charts, children }: { charts: AmslerChart[]; child
               </View>
             ))}
         </Direction>
-        <View style={[styles.tools, across && { width: toolsPx }]}>
-          <View style={styles.buttons}>
-            <ZoomButton zoom={zoom} way="Out" />
-            <ZoomButton zoom={zoom} way="In" />
-            <ArrowButtons disabled={zoom.settled.scale === 1} onStep={zoom.step} />
-          </View>
-          {keyOfMarks(charts).map((sentence) => (
-            <Text key={sentence} variant="caption" tone="muted" centred>
-              {sentence}
-            </Text>
-          ))}
-          {children && <View style={styles.actions}>{children}</View>}
-        </View>
       </ScrollView>
     </View>
+  );
+  return (
+    <SplitLayout picture={picture} controlsWidthPx={TOOLS_PX * textScale}>
+      <ScrollView contentContainerStyle={styles.tools}>
+        <View style={styles.buttons}>
+          <ZoomButton zoom={zoom} way="Out" />
+          <ZoomButton zoom={zoom} way="In" />
+          <ArrowButtons disabled={zoom.settled.scale === 1} onStep={zoom.step} />
+        </View>
+        {keyOfMarks(charts).map((sentence) => (
+          <Text key={sentence} variant="caption" tone="muted" centred>
+            {sentence}
+          </Text>
+        ))}
+        {children && <View style={styles.actions}>{children}</View>}
+      </ScrollView>
+    </SplitLayout>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: GAP_PX / 2 },
-  across: { flexDirection: 'row' },
+  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: GAP_PX / 2 },
   panes: { flexDirection: 'row', gap: GAP_PX },
   caption: { paddingTop: 6, paddingHorizontal: 4 },
   captionLine: {
@@ -104,7 +105,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 6,
   },
-  tools: { maxWidth: '100%', padding: GAP_PX },
+  tools: { ...COLUMN, flexGrow: 1, justifyContent: 'center', paddingHorizontal: GAP_PX, paddingVertical: GAP_PX },
   actions: { paddingTop: GAP_PX },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', paddingBottom: GAP_PX },
 });
