@@ -80,13 +80,18 @@ const BACKUP = ['settings.name', 'backup.name', codeShown];
 const RESTORE = ['settings.name', 'restore.name', chooseBackup];
 const DRAW = ['amsler.name', 'amsler.draw.action', 'amsler.draw.withButtons'];
 const SHEET = ['recordings.name', '"Case A"', 'sheet.name'];
-const CHARTS = ['recordings.name', 'radio:amsler.shelf.title'];
+const CHARTS = ['recordings.name', 'radio:amsler.list.title'];
 const LEGACY = ['recordings.name', 'radio:legacy.name'];
 const PICKED = [...CHARTS, 'recordings.compare', 'checkbox:"Case A"', 'checkbox:"Later"'];
-const PATIENT = ['learn.name', 'patient.name'];
-const MODEL = ['learn.name', 'model.name'];
-const LESSON = ['learn.name', 'lessons.pupils.name'];
-const OWN_STEP = ['learn.name', '"Morning class"', 'lessons.editStep'];
+const PATIENT = ['learn.name', 'learn.examine'];
+const CASES = ['learn.name', 'learn.cases'];
+const SIGNS = ['learn.name', 'signs.name'];
+const TECHNIQUE = ['learn.name', 'learn.technique'];
+const LESSONS = ['learn.name', 'lessons.title'];
+const CHECKLIST = [...TECHNIQUE, 'card.cover.name', 'checklist.name'];
+const MODEL = [...TECHNIQUE, 'model.name'];
+const LESSON = [...LESSONS, 'lessons.pupils.name'];
+const OWN_STEP = [...LESSONS, '"Morning class"', 'lessons.editStep'];
 const ERASED = ['settings.name', 'erase.name', erase];
 const AFRESH = [...ERASED, 'notice.accept'];
 
@@ -138,7 +143,13 @@ const SCREENS = {
   legacy: LEGACY,
   legacyRecord: [...LEGACY, '"Old case"'],
   learn: ['learn.name'],
-  card: ['learn.name', 'reflex.name'],
+  signs: SIGNS,
+  sign: [...SIGNS, 'condition.thirdNerve'],
+  signOfFields: [...SIGNS, 'condition.hemianopia'],
+  technique: TECHNIQUE,
+  handCard: CHECKLIST.slice(0, -1),
+  checklist: CHECKLIST,
+  card: [...TECHNIQUE, 'reflex.name'],
   patient: PATIENT,
   patientChooser: [...PATIENT, 'patient.conditionIs'],
   patientGrades: [...PATIENT, 'patient.conditionIs', 'radio:condition.thirdNerve'],
@@ -153,19 +164,21 @@ const SCREENS = {
   modelGaze: [...MODEL, 'radio:gaze.name'],
   modelPupils: [...MODEL, 'radio:gaze.name', 'radio:model.pupils'],
   presentation: [...MODEL, 'radio:gaze.name', 'radio:model.pupils', 'model.present'],
+  lessons: LESSONS,
   lesson: LESSON,
   lessonPlayer: [...LESSON, 'setUp.start'],
   lessonGauge: [...LESSON, 'setUp.start', 'lessons.beginNow'],
-  lessonPaused: ['learn.name', 'lessons.movements.name', 'setUp.start', 'lessons.beginNow', pause],
-  newLesson: ['learn.name', 'lessons.new'],
+  lessonPaused: [...LESSONS, 'lessons.movements.name', 'setUp.start', 'lessons.beginNow', pause],
+  newLesson: [...LESSONS, 'lessons.new'],
   ownLesson: OWN_STEP.slice(0, -1),
   lessonStep: OWN_STEP,
   stepSetUp: [...OWN_STEP, 'lessons.changeSetUp'],
-  practiceSize: ['learn.name', 'practice.size.name'],
-  practiceBeat: ['learn.name', 'practice.beat.name'],
-  practiceAnswer: ['learn.name', 'practice.beat.name', 'model.beat.L'],
-  practiceMuscles: ['learn.name', 'practice.muscles.name'],
-  practiceRhythm: ['learn.name', 'practice.rhythm.name'],
+  cases: CASES,
+  practiceSize: [...CASES, 'practice.size.name'],
+  practiceBeat: [...CASES, 'practice.beat.name'],
+  practiceAnswer: [...CASES, 'practice.beat.name', 'model.beat.L'],
+  practiceMuscles: [...CASES, 'practice.muscles.name'],
+  practiceRhythm: [...CASES, 'practice.rhythm.name'],
   selection: SELECTED,
   send: [...SELECTED, 'selection.send', codeShown],
   backup: BACKUP,

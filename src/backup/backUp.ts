@@ -10,18 +10,18 @@ import { readSettingRows } from './settingRows';
 import { type BeginStep, counted, readable, requireRoom } from './work';
 
 /** Some items of one kind. A backup without one holds everything. */
-export interface Selection {
+export interface SelectedItems {
   kind: KindName;
   ids: string[];
 }
 
 /** Rejects rather than give an incomplete list. */
-export async function listContents(selection?: Selection): Promise<StoredItem[]> {
+export async function listContents(selection?: SelectedItems): Promise<StoredItem[]> {
   if (selection) return listItems(selection.kind, selection.ids);
   return (await Promise.all(KIND_NAMES.map((kind) => listItems(kind)))).flat();
 }
 
-export const fileNameOf = (selection?: Selection): string =>
+export const fileNameOf = (selection?: SelectedItems): string =>
   exportName({
     kind: selection ? 'eyekit-selection' : 'eyekit-backup',
     createdAt: new Date().toISOString(),
@@ -42,7 +42,7 @@ export interface Written {
   rows: string[];
 }
 
-async function prepare(code: string, selection?: Selection) {
+async function prepare(code: string, selection?: SelectedItems) {
   const at = new Date().toISOString();
   // The smallest go first, so that a file that is cut short keeps the most.
   const items = (await listContents(selection)).map(rowOf).sort((a, b) => bytesOf(a) - bytesOf(b));
@@ -55,7 +55,7 @@ export async function backUpTo(
   destination: Destination,
   code: string,
   begin: BeginStep,
-  selection?: Selection,
+  selection?: SelectedItems,
 ): Promise<Written> {
   try {
     const { sizeBytes, pieces, rowCount, written } = await prepare(code, selection);
@@ -72,7 +72,7 @@ export async function backUpTo(
 }
 
 /** Hands the file to the share sheet, or to the browser's downloads. Neither tells whether it arrived. */
-export async function shareBackup(code: string, begin: BeginStep, selection?: Selection): Promise<Written> {
+export async function shareBackup(code: string, begin: BeginStep, selection?: SelectedItems): Promise<Written> {
   const { sizeBytes, pieces, written } = await prepare(code, selection);
   await discardExports();
   await requireRoom(sizeBytes);

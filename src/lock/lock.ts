@@ -1,11 +1,22 @@
+import i18next from 'i18next';
 import { create } from 'zustand';
 
-import type { Refusal } from '@/device/authenticator';
+import { authenticator, type Refusal, type Verdict } from '@/device/authenticator';
 import { tabs } from '@/device/tabs';
 import { lockMarker } from '@/storage/lockMarker';
 import { settings, useSettings } from '@/storage/settings';
 
-import { verify } from './verify';
+let prompt: Promise<Verdict> | null = null;
+
+/** Asks the device who is there. Never rejects. Callers share one prompt, since Android cancels a first for a second. */
+function verify(key: string | null): Promise<Verdict> {
+  const { t } = i18next;
+  prompt ??= authenticator
+    .verify(key, { prompt: t('lock.prompt'), cancel: t('common.cancel'), appName: t('app.name') })
+    .catch((): Verdict => ({ refusal: 'failed' }))
+    .finally(() => (prompt = null));
+  return prompt;
+}
 
 /** Whether the marker is there. Until it has been looked for, and whenever it cannot be, it counts as there. */
 const useMarked = create(() => true);

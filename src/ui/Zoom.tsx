@@ -22,7 +22,7 @@ export interface Zoom {
   live: SharedValue<ZoomView>;
   /** Where they last left it. */
   settled: ZoomView;
-  normalise(view: ZoomView): void;
+  setSettled(view: ZoomView): void;
   zoomBy(factor: number): void;
   /** Looks one step further in a direction. */
   step(direction: Point): void;
@@ -30,15 +30,15 @@ export interface Zoom {
 
 export function useZoom(): Zoom {
   const live = useSharedValue(WHOLE);
-  const [settled, normalise] = useState(WHOLE);
+  const [settled, setSettled] = useState(WHOLE);
   function jumpTo(view: ZoomView) {
     live.set(view);
-    normalise(view);
+    setSettled(view);
   }
   return {
     live,
     settled,
-    normalise,
+    setSettled,
     zoomBy: (factor) => jumpTo(zoomed(settled, factor, { x: 0, y: 0 })),
     step: ({ x, y }) => jumpTo(panned(settled, { x: -x * PAN_STEP_FRAMES, y: -y * PAN_STEP_FRAMES })),
   };
@@ -55,10 +55,10 @@ interface FrameProps {
 
 /** A picture that is enlarged by a pinch and moved by a drag. */
 export function ZoomFrame({ zoom, size: { widthPx, heightPx }, label, children, sharp }: FrameProps): ReactNode {
-  const { live, settled, normalise } = zoom;
+  const { live, settled, setSettled } = zoom;
   const onDeactivate = () => {
     'worklet';
-    scheduleOnRN(normalise, live.get());
+    scheduleOnRN(setSettled, live.get());
   };
   const pinch = usePinchGesture({
     onUpdate({ scaleChange, focalX, focalY }) {

@@ -4,6 +4,9 @@ import { Keyboard, type LayoutChangeEvent, useWindowDimensions } from 'react-nat
 import { display } from '@/device/screen/display';
 import type { Size } from '@/optics/geometry';
 
+/** Text that is enlarged beyond this counts as large. */
+export const LARGE_TEXT_SCALE = 1.3;
+
 interface Layout extends Size {
   /** A tablet, a laptop, or a large phone on its side. */
   wide: boolean;
@@ -19,7 +22,7 @@ interface Layout extends Size {
 export function useLayout(): Layout {
   const { width, height, fontScale } = useWindowDimensions();
   const textScale = Math.min(2, fontScale * display.textScale);
-  const [wide, largeText] = [width >= 640, textScale > 1.3];
+  const [wide, largeText] = [width >= 640, textScale > LARGE_TEXT_SCALE];
   return {
     widthPx: width,
     heightPx: height,

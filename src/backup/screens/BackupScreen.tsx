@@ -16,7 +16,7 @@ import { newCode } from '../code';
 import { CodeCard } from './CodeCard';
 import { ConfirmCodeDialog } from './ConfirmCodeDialog';
 import { Contents, Line } from './Contents';
-import { FailureNote, JobFooter, JobScreen } from './JobScreen';
+import { JobFailure, JobFooter, JobScreen } from './JobScreen';
 import { SaveButtons } from './SaveButtons';
 import { useContents } from './useContents';
 import { type Job, useJob } from './useJob';
@@ -55,7 +55,7 @@ function Actions({ code, job, outcome, onOutcome }: Props & { code: string }): R
   }
   return (
     <>
-      <FailureNote job={job} fallback={t('backup.failed')} />
+      <JobFailure job={job} fallback={t('backup.failed')} />
       {outcome && <Text aria-live="polite">{t(outcome === 'verified' ? 'backup.verified' : 'backup.vouched')}</Text>}
       <SaveButtons
         job={job}

@@ -11,7 +11,7 @@ import { themedStyles } from '@/ui/theme';
 
 export const KIND_TITLES: Record<KindName, Key> = {
   recording: 'recordings.videos',
-  chart: 'amsler.shelf.title',
+  chart: 'amsler.list.title',
   draft: 'backup.drafts',
   legacy: 'legacy.name',
   lesson: 'lessons.title',

@@ -39,7 +39,7 @@ export function JobScreen({ title, job, children }: { title: string; job: Job; c
 }
 
 /** `fallback` is for any failure of storage itself. */
-export function FailureNote({ job, fallback }: { job: Job; fallback: string }): ReactNode {
+export function JobFailure({ job, fallback }: { job: Job; fallback: string }): ReactNode {
   const { t } = useTranslation();
   const error = job.failure?.error;
   if (!job.failure) return null;

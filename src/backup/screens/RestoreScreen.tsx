@@ -19,7 +19,7 @@ import { Toggle } from '@/ui/Toggle';
 import type { Restored, RestorePlan } from '../restore';
 import { CodeField, readTyped } from './CodeField';
 import { Contents } from './Contents';
-import { FailureNote, JobFooter, JobScreen } from './JobScreen';
+import { JobFailure, JobFooter, JobScreen } from './JobScreen';
 import { PlanSummary } from './PlanSummary';
 import { type Restoring, useRestore } from './useRestore';
 
@@ -31,7 +31,7 @@ function Start({ restoring: { job, choose } }: { restoring: Restoring }): ReactN
         <Text>{t('restore.intro')}</Text>
       </Column>
       <JobFooter job={job}>
-        <FailureNote job={job} fallback={t('backup.failure.unreadable')} />
+        <JobFailure job={job} fallback={t('backup.failure.unreadable')} />
         <Button kind="primary" glyph={FolderOpen} label={t('restore.choose')} onPress={choose} />
       </JobFooter>
     </>
@@ -61,7 +61,7 @@ function AskCode({ restoring: { job, choose, open }, file, typed, onType }: AskC
           <Text variant="label">{shortLabel(file.name)}</Text>
           <CodeField value={typed} error={error} onChange={onType} onSubmit={submit} />
         </View>
-        {!error && <FailureNote job={job} fallback={t('backup.failure.unreadable')} />}
+        {!error && <JobFailure job={job} fallback={t('backup.failure.unreadable')} />}
       </Column>
       <JobFooter job={job}>
         <ButtonRow>
@@ -95,7 +95,7 @@ function Plan({ restoring, file, plan }: { restoring: Restoring; file: PickedFil
         )}
       </Column>
       <JobFooter job={job}>
-        <FailureNote job={job} fallback={t('restore.failed')} />
+        <JobFailure job={job} fallback={t('restore.failed')} />
         <ButtonRow>
           <Button label={t('restore.another')} onPress={choose} style={GROWING} />
           <Button

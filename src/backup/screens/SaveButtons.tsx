@@ -9,13 +9,13 @@ import { SHARES_BY_DOWNLOAD } from '@/device/files/sharer';
 import { Button } from '@/ui/Button';
 import { ButtonRow, GROWING } from '@/ui/ButtonRow';
 
-import { backUpTo, fileNameOf, type Selection, shareBackup, type Written } from '../backUp';
+import { backUpTo, fileNameOf, type SelectedItems, shareBackup, type Written } from '../backUp';
 import type { Job } from './useJob';
 
 interface Props {
   job: Job;
   code: string;
-  selection?: Selection;
+  selection?: SelectedItems;
   onStart: () => void;
   /** `verified` if the file was read back from where it will stay. */
   onWritten: (written: Written, verified: boolean) => Promise<void> | void;

@@ -7,16 +7,16 @@ import { Column } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 
-import type { Selection } from '../backUp';
+import type { SelectedItems } from '../backUp';
 import { newCode } from '../code';
 import { CodeCard } from './CodeCard';
 import { Contents } from './Contents';
-import { FailureNote, JobFooter, JobScreen } from './JobScreen';
+import { JobFailure, JobFooter, JobScreen } from './JobScreen';
 import { SaveButtons } from './SaveButtons';
 import { useContents } from './useContents';
 import { useJob } from './useJob';
 
-function Selected({ selection }: { selection: Selection }): ReactNode {
+function Selected({ selection }: { selection: SelectedItems }): ReactNode {
   const { t } = useTranslation();
   const items = useContents(selection);
   if (items === null) return <Note caution text={t('backup.failed')} />;
@@ -45,7 +45,7 @@ export function SendScreen(): ReactNode {
         </Section>
       </Column>
       <JobFooter job={job}>
-        <FailureNote job={job} fallback={t('backup.failed')} />
+        <JobFailure job={job} fallback={t('backup.failed')} />
         {outcome && (
           <Text aria-live="polite">
             {[outcome === 'verified' && t('backup.verified'), t('backup.giveCode')].filter(Boolean).join(' ')}

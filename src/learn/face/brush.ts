@@ -9,7 +9,7 @@ import type { Looks } from './faces';
 export type Random = (from: number, to: number) => number;
 
 /** A piece of the face that never changes, so it is painted once and shown as pixels. */
-export interface Part {
+export interface FacePart {
   box: Box;
   /** It has no fine detail, so it is painted small and enlarged. */
   soft?: boolean;

@@ -3,7 +3,7 @@ import type { Painter, Pen } from '@/device/drawing/painter';
 import { DEGREE } from '@/optics/angles';
 
 import type { EyePose } from '../physiology/pose';
-import { createRandom, faded, glow, type Part, type Random } from './brush';
+import { createRandom, faded, glow, type FacePart, type Random } from './brush';
 import type { Portrait } from './portrait';
 
 const LIMBUS_MM = 11.7 / 2;
@@ -43,7 +43,7 @@ const strands = (random: Random, count: number, inner: number, outer: number) =>
   }
 };
 
-export const IRIS: Part = {
+export const IRIS: FacePart = {
   box: { x: -6.6, y: -6.6, width: 13.2, height: 13.2 },
   paint(painter, { iris: { collar, middle, rim, strand }, lash }, random) {
     const stroma = rings([
@@ -81,7 +81,7 @@ export const IRIS: Part = {
 };
 
 /** The ring round the pupil, painted with a radius of 3 mm. It widens with the pupil. */
-export const COLLARETTE: Part = {
+export const COLLARETTE: FacePart = {
   box: { x: -4, y: -4, width: 8, height: 8 },
   paint(painter, { iris: { collar, rim, strand } }, random) {
     const radii = Array.from({ length: 19 }, () => 3 + random(-0.15, 0.3));
@@ -98,7 +98,7 @@ export const COLLARETTE: Part = {
 };
 
 /** The semilunar fold and the caruncle, in the inner corner. */
-export const CARUNCLE: Part = {
+export const CARUNCLE: FacePart = {
   box: { x: 7, y: -6, width: 9, height: 15 },
   paint(painter, { margin }) {
     glow(painter, [13, 2, 6, 12], '#D98A84', 0.45);

@@ -1,7 +1,7 @@
 // The still parts of the head. The origin lies midway between the pupils, and the viewer's left is their right.
 import type { Painter } from '@/device/drawing/painter';
 
-import { faded, glow, onCubic, type Part, type Random, traceHair } from './brush';
+import { faded, glow, onCubic, type FacePart, type Random, traceHair } from './brush';
 import { EYE_OFFSET_MM, type Looks } from './faces';
 
 const OUTLINE = 'M5-80H-60C-67-55-66-30-66.5-10C-69 6-69 20-66 38C-63 62-56 82-40 100H5Z';
@@ -79,7 +79,7 @@ function paintHair(painter: Painter, { hair, shade }: Looks, random: Random) {
 }
 
 /** Their right half, without eye, brow or nose. It runs a little past the midline, so that no seam shows. */
-export const HALF_HEAD: Part = {
+export const HALF_HEAD: FacePart = {
   box: { x: -84, y: -80, width: 85, height: 178 },
   soft: true,
   paint(painter, looks, random) {
@@ -120,7 +120,7 @@ function paintHalfNose(painter: Painter, { shade, light, blush, bridge }: Looks)
 }
 
 /** Shading alone, so that it can slide over the skin as the head turns. */
-export const NOSE: Part = {
+export const NOSE: FacePart = {
   box: { x: -30, y: -18, width: 60, height: 76 },
   soft: true,
   paint(painter, looks) {
@@ -137,7 +137,7 @@ export const NOSE: Part = {
 };
 
 /** Their right brow. */
-export const BROW: Part = {
+export const BROW: FacePart = {
   box: { x: -EYE_OFFSET_MM - 28, y: -30, width: 53, height: 22 },
   paint(painter, { hair, lash, browMm, archMm }, random) {
     const xs = [-11.5, -24, -42, -52];

@@ -2,7 +2,7 @@
 import type { Painter, Pen } from '@/device/drawing/painter';
 
 import { type EyePose, LID_MM } from '../physiology/pose';
-import { createRandom, faded, glow, onCubic, type Part, traceHair } from './brush';
+import { createRandom, faded, glow, onCubic, type FacePart, traceHair } from './brush';
 import { ARM_MM, type Globe, paintGlobe, paintReflex } from './globe';
 import type { Portrait } from './portrait';
 
@@ -74,7 +74,7 @@ function traceLashes(pen: Pen, lashes: number[][], xs: number[], ys: number[], l
 }
 
 /** The light on the eyeball's roundness under a lowered lid. It is stretched from the crease to the lashes. */
-export const LID: Part = {
+export const LID: FacePart = {
   box: { x: -9, y: -5, width: 18, height: 10 },
   soft: true,
   paint: (painter, { light }) => glow(painter, [0, 0, 9, 4.6], light, 0.62),

@@ -1,7 +1,7 @@
 import type { Box, Sprite } from '@/device/drawing/painter';
 import { paintSprite } from '@/device/drawing/sprite';
 
-import { createRandom, type Part } from './brush';
+import { createRandom, type FacePart } from './brush';
 import { type FaceId, FACES, type Looks } from './faces';
 import { CARUNCLE, COLLARETTE, IRIS } from './globe';
 import { BROW, HALF_HEAD, NOSE } from './head';
@@ -25,7 +25,7 @@ export interface Portrait {
   parts: Record<keyof typeof PARTS, { sprite: Sprite; box: Box }>;
 }
 
-function paintPart({ box, soft, paint }: Part, looks: Looks, pixelsPerMm: number) {
+function paintPart({ box, soft, paint }: FacePart, looks: Looks, pixelsPerMm: number) {
   const scale = soft ? Math.min(SOFT_PIXELS_PER_MM, pixelsPerMm) : pixelsPerMm;
   const [widthPx, heightPx] = [Math.ceil(box.width * scale), Math.ceil(box.height * scale)];
   const sprite = paintSprite({

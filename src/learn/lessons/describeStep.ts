@@ -79,5 +79,5 @@ export function cautionFor(scene: Scene | undefined, restsBefore = false): strin
   if (restsBefore) return t('lessons.rest', { limit: formatIn(SECONDS, MAX_LIT_S) });
   if (!scene) return null;
   if (!scene.fits) return t('lessons.noRoom');
-  return scene.photosensitiveRisk ? t('lessons.harsh') : scene.blank ? t('setUp.sameColours') : null;
+  return scene.photosensitiveRisk ? t('lessons.photosensitiveRisk') : scene.blank ? t('setUp.sameColours') : null;
 }

@@ -10,10 +10,10 @@ export const GRADES = ['mild', 'moderate', 'complete'] as const;
 export type Grade = (typeof GRADES)[number];
 
 /** A site, on the condition's side unless another is given, with its share of the grade's severity. */
-type Part = Site | { site: Site; on?: 'other' | 'both'; share?: number };
+type Component = Site | { site: Site; on?: 'other' | 'both'; share?: number };
 
 export interface Condition {
-  parts: Part[];
+  parts: Component[];
   test: TestId;
   /** For each grade. A condition with one has no grades. */
   severities?: [number, number, number] | [number];
@@ -27,7 +27,7 @@ const HIGHER: [number, number, number] = [0.5, 0.75, 1];
 /** Burst neurons that are slowed, but still reach. */
 const SLOWED: [number, number, number] = [0.25, 0.4, 0.6];
 
-const both = (site: Site, share?: number): Part => ({ site, on: 'both', share });
+const both = (site: Site, share?: number): Component => ({ site, on: 'both', share });
 
 /** The first group is the ten that examinations expect. */
 export const CONDITION_GROUPS = {

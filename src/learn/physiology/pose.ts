@@ -2,8 +2,7 @@ import type { Eye } from '@/optics/eye';
 
 import { AT_EASE, type Direction, type Inputs } from './inputs';
 
-/** As the viewer sees them, from left to right. */
-export const EYES: Eye[] = ['R', 'L'];
+export { EYES } from '@/optics/eye';
 
 export const OTHER = { R: 'L', L: 'R' } as const;
 

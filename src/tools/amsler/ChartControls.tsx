@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { EYES_AS_CHARTED } from '@/optics/eye';
 import { Control } from '@/presets/Control';
 import { ScaleNote } from '@/setUp/ScaleNote';
 import { useScale } from '@/storage/calibration';
@@ -10,7 +11,7 @@ import { Choice } from '@/ui/Choice';
 import type { Glyph } from '@/ui/Icon';
 
 import { useDrafts } from './draw/drafts';
-import { type AmslerPreset, EYES, lookOf, type Pattern } from './preset';
+import { type AmslerPreset, lookOf, type Pattern } from './preset';
 
 type AmslerForm = ComponentProps<typeof Control<AmslerPreset>>['form'];
 
@@ -44,7 +45,7 @@ const MINIATURES: Record<Pattern, Glyph> = {
 /** Left is on the left in every language. An eye's unsaved drawing brings back the chart that it was made on. */
 export function EyeChoice({ form: { preset, change } }: { form: AmslerForm }): ReactNode {
   const { t } = useTranslation();
-  const options = EYES.map((value) => ({ value, label: t(`amsler.eye.${value}`) }));
+  const options = EYES_AS_CHARTED.map((value) => ({ value, label: t(`amsler.eye.${value}`) }));
   return (
     <Choice
       ltr

@@ -39,5 +39,4 @@ export const presetStore = createPresetStore<AmslerPreset>('amsler', amslerRules
 
 export const lookOf = ({ pattern, inverted, vertical }: Look): Look => ({ pattern, inverted, vertical });
 export const isSameLook = (one: Look, other: Look): boolean => shallow(lookOf(one), lookOf(other));
-export const EYES: Eye[] = ['L', 'R'];
 export const otherEye = (eye: Eye): Eye => (eye === 'L' ? 'R' : 'L');

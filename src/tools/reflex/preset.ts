@@ -64,7 +64,7 @@ export const reflexRules: PresetRules<ReflexPreset> = {
     (['offMs', 'cycles', 'eye'] as const).filter((name) => (given[name] ?? preset[name]) !== preset[name]),
 };
 
-/** The specs narrowed to what this preset allows, so that a control offers nothing that `settle` would take back. */
+/** The specs narrowed to what this preset allows, so that a control offers nothing that `normalise` would take back. */
 export function rulesFor(preset: ReflexPreset): PresetRules<ReflexPreset> {
   const cycles = { ...specs.cycles, max: maxCycles(preset) };
   const swings = preset.type === 'alternating';

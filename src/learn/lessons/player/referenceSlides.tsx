@@ -36,7 +36,7 @@ function Title({ text, zoom }: { text: string; zoom: number }): ReactNode {
   );
 }
 
-function Part({ label, text, zoom }: { label: string; text: string; zoom: number }): ReactNode {
+function LabelledText({ label, text, zoom }: { label: string; text: string; zoom: number }): ReactNode {
   return (
     <View>
       <Text role="heading" aria-level={3} variant="label" tone="muted" zoom={zoom}>
@@ -56,7 +56,7 @@ export function SignSlide({ condition, side, zoom }: { condition: ConditionId; s
       <View style={[styles.words, beside && styles.half, { gap: 12 * zoom }]}>
         <Title text={name} zoom={zoom} />
         <Text zoom={zoom}>{look}</Text>
-        <Part label={urgency} text={why} zoom={zoom} />
+        <LabelledText label={urgency} text={why} zoom={zoom} />
       </View>
       <View style={beside && styles.diagram}>
         <Pathways {...{ lesions, zoom }} fill={beside} />
@@ -81,7 +81,7 @@ export function CardSlide({ card, zoom, paused }: { card: CardId; zoom: number; 
       </View>
       <View style={[styles.words, beside && styles.larger, { gap: 10 * zoom }]}>
         {CARD_PARTS.map((part) => (
-          <Part key={part} label={t(`card.${part}`)} text={t(`card.${card}.${part}`)} zoom={zoom} />
+          <LabelledText key={part} label={t(`card.${part}`)} text={t(`card.${card}.${part}`)} zoom={zoom} />
         ))}
       </View>
     </ScrollView>

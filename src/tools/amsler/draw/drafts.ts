@@ -1,12 +1,12 @@
 import { create } from 'zustand';
 
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES } from '@/optics/eye';
 import { type Draft, onDraftChanged, readDraft, writeDraft } from '@/storage/drafts';
 import { createSaver } from '@/storage/problems';
 
 import { type ChartWindow, withWindow } from '../chart/layout';
 import type { Stroke } from '../chart/strokes';
-import { EYES, isSameLook, type Look, lookOf } from '../preset';
+import { isSameLook, type Look, lookOf } from '../preset';
 
 export type { Draft };
 

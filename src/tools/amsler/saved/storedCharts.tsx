@@ -30,8 +30,8 @@ function Thumbnail({ item, sizePx }: { item: ChartRow; sizePx: number }): ReactN
 }
 
 export const storedItems: StoredItems<ChartRow> = {
-  title: 'amsler.shelf.title',
-  empty: 'amsler.shelf.empty',
+  title: 'amsler.list.title',
+  empty: 'amsler.list.empty',
   collection: charts,
   load: charts.load,
   describe: ({ eye }) => t(`amsler.eye.${eye}`),

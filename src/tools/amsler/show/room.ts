@@ -1,13 +1,14 @@
 import type { ScreenGeometry } from '@/optics/geometry';
 import { type Box, centredBox, CLEARANCE_PX, clearAreas, cueHeightPx, WORD_PX } from '@/stage/placement';
 import { MARK_PX } from '@/stage/RecordingCorner';
+import { LARGE_TEXT_SCALE } from '@/ui/useLayout';
 
 import { onStage } from '../chart/layout';
 
 /** The longest question in any language, at the usual size. */
 export const QUESTION_LENGTH_PX = 680;
 /** Larger words would take most of a phone's chart. The controls have the question at full size. */
-export const questionScale = (textScale: number): number => Math.min(textScale, 1.3);
+export const questionScale = (textScale: number): number => Math.min(textScale, LARGE_TEXT_SCALE);
 
 /** What stands beside the chart: the controls, with their details or without, a question, or the recording's mark. */
 export type Beside = 'details' | 'controls' | 'question' | 'mark' | null;

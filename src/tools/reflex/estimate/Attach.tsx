@@ -8,7 +8,7 @@ import { newId } from '@/device/ids';
 import { formatDate, formatTime } from '@/i18n/dates';
 import { shortLabel } from '@/i18n/labels';
 import { useLockOn } from '@/lock/lock';
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES } from '@/optics/eye';
 import { type Recording, recordings } from '@/storage/recordings';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -20,9 +20,6 @@ import { useAttempt } from '@/ui/useAttempt';
 import { ASSUMED_IRIS_MM } from '../detector/estimate';
 import { outlineOf } from './circles';
 import type { Fit, Result } from './useFit';
-
-/** As the examiner sees them. */
-const EYES: Eye[] = ['R', 'L'];
 
 interface Offer {
   recording: Recording;
