@@ -275,7 +275,7 @@ describe('light', () => {
       }
     });
     const startFor = (exit) => (exit === 'record' ? 'steady' : 'run');
-    const eachExit = Object.keys(exits).map((exit) => [startFor(exit), 3100, exit, 50, 'back', 0]);
+    const eachExit = Object.keys(exits).map((exit) => [startFor(exit), 3100, exit, 50, 'back', 600]);
     await fc.assert(property, { ...SEEDED, examples: [[eachExit]], numRuns: 4, endOnFailure: true });
     expect([...exitsWhileLit].sort()).toEqual(Object.keys(exits).sort());
   });
