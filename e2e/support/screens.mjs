@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { launchOptions } from '../../scripts/chromium.mjs';
 import { readSample } from '../../test/support/sample.js';
+import { finishRound, pasteRound } from './cases.mjs';
 import { catalogue } from './catalogues.mjs';
 import { installFormat1, putFiles } from './storage.mjs';
 
@@ -92,6 +93,9 @@ const CHECKLIST = [...TECHNIQUE, 'card.cover.name', 'checklist.name'];
 const MODEL = [...TECHNIQUE, 'model.name'];
 const LESSON = [...LESSONS, 'lessons.pupils.name'];
 const OWN_STEP = [...LESSONS, '"Morning class"', 'lessons.editStep'];
+const ROUND = ['link.open', pasteRound, 'common.open'];
+const FINDINGS = [...ROUND, 'amsler.name', 'common.close', 'cases.answer'];
+const NAMED = [...FINDINGS, 'checkbox:""', 'cases.toCondition', 'radio:condition.adie', 'radio:chooser.side.L'];
 const ERASED = ['settings.name', 'erase.name', erase];
 const AFRESH = [...ERASED, 'notice.accept'];
 
@@ -174,6 +178,12 @@ const SCREENS = {
   lessonStep: OWN_STEP,
   stepSetUp: [...OWN_STEP, 'lessons.changeSetUp'],
   cases: CASES,
+  case: ROUND,
+  caseCharts: FINDINGS.slice(0, -2),
+  caseFindings: FINDINGS,
+  caseCondition: NAMED,
+  caseReview: [...NAMED, 'practice.check'],
+  caseSummary: [...NAMED, 'practice.check', finishRound],
   practiceSize: [...CASES, 'practice.size.name'],
   practiceBeat: [...CASES, 'practice.beat.name'],
   practiceAnswer: [...CASES, 'practice.beat.name', 'model.beat.L'],
