@@ -91,7 +91,9 @@ export function PatientSlideView({ slide, asking, paused, zoom }: PatientProps):
   const lesions = useMemo(() => readLesions(slide.lesions), [slide.lesions]);
   const test = useMemo(() => testFor(slide.test, slide.side), [slide.test, slide.side]);
   const instruction = textOf(slide.instruction);
-  const { landscape } = useLayout();
+  const { landscape, heightPx, textScale } = useLayout();
+  // Where large words would leave the face too little height, the slide scrolls.
+  const fill = landscape && heightPx > 300 * textScale;
   const healthy = lesions.length === 0;
   const heading = asking ? instruction || t('lessons.whatIsWrong') : describeLesions(lesions);
   return (
@@ -104,11 +106,11 @@ export function PatientSlideView({ slide, asking, paused, zoom }: PatientProps):
           {instruction}
         </Text>
       ) : null}
-      <View style={landscape && styles.picture}>
+      <View style={fill && styles.picture}>
         {/* The answer plays the test again from its start. */}
         <TestPlayer
           key={String(asking)}
-          fill={landscape}
+          fill={fill}
           {...{ lesions, test, zoom, paused }}
           face={slide.face}
           findings={asking || healthy ? 'spoken' : true}
