@@ -3,7 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { FrameReader } from '@/device/video/framesTypes';
 import { type Crop, fitted, sizeOfCrop } from '@/optics/crop';
@@ -81,9 +81,9 @@ function OpenSheet({ item, log, reader }: RecordingProps & { reader: FrameReader
     />
   ) : (
     <View style={styles.fill} onLayout={onLayout}>
-      <View style={styles.middle}>
+      <ScrollView contentContainerStyle={styles.middle}>
         {chosen ? <Text centred>{t('sheet.pick')}</Text> : room && grid(thirdOf(room, SIDE_LABELS_PX * textScale))}
-      </View>
+      </ScrollView>
     </View>
   );
 
@@ -178,7 +178,7 @@ export function SheetScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  middle: { position: 'absolute', width: '100%', height: '100%', justifyContent: 'center' },
+  middle: { flexGrow: 1, justifyContent: 'center' },
   small: { paddingTop: 8 },
   words: { gap: 6, paddingTop: 8 },
 });

@@ -12,7 +12,6 @@ import { useCameraAccess } from '@/capture/useCameraAccess';
 import { useRecording } from '@/capture/useRecording';
 import { speaker } from '@/device/speaker';
 import { Button } from '@/ui/Button';
-import { GuideButton } from '@/ui/GuideButton';
 import { useNavigator } from '@/ui/navigation';
 import { Column, Footer, Header, Screen } from '@/ui/Screen';
 import { SplitLayout } from '@/ui/SplitLayout';
@@ -74,11 +73,7 @@ export function CameraScreen({ settings }: { settings: Partial<GazePreset> }): R
       <Screen>
         <SplitLayout
           controlsHeightPx={Math.min(CONTROLS_PX * textScale, heightPx * 0.42)}
-          header={
-            <Header title={t('gaze.name')}>
-              <GuideButton tool="gaze" />
-            </Header>
-          }
+          header={<Header title={t('gaze.name')} />}
           picture={
             granted ? (
               <Viewfinder {...{ recorder, shape, position }} />
