@@ -12,10 +12,10 @@ import { type Colours, useColours } from '@/ui/theme';
 import { nameOfPlace } from '../chooser/describe';
 import { harmOf, type Lesion } from '../physiology/lesions';
 import { EYES, OUTWARD } from '../physiology/pose';
-import { type DiagramId, DIAGRAMS, diagramsOf, type Kind, PLACELESS } from './anatomy';
+import { type DiagramId, DIAGRAMS, diagramsOf, type StructureKind, PLACELESS } from './anatomy';
 
 /** The strokes of each kind of part, from the lowest up. */
-function pensOf({ ink, muted, edge, sunken, card }: Colours): Record<Kind, PathProps[]> {
+function pensOf({ ink, muted, edge, sunken, card }: Colours): Record<StructureKind, PathProps[]> {
   return {
     region: [{ fill: sunken, stroke: edge }],
     lobe: [{ fill: sunken, stroke: muted }],
@@ -33,7 +33,7 @@ function pensOf({ ink, muted, edge, sunken, card }: Colours): Record<Kind, PathP
 }
 
 /** A lesion is heavier than what is round it, and has a halo, so that colour is not needed to find it. */
-function markOf(kind: Kind, { accent }: Colours): PathProps[] {
+function markOf(kind: StructureKind, { accent }: Colours): PathProps[] {
   const strokeWidth = kind === 'muscle' ? 7 : 3.5;
   const fill = kind === 'nucleus' || kind === 'lobe' ? accent : 'none';
   return [

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EYES_AS_CHARTED } from '@/optics/eye';
 import type { Size } from '@/optics/geometry';
 import { Direction } from '@/ui/Direction';
 import { Text } from '@/ui/Text';
@@ -22,8 +23,6 @@ import { type TestRun, useTestRun } from './useTestRun';
 /** The picture's shape. A tilted head needs the taller one to keep both eyes in it. */
 const [ASPECT, TILTED_ASPECT] = [2.1, 1.65];
 const GAP_PX = 8;
-/** As the patient has them: the left eye's is on the left. */
-const AS_CHARTED = ['L', 'R'] as const;
 
 interface PatientProps {
   lesions: readonly Lesion[];
@@ -40,7 +39,7 @@ function Charts({ lesions, size }: { lesions: readonly Lesion[]; size: Size }): 
   const sidePx = Math.floor(Math.min(size.heightPx, (size.widthPx - GAP_PX) / 2));
   return (
     <Direction ltr style={[styles.charts, { width: size.widthPx }]}>
-      {AS_CHARTED.map((eye) => (
+      {EYES_AS_CHARTED.map((eye) => (
         <SeenChart key={eye} {...{ lesions, eye, sidePx }} />
       ))}
     </Direction>
@@ -52,7 +51,7 @@ function ChartLabels({ widthPx, zoom }: { widthPx: number; zoom?: number }): Rea
   return (
     <>
       <Direction ltr aria-hidden style={[styles.chartLabels, { width: widthPx }]}>
-        {AS_CHARTED.map((eye) => (
+        {EYES_AS_CHARTED.map((eye) => (
           <Text key={eye} variant="caption" tone="muted" centred zoom={zoom} style={styles.fill}>
             {nameOfEye(eye)}
           </Text>

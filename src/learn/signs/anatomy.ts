@@ -4,14 +4,14 @@ import type { Key } from '@/i18n/language';
 import type { Site } from '../physiology/lesions';
 
 /** How a part is drawn. A `hidden` one shows only where it is the lesion. */
-export type Kind = 'region' | 'globe' | 'line' | 'dashed' | 'nerve' | 'muscle' | 'nucleus' | 'lobe' | 'hidden';
+export type StructureKind = 'region' | 'globe' | 'line' | 'dashed' | 'nerve' | 'muscle' | 'nucleus' | 'lobe' | 'hidden';
 
 /** A part's kind, its path, and the model's sites that lie in it. */
-type Part = [Kind, string, ...Site[]];
+type Structure = [StructureKind, string, ...Site[]];
 
 interface Diagram {
   box: { x: number; y: number; width: number; height: number };
-  parts: Part[];
+  parts: Structure[];
   /** The cranial nerves, which are written on both sides. */
   numerals: [string, number, number][];
   /** What is numbered on one side, and named in the key. */
