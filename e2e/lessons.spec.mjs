@@ -177,6 +177,7 @@ test("a teacher's lesson survives a restart and a trip through its link, and a c
   await page.goto(link.slice(0, -9));
   await expect(page.getByRole('alert')).toHaveText(/The end of the link is missing/);
   await button(page, 'Close').click();
+  await button(page, 'Lessons').click();
   await expect(button(page, name)).toHaveCount(1);
 
   await button(page, name).click();

@@ -64,6 +64,9 @@ async function erase(page, words) {
   await page.getByRole('dialog').getByRole('textbox').fill(words.erase.word);
   await Promise.all([page.waitForEvent('load'), take(page, 'erase.confirm', words)]);
 }
+const clicks = (count) => async (page) => {
+  for (let click = 0; click < count; click++) await page.keyboard.press('PageDown').then(() => settled(page));
+};
 const lock = (page) => putFiles(page, { lock: '' });
 
 const RECORDED = ['reflex.name', 'capture.record', 'capture.stop', 'capture.skip'];
@@ -96,6 +99,8 @@ const OWN_STEP = [...LESSONS, '"Morning class"', 'lessons.editStep'];
 const ROUND = ['link.open', pasteRound, 'common.open'];
 const FINDINGS = [...ROUND, 'amsler.name', 'common.close', 'cases.answer'];
 const NAMED = [...FINDINGS, 'checkbox:""', 'cases.toCondition', 'radio:condition.adie', 'radio:chooser.side.L'];
+const CLASS = [...LESSONS, 'lessons.class.name', 'setUp.start', 'lessons.next', clicks(3), clicks(8), clicks(1)];
+const STEP_KINDS = [...OWN_STEP, 'radio:patient.name', 'radio:lessons.kind.card', 'radio:lessons.kind.question'];
 const ERASED = ['settings.name', 'erase.name', erase];
 const AFRESH = [...ERASED, 'notice.accept'];
 
@@ -173,9 +178,18 @@ const SCREENS = {
   lessonPlayer: [...LESSON, 'setUp.start'],
   lessonGauge: [...LESSON, 'setUp.start', 'lessons.beginNow'],
   lessonPaused: [...LESSONS, 'lessons.movements.name', 'setUp.start', 'lessons.beginNow', pause],
+  slideText: CLASS.slice(0, -4),
+  slideCard: CLASS.slice(0, -3),
+  slideAnswer: CLASS.slice(0, -2),
+  slidePatient: CLASS.slice(0, -1),
+  slideSign: CLASS,
+  largeCode: [...LESSON, 'lessons.share', 'link.fillScreen'],
   newLesson: [...LESSONS, 'lessons.new'],
   ownLesson: OWN_STEP.slice(0, -1),
   lessonStep: OWN_STEP,
+  stepPatient: STEP_KINDS.slice(0, -2),
+  stepCard: STEP_KINDS.slice(0, -1),
+  stepQuestion: STEP_KINDS,
   stepSetUp: [...OWN_STEP, 'lessons.changeSetUp'],
   cases: CASES,
   case: ROUND,
@@ -205,16 +219,17 @@ const SCREENS = {
 
 /** Backs out of dialogs, stages and pages. */
 async function goHome(page, words) {
-  const stepBack = ([back, home]) => {
+  const stepBack = ([back, discard, home]) => {
     const shown = (selector) => [...document.querySelectorAll(selector)].findLast((found) => found.checkVisibility());
-    if (shown('[aria-modal]')) return 'key';
+    const unsaved = shown(`[aria-label="${discard}"]`);
+    if (shown('[aria-modal]') && !unsaved) return 'key';
     if (shown('h1')?.textContent === home) return 'home';
-    const button = shown(`[aria-label="${back}"]`);
+    const button = unsaved ?? shown(`[aria-label="${back}"]`);
     button?.click();
     return button ? 'back' : 'key';
   };
   for (let tries = 0; tries < 200; tries++) {
-    const way = await page.evaluate(stepBack, [words.common.back, words.app.name]);
+    const way = await page.evaluate(stepBack, [words.common.back, words.lessons.discard, words.app.name]);
     if (way === 'home') return;
     if (way === 'key') await page.keyboard.press('Escape');
     await settled(page);

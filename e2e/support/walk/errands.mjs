@@ -127,6 +127,8 @@ export const ERRANDS = [
   ['learn.name', 'learn.technique', 'model.name', 'model.present'],
   ['learn.name', 'lessons.title', 'lessons.pupils.name', 'setUp.start', 'lessons.beginNow'],
   ['learn.name', 'lessons.title', 'lessons.whole.name', 'setUp.start'],
+  ['learn.name', 'lessons.title', 'lessons.revision.name', 'setUp.start', 'lessons.showAnswer', 'lessons.next'],
+  ['learn.name', 'lessons.title', 'lessons.class.name', 'lessons.share', 'link.fillScreen'],
   ['learn.name', 'lessons.title', ownLesson, 'lessons.addStep'],
   ['learn.name', 'learn.cases', anyOf(...['size', 'beat', 'muscles', 'rhythm'].map((id) => `practice.${id}.name`))],
   [
