@@ -78,6 +78,7 @@ test("a link's settings and lead-in outlast a trip to Home, and the paused drum 
   page,
 }) => {
   await open(page, '/optokinetic?direction=U&leadInS=3', { pxPerMm: 5 });
+  await button(page, 'Start').waitFor();
   for (const name of ['Back', 'Optokinetic', 'Start']) await button(page, name).click();
   await expect(page.getByText('Turn the screen to the person.')).toBeVisible();
   await page.keyboard.press('Space');

@@ -9,7 +9,7 @@ import { dependencies } from '../package.json';
 const OFFLINE_PACKAGES = `
   @react-native-async-storage/async-storage @react-native-community/datetimepicker @react-native-community/slider
   @noble/hashes @react-navigation/native @react-navigation/native-stack @shopify/flash-list @shopify/react-native-skia
-  expo expo-brightness expo-camera expo-clipboard expo-crypto expo-document-picker expo-file-system
+  expo expo-audio expo-brightness expo-camera expo-clipboard expo-crypto expo-document-picker expo-file-system
   expo-image-manipulator expo-keep-awake expo-local-authentication expo-localization expo-navigation-bar expo-print
   expo-screen-capture expo-sharing expo-speech expo-splash-screen expo-status-bar expo-system-ui expo-video
   fflate

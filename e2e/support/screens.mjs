@@ -51,6 +51,7 @@ async function pause(page, words) {
   await settled(page);
   await page.keyboard.press('Space');
 }
+const recording = (page, words) => page.getByText(words.stage.turnRound).waitFor();
 const faded = (page, words) => page.getByRole('button', { name: words.stage.exit }).waitFor({ state: 'hidden' });
 async function fitIris(page, words) {
   const { x, y, width, height } = await page.getByRole('img', { name: words.estimate.frame }).boundingBox();
@@ -95,6 +96,7 @@ const LESSONS = ['learn.name', 'lessons.title'];
 const CHECKLIST = [...TECHNIQUE, 'card.cover.name', 'checklist.name'];
 const MODEL = [...TECHNIQUE, 'model.name'];
 const LESSON = [...LESSONS, 'lessons.pupils.name'];
+const BEDSIDE = [...LESSONS, 'lessons.bedside.name', 'switch:capture.arm'];
 const OWN_STEP = [...LESSONS, '"Morning class"', 'lessons.editStep'];
 const ROUND = ['link.open', pasteRound, 'common.open'];
 const FINDINGS = [...ROUND, 'amsler.name', 'common.close', 'cases.answer'];
@@ -116,6 +118,9 @@ const SCREENS = {
   optokineticMore: ['optokinetic.name', 'setUp.more'],
   stage: ['optokinetic.name', 'setUp.more', 'setUp.start', pause],
   target: ['target.name', 'setUp.more'],
+  nameSetUp: ['target.name', 'setUp.more', 'setUp.named.keep'],
+  framing: ['target.name', 'switch:capture.arm'],
+  targetStage: ['target.name', 'setUp.start', pause],
   saccade: ['target.name', 'setUp.more', 'radio:target.saccade'],
   gaze: ['gaze.name', 'setUp.more'],
   gazeStage: ['gaze.name', 'setUp.more', 'setUp.start', pause],
@@ -177,6 +182,8 @@ const SCREENS = {
   lesson: LESSON,
   lessonPlayer: [...LESSON, 'setUp.start'],
   lessonGauge: [...LESSON, 'setUp.start', 'lessons.beginNow'],
+  examination: BEDSIDE,
+  examinationStage: [...BEDSIDE, 'setUp.start', recording],
   lessonPaused: [...LESSONS, 'lessons.movements.name', 'setUp.start', 'lessons.beginNow', pause],
   slideText: CLASS.slice(0, -4),
   slideCard: CLASS.slice(0, -3),

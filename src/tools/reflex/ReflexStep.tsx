@@ -65,7 +65,7 @@ function TorchStep(step: StepProps): ReactNode {
   );
 }
 
-/** Over the picture of an examination's rear camera, with its torch. */
+/** Over the picture of an examination's rear camera, with its torch. The cue is at the top, clear of the eyes. */
 function FilmedStep(step: StepProps & { filming: Filming }): ReactNode {
   const { paper } = useColours();
   const light = useSequence(step, true);
@@ -79,7 +79,7 @@ function FilmedStep(step: StepProps & { filming: Filming }): ReactNode {
   }, [lit, torch]);
   return (
     <>
-      <View style={styles.picture}>
+      <View style={styles.step}>
         <Cue cue={light.cue} />
       </View>
       {light.programme && (
