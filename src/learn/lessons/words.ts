@@ -4,8 +4,8 @@ import type { Key, Phrase } from '@/i18n/language';
 import { asLine, plainText } from '@/i18n/plainText';
 import { useSettings } from '@/storage/settings';
 
-export const MAX_INSTRUCTION_CHARS = 200;
-export const MAX_TEXT_CHARS = 300;
+const MAX_INSTRUCTION_CHARS = 200;
+const MAX_TEXT_CHARS = 300;
 
 /** A built-in lesson's words come from the catalogue. A teacher's are plain text, and are never looked up in it. */
 export type Words = (Phrase & { inInches?: Key }) | string;
