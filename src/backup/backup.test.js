@@ -10,6 +10,7 @@ import { discardExports } from '@/device/files/sharer';
 import { COLLECTIONS, listItems } from '@/storage/items';
 import { readPresets } from '@/storage/presetRows';
 import { settings, useSettings } from '@/storage/settings';
+import { itemSamples } from '@test/itemSamples';
 import * as sample from '@test/sample';
 import * as standard from '@test/standardTools';
 
@@ -96,6 +97,16 @@ test("another device gets every file, field, set-up and setting, and none of the
   expect(disk.handles.size).toBe(0);
 
   expect(await plan(file)).toMatchObject({ fresh: [], known: 7, different: [], leftOut: 0, settings: null });
+});
+
+test("a lesson's patient and question go with it", async () => {
+  await emptyDevice();
+  const { item } = itemSamples.lesson(1);
+  await COLLECTIONS.lesson.add(item);
+  const file = await backUp();
+  await emptyDevice();
+  await restoreAll(file);
+  expect(await COLLECTIONS.lesson.get(item.id)).toEqual(item);
 });
 
 test("a recording's crop, trim, muting and note go with it", async () => {
