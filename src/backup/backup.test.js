@@ -109,13 +109,14 @@ test("a lesson's patient and question go with it", async () => {
   expect(await COLLECTIONS.lesson.get(item.id)).toEqual(item);
 });
 
-test("a recording's crop, trim, muting and note go with it", async () => {
+test("a recording's crop, trim, muting, note and nine-gaze sheet go with it", async () => {
   await fullDevice();
   const edit = {
     crop: { x: 0.1, y: 0.2, width: 0.5, height: 0.25 },
     trim: { fromS: 1, toS: 2 },
     muted: true,
     note: 'Consent',
+    sheet: { up: { atS: 1.5, crop: { x: 0, y: 0.5, width: 1, height: 0.25 } } },
   };
   const { id } = (await listContents()).find(({ kind }) => kind === 'recording');
   await COLLECTIONS.recording.update(id, edit);
