@@ -115,14 +115,14 @@ test('the sample backup restores, and is backed up again with the same files', E
   expect(filesOf(entriesOf(await download(page), code))).toEqual(filesOf(entriesOf(SAMPLE_FILE, SAMPLE_CODE)));
 });
 
-test('a file that is cut short is reported, changes nothing, and offers its whole items', async ({ page }) => {
+test('a file that is cut short is reported, changes nothing, and offers its intact items', async ({ page }) => {
   const plain = standard.decrypt(readFileSync(SAMPLE_FILE), SAMPLE_CODE);
   const buffer = standard.encrypt(plain, SAMPLE_CODE, { rs: 4096 }).subarray(0, -9000);
   await open(page, '/restore');
   await openFile(page, { name: 'cut.eyekit', mimeType: 'application/octet-stream', buffer }, SAMPLE_CODE);
   await expect(page.getByRole('alert')).toContainText(/cut short or altered.*Items lost: 1\./);
   expect((await storage(page, '')).files).toEqual([]);
-  await button(page, 'Restore the whole items').click();
+  await button(page, 'Restore the intact items').click();
   await expect(page.getByText('Restored. Items added: 6.')).toBeVisible();
   expect((await storage(page, 'videos/')).files).toHaveLength(1);
 });

@@ -14,11 +14,11 @@ type Urgency = keyof Words['urgency'];
 /** Each reason belongs to one answer. */
 const URGENCY: Record<keyof Words['why'], Urgency> = {
   aneurysm: 'always',
+  partialThird: 'always',
   stroke: 'always',
   sinus: 'always',
   pressure: 'always',
   sight: 'always',
-  partialThird: 'sometimes',
   nerve: 'sometimes',
   dissection: 'sometimes',
   breathing: 'sometimes',
