@@ -58,11 +58,13 @@ export function ChartViewer({ charts, children }: { charts: AmslerChart[]; child
 
   const roomPx = area && { x: area.widthPx - GAP_PX, y: area.heightPx - CAPTION_PX * textScale - 2 * GAP_PX };
   const sidePx = roomPx && Math.floor(Math.min(roomPx.x / charts.length - GAP_PX, Math.max(MIN_SIDE_PX, roomPx.y)));
+  // In whole pixels, or the chart's lines would blur.
+  const marginTop = roomPx && sidePx ? Math.max(0, Math.floor((roomPx.y - sidePx) / 2)) : 0;
 
   const picture = (
     <View testID="amsler-viewer" style={styles.fill} onLayout={onLayout}>
       <ScrollView contentContainerStyle={styles.centred}>
-        <Direction ltr style={styles.panes}>
+        <Direction ltr style={[styles.panes, { marginTop }]}>
           {sidePx !== null &&
             charts.map((chart) => (
               <View key={chart.id} style={{ width: sidePx }}>
@@ -95,7 +97,7 @@ export function ChartViewer({ charts, children }: { charts: AmslerChart[]; child
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: GAP_PX / 2 },
+  centred: { alignItems: 'center', paddingVertical: GAP_PX / 2 },
   panes: { flexDirection: 'row', gap: GAP_PX },
   caption: { paddingTop: 6, paddingHorizontal: 4 },
   captionLine: {
