@@ -87,6 +87,10 @@ export async function changeLesson(id: string, change: (lesson: KeptLesson) => P
   await lessons.update(id, (stored) => checked({ ...stored, ...change(checked(stored)) }));
 }
 
+/** A step that another tab has removed meanwhile is added again, so that the work on it is not lost. */
+export const withStepSaved = (steps: KeptStep[], saved: KeptStep): KeptStep[] =>
+  steps.some(({ id }) => id === saved.id) ? steps.map((old) => (old.id === saved.id ? saved : old)) : [...steps, saved];
+
 export function withStepMoved(steps: KeptStep[], stepId: string, by: 1 | -1): KeptStep[] {
   const from = steps.findIndex(({ id }) => id === stepId);
   // Another tab may have deleted it.

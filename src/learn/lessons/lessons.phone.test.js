@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act } from '@testing-library/react-native';
 import { camera } from 'expo-camera';
 import { engine } from 'expo-speech';
 import fc from 'fast-check';
 import * as v from 'valibot';
 
+import { lessons } from '@/storage/lessons';
 import { linkTo, parseLink } from '@/ui/links';
 import { anyPreset, SEEDED } from '@test/arbitraries';
 import { CALIBRATED, launch, press, restart, screen, setAppState, store, stored, type, wait } from '@test/phone';
@@ -284,6 +286,15 @@ describe('the editor', () => {
     await press('Checker', 'radio');
     for (const name of ['Done', 'Back', 'Discard']) await press(name);
     expect([stepOf().preset.pattern, stored('preset/optokinetic')]).toEqual(['sine', undefined]);
+  });
+
+  test('keeps a step that was removed elsewhere while it was being changed', async () => {
+    await edit(row('gauge', {}, 20));
+    const [{ id }] = lessons.use.getState().items;
+    await act(() => lessons.update(id, { steps: [] }));
+    await type('Duration', '90');
+    await press('Save');
+    expect(stepOf().durationS).toBe(90);
   });
 
   test('does not save past a refused time', async () => {

@@ -17,7 +17,7 @@ import { Column, Footer, Header, Screen } from '@/ui/Screen';
 import { useAttempt } from '@/ui/useAttempt';
 
 import { nameOfKind } from '../describeStep';
-import { changeLesson, type KeptStep, useKeptLesson } from '../keptLessons';
+import { changeLesson, type KeptStep, useKeptLesson, withStepSaved } from '../keptLessons';
 import { StepSchema } from '../lesson';
 import { SLIDE_KINDS } from '../slide';
 import { BLANK, type Draft, type Editing } from './draft';
@@ -73,7 +73,7 @@ export function StepScreen(): ReactNode {
     if (stored) return;
     if (!step.success || timeRefused) return setTried(true);
     const saved = { ...step.output, id: stepId ?? newId() };
-    run(() => store((steps) => (stepId ? steps.map((old) => (old.id === stepId ? saved : old)) : [...steps, saved])));
+    run(() => store((steps) => withStepSaved(steps, saved)));
   }
 
   if (settingUp) {
