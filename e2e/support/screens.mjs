@@ -51,7 +51,9 @@ async function pause(page, words) {
   await settled(page);
   await page.keyboard.press('Space');
 }
-const recording = (page, words) => page.getByText(words.stage.turnRound).waitFor();
+/** With Reduce Motion, the first step waits paused. */
+const recording = (page, words) =>
+  page.getByText(words.stage.turnRound).or(page.getByText(words.lessons.beginNow)).waitFor();
 const faded = (page, words) => page.getByRole('button', { name: words.stage.exit }).waitFor({ state: 'hidden' });
 async function fitIris(page, words) {
   const { x, y, width, height } = await page.getByRole('img', { name: words.estimate.frame }).boundingBox();
