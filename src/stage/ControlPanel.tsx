@@ -41,13 +41,13 @@ export function ControlPanel({ area, controls: { visibility, held }, buttons, ch
   return (
     <View testID="stage-controls" style={[styles.area, area, gone && styles.gone]}>
       <Animated.View style={[styles.panel, fading && styles.untouchable, fade]}>
-        <ScrollView tabIndex={held ? 0 : undefined} style={styles.details} contentContainerStyle={styles.content}>
-          <Problems />
-          {children}
-        </ScrollView>
-        <View style={styles.buttons}>
-          <PanelRoom value={area ? roomIn(area, textScale) : null}>{buttons}</PanelRoom>
-        </View>
+        <PanelRoom value={area ? roomIn(area, textScale) : null}>
+          <ScrollView tabIndex={held ? 0 : undefined} style={styles.details} contentContainerStyle={styles.content}>
+            <Problems />
+            {children}
+          </ScrollView>
+          <View style={styles.buttons}>{buttons}</View>
+        </PanelRoom>
       </Animated.View>
     </View>
   );

@@ -6,7 +6,6 @@ import { useKeys } from '@/device/controls/useKeys';
 import { display } from '@/device/screen/display';
 import { useOnBackground } from '@/device/useOnBackground';
 import type { Key } from '@/i18n/language';
-import { Control } from '@/presets/Control';
 import { Figures } from '@/stimulus/Figures';
 import type { Scene } from '@/stimulus/scene';
 import { SceneView } from '@/stimulus/SceneView';
@@ -16,6 +15,7 @@ import { themedStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
 
 import { ControlPanel } from './ControlPanel';
+import { PauseChoices } from './PauseChoices';
 import { placesFor } from './placement';
 import { StageSurface } from './StageSurface';
 import { Steering } from './Steering';
@@ -121,8 +121,7 @@ export function RunView({ run, onExit, caution = false, turnedAway, buttons, chi
         }
       >
         {children}
-        {paused &&
-          run.choices.names.map((name) => <Control key={name} form={run.choices.form} name={name} hideLabel />)}
+        {paused && <PauseChoices run={run} />}
         {stopped && words && phase !== 'leadIn' ? (
           <Text aria-live="polite" variant="heading">
             {words}

@@ -39,7 +39,7 @@ export interface Run {
   resume(): void;
   steer(input: Input): void;
   /** The settings that a pause offers. Changing one begins afresh, still paused. */
-  choices: { names: string[]; form: Pick<Form<Preset>, 'rules' | 'preset' | 'change'> };
+  choices: { offered: NonNullable<Stimulus['changeOnPause']>; form: Pick<Form<Preset>, 'rules' | 'preset' | 'change'> };
 }
 
 /** A cue's moment is read just after its deadline, so that rounding cannot give the position before it. */
@@ -170,7 +170,7 @@ export function useRun<P extends Preset>({
     steer,
     // The controls reach the preset only through its own specs, so its type can be forgotten.
     choices: {
-      names: stimulus.changeOnPause ?? [],
+      offered: stimulus.changeOnPause ?? {},
       form: { rules: stimulus, preset, change },
     } as unknown as Run['choices'],
   };

@@ -9,6 +9,7 @@ import type { Preset } from '@/presets/specs';
 import type { Units } from '@/presets/useUnits';
 import type { Input } from '@/storage/stageEvents';
 import type { Timed } from '@/time/sequence';
+import type { Glyph } from '@/ui/Icon';
 import type { RouteTaking } from '@/ui/navigation';
 
 /** Everything that decides what a stimulus draws, apart from the time. */
@@ -82,8 +83,8 @@ export interface Stimulus<P extends Preset = Preset> extends PresetRules<P> {
   Controls: ComponentType<{ form: Form<P> }>;
   /** The controls under "More options". */
   MoreControls?: ComponentType<{ form: Form<P> }>;
-  /** The settings that a pause offers to change. */
-  changeOnPause?: (keyof P & string)[];
+  /** The settings that a pause offers to change, each with a glyph for every option. */
+  changeOnPause?: { [Name in keyof P]?: Record<string, Glyph> };
   /** Goes in the stopped stage's controls, once a recording has been saved. */
   AfterRecording?: ComponentType<{ id: string }>;
 }

@@ -1,3 +1,9 @@
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
+import Circle from 'lucide-react-native/icons/circle';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import Spline from 'lucide-react-native/icons/spline';
+
 import { stimulusModule } from '@/feature/stimulusModule';
 import { spanMm } from '@/optics/angles';
 import { areAlike, isSaturatedRed } from '@/optics/colour';
@@ -15,7 +21,10 @@ export const target = stimulusModule<TargetPreset>({
   figures: targetFigures,
   Controls: TargetControls,
   MoreControls: MoreTargetControls,
-  changeOnPause: ['mode', 'path'],
+  changeOnPause: {
+    mode: { pursuit: Spline, saccade: ChevronsRight },
+    path: { h: MoveHorizontal, v: MoveVertical, circle: Circle },
+  },
 
   scene({ preset, geometry, seed }) {
     const motion = planMotion(preset, geometry, seed);
