@@ -144,6 +144,18 @@ describe('the sheet', () => {
     expect([name, markedPixels(picture), extraChunks(bytes)]).toEqual(['nine-gaze.png', 0, []]);
   });
 
+  test('takes no frame from what was trimmed away, until the whole video is asked for', async () => {
+    await openSheet({ trim: { fromS: 4, toS: 6.5 } });
+    const proposed = secondsOnSheet(read((await exported()).bytes));
+    expect(captions.filter((text) => text === en.sheet.missing)).toHaveLength(6);
+    expect(proposed.filter((seconds) => seconds >= 4 && seconds < 6.5)).toHaveLength(3);
+
+    await press('Use the whole video');
+    await wait(500);
+    const whole = secondsOnSheet(read((await exported()).bytes));
+    expect(whole.map((seconds) => Math.floor(seconds - 2))).toEqual(STEPS_ON_SHEET);
+  });
+
   test('carries the label and the date only when asked, and prints the same picture', async () => {
     await openSheet();
     const plain = await exported();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLockOn } from '@/lock/lock';
 import { LockOffer } from '@/lock/LockOffer';
 import { type Recording, recordings } from '@/storage/recordings';
+import { useSettings } from '@/storage/settings';
 import { type Details, DetailsDialog } from '@/ui/DetailsDialog';
 import { Note } from '@/ui/Note';
 
@@ -31,6 +32,7 @@ interface Props {
 export function LabelDialog({ recording, ids, cutShort, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const locked = useLockOn();
+  const projector = useSettings((settings) => settings.projector);
   const [offer, setOffer] = useState<string | null>();
   useEffect(() => {
     const open = async () => setOffer(await labelToOffer(recording));
@@ -48,7 +50,7 @@ export function LabelDialog({ recording, ids, cutShort, onClose }: Props): React
     <DetailsDialog
       title={t('capture.saved')}
       initial={{ label: null, createdAt: recording.createdAt }}
-      offer={locked ? null : offer}
+      offer={locked || projector ? null : offer}
       cancel={t('capture.skip')}
       onSave={save}
       onClose={onClose}

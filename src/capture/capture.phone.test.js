@@ -98,6 +98,7 @@ describe('on the stage', () => {
     ['within ten minutes', {}, 9, true],
     ['not after ten minutes', {}, 11, false],
     ['not with the lock on', { lockEnabled: true }, 0, false],
+    ['not to a room', { projector: true }, 0, false],
   ])('the last label is offered as a button %s, and never filled in', async (_, settings, minutes, offered) => {
     await openDrum(settings);
     await record();

@@ -28,7 +28,7 @@ import { videoSection } from '../sections';
 import { ExportSheetDialog } from './ExportSheetDialog';
 import { FramePlace, FrameTime } from './FrameEditor';
 import { GAP_PX, Grid } from './Grid';
-import { dwellsOf, middleBand, proposeSheet } from './proposal';
+import { dwellsOf, dwellsWithin, middleBand, proposeSheet } from './proposal';
 import { sharedCrop, withCrop } from './sheet';
 import { useReader, useStills } from './useFrames';
 import { useSheet } from './useSheet';
@@ -51,11 +51,16 @@ function OpenSheet({ item, log, reader }: RecordingProps & { reader: FrameReader
   const [together, setTogether] = useState(true);
   const [asking, ask] = useState<'export' | 'print' | 'reset' | null>(null);
 
-  const { durationS } = item;
+  const { durationS, trim } = item;
   const dwells = useMemo(() => dwellsOf(log, durationS), [log, durationS]);
   const firstCrop = useMemo(() => item.crop ?? middleBand(reader.size), [item.crop, reader]);
   const { adjusted, failed, keep } = useSheet(item);
-  const sheet = useMemo(() => adjusted ?? proposeSheet(dwells, firstCrop), [adjusted, dwells, firstCrop]);
+  const sheet = useMemo(
+    () => adjusted ?? proposeSheet(dwellsWithin(dwells, trim), firstCrop),
+    [adjusted, dwells, trim, firstCrop],
+  );
+  const untrimmed = proposeSheet(dwells, firstCrop);
+  const cutShort = !adjusted && Object.keys(sheet).length < Object.keys(untrimmed).length;
   const { stills, failed: unreadable } = useStills(reader, sheet);
   const shared = sharedCrop(sheet) ?? firstCrop;
   const shape = sizeOfCrop(shared, reader.size);
@@ -99,14 +104,20 @@ function OpenSheet({ item, log, reader }: RecordingProps & { reader: FrameReader
           )}
           {chosen ? (
             <>
-              <FrameTime atS={frame?.atS ?? 0} {...{ durationS, dwells }} onChange={setTime} />
+              <FrameTime atS={frame?.atS ?? trim?.fromS ?? 0} {...{ durationS, dwells }} onChange={setTime} />
               <View style={styles.small}>{grid(SMALL_CELL)}</View>
               <Toggle label={t('sheet.together')} value={together} onChange={setTogether} />
               {frame && <CropButtons crop={frame.crop} onChange={setCrop} />}
             </>
           ) : (
             <View style={styles.words}>
-              <Text>{t('sheet.hint')}</Text>
+              {cutShort ? (
+                <Note text={t('sheet.trimmed')}>
+                  <Button label={t('sheet.useWhole')} onPress={() => keep(untrimmed)} />
+                </Note>
+              ) : (
+                <Text>{t('sheet.hint')}</Text>
+              )}
               <Text variant="caption" tone="muted">
                 {t('sheet.caption')}
               </Text>

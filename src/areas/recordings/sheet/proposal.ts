@@ -33,6 +33,14 @@ export function dwellsOf(log: Log, durationS: number): Dwell[] {
   return dwells.filter(({ fromS, toS }) => fromS < toS);
 }
 
+/** As much of each as a trim has kept. */
+export const dwellsWithin = (dwells: Dwell[], trim: Recording['trim']): Dwell[] =>
+  trim
+    ? dwells
+        .map((dwell) => ({ ...dwell, fromS: Math.max(dwell.fromS, trim.fromS), toS: Math.min(dwell.toS, trim.toS) }))
+        .filter(({ fromS, toS }) => fromS < toS)
+    : dwells;
+
 export const hasSheet = ({ tool, durationS, damaged }: Recording, log: Log): boolean =>
   !damaged && (tool === 'gaze' || dwellsOf(log, durationS).length > 0);
 
