@@ -46,6 +46,10 @@ export function LessonPage({ lesson, actions, failed, editing, lead, children }:
   const { steps } = lesson;
   const projector = useSettings((state) => state.projector);
   const light = useMemo(() => lightOf(steps, geometry, projector), [steps, geometry, projector]);
+  // A projector shows the model's pupils, but a recording is of a person, who is lit.
+  const recordedLightS = useMemo(() => lightOf(steps, geometry, false).totalS, [steps, geometry]);
+  const lightNote = (totalS: number) =>
+    totalS > 0 && <Note text={t('lessons.light', { total: formatIn(SECONDS, totalS) })} />;
   const runsTools = steps.some(isToolStep);
   useEffect(() => void speaker.loadVoices(), []);
 
@@ -87,7 +91,7 @@ export function LessonPage({ lesson, actions, failed, editing, lead, children }:
           </Text>
         )}
         {runsTools && <ScaleNote />}
-        {light.totalS > 0 && <Note text={t('lessons.light', { total: formatIn(SECONDS, light.totalS) })} />}
+        {lightNote(light.totalS)}
         {lead}
         {steps.length === 0 ? (
           <Note text={t('lessons.empty')} />
@@ -115,6 +119,7 @@ export function LessonPage({ lesson, actions, failed, editing, lead, children }:
         )}
         {steps.some(isFilmed) ? (
           <StartBar onStart={start}>
+            {projector && lightNote(recordedLightS)}
             <RecordedSteps steps={steps} />
           </StartBar>
         ) : (

@@ -29,12 +29,13 @@ interface Props {
 /** Where the camera must change, or has stopped. It waits for the examiner, so no light comes before it is aimed. */
 export function BetweenParts({ recorder, geometry, next, onContinue, onExit }: Props): ReactNode {
   const { t } = useTranslation();
-  const ready = recorder.use(({ phase, facing, askLabel }) => phase === 'idle' && facing === next && !askLabel);
+  const over = recorder.use(({ askLabel }) => askLabel) || !next;
+  const ready = recorder.use(({ phase, facing }) => phase === 'idle' && facing === next) && !over;
   useClicker(ready ? onContinue : undefined, undefined);
   const buttons = (
     <View style={styles.row}>
       <Button glyph={X} label={t('stage.exit')} onPress={onExit} style={styles.exit} />
-      {next && (
+      {!over && (
         <Button
           kind="primary"
           glyph={CircleDot}
@@ -50,7 +51,7 @@ export function BetweenParts({ recorder, geometry, next, onContinue, onExit }: P
     <ControlPanel area={clearAreas(geometry, [])[0]} controls={{ visibility: 'shown', held: true }} buttons={buttons}>
       <RecordingNotes recorder={recorder} onRetry={onContinue} />
       <Text role="heading" aria-level={1} aria-live="polite" variant="heading">
-        {t(next ? AIMING[next] : 'stage.finished')}
+        {t(over ? 'stage.finished' : AIMING[next])}
       </Text>
     </ControlPanel>
   );

@@ -117,6 +117,7 @@ test('a step that names a condition is left out, and so is the gauge', async () 
 test('with the screen as the light, one video holds it all, and Projector does not replace the light', async () => {
   store('reflexLight', { source: 'screen' });
   await record([step('target'), LIGHT], { projector: true });
+  expect(screen.getByText(/^This lesson gives up to/)).toBeOnTheScreen();
   await press('Start');
   await until(asksLabel);
   const all = await parts();
@@ -152,6 +153,7 @@ test.each([
   await until(there);
   await leave();
   await until(asksLabel);
+  expect(screen.queryByText('Continue', { includeHiddenElements: true })).toBeNull();
   await press('Skip');
   await wait(0);
   expect([shows('Start'), (await parts()).length, camera.torch]).toEqual([true, 1, []]);
