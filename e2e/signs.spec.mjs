@@ -70,3 +70,15 @@ test('the longest checklist prints on one page of A4 and of Letter, filled in an
     expect((await sheet.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
   }
 });
+
+test("a reload asks before it drops a checklist's marks", async ({ page }) => {
+  await open(page, '/checklist?exam=pupils');
+  const step = page.getByRole('checkbox').first();
+  await step.click();
+  const asking = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  const question = await asking;
+  expect(question.type()).toBe('beforeunload');
+  await question.dismiss();
+  await expect(step).toBeChecked();
+});

@@ -1,4 +1,4 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import type { NavigationAction } from '@react-navigation/native';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Printer from 'lucide-react-native/icons/printer';
 import { type ReactNode, useState } from 'react';
@@ -21,6 +21,7 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { useAttempt } from '@/ui/useAttempt';
 import { useKeyboardOpen } from '@/ui/useLayout';
+import { useUnsaved } from '@/ui/useUnsaved';
 
 import { CHECKLISTS, isBlank, nameOfExam, NO_MARKS, type StepId } from './checklists';
 import { type Filled, printSheet } from './printSheet';
@@ -41,7 +42,7 @@ export function ChecklistScreen(): ReactNode {
 
   const [discarding, setDiscarding] = useState<{ leaving?: NavigationAction } | null>(null);
   const blank = isBlank(marks);
-  usePreventRemove(!blank, ({ data }) => setDiscarding({ leaving: data.action }));
+  useUnsaved(!blank, (leaving) => setDiscarding({ leaving }));
   function clear() {
     setMarks(NO_MARKS);
     clock.set(0, 0);

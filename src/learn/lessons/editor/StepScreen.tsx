@@ -1,4 +1,4 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import type { NavigationAction } from '@react-navigation/native';
 import { t as translate } from 'i18next';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -15,6 +15,7 @@ import { useNavigator, useParams } from '@/ui/navigation';
 import { Note } from '@/ui/Note';
 import { Column, Footer, Header, Screen } from '@/ui/Screen';
 import { useAttempt } from '@/ui/useAttempt';
+import { useUnsaved } from '@/ui/useUnsaved';
 
 import { nameOfKind } from '../describeStep';
 import { changeLesson, type KeptStep, useKeptLesson, withStepSaved } from '../keptLessons';
@@ -59,8 +60,8 @@ export function StepScreen(): ReactNode {
   const timeRefused = draft.kind ? null : badTime;
   const [tried, setTried] = useState(false);
   if (tried && step.success && !timeRefused) setTried(false);
-  usePreventRemove(settingUp || (draft !== initial && !stored), ({ data }) =>
-    settingUp ? setSettingUp(false) : setLeaving(data.action),
+  useUnsaved(settingUp || (draft !== initial && !stored), (action) =>
+    settingUp ? setSettingUp(false) : setLeaving(action),
   );
   useEffect(() => {
     if (stored) navigator.goBack();
