@@ -8,7 +8,7 @@ export function parseColour(typed: string): string | null {
 const channelsOf = (colour: string) => [1, 3, 5].map((at) => parseInt(colour.slice(at, at + 2), 16) / 255);
 
 /** A share from 0 to 1 as a colour's two digits. */
-export const hexByte = (share: number): string =>
+const hexByte = (share: number): string =>
   Math.round(255 * share)
     .toString(16)
     .padStart(2, '0')
