@@ -18,5 +18,3 @@ export function shortLabel(text: string, length = SHORT_LENGTH): string {
   const end = Math.floor(length / 4);
   return `${characters.slice(0, length - end - 1).join('')}…${characters.slice(-end).join('')}`;
 }
-
-export const escapeHtml = (text: string): string => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);

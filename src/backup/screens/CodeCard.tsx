@@ -12,7 +12,7 @@ import { MONOSPACE } from '@/device/controls/look';
 import { printer } from '@/device/drawing/printer';
 import { share } from '@/device/files/sharer';
 import { formatDate } from '@/i18n/dates';
-import { escapeHtml } from '@/i18n/labels';
+import { escapeHtml } from '@/i18n/html';
 import { exportName } from '@/storage/exportName';
 import { Button } from '@/ui/Button';
 import { Direction } from '@/ui/Direction';

@@ -1,8 +1,9 @@
-import i18next, { t } from 'i18next';
+import { t } from 'i18next';
 
 import type { PageMaker } from '@/device/drawing/printer';
 import { formatDate } from '@/i18n/dates';
-import { escapeHtml, plainLabel } from '@/i18n/labels';
+import { element, escapeHtml, htmlPage } from '@/i18n/html';
+import { plainLabel } from '@/i18n/labels';
 import { formatDuration, formatNumber } from '@/i18n/numbers';
 
 import { CHECKLISTS, type ExamId, type Marks, nameOfExam } from './checklists';
@@ -16,14 +17,13 @@ export interface Filled extends Marks {
   createdAt: string;
 }
 
-const element = (tag: string, text: string) => `<${tag}>${escapeHtml(text)}</${tag}>`;
 const field = (name: string, text = '') => `<div>${element('dt', name)}<dd>${element('bdi', text)}</dd></div>`;
 
 /** Drawn, since a font may lack the sign. */
 const box = (ticked: boolean) =>
   `<svg viewBox="0 0 16 16"><path d="M1 1h14v14H1z"/>${ticked ? '<path class="tick" d="M4 8l3 4 5-8"/>' : ''}</svg>`;
 
-/** A checklist on one page, blank or filled in. The title, which names a saved PDF, holds no one's name. */
+/** A checklist on one page, blank or filled in. */
 export const printSheet =
   (id: ExamId, filled: Filled | null): PageMaker =>
   (trueWidth) => {
@@ -42,11 +42,7 @@ export const printSheet =
     const rows = steps.map(
       (step) => `<li>${box(filled?.done.includes(step) ?? false)}${escapeHtml(t(`checklist.step.${step}`))}</li>`,
     );
-    return `<!doctype html><html lang="${i18next.language}" dir="${i18next.dir()}"><head><meta charset="utf-8">
-${element('title', `${t('checklist.name')} · ${nameOfExam(id)}`)}
-<style>
-@page { margin: 0 }
-body { margin: 0; color: #000; font: 10.5pt/1.35 system-ui, sans-serif; overflow-wrap: anywhere }
+    const css = `body { margin: 0; color: #000; font: 10.5pt/1.35 system-ui, sans-serif; overflow-wrap: anywhere }
 main { width: ${trueWidth(SHEET_MM)}; margin: 0 auto; padding: 15mm 0 8mm }
 h1 { margin: 0; font: 20pt Georgia, serif }
 h2 { margin: 5mm 0 1mm; font: 13pt Georgia, serif }
@@ -61,8 +57,8 @@ li { display: flex; align-items: center; gap: 3mm; padding: 1.3mm 0; border-bott
 svg { flex: none; width: 4.5mm; height: 4.5mm; fill: none; stroke: #000 }
 .tick { stroke-width: 2 }
 blockquote { margin: 0; padding: 2mm; min-height: 20mm; border: 0.2mm solid; white-space: pre-wrap; unicode-bidi: plaintext }
-footer { margin-top: 5mm; border-top: 0.2mm solid; font-size: 8.5pt }
-</style></head><body><main>
+footer { margin-top: 5mm; border-top: 0.2mm solid; font-size: 8.5pt }`;
+    const body = `<main>
 ${element('h1', nameOfExam(id))}
 ${element('p', `${t('checklist.name')} · ${t('checklist.allowed', { time: allowed })}`)}
 <dl>${fields.join('')}</dl>
@@ -71,5 +67,6 @@ ${element('h2', t('checklist.feedback'))}${element('blockquote', filled?.feedbac
 ${element('h2', t('checklist.presenting'))}${element('p', t('checklist.presentingHow'))}
 ${element('p', t(`checklist.model.${id}`))}
 <footer>${element('p', t('checklist.about'))}${element('p', t('checklist.unsourced'))}</footer>
-</main></body></html>`;
+</main>`;
+    return htmlPage({ title: `${t('checklist.name')} · ${nameOfExam(id)}`, css, body });
   };

@@ -7,7 +7,8 @@ import { paintSprite } from '@/device/drawing/sprite';
 import { share } from '@/device/files/sharer';
 import type { FrameOptions, FrameReader } from '@/device/video/framesTypes';
 import { formatDate } from '@/i18n/dates';
-import { escapeHtml, plainLabel } from '@/i18n/labels';
+import { escapeHtml, htmlPage } from '@/i18n/html';
+import { plainLabel } from '@/i18n/labels';
 import { fitted, sizeOfCrop, UNCROPPED } from '@/optics/crop';
 import { exportName } from '@/storage/exportName';
 import type { Sheet } from '@/storage/recordings';
@@ -90,18 +91,15 @@ export async function shareSheet(reader: FrameReader, sheet: Sheet, about: About
   await share({ data }, exportName({ kind: 'nine-gaze', ...about, extension: 'png' }));
 }
 
-/** The same picture on one page. The title, which names a saved PDF, holds no label. */
+/** The same picture on one page. */
 export async function printSheet(reader: FrameReader, sheet: Sheet, about: About, paper: Paper | null): Promise<void> {
   const bytes = await pictureOf(reader, sheet, about);
   const png = btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
-  const title = escapeHtml(t('sheet.name'));
-  await printer.print(
-    (trueWidth) => `<!doctype html><html lang="${i18next.language}"><head><meta charset="utf-8"><title>${title}</title>
-<style>
-@page { margin: 0 }
-body { margin: 0; padding-top: 15mm }
-img { display: block; width: ${trueWidth(PRINT_MM)}; max-height: 240mm; object-fit: contain; margin: 0 auto }
-</style></head><body><img alt="${title}" src="data:image/png;base64,${png}"></body></html>`,
-    paper,
-  );
+  const title = t('sheet.name');
+  const body = `<img alt="${escapeHtml(title)}" src="data:image/png;base64,${png}">`;
+  await printer.print((trueWidth) => {
+    const css = `body { margin: 0; padding-top: 15mm }
+img { display: block; width: ${trueWidth(PRINT_MM)}; max-height: 240mm; object-fit: contain; margin: 0 auto }`;
+    return htmlPage({ title, css, body });
+  }, paper);
 }

@@ -1,7 +1,8 @@
-import i18next, { t } from 'i18next';
+import { t } from 'i18next';
 
 import type { PageMaker } from '@/device/drawing/printer';
-import { escapeHtml, plainLabel } from '@/i18n/labels';
+import { element, htmlPage } from '@/i18n/html';
+import { plainLabel } from '@/i18n/labels';
 import { formatNumber } from '@/i18n/numbers';
 import { DISTANCES, formatRange } from '@/i18n/units';
 import { useSettings } from '@/storage/settings';
@@ -17,8 +18,6 @@ const CHART_MM = CELLS * CELL_MM;
 const READING_CM = [28, 30] as const;
 const BORDER_MM = 4;
 const RULER_TOP_MM = CHART_MM / 2 + BORDER_MM + 10;
-
-const element = (tag: string, text: string) => `<${tag}>${escapeHtml(text)}</${tag}>`;
 
 function ruler(): string {
   const marks = Array.from({ length: CHART_MM + 1 }, (_, mm) => mm);
@@ -40,29 +39,26 @@ function figure(chart: Look | Filled): string {
 ${ruler()}</svg>`;
 }
 
-/** One page with a blank or a drawn chart at its true size. The title, which names a saved PDF, holds no label. */
+/** One page with a blank or a drawn chart at its true size. */
 export const printPage =
   (chart: Look | Filled): PageMaker =>
   (trueWidth) => {
     const drawn = 'strokes' in chart ? chart : null;
     const distance = formatRange(DISTANCES[useSettings.getState().distanceUnit], ...READING_CM);
     const paragraphs = (texts: string[]) => texts.map((text) => element('p', text)).join('');
-    return `<!doctype html><html lang="${i18next.language}" dir="${i18next.dir()}"><head><meta charset="utf-8">
-${element('title', t('amsler.print.title'))}
-<style>
-@page { margin: 0 }
-body { margin: 0; color: #000; font: 10.5pt/1.4 system-ui, sans-serif; text-align: center; overflow-wrap: anywhere }
+    const css = `body { margin: 0; color: #000; font: 10.5pt/1.4 system-ui, sans-serif; text-align: center; overflow-wrap: anywhere }
 main { width: ${trueWidth(SHEET_MM)}; margin: 0 auto; padding-top: 18mm }
 h1 { margin: 0; font: 20pt Georgia, serif }
 p { margin: 2mm 0; unicode-bidi: plaintext }
 svg { display: block; width: 100%; margin-top: 7mm; direction: ltr }
-footer { margin-top: 7mm; border-top: 0.2mm solid; font-size: 9pt }
-</style></head><body><main>
+footer { margin-top: 7mm; border-top: 0.2mm solid; font-size: 9pt }`;
+    const body = `<main>
 ${element('h1', t('amsler.print.title'))}
 ${paragraphs([chartNameOf(chart), drawn ? headingOf(drawn) : t('amsler.print.useFrom', { distance })])}
 ${paragraphs(drawn?.label ? [plainLabel(drawn.label)] : [])}
 ${figure(chart)}
 ${paragraphs([t('amsler.print.ruler'), ...(drawn ? [keyOfMarks([drawn]).join(' ')] : [])])}
 <footer>${paragraphs([t('notice.notDevice.text'), t('notice.consult.text')])}</footer>
-</main></body></html>`;
+</main>`;
+    return htmlPage({ title: t('amsler.print.title'), css, body });
   };
