@@ -1,17 +1,16 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { KeepAwake } from '@/device/screen/KeepAwake';
 import { formatDuration } from '@/i18n/numbers';
 import type { Clock } from '@/time/clock';
+import { useClockSeconds } from '@/time/useClockSeconds';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { useLayout } from '@/ui/useLayout';
-
-const READ_EVERY_MS = 200;
 
 interface Props {
   clock: Clock;
@@ -24,22 +23,8 @@ interface Props {
 export function Stopwatch({ clock, allowedS, status }: Props): ReactNode {
   const { t } = useTranslation();
   const { cramped } = useLayout();
-  const [running, setRunning] = useState(false);
-  const [wholeS, setWholeS] = useState(0);
-  useEffect(() => {
-    let timer: ReturnType<typeof setInterval> | undefined;
-    const read = () => setWholeS(Math.floor(clock.now()));
-    const stopListening = clock.subscribe(() => {
-      clearInterval(timer);
-      if (clock.rate() > 0) timer = setInterval(read, READ_EVERY_MS);
-      setRunning(clock.rate() > 0);
-      read();
-    });
-    return () => {
-      stopListening();
-      clearInterval(timer);
-    };
-  }, [clock]);
+  const running = useSyncExternalStore(clock.subscribe, () => clock.rate() > 0);
+  const wholeS = useClockSeconds(clock, Math.floor);
 
   const over = wholeS >= allowedS;
   return (

@@ -1,13 +1,13 @@
 import ChevronFirst from 'lucide-react-native/icons/chevron-first';
 import ChevronLast from 'lucide-react-native/icons/chevron-last';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Slider } from '@/device/controls/Slider';
 import { formatNumber } from '@/i18n/numbers';
 import { clamp } from '@/optics/geometry';
-import type { Clock } from '@/time/clock';
+import { useClockSeconds } from '@/time/useClockSeconds';
 import { IconButton } from '@/ui/Button';
 import { Direction } from '@/ui/Direction';
 import { Text } from '@/ui/Text';
@@ -18,29 +18,8 @@ import type { Span } from './replayStates';
 import { useScreenKeys } from './useScreenKeys';
 import type { Viewing } from './useViewing';
 
-const TICK_MS = 100;
 /** Half a slider's thumb, by which its travel is shorter than its track at each end. */
 const THUMB_INSET_PX = 11;
-
-function useSeconds(clock: Clock): number {
-  const [seconds, setSeconds] = useState(clock.now);
-  useEffect(() => {
-    let ticker: ReturnType<typeof setInterval> | undefined;
-    const read = () => setSeconds(clock.now());
-    function follow() {
-      clearInterval(ticker);
-      read();
-      if (clock.rate() > 0) ticker = setInterval(read, TICK_MS);
-    }
-    follow();
-    const unsubscribe = clock.subscribe(follow);
-    return () => {
-      clearInterval(ticker);
-      unsubscribe();
-    };
-  }, [clock]);
-  return seconds;
-}
 
 interface Props {
   viewing: Viewing;
@@ -55,7 +34,7 @@ export function Scrubber({ viewing: { playback, marks, lit }, kept }: Props): Re
   const { ink, edge } = useColours();
   const { clock, span, frameS, seek, step } = playback;
   const lengthS = span.toS - span.fromS;
-  const atS = clamp(useSeconds(clock) - span.fromS, 0, lengthS);
+  const atS = clamp(useClockSeconds(clock) - span.fromS, 0, lengthS);
   const place = t('player.place', { at: formatNumber(atS, 2, 2), length: formatNumber(lengthS, 1, 1) });
   const share = (seconds: number) => `${(100 * seconds) / lengthS}%` as const;
   const over = ({ fromS, toS }: Span) => ({ start: share(fromS - span.fromS), width: share(toS - fromS) });
