@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import { Text } from './Text';
 import { FieldError, TextField } from './TextField';
 import { useColours, useScheme } from './theme';
 import { useAttempt } from './useAttempt';
+import { useSecondBack } from './useSecondBack';
 
 export interface Details {
   label: string | null;
@@ -57,13 +57,10 @@ export function DetailsDialog({ title, initial: given, offer, cancel, onSave, on
   const [typed, setTyped] = useState(initial.label ?? '');
   const [createdAt, setCreatedAt] = useState(initial.createdAt);
   const [dateValid, setDateValid] = useState(true);
-  const [warned, setWarned] = useState(false);
   const { busy, failed, run } = useAttempt();
 
   const label = typed.trim() || null;
-  // Back also closes a keyboard, and is easily pressed once too often. A browser's would leave the whole screen.
-  const back = label === initial.label || warned ? onClose : () => setWarned(true);
-  usePreventRemove(label !== initial.label, back);
+  const { back, warned } = useSecondBack(label !== initial.label, onClose);
 
   function save() {
     if (!dateValid) return;

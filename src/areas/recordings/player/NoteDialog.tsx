@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { Note } from '@/ui/Note';
 import { Text } from '@/ui/Text';
 import { Input } from '@/ui/TextField';
 import { useAttempt } from '@/ui/useAttempt';
+import { useSecondBack } from '@/ui/useSecondBack';
 
 const NOTE_MAX_LENGTH = 500;
 
@@ -16,12 +16,10 @@ export function NoteDialog({ item, onClose }: { item: Recording; onClose: () => 
   const { t } = useTranslation();
   const [initial] = useState(item.note);
   const [typed, setTyped] = useState(initial);
-  const [warned, setWarned] = useState(false);
   const { busy, failed, run } = useAttempt();
   const note = typed.trim();
   const changed = note !== initial;
-  const back = !changed || warned ? onClose : () => setWarned(true);
-  usePreventRemove(changed, back);
+  const { back, warned } = useSecondBack(changed, onClose);
 
   async function save() {
     if (changed) await recordings.update(item.id, { note });
