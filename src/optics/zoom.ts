@@ -1,4 +1,4 @@
-import type { Point } from './geometry';
+import { type Point, clamp } from './geometry';
 
 /** A picture's scale, and its centre from the centre of its frame, in frames: a view outlasts a change of size. */
 export interface ZoomView extends Point {
@@ -12,13 +12,13 @@ export const MAX_SCALE = 8;
 export function panned({ scale, x, y }: ZoomView, by: Point): ZoomView {
   'worklet';
   const room = (scale - 1) / 2;
-  return { scale, x: Math.min(room, Math.max(-room, x + by.x)), y: Math.min(room, Math.max(-room, y + by.y)) };
+  return { scale, x: clamp(x + by.x, -room, room), y: clamp(y + by.y, -room, room) };
 }
 
 /** What lies under `about` stays there. */
 export function zoomed(view: ZoomView, factor: number, about: Point): ZoomView {
   'worklet';
-  const scale = Math.min(MAX_SCALE, Math.max(1, view.scale * factor));
+  const scale = clamp(view.scale * factor, 1, MAX_SCALE);
   const growth = scale / view.scale - 1;
   return panned({ ...view, scale }, { x: (view.x - about.x) * growth, y: (view.y - about.y) * growth });
 }

@@ -1,5 +1,6 @@
 // The lids of their right eye. The origin is the pupil's centre in straight gaze, and the nose lies towards +x.
 import type { Painter, Pen } from '@/device/drawing/painter';
+import { clamp } from '@/optics/geometry';
 
 import { type EyePose, LID_MM } from '../physiology/pose';
 import { createRandom, faded, glow, onCubic, type FacePart, traceHair } from './brush';
@@ -98,7 +99,7 @@ const CREASE_RISE = [0.13, 0.67, 1, 1, 1, 0.71, 0.18];
 function paintFolds(painter: Painter, { looks, parts }: Portrait, upperMm: number, sunkMm: number) {
   'worklet';
   const creaseMm = Math.max(upperMm + 1.3, looks.creaseMm + 0.22 * (upperMm - LID_MM));
-  const lowered = Math.min(1, Math.max(0, (LID_MM - 0.5 - upperMm) / 6));
+  const lowered = clamp((LID_MM - 0.5 - upperMm) / 6, 0, 1);
   const lidBox = { ...parts.lid.box, y: -creaseMm - 0.5, height: creaseMm - upperMm + 1.5 };
   if (lowered > 0) painter.sprite(parts.lid.sprite, lidBox, lowered);
 
@@ -149,7 +150,7 @@ export function paintEye(painter: Painter, portrait: Portrait, eye: EyePose, bli
   const roots = upper.map((y, i) => y - (i < 6 ? 0.5 * Math.sqrt(GAP[i]) : 0.1 * GAP[i]));
   painter.stroke(upperLine, faded(shade, 0.85), 0.2);
   painter.fill(between(xs, upper, roots), faded(lash, 0.8));
-  const rise = Math.min(1, Math.max(-1, (upperMm - 1) / 2.2));
+  const rise = clamp((upperMm - 1) / 2.2, -1, 1);
   const bed = upper.map((y) => y - 0.25);
   painter.fill((pen) => traceLashes(pen, UPPER_LASHES, xs, bed, lashMm, rise), faded(lash, 0.88));
 }
