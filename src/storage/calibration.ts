@@ -58,12 +58,12 @@ export interface Scale {
   fault: 'notToScale' | 'notCalibrated' | Zoom | null;
 }
 
-export const useZoom = (): Zoom | null => useSyncExternalStore(display.onChange, display.zoom);
+export const useDisplayZoom = (): Zoom | null => useSyncExternalStore(display.onChange, display.zoom);
 
 export function useScale(): Scale {
   const pxPerMm = useSettings((state) => state.pxPerMm);
   const projector = useSettings((state) => state.projector);
-  const zoom = useZoom();
+  const zoom = useDisplayZoom();
   const fault = projector ? 'notToScale' : pxPerMm === null ? 'notCalibrated' : zoom;
   return { pxPerMm: pxPerMm ?? display.nominalPxPerMm, calibrated: fault === null, projector, fault };
 }

@@ -10,7 +10,7 @@ import { display } from '@/device/screen/display';
 import { formatIn, PX, symbolOf } from '@/i18n/units';
 import { CARD, PX_PER_MM, scaleFromCard } from '@/optics/card';
 import { clamp } from '@/optics/geometry';
-import { clearCalibration, saveCalibration, useScale, useZoom } from '@/storage/calibration';
+import { clearCalibration, saveCalibration, useScale, useDisplayZoom } from '@/storage/calibration';
 import { settings, useSettings } from '@/storage/settings';
 import { Button, IconButton } from '@/ui/Button';
 import { Direction } from '@/ui/Direction';
@@ -45,7 +45,7 @@ export function CalibrationScreen(): ReactNode {
   const { widthPx, heightPx, textScale, largeText } = useLayout();
   const [area, onLayout] = useMeasured();
   const { pxPerMm } = useScale();
-  const zoom = useZoom();
+  const zoom = useDisplayZoom();
   const hasCalibration = useSettings((state) => state.pxPerMm !== null);
   const [lengthPx, setLengthPx] = useState(lengthAt(pxPerMm));
   /** What was last done to the outline. Nothing is stored before Save. */

@@ -18,7 +18,7 @@ import { PracticeSection } from '../practice/PracticeSection';
 import { TOPIC_IDS } from './differentials';
 import { LEVELS, newSeed, readRound, type Round, writeRound } from './round';
 import { linkToRound, RoundScreen, unfinished } from './RoundScreen';
-import { nameOfPlace, nameOfTopic } from './words';
+import { nameOfCase, nameOfTopic } from './words';
 
 function RoundChooser({ linked }: { linked: ReturnType<typeof readRound> }): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ function RoundChooser({ linked }: { linked: ReturnType<typeof readRound> }): Rea
           <Row
             prominent
             label={t('cases.resume')}
-            detail={nameOfPlace(left.answers.length, left.cases.length)}
+            detail={nameOfCase(left.answers.length, left.cases.length)}
             onPress={() => navigator.push('cases', writeRound(left.round))}
           />
         )}

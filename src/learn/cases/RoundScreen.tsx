@@ -14,7 +14,7 @@ import { Review } from './Review';
 import { type Case, casesOf, newSeed, retryOf, type Round, writeRound } from './round';
 import { Summary } from './Summary';
 import { Unknown } from './Unknown';
-import { nameOfPlace } from './words';
+import { nameOfCase } from './words';
 
 interface Progress {
   round: Round;
@@ -52,7 +52,7 @@ export function RoundScreen({ round }: { round: Round }): ReactNode {
   const index = reviewed ?? answers.length;
   const header = (
     <>
-      <Header title={nameOfPlace(index, cases.length)}>
+      <Header title={nameOfCase(index, cases.length)}>
         <IconButton glyph={QrCode} label={t('cases.share')} onPress={() => setSharing(true)} />
       </Header>
       {sharing && <ShareLink title={t('cases.share')} link={linkToRound(round)} onClose={() => setSharing(false)} />}

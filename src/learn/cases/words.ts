@@ -47,7 +47,7 @@ export function nameOfAnswer(answer: { id: ConditionId | null; side: Eye | null 
 }
 
 /** A place in a round. The summary comes after its last case. */
-export function nameOfPlace(index: number, total: number): string {
+export function nameOfCase(index: number, total: number): string {
   if (index === total) return t('cases.summary');
   return t('cases.numbered', { number: formatNumber(index + 1), total: formatNumber(total) });
 }

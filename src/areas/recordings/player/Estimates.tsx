@@ -7,13 +7,13 @@ import type { Recording } from '@/storage/recordings';
 import { Choice } from '@/ui/Choice';
 import { Note } from '@/ui/Note';
 
-const EYES = ['R', 'L', null] as const;
+const ORDER = ['R', 'L', null] as const;
 
 /** A recording's pupil estimates, one at a time: side by side they would invite a comparison that they cannot bear. */
 export function Estimates({ estimates }: Pick<Recording, 'estimates'>): ReactNode {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState<Eye | null>();
-  const sorted = EYES.flatMap((eye) => estimates.find((estimate) => estimate.eye === eye) ?? []);
+  const sorted = ORDER.flatMap((eye) => estimates.find((estimate) => estimate.eye === eye) ?? []);
   const shown = sorted.find(({ eye }) => eye === chosen) ?? sorted.at(0);
   if (!shown) return null;
   const nameOf = (eye: Eye | null) => t(eye ? `reflex.lit.${eye}` : 'estimate.noEye');

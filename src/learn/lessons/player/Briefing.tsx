@@ -21,7 +21,7 @@ import { briefingS, phraseOf, textOf } from '../words';
 import { type LessonPosition, Progress, StepButtons } from './StepButtons';
 import { useClicker } from './useClicker';
 import { useDeadline, usePause, useStepClock } from './useStepClock';
-import { useZoom } from './useZoom';
+import { useTextZoom } from './useTextZoom';
 
 interface Props {
   place: LessonPosition<ToolStep>;
@@ -36,7 +36,7 @@ interface Props {
 export function Briefing({ place, language, scene, restsBefore, startPaused, onBegin }: Props): ReactNode {
   const { t } = useTranslation();
   const { widthPx, heightPx, textScale } = useLayout();
-  const zoom = useZoom();
+  const zoom = useTextZoom();
   const { instruction, tool } = place.step;
   const text = textOf(instruction);
   const fits = scene?.fits ?? true;

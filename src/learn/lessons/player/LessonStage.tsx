@@ -18,7 +18,7 @@ import { Sheet } from './Sheet';
 import { SlideView } from './SlideView';
 import { ToolStepView } from './ToolStepView';
 import { useClicker } from './useClicker';
-import { useZoom } from './useZoom';
+import { useTextZoom } from './useTextZoom';
 
 interface FinishedProps {
   name: string;
@@ -31,7 +31,7 @@ interface FinishedProps {
 
 function Finished({ name, spoken, onBack, onAgain, onExit }: FinishedProps): ReactNode {
   const { t } = useTranslation();
-  const zoom = useZoom();
+  const zoom = useTextZoom();
   useClicker(undefined, onBack);
   useEffect(() => void (spoken && speak({ key: 'lessons.finished' })), [spoken]);
   return (

@@ -15,7 +15,7 @@ import { textOf } from '../words';
 import { type LessonPosition, Progress, StepButtons } from './StepButtons';
 import { useClicker } from './useClicker';
 import { useDeadline } from './useStepClock';
-import { useZoom } from './useZoom';
+import { useTextZoom } from './useTextZoom';
 
 interface Props {
   place: LessonPosition<ToolStep>;
@@ -41,7 +41,7 @@ export function MovingStep({ place, stimulus, preset, geometry }: Props): ReactN
   // A clicker steps through the positions of a tour, and otherwise through the lesson.
   const touring = scene.steering === 'step';
   useClicker(touring ? undefined : next, touring ? undefined : previous, !scene.steering);
-  const zoom = useZoom();
+  const zoom = useTextZoom();
 
   const instruction = textOf(place.step.instruction);
   const buttons = <StepButtons place={place} paused={paused} onToggle={paused ? run.resume : run.pause} />;

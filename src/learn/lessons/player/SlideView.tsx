@@ -22,7 +22,7 @@ import { PatientSlideView, QuestionSlide, TextSlide } from './slides';
 import { type LessonPosition, Progress } from './StepButtons';
 import { useClicker } from './useClicker';
 import { usePause } from './useStepClock';
-import { useZoom } from './useZoom';
+import { useTextZoom } from './useTextZoom';
 
 interface Props {
   place: LessonPosition<Slide>;
@@ -33,7 +33,7 @@ interface Props {
 export function SlideView({ place, builtIn }: Props): ReactNode {
   const { t } = useTranslation();
   const { step: slide } = place;
-  const zoom = useZoom();
+  const zoom = useTextZoom();
   const { wide, largeText } = useLayout();
   const [paused, toggle] = usePause(useReducedMotion());
   const [answered, setAnswered] = useState(false);

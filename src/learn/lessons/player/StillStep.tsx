@@ -16,7 +16,7 @@ import { textOf } from '../words';
 import { type LessonPosition, Progress, StepButtons } from './StepButtons';
 import { useClicker } from './useClicker';
 import { useDeadline, usePause, useStepClock } from './useStepClock';
-import { useZoom } from './useZoom';
+import { useTextZoom } from './useTextZoom';
 
 interface Props {
   place: LessonPosition<ToolStep>;
@@ -32,7 +32,7 @@ export function StillStep({ place, Step, preset }: Props): ReactNode {
   const next = () => place.move(1, paused);
   useDeadline(useStepClock(!paused), place.step.durationS, next);
   useClicker(next, () => place.move(-1, paused));
-  const zoom = useZoom();
+  const zoom = useTextZoom();
 
   const examination = use(ExaminationContext);
   const screenReader = useScreenReader();

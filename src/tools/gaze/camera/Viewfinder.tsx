@@ -15,7 +15,7 @@ import { type Position, POSITIONS } from '../positions';
 import { bandIn, covering } from './guides';
 
 /** In hundredths of the box's width, from its centre. */
-const EYES = [-24, 24].map((x) => `M${x - 13} 0q13 -14 26 0q-13 12 -26 0`).join('');
+const EYES_PATH = [-24, 24].map((x) => `M${x - 13} 0q13 -14 26 0q-13 12 -26 0`).join('');
 const RING = { x: 62, y: 37 };
 
 interface GuidesProps {
@@ -30,7 +30,7 @@ function Guides({ room: { widthPx, heightPx }, band, position }: GuidesProps): R
   const lines = (
     <>
       <Rect x={-50} y={-25} width={100} height={50} rx={2} />
-      <Path d={EYES} />
+      <Path d={EYES_PATH} />
       {POSITIONS.slice(1).map(({ name, x, y }) => (
         <Circle key={name} cx={-x * RING.x} cy={y * RING.y} r={2} />
       ))}

@@ -5,7 +5,7 @@ import { useLayout } from '@/ui/useLayout';
 const USUAL = { projector: { widthPx: 640, heightPx: 440 }, desk: { widthPx: 900, heightPx: 640 } };
 
 /** How much a lesson's words are enlarged, so that the back row can read them. */
-export function useZoom(): number {
+export function useTextZoom(): number {
   const { widthPx, heightPx, textScale } = useLayout();
   const usual = USUAL[useSettings((state) => state.projector) ? 'projector' : 'desk'];
   return Math.max(1, Math.min(widthPx / usual.widthPx, heightPx / usual.heightPx) / textScale);
