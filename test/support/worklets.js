@@ -21,6 +21,17 @@ export function missingWorklets(worklet, name = 'callback', seen = new Set()) {
   return names.flatMap((key, index) => inspect(worklet.__closure[index], key));
 }
 
+/** A worklet as the UI thread has it: made from its text alone, with frozen copies of what it captured. */
+export function asOnUiThread(value) {
+  if (value?.__workletHash) {
+    const __closure = asOnUiThread(value.__closure);
+    return new Function(`'use strict'; return (${value.__initData.code}\n)`)().bind({ __closure });
+  }
+  if (Array.isArray(value)) return Object.freeze(value.map(asOnUiThread));
+  if (value?.constructor !== Object) return value;
+  return Object.freeze(Object.fromEntries(Object.entries(value).map(([key, item]) => [key, asOnUiThread(item)])));
+}
+
 /** Android splits a view's transform into a move, a turn and a scale. Skew, or rotate–scale–rotate, needs a painter. */
 const shears = (worklet) => /\bskew[XY]:|\brotate:.*\bscale[XY]:.*\brotate:/s.test(worklet.__initData?.code ?? '');
 

@@ -108,7 +108,8 @@ function heldBack(deg: number, slackDeg: number, stiffness: number): number {
 function tether(harm: SideHarm, eye: Rotation): void {
   'worklet';
   const { tightInferiorRectus: tight, trappedInferiorRectus: trapped, tightSuperiorOblique: tendon } = harm;
-  let rectus = heldBack(eye.upDeg, -2 - 12 * tight, 2 * tight);
+  // The inferior rectus must lengthen most when the eye rises in abduction.
+  let rectus = heldBack(eye.upDeg, -2 - tight * (12 + 0.12 * clamp(eye.outDeg, -30, 30)), 2 * tight);
   rectus += heldBack(eye.upDeg - rectus, mix(20, 3, trapped), 6 * trapped);
   // The superior oblique's tendon must lengthen most when the eye rises in adduction.
   const tendonSlackDeg = mix(24, Math.max(-5, 13 + 0.65 * eye.outDeg), tendon);

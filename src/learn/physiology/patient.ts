@@ -87,11 +87,20 @@ export function convergenceDeg(distanceCm: number): number {
   return Math.atan(HALF_BETWEEN_EYES_CM / distanceCm) / DEGREE;
 }
 
+/** How much of an eye's sight reaches the brain. Either half of its field is enough to fix with. */
+function sightPastPathway(harm: Harm, eye: Eye): number {
+  'worklet';
+  const own = harm[eye];
+  const other = harm[OTHER[eye]];
+  const uncrossed = (1 - own.opticTract) * (1 - own.occipital);
+  const crossed = (1 - own.chiasm) * (1 - other.opticTract) * (1 - other.occipital);
+  return (1 - own.opticNerve) * (1 - 0.5 * own.macula) * Math.max(uncrossed, crossed);
+}
+
 function sightOf({ harm, lids }: Patient, inputs: Inputs, eye: Eye): number {
   'worklet';
   if (actsOn(inputs.cover, eye)) return 0;
-  const own = harm[eye];
-  return (1 - own.opticNerve) * (1 - 0.5 * own.macula) * sightPastLid(lids, own, actsOn(inputs.lift, eye));
+  return sightPastPathway(harm, eye) * sightPastLid(lids, harm[eye], actsOn(inputs.lift, eye));
 }
 
 function moveEye(patient: Patient, eye: Eye, command: Gaze, setting: Setting, stepS: number): EyePose {
@@ -165,7 +174,7 @@ function step(patient: Patient, inputs: Inputs, stepS: number): void {
   const launchedS = stepS === FOREVER_S ? 0 : moveGaze(patient, inputs);
 
   const uncovered = inputs.cover === 'R' || inputs.cover === 'L' ? OTHER[inputs.cover] : null;
-  const forced = uncovered && harm[uncovered].opticNerve < 1 ? uncovered : null;
+  const forced = uncovered && sightPastPathway(harm, uncovered) > 0 ? uncovered : null;
   const view = { goal: tracking.goal, setting, prism: inputs.prism, sight, forced, launchedS };
   fixate(fixation, brainstem, harm, patient.orbits, view, patient.steps * STEP_S, stepS);
 

@@ -12,7 +12,7 @@ import {
   spreadOf,
   valuesOf,
 } from '@test/patient';
-import { missingWorklets } from '@test/worklets';
+import { asOnUiThread, missingWorklets } from '@test/worklets';
 
 import { DROPS, scripted } from './inputs';
 import { LesionError, readLesions, SITE_GROUPS, SITES, writeLesions } from './lesions';
@@ -223,9 +223,16 @@ test('they blink while the clock runs, but not in a picture that it was set to',
 
 test('all of it can run on the UI thread', () => {
   for (const worklet of [advance, readyFor, settledPose, scripted([])]) expect(missingWorklets(worklet)).toEqual([]);
-  // A worklet captures what it uses where it is defined, so a helper that comes later in its file is missing.
-  const captured = (worklet) => Object.values(worklet?.__closure ?? []).flatMap((each) => [each, ...captured(each)]);
-  expect([advance, readyFor].flatMap(captured)).not.toContain(undefined);
+  const [ready, stepTo] = [readyFor, advance].map(asOnUiThread);
+  fc.assert(
+    fc.property(anyLesions, anyChange, (lesions, change) => {
+      const inputsAt = scripted([{ ...change, atS: 0.1 }]);
+      const [frozen, copied] = [lesions, inputsAt].map(asOnUiThread);
+      const pose = stepTo(ready(null, frozen, copied, 0), copied, 0.6);
+      expect(pose).toEqual(advance(readyFor(null, lesions, inputsAt, 0), inputsAt, 0.6));
+    }),
+    { ...SEEDED, numRuns: 12 },
+  );
 });
 
 describe("a link's lesions", () => {
