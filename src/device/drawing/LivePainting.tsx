@@ -12,7 +12,9 @@ export interface LivePaintingProps<T> extends Size {
   value: DerivedValue<T>;
   /** A worklet, which may capture plain data and sprites. Keep it from one render to the next. */
   paint: (painter: Painter, value: T) => void;
-  /** What lies under it and seldom changes. `keyOf` names all of the value that its `paint`, a worklet too, depends on. */
+  /** Names all of the value that `paint` depends on. A browser paints again only when this changes. */
+  keyOf?: (value: T) => string;
+  /** What lies under it, covers the surface and seldom changes. Its `paint` is a worklet too. */
   background?: { paint: (painter: Painter, value: T) => void; keyOf: (value: T) => string };
 }
 

@@ -5,30 +5,56 @@ import { follow } from './follow.web';
 import type { LivePaintingProps } from './LivePainting';
 import { useCanvas } from './useCanvas.web';
 
+/** A background that makes this many frames late in a row is painted coarsely, until it has come to rest. */
+const HURRY = { lateMs: 25, lateFrames: 3, coarser: 3, restMs: 120 };
+
 interface LayerProps<T> extends Omit<LivePaintingProps<T>, 'background'> {
-  keyOf?: (value: T) => string;
+  isBackground?: boolean;
 }
 
-function Layer<T>({ value, paint, keyOf, ...size }: LayerProps<T>): ReactNode {
+function Layer<T>({ value, paint, keyOf, isBackground = false, ...size }: LayerProps<T>): ReactNode {
   const element = useRef<HTMLCanvasElement>(null);
   const { props, scale } = useCanvas(size);
   const { width, height } = props;
 
   useLayoutEffect(() => {
-    const context = element.current!.getContext('2d')!;
-    const painter = canvasPainter(context);
+    const canvas = element.current!;
+    const context = canvas.getContext('2d', { alpha: !isBackground })!;
     let painted: string | undefined;
-    return follow(value, (now) => {
+    let [frameMs, lateFrames] = [performance.now(), 0];
+    let finishing: ReturnType<typeof setTimeout> | undefined;
+
+    function repaint(now: T, coarser: number) {
+      const pixels = { width: Math.ceil(width / coarser), height: Math.ceil(height / coarser) };
+      if (canvas.width !== pixels.width || canvas.height !== pixels.height) Object.assign(canvas, pixels);
+      if (!isBackground) context.clearRect(0, 0, width, height);
+      const painter = canvasPainter(context);
+      painter.save();
+      painter.scale((scale * pixels.width) / width, (scale * pixels.height) / height);
+      paint(painter, now);
+      painter.restore();
+    }
+    function finish(now: T) {
+      lateFrames = 0;
+      repaint(now, 1);
+    }
+    const stop = follow(value, (now) => {
+      const gapMs = performance.now() - frameMs;
+      frameMs += gapMs;
       const key = keyOf?.(now);
       if (key !== undefined && key === painted) return;
       painted = key;
-      context.clearRect(0, 0, width, height);
-      painter.save();
-      painter.scale(scale, scale);
-      paint(painter, now);
-      painter.restore();
+      if (isBackground && lateFrames < HURRY.lateFrames) lateFrames = gapMs > HURRY.lateMs ? lateFrames + 1 : 0;
+      const hurried = lateFrames === HURRY.lateFrames;
+      repaint(now, hurried ? HURRY.coarser : 1);
+      clearTimeout(finishing);
+      if (hurried) finishing = setTimeout(finish, HURRY.restMs, now);
     });
-  }, [value, paint, keyOf, width, height, scale]);
+    return () => {
+      stop();
+      clearTimeout(finishing);
+    };
+  }, [value, paint, keyOf, isBackground, width, height, scale]);
 
   return <canvas ref={element} {...props} />;
 }
@@ -38,7 +64,7 @@ export function LivePainting<T>({ background, ...props }: LivePaintingProps<T>):
   if (!background) return <Layer {...props} />;
   return (
     <div style={{ position: 'relative' }}>
-      <Layer {...props} {...background} />
+      <Layer {...props} {...background} isBackground />
       <div style={{ position: 'absolute', left: 0, top: 0 }}>
         <Layer {...props} />
       </div>

@@ -29,6 +29,10 @@ interface Moment {
   held?: Held;
 }
 
+/** A hundredth of a degree or a mm is too little to see. */
+const keyFor = (...shown: unknown[]) =>
+  JSON.stringify(shown, (_, part) => (typeof part === 'number' ? Math.round(100 * part) : part));
+
 const bandHeightPx = (widthPx: number) => Math.ceil(widthPx / FACE_ASPECT);
 
 /** How far each pupil lies from the middle of a picture of this size. */
@@ -40,17 +44,18 @@ export function Face({ pose, widthPx, heightPx = bandHeightPx(widthPx), face = D
   const { t } = useTranslation();
   const { scale } = useWindowDimensions();
   const value = useDerivedValue<Moment>(() => ({ pose: pose.get(), held: held?.get() }));
-  const layers = useMemo((): Pick<LivePaintingProps<Moment>, 'paint' | 'background'> => {
+  const layers = useMemo((): Pick<LivePaintingProps<Moment>, 'paint' | 'keyOf' | 'background'> => {
     const frame = framing({ widthPx, heightPx });
     const portrait = portraitOf(face, scale * frame.pxPerMm);
     return {
       background: {
-        keyOf: ({ pose: { head } }) => [head.tiltDeg, head.turnDeg, head.chinDeg].map((deg) => deg.toFixed(2)).join(),
+        keyOf: ({ pose: { head } }) => keyFor(head.tiltDeg, head.turnDeg, head.chinDeg),
         paint: (painter, now) => {
           'worklet';
           paintSkin(painter, portrait, frame, now.pose.head);
         },
       },
+      keyOf: ({ pose: { R, L, blink, head, inputs }, held: tools }) => keyFor(R, L, blink, head, inputs, tools),
       paint: (painter, now) => {
         'worklet';
         paintEyes(painter, portrait, frame, now.pose, now.held);

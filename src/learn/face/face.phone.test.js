@@ -1,10 +1,12 @@
 import { blobs } from '@test/measure.mjs';
 import { findPupils, litSide } from '@test/modelEyes.mjs';
 import { drawingPixels } from '@test/phonePixels';
+import { asOnUiThread } from '@test/worklets';
 
 import { AT_REST } from '../physiology/pose';
 import { FACE_IDS } from './faces';
-import { paintFace } from './paintFace';
+import { framing, paintEyes, paintFace, paintSkin } from './paintFace';
+import { portraitOf } from './portrait';
 
 const PX_PER_MM = 6;
 const SIZE = { widthPx: 108 * PX_PER_MM, heightPx: 46 * PX_PER_MM };
@@ -69,6 +71,20 @@ describe.each(['R', 'L'])('the %s eye', (eye) => {
     expect(showing(picture({ inputs: { cover: eye }, held: { seeThrough: true } }))).toEqual(['R', 'L']);
     expect(litSide(picture({ inputs: { torch: eye, room: 'dim' } }))).toBe(eye === 'R' ? 'left' : 'right');
   });
+});
+
+test('the UI thread paints the same face, with every instrument before it', () => {
+  const prism = { eye: 'R', base: 'up', dioptres: 10 };
+  const pose = { ...AT_REST, inputs: { ...AT_REST.inputs, cover: 'L', torch: 'R', lift: 'R', prism } };
+  const given = [portraitOf('blue', PX_PER_MM), framing(SIZE)];
+  const [here, there] = [[paintSkin, paintEyes], asOnUiThread([paintSkin, paintEyes])].map(([skin, eyes]) => {
+    function paint(painter) {
+      skin(painter, ...given, pose.head);
+      eyes(painter, ...given, asOnUiThread(pose));
+    }
+    return Buffer.from(drawingPixels({ ...SIZE, paint }).data);
+  });
+  expect(there.equals(here)).toBe(true);
 });
 
 test('a blink shuts both eyes, but not those of a paused patient', () => {

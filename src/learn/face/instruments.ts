@@ -59,13 +59,8 @@ export function paintTorch(painter: Painter, on: boolean): void {
 /** Darkens all but the pool of light round the origin. `gloom` is the colour beyond it. */
 export function paintBeam(painter: Painter, gloom: string): void {
   'worklet';
-  const stops = [
-    [0.2, '#FFF2C800'] as const,
-    [0.52, '#FFF2C830'] as const,
-    [0.68, '#C8B48C26'] as const,
-    [1, gloom] as const,
-  ];
-  // A gradient costs many times what a plain colour does, so it fills no more than the pool.
-  painter.fill({ cx: 0, cy: 0, r: 22 }, { centre: ORIGIN, radius: 22, stops });
-  painter.fill('M-300-300H300V300H-300ZM22 0A22 22 0 1 0-22 0A22 22 0 1 0 22 0Z', gloom);
+  // A gradient costs many times what a plain colour does, so it fills no more than the pool. Even stops cost least.
+  const stops = ['#FFF2C800', '#FFF2C804', '#FFF2C82A', '#C8B48C28', gloom].map((ink, i) => [i / 4, ink] as const);
+  painter.fill({ cx: 0, cy: 0, r: 20 }, { centre: ORIGIN, radius: 20, stops });
+  painter.fill('M-300-300H300V300H-300ZM20 0A20 20 0 1 0-20 0A20 20 0 1 0 20 0Z', gloom);
 }
