@@ -97,6 +97,41 @@ test('a mouse and the keys move the target, which stays where a drag leaves it',
   await expect(radio(page, 'Target, in use')).toBeVisible();
 });
 
+test('the H button takes the eyes to their right first, then up and down that side', async ({ page }) => {
+  await open(page, '/patient');
+  const bead = shown(page, 'target');
+  const start = await bead.boundingBox();
+  const expectWays = await watchPupils(shown(page, 'face'), 4);
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 5000);
+  await button(page, 'Trace an H').click();
+  for (const [ms, way] of [
+    [1900, [-1, 0]],
+    [1800, [-1, -1]],
+    [2800, [-1, 1]],
+  ]) {
+    await page.clock.runFor(ms);
+    expect(wayFrom(start, await bead.boundingBox(), 9)).toEqual(way);
+    await expectWays(way, way);
+  }
+});
+
+test('a drag turns and lifts the head until it lets go, and leaves the skin as sharp as it was', async ({ page }) => {
+  await open(page, '/patient');
+  await radio(page, 'Head').click();
+  const face = shown(page, 'face');
+  const canvasWidths = () => face.locator('canvas').evaluateAll((all) => all.map(({ width }) => width));
+  const [, sharp] = await canvasWidths();
+  await page.mouse.move(...(await placeIn(face, 0.6, 0.6)));
+  await page.mouse.down();
+  await page.mouse.move(...(await placeIn(face, 0.2, 0.3)), { steps: 12 });
+  await expect(radio(page, 'Turn to their right')).toBeChecked();
+  await expect(radio(page, 'Chin up')).toBeChecked();
+  await page.mouse.up();
+  await expect(radio(page, 'Face straight ahead')).toBeChecked();
+  await expect.poll(canvasWidths).toEqual([sharp, sharp]);
+});
+
 test('Present fills a projector, hides every word, and keeps the place both ways', async ({ page }) => {
   await page.setViewportSize({ width: 1920, height: 1080 });
   await open(page, '/patient?lesions=nerve4.R.1');

@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { loadLanguage } from '@/i18n/language';
-import { columnOf, rowOf, stripeShift } from '@test/measure.mjs';
+import { blobs, columnOf, rowOf, stripeShift } from '@test/measure.mjs';
 import { findPupils, litSide, TOUR, wayFrom } from '@test/modelEyes.mjs';
 import { CALIBRATED, launch, press, screen, wait } from '@test/phone';
 import { pixelsOf } from '@test/phonePixels';
@@ -24,6 +24,8 @@ async function pupils() {
   for (let tries = 0; tries < 3 && findPupils(face()).length < 2; tries++) await wait(150);
   return findPupils(face());
 }
+
+const STILL = [0, 0];
 
 const checked = (name) => expect(screen.getByRole('radio', { name })).toBeChecked();
 const dragOver = (testId, points) => act(() => fireGestureHandler(getByGestureTestId(testId), points));
@@ -90,6 +92,66 @@ test("the drum's stripes go to the viewer's left when they go to their right, an
     await wait(160);
     expect(stripeShift(before, lineOf(stripes(), 40), 23)).toBeCloseTo(-5, 0);
   }
+});
+
+test('a prism moves the eye behind it towards its apex, and only that eye', async () => {
+  await launch({ settings: CALIBRATED, link: 'patient' });
+  const centres = await pupils();
+  // Glass makes a pupil paler.
+  const isDark = (red, green, blue) => Math.max(red, green, blue) < 40 && blue >= red;
+  const nearest = (to) =>
+    blobs(face(), isDark).find(({ x, y, width }) => width > 5 && Math.hypot(x - to.x, y - to.y) < 9);
+  const ways = () => centres.map((centre) => wayFrom(centre, nearest(centre), 2));
+  await press('Cover', 'radio');
+  await press('Prism', 'radio');
+  await press('Left eye', 'radio');
+  await wait(1500);
+  expect(ways()).toEqual([STILL, [-1, 0]]);
+  await press('Neither', 'radio');
+  await wait(1500);
+  expect(ways()).toEqual([STILL, STILL]);
+});
+
+test("apraclonidine reverses a Horner's anisocoria, and pilocarpine narrows both pupils", async () => {
+  await launch({ settings: CALIBRATED, link: 'patient?lesions=sympathetic.R.1' });
+  await press('Torch', 'radio');
+  await press('Dim', 'radio');
+  await press('Drops', 'radio');
+  async function widthsAfter(drops) {
+    await press(drops, 'radio');
+    await wait(6000);
+    return (await pupils()).map(({ width }) => width);
+  }
+  const [small, sound] = await widthsAfter('No drops');
+  const [reversed, same] = await widthsAfter('Apraclonidine');
+  expect([small < sound, reversed > same]).toEqual([true, true]);
+  expect(Math.max(...(await widthsAfter('Pilocarpine 1%')))).toBeLessThan(0.6 * sound);
+});
+
+test('the head turns and nods by its buttons, and by a drag, from which it comes back', async () => {
+  await launch({ settings: CALIBRATED, link: 'patient' });
+  await press('Head', 'radio');
+  const [centre] = await pupils();
+  async function after(...names) {
+    for (const name of names) await press(name, 'radio');
+    await wait(700);
+    return pupils();
+  }
+  for (const [name, x] of [
+    ['Turn to their right', -1],
+    ['Turn to their left', 1],
+  ]) {
+    // The eyes keep the target, so the most white shows on the side that the face has turned to.
+    const [right, left] = await after(name);
+    const [white] = blobs(face(), (...colour) => Math.min(...colour) > 215).sort((a, b) => b.width - a.width);
+    expect(Math.sign(white.x - (white.x < (right.x + left.x) / 2 ? right : left).x)).toBe(x);
+  }
+  expect((await after('Face straight ahead', 'Chin up'))[0].y).toBeLessThan(centre.y - 4);
+  expect((await after('Chin down'))[0].y).toBeGreaterThan(centre.y + 4);
+
+  await dragOver('face-grip', [{ translationX: 0 }, { translationX: -40 }, { translationX: -80 }]);
+  checked('Chin level');
+  checked('Face straight ahead');
 });
 
 test('a link names what it could not read, and leaves a healthy patient', async () => {
