@@ -71,7 +71,7 @@ test('the longest checklist prints on one page of A4 and of Letter, filled in an
   }
 });
 
-test("a reload asks before it drops a checklist's marks", async ({ page }) => {
+test("a reload asks before it drops a checklist's marks, but a restart of the app does not", async ({ page }) => {
   await open(page, '/checklist?exam=pupils');
   const step = page.getByRole('checkbox').first();
   await step.click();
@@ -81,4 +81,9 @@ test("a reload asks before it drops a checklist's marks", async ({ page }) => {
   expect(question.type()).toBe('beforeunload');
   await question.dismiss();
   await expect(step).toBeChecked();
+
+  // As when another tab has deleted all data.
+  page.on('dialog', (dialog) => dialog.dismiss());
+  await page.evaluate(() => new BroadcastChannel('eyekit').postMessage({ news: 'restart', names: [] }));
+  await expect(button(page, /^Learn/)).toBeVisible();
 });

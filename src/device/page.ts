@@ -4,6 +4,4 @@ export const page = {
   linkPrefix: 'eyekit://',
   /** Tells the host the language of the interface. A phone needs no telling. */
   setLanguage(_language: string, _direction: 'ltr' | 'rtl'): void {},
-  /** Has the browser ask before it reloads or closes, until the result is called. */
-  askBeforeClosing: (): (() => void) => () => {},
 };

@@ -6,9 +6,4 @@ export const page: typeof PhonePage = {
     document.documentElement.lang = language;
     document.documentElement.dir = direction;
   },
-  askBeforeClosing() {
-    const ask = (event: Event) => event.preventDefault();
-    addEventListener('beforeunload', ask);
-    return () => removeEventListener('beforeunload', ask);
-  },
 };

@@ -1,11 +1,23 @@
 import { page } from './page';
 import { tabs } from './tabs';
 
-const restartTab = () => location.replace(page.linkPrefix);
+let restarting = false;
+
+function restartTab() {
+  restarting = true;
+  location.replace(page.linkPrefix);
+}
 tabs.on('restart', restartTab);
 
 /** Other tabs restart too, or they would go on showing what they hold, and could store it again. */
 export async function restartApp(): Promise<void> {
   tabs.tell('restart');
   restartTab();
+}
+
+/** The app's own restart never asks, since it must empty every tab. */
+export function askBeforeReload(): () => void {
+  const ask = (event: Event) => void (restarting || event.preventDefault());
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
 }

@@ -1,10 +1,10 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { page } from '@/device/page';
+import { askBeforeReload } from '@/device/restart';
 
 /** While a screen holds work that is stored nowhere, Back is handed to `onLeave`, and a reload asks first. */
 export function useUnsaved(unsaved: boolean, onLeave: (leaving: NavigationAction) => void): void {
   usePreventRemove(unsaved, ({ data }) => onLeave(data.action));
-  useEffect(() => (unsaved ? page.askBeforeClosing() : undefined), [unsaved]);
+  useEffect(() => (unsaved ? askBeforeReload() : undefined), [unsaved]);
 }
