@@ -1,5 +1,6 @@
 import { button, expect, field, open, radio, test } from './support/app.mjs';
 import { catalogue } from './support/catalogues.mjs';
+import { findFaults } from './support/faults.mjs';
 
 test.use({ viewport: { width: 360, height: 780 } });
 
@@ -64,4 +65,14 @@ test('the link that a teacher shares is the round that they start', async ({ pag
   await page.goBack();
   await button(page, 'Continue your round').click();
   await expect(heading(page, 'Case 2 of 10')).toBeVisible();
+});
+
+test('at 200% text, a long German name keeps its line beside its mark', async ({ page, context }) => {
+  const de = catalogue('de');
+  await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await open(page, '/cases?seed=2', { language: 'de' });
+  await button(page, de.cases.answer).click();
+  await button(page, de.cases.toCondition).click();
+  await expect(radio(page, de.condition.ino)).toBeAttached();
+  expect(await page.evaluate(findFaults)).toEqual([]);
 });

@@ -14,6 +14,7 @@ import { Dialog } from '@/ui/Dialog';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { useLayout } from '@/ui/useLayout';
 
 import type { ConditionId } from '../physiology/conditions';
 import { EYES } from '../physiology/pose';
@@ -33,7 +34,12 @@ interface TickProps {
 
 function Tick({ checked, ...row }: TickProps): ReactNode {
   const icon = <Icon glyph={GLYPHS[row.role][Number(checked)]} tone={checked ? 'accent' : 'muted'} />;
-  return <Row {...row} {...pressOnSpace(row.onPress)} aria-checked={checked} leading={icon} trailing={false} />;
+  const { cramped } = useLayout();
+  return (
+    <View style={cramped && styles.widened}>
+      <Row {...row} {...pressOnSpace(row.onPress)} aria-checked={checked} leading={icon} trailing={false} />
+    </View>
+  );
 }
 
 function SideChoice({ side, onChange }: { side: Eye | null; onChange: (side: Eye | null) => void }): ReactNode {
@@ -124,5 +130,10 @@ export function AnswerDialog({ among, open, onClose, onAnswer }: Props): ReactNo
   );
 }
 
-// The sides' room is kept, so that the chosen row stays under the finger when they appear.
-const styles = StyleSheet.create({ side: { minHeight: SIDES_PX }, spare: { paddingBottom: SIDES_PX } });
+const styles = StyleSheet.create({
+  // The sides' room is kept, so that the chosen row stays under the finger when they appear.
+  side: { minHeight: SIDES_PX },
+  spare: { paddingBottom: SIDES_PX },
+  // With large text the dialog's margins make up for the mark, so that a long word keeps its line.
+  widened: { marginStart: -16, marginEnd: -20 },
+});
