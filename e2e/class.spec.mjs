@@ -1,6 +1,7 @@
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
+import { blobs } from '../test/support/measure.mjs';
 import { button, expect, field, open, pixels, test } from './support/app.mjs';
 import { catalogue } from './support/catalogues.mjs';
 
@@ -72,6 +73,23 @@ test("with Projector on, a light step shows the model's pupils, and the room sta
   const greens = data.filter((_, index) => index % 4 === 1);
   expect(greens.reduce((sum, green) => sum + green, 0) / greens.length).toBeLessThan(90);
   await expect(page.getByTestId('face')).toBeVisible();
+});
+
+test('with Projector on, the gauge and the words of a paused step are large too', async ({ page }) => {
+  await open(page, '/lesson?id=pupils', { projector: true });
+  for (const name of ['Start', 'Begin now']) await button(page, name).click();
+  const circles = blobs(await pixels(page.getByTestId('gauge')), (_, green) => green > 200);
+  expect(Math.max(...circles.map(({ width }) => width))).toBeGreaterThan(80);
+
+  await page.goto('/lesson?id=movements');
+  for (const name of ['Start', 'Begin now']) await button(page, name).click();
+  await page.getByTestId('stimulus').waitFor();
+  await page.keyboard.press('Space');
+  const panel = page.getByTestId('stage-controls');
+  for (const words of [/^Step 1 of/, /^Hold the screen/, /^Look /]) {
+    const sizePx = await panel.getByText(words).evaluate((text) => parseFloat(getComputedStyle(text).fontSize));
+    expect(sizePx).toBeGreaterThan(30);
+  }
 });
 
 /** A picture at another size, as a distant camera has it. */

@@ -29,6 +29,8 @@ export interface FeatureModule {
 export interface StepProps {
   preset: Preset;
   paused: boolean;
+  /** How much the lesson's words are enlarged. */
+  zoom: number;
   /** It has run to its end. A step that has none never calls this. */
   onEnd(): void;
   /** It is part of a recorded examination, whose camera and log it uses. */

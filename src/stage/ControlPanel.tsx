@@ -25,13 +25,15 @@ interface Props {
   /** It stands at the bottom of this, and never leaves it. Without one it does not show. */
   area: Box | undefined;
   controls: Pick<Controls, 'visibility' | 'held'>;
+  /** Widens it, for words that are enlarged for a projector. */
+  zoom?: number;
   /** Always in view, while the children scroll. */
   buttons: ReactNode;
   children: ReactNode;
 }
 
 /** A stage's controls. */
-export function ControlPanel({ area, controls: { visibility, held }, buttons, children }: Props): ReactNode {
+export function ControlPanel({ area, controls: { visibility, held }, zoom = 1, buttons, children }: Props): ReactNode {
   const styles = useStyles();
   const { textScale } = useLayout();
   const fading = visibility === 'fading';
@@ -40,7 +42,7 @@ export function ControlPanel({ area, controls: { visibility, held }, buttons, ch
   const gone = visibility === 'gone' || !area;
   return (
     <View testID="stage-controls" style={[styles.area, area, gone && styles.gone]}>
-      <Animated.View style={[styles.panel, fading && styles.untouchable, fade]}>
+      <Animated.View style={[styles.panel, { maxWidth: zoom * PANEL_WIDTH_PX }, fading && styles.untouchable, fade]}>
         <PanelRoom value={area ? roomIn(area, textScale) : null}>
           <ScrollView tabIndex={held ? 0 : undefined} style={styles.details} contentContainerStyle={styles.content}>
             <Problems />
@@ -63,7 +65,6 @@ const useStyles = themedStyles((colours) => ({
   },
   panel: {
     width: '100%',
-    maxWidth: PANEL_WIDTH_PX,
     maxHeight: '100%',
     borderRadius: 10,
     borderWidth: 1,

@@ -38,20 +38,22 @@ interface Props {
   caution?: boolean;
   /** The screen already faces the person, so the controls wait for a pause. */
   turnedAway?: boolean;
+  /** Enlarges the cues and the panel, for a projector. */
+  zoom?: number;
   buttons: ReactNode;
   /** Go at the top of the controls. */
   children: ReactNode;
 }
 
 /** A run on the whole screen: its picture, written cue and controls, and the touches and keys that steer it. */
-export function RunView({ run, onExit, caution = false, turnedAway, buttons, children }: Props): ReactNode {
+export function RunView({ run, onExit, caution = false, turnedAway, zoom = 1, buttons, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const seconds = useFrameSeconds(run.clock);
   const { scene, geometry, phase, paused, cue, steer } = run;
   useOnBackground(run.pause);
 
-  const { textScale } = useLayout();
+  const textScale = zoom * useLayout().textScale;
   const stopped = paused || phase === 'ended';
   const controls = useControls(stopped || caution, !turnedAway);
   useChime(Boolean(scene.chime) && phase === 'showing' && !paused);
@@ -113,6 +115,7 @@ export function RunView({ run, onExit, caution = false, turnedAway, buttons, chi
       <ControlPanel
         area={places.panel}
         controls={controls}
+        zoom={zoom}
         buttons={
           <>
             {stopped && <Steering run={run} />}
@@ -123,7 +126,7 @@ export function RunView({ run, onExit, caution = false, turnedAway, buttons, chi
         {children}
         {paused && <PauseChoices run={run} />}
         {stopped && words && phase !== 'leadIn' ? (
-          <Text aria-live="polite" variant="heading">
+          <Text aria-live="polite" variant="heading" zoom={zoom}>
             {words}
           </Text>
         ) : null}

@@ -27,6 +27,8 @@ interface Props {
   controlsHeightPx?: number;
   /** Beside the picture, for controls that need less than the usual width. */
   controlsWidthPx?: number;
+  /** Their words are enlarged this much, for a projector. They widen with them, up to a third of the screen. */
+  zoom?: number;
   /** Given here, it stands over the controls when they are beside the picture, which then has the whole height. */
   header?: ReactNode;
   /** The controls. They scroll by themselves, above their `Footer`. */
@@ -40,12 +42,14 @@ export function SplitLayout({
   pictureHeightPx,
   controlsHeightPx,
   controlsWidthPx,
+  zoom = 1,
   header,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
   const { beside, panelPx } = useSplit(narrowPicture);
-  const { largeText } = useLayout();
+  const { widthPx, largeText } = useLayout();
+  const zoomedPx = Math.max(panelPx, Math.min(zoom * panelPx, widthPx / 3));
   // Large captions take from the picture's share.
   const asNeeded = { maxHeight: largeText ? '50%' : '55%' } as const;
   const fixedPicture = !beside && pictureHeightPx !== undefined;
@@ -59,7 +63,7 @@ export function SplitLayout({
         <View
           style={
             beside
-              ? [side, { width: Math.min(panelPx, controlsWidthPx ?? panelPx) }]
+              ? [side, { width: Math.min(zoomedPx, controlsWidthPx ?? zoomedPx) }]
               : [stacked, !fixedPicture && styles.under]
           }
         >

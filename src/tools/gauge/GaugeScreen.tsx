@@ -57,10 +57,10 @@ export function GaugeScreen(): ReactNode {
   );
 }
 
-export function GaugeStep({ preset }: StepProps): ReactNode {
+export function GaugeStep({ preset, zoom }: StepProps): ReactNode {
   return (
     <FixedScheme value={preset.dark ? 'dark' : 'light'}>
-      <GaugeView />
+      <GaugeView zoom={zoom} />
     </FixedScheme>
   );
 }

@@ -18,17 +18,25 @@ export function useBriefWords(): boolean {
   return largeText && Math.min(widthPx, heightPx) < 600;
 }
 
-/** The gauge in the room that it is given, under a line that says whether it is true to size. Children end that line. */
-export function GaugeView({ children }: { children?: ReactNode }): ReactNode {
+interface Props {
+  /** Enlarges it, but only on a projector, where it is not to scale in any case. */
+  zoom?: number;
+  /** They end the line of words. */
+  children?: ReactNode;
+}
+
+/** The gauge in the room that it is given, under a line that says whether it is true to size. */
+export function GaugeView({ zoom = 1, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { paper } = useColours();
-  const { pxPerMm, fault } = useScale();
+  const { pxPerMm, fault, projector } = useScale();
+  const times = projector ? zoom : 1;
   const { landscape, textScale } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const [size, onLayout] = useMeasured();
 
   const upright = !landscape;
-  const fitted = size && fitGauge(size, upright, pxPerMm, textScale);
+  const fitted = size && fitGauge(size, upright, times * pxPerMm, times * textScale);
   const brief = useBriefWords();
 
   return (
@@ -39,6 +47,7 @@ export function GaugeView({ children }: { children?: ReactNode }): ReactNode {
           aria-live="polite"
           variant={fault && !brief ? 'label' : 'caption'}
           tone={fault ? 'accent' : 'muted'}
+          zoom={times}
           style={styles.words}
         >
           {t(`gauge.${fault ?? (brief ? 'trueSizeShort' : 'trueSize')}`)}

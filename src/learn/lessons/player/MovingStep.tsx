@@ -7,6 +7,7 @@ import { useCornerOf } from '@/stage/RecordingCorner';
 import { RunView } from '@/stage/RunView';
 import { useRun } from '@/stage/useRun';
 import type { Stimulus } from '@/stimulus/scene';
+import { useSettings } from '@/storage/settings';
 import { Text } from '@/ui/Text';
 
 import { ExaminationContext } from '../examination/examination';
@@ -42,12 +43,14 @@ export function MovingStep({ place, stimulus, preset, geometry }: Props): ReactN
   const touring = scene.steering === 'step';
   useClicker(touring ? undefined : next, touring ? undefined : previous, !scene.steering);
   const zoom = useTextZoom();
+  const forRoom = useSettings((state) => state.projector) && !examination;
+  const stageZoom = forRoom ? zoom : 1;
 
   const instruction = textOf(place.step.instruction);
   const buttons = <StepButtons place={place} paused={paused} onToggle={paused ? run.resume : run.pause} />;
   return (
-    <RunView run={run} turnedAway={examination !== null} buttons={buttons} onExit={place.exit}>
-      <Progress place={place} />
+    <RunView run={run} turnedAway={examination !== null} zoom={stageZoom} buttons={buttons} onExit={place.exit}>
+      <Progress place={place} zoom={stageZoom} />
       {paused && instruction ? (
         <Text variant="caption" zoom={zoom}>
           {instruction}

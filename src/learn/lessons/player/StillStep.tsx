@@ -37,7 +37,7 @@ export function StillStep({ place, Step, preset }: Props): ReactNode {
   const examination = use(ExaminationContext);
   const screenReader = useScreenReader();
   const { paper } = useColours();
-  const picture = <Step preset={preset} paused={paused} onEnd={next} filming={examination ?? undefined} />;
+  const picture = <Step {...{ preset, paused, zoom }} onEnd={next} filming={examination ?? undefined} />;
   // A light keeps its Pause in view.
   if (examination && place.step.tool !== 'reflex' && !paused && !screenReader) {
     return (
@@ -59,7 +59,7 @@ export function StillStep({ place, Step, preset }: Props): ReactNode {
   }
 
   return (
-    <SplitLayout picture={picture}>
+    <SplitLayout picture={picture} zoom={zoom}>
       <View
         style={[
           styles.bar,
