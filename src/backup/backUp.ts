@@ -1,3 +1,4 @@
+import { totalBytesOf } from '@/device/files/bytes';
 import type { Destination } from '@/device/files/destination';
 import { files } from '@/device/files/files';
 import { discardExports, share } from '@/device/files/sharer';
@@ -34,7 +35,7 @@ const rowOf = ({ kind, id, row, files: stored }: StoredItem): ArchiveRow => ({
   files: stored.map((file) => ({ ...file, pieces: () => files.read(file.name) })),
 });
 
-const bytesOf = (row: ArchiveRow) => row.files.reduce((sum, file) => sum + file.sizeBytes, 0);
+const bytesOf = (row: ArchiveRow) => totalBytesOf(row.files);
 
 /** What a file was made from, for `recordBackup`. */
 export interface Written {

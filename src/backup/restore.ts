@@ -1,4 +1,4 @@
-import type { ByteSource } from '@/device/files/bytes';
+import { type ByteSource, totalBytesOf } from '@/device/files/bytes';
 import { WrongFilesError } from '@/storage/addItem';
 import { storeInBatches } from '@/storage/batches';
 import type { Item } from '@/storage/itemKind';
@@ -34,7 +34,7 @@ export interface RestorePlan {
   settings: SettingChanges | null;
 }
 
-const bytesOf = ({ files }: ArchivedItem) => files.reduce((sum, file) => sum + file.sizeBytes, 0);
+const bytesOf = ({ files }: ArchivedItem) => totalBytesOf(files);
 
 const essenceOf = (item: Item) => JSON.stringify(item, (key, value) => (DERIVED_FIELDS.includes(key) ? null : value));
 

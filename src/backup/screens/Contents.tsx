@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { totalBytesOf } from '@/device/files/bytes';
 
 import type { Key } from '@/i18n/language';
 import { formatNumber } from '@/i18n/numbers';
@@ -43,7 +44,7 @@ export function Contents({ items }: { items: { kind: KindName; files: { sizeByte
   const { t } = useTranslation();
   return KIND_NAMES.map((kind) => {
     const ofKind = items.filter((item) => item.kind === kind);
-    const bytes = ofKind.flatMap(({ files }) => files).reduce((sum, file) => sum + file.sizeBytes, 0);
+    const bytes = totalBytesOf(ofKind.flatMap(({ files }) => files));
     const size = bytes > 0 ? formatBytes(bytes) : undefined;
     return ofKind.length > 0 && <Line key={kind} label={t(KIND_TITLES[kind])} detail={size} value={ofKind.length} />;
   });

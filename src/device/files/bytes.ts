@@ -5,6 +5,9 @@ export interface ByteSource {
   read(offset: number, length: number): Promise<Uint8Array>;
 }
 
+export const totalBytesOf = (files: readonly { sizeBytes: number }[]): number =>
+  files.reduce((sum, file) => sum + file.sizeBytes, 0);
+
 export interface ByteProgress {
   doneBytes: number;
   totalBytes: number;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { type ByteProgress, countBytes } from '@/device/files/bytes';
+import { type ByteProgress, countBytes, totalBytesOf } from '@/device/files/bytes';
 import { picker } from '@/device/files/picker';
 import type { PickedFile } from '@/device/files/pickerTypes';
 import { storeInBatches } from '@/storage/batches';
@@ -85,7 +85,7 @@ export async function pickAndImport(): Promise<void> {
   try {
     const picked = await picker.pick({ multiple: true });
     if (picked.length > 0) {
-      const totalBytes = picked.reduce((sum, file) => sum + file.sizeBytes, 0);
+      const totalBytes = totalBytesOf(picked);
       useImport.setState({ progress: { doneBytes: 0, totalBytes }, report: null });
       report = await importFiles(picked);
     }
