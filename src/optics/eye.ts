@@ -1,6 +1,8 @@
 /** The examined person's left or right. */
 export type Eye = 'L' | 'R';
 
+export const OTHER_EYE = { R: 'L', L: 'R' } as const;
+
 /** From left to right, for someone who faces the person. */
 export const EYES: Eye[] = ['R', 'L'];
 

@@ -1,13 +1,13 @@
 // Examines the model patient as a recording would, and measures from the samples alone.
 import { CONDITIONS, lesionsOf } from '@/learn/physiology/conditions';
 import { readLesions } from '@/learn/physiology/lesions';
-import { OTHER } from '@/learn/physiology/pose';
 import { mirrored } from '@/learn/physiology/tellingTests';
 import { runTrial, secondsBetween } from '@/learn/physiology/trial';
+import { OTHER_EYE } from '@/optics/eye';
 
 export const SAMPLE_S = 0.005;
 
-export const mirroredLesions = (lesions) => lesions.map((lesion) => ({ ...lesion, side: OTHER[lesion.side] }));
+export const mirroredLesions = (lesions) => lesions.map((lesion) => ({ ...lesion, side: OTHER_EYE[lesion.side] }));
 
 export function mirroredPose(pose) {
   const flip = (eye) => ({ ...eye, rightDeg: -eye.rightDeg });

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { pressOnSpace } from '@/device/controls/access';
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES } from '@/optics/eye';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Dialog } from '@/ui/Dialog';
@@ -17,7 +17,6 @@ import { Text } from '@/ui/Text';
 import { useLayout } from '@/ui/useLayout';
 
 import type { ConditionId } from '../physiology/conditions';
-import { EYES } from '../physiology/pose';
 import { type Clue, cluesOf, type Differential } from './differentials';
 import { type Answer, hasSide } from './marking';
 import { nameOfAnswer, nameOfClue } from './words';

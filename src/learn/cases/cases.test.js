@@ -1,4 +1,5 @@
 import { DEGREE } from '@/optics/angles';
+import { EYES } from '@/optics/eye';
 
 import { FACE_IDS } from '../face/faces';
 import { ARM_MM } from '../face/globe';
@@ -11,7 +12,7 @@ import { findingsIn, HISTORY_HZ, HISTORY_S } from '../physiology/findings';
 import { scripted } from '../physiology/inputs';
 import { harmOf, writeLesions } from '../physiology/lesions';
 import { advance, createPatient } from '../physiology/patient';
-import { degreesApart, EYES } from '../physiology/pose';
+import { degreesApart } from '../physiology/pose';
 import { TESTS } from '../physiology/tellingTests';
 import { secondsBetween } from '../physiology/trial';
 import { CLUES, cluesOf, PRESENTATIONS, TOPIC_IDS } from './differentials';

@@ -1,7 +1,8 @@
 // Which parts of a telling test a student has done.
+import { EYES } from '@/optics/eye';
 import type { Examiner } from '../patient/examiner';
 import { actsOn, AT_EASE, type Inputs, type Step } from '../physiology/inputs';
-import { degreesApart, directionOf, EYES } from '../physiology/pose';
+import { degreesApart, directionOf } from '../physiology/pose';
 import type { Technique, TellingTest } from '../physiology/tellingTests';
 
 /** A technique, and the eye or the way for which it was done, where that matters. */

@@ -1,6 +1,7 @@
 // A seed, a topic and a level give the same ten patients on every device.
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import { EYES } from '@/optics/eye';
 
 import { FACE_IDS, type FaceId } from '../face/faces';
 import {
@@ -13,7 +14,6 @@ import {
   type Named,
 } from '../physiology/conditions';
 import { HEALTHY, type Lesion } from '../physiology/lesions';
-import { EYES } from '../physiology/pose';
 import { type Differential, PRESENTATIONS, type Topic, TOPIC_IDS, TOPICS } from './differentials';
 
 export const LEVELS = ['obvious', 'mixed', 'subtle'] as const;

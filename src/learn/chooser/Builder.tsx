@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { pressOnSpace } from '@/device/controls/access';
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES } from '@/optics/eye';
 import { Choice } from '@/ui/Choice';
 import { Direction } from '@/ui/Direction';
 import { Pressable } from '@/ui/Pressable';
@@ -14,7 +14,6 @@ import { useLayout } from '@/ui/useLayout';
 
 import { GRADES, USUAL_SEVERITIES } from '../physiology/conditions';
 import { harmOf, type Lesion, MIDLINE_SITES, type Site, SITE_GROUPS, type SiteGroup } from '../physiology/lesions';
-import { EYES } from '../physiology/pose';
 import { nameOfPlace, nameOfSite } from './describe';
 
 interface Props {

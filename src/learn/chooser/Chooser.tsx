@@ -2,6 +2,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { EYES } from '@/optics/eye';
 
 import { Button, IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
@@ -24,7 +25,6 @@ import {
   type Named,
 } from '../physiology/conditions';
 import { type Lesion, writeLesions } from '../physiology/lesions';
-import { EYES } from '../physiology/pose';
 import { Builder } from './Builder';
 import { describeLesions } from './describe';
 

@@ -4,11 +4,11 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EYES } from '@/optics/eye';
 
 import { IconButton } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 
-import { EYES } from '../physiology/pose';
 import { DEMO_IDS, DEMOS, SIDE_WORDS } from './demo';
 import type { DemoPlayback } from './useDemoPlayback';
 import type { TorchPlace } from './useTorch';

@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 import type { SharedValue } from 'react-native-reanimated';
+import { EYES } from '@/optics/eye';
 
 import type { ReflexSequence } from '@/tools/reflex/sequence';
 
-import { EYES } from '../physiology/pose';
 import { type Demo, SIDE_WORDS } from './demo';
 import { type Light, lightAt, lightLoop, litBy } from './light';
 

@@ -1,9 +1,9 @@
 import type { Painter } from '@/device/drawing/painter';
 import { DEGREE } from '@/optics/angles';
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES } from '@/optics/eye';
 import type { Point, Size } from '@/optics/geometry';
 
-import { EYES, type Head, type Pose } from '../physiology/pose';
+import type { Head, Pose } from '../physiology/pose';
 import { EYE_OFFSET_MM, type FaceId } from './faces';
 import { EVERYWHERE, paintBeam, paintLidHolder, paintOccluder, paintPrism, paintTorch } from './instruments';
 import { paintEye } from './lids';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { EYES } from '@/optics/eye';
 
 import type { Size } from '@/optics/geometry';
 import { Direction } from '@/ui/Direction';
 import { Text, TYPE } from '@/ui/Text';
 import { type Colours, RADIUS_PX, themedStyles, useColours } from '@/ui/theme';
 
-import { EYES } from '../physiology/pose';
 import { nameOfEye } from './words';
 
 /** The height for which a panel's words and lines have their usual size. */

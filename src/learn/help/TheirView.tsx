@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
+import { EYES_AS_CHARTED } from '@/optics/eye';
 
 import type { Size } from '@/optics/geometry';
 import { Button, IconButton } from '@/ui/Button';
@@ -24,13 +25,11 @@ const SIGHT: readonly Site[] = SITE_GROUPS.sight;
 const GAP_PX = 6;
 /** In less width than this, the images leave room only for a button that opens the charts. */
 const BOTH_PX = 300;
-/** As the patient has them: the left eye's is on the left. */
-const AS_CHARTED = ['L', 'R'] as const;
 
 function Charts({ lesions, sidePx, zoom }: { lesions: readonly Lesion[]; sidePx: number; zoom?: number }): ReactNode {
   return (
     <Direction ltr style={styles.charts}>
-      {AS_CHARTED.map((eye) => (
+      {EYES_AS_CHARTED.map((eye) => (
         <View key={eye} style={{ width: sidePx }}>
           <SeenChart {...{ lesions, eye, sidePx }} />
           <Text aria-hidden variant="caption" tone="muted" centred zoom={zoom}>

@@ -6,12 +6,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { LivePainting } from '@/device/drawing/LivePainting';
 import type { Box, Painter } from '@/device/drawing/painter';
+import { EYES } from '@/optics/eye';
 import type { Size } from '@/optics/geometry';
 import { Text } from '@/ui/Text';
 import { useColours } from '@/ui/theme';
 
 import type { Inputs } from '../physiology/inputs';
-import { EYES, type Pose } from '../physiology/pose';
+import type { Pose } from '../physiology/pose';
 import { Panel, pensOf, pictureIn, zoomOf } from './Panel';
 
 /** A lane's scale fits what it shows, but never spans less than `least`. It has a rule at every `step`. */

@@ -5,11 +5,11 @@ import type { DerivedValue } from 'react-native-reanimated';
 import { LivePainting } from '@/device/drawing/LivePainting';
 import type { Painter } from '@/device/drawing/painter';
 import { DEGREE } from '@/optics/angles';
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES, OTHER_EYE } from '@/optics/eye';
 import { clamp, type Size } from '@/optics/geometry';
 import { useColours } from '@/ui/theme';
 
-import { EYES, OUTWARD, type Pose } from '../physiology/pose';
+import { OUTWARD, type Pose } from '../physiology/pose';
 import { Panel, pensOf, pictureIn, zoomOf } from './Panel';
 
 /** The picture's height takes in this angle. */
@@ -21,7 +21,7 @@ export function imageIn(pose: Pose, eye: Eye): { rightDeg: number; upDeg: number
   'worklet';
   const own = pose.images[eye];
   if (!own) return null;
-  const other = pose.images[eye === 'R' ? 'L' : 'R'] ?? own;
+  const other = pose.images[OTHER_EYE[eye]] ?? own;
   // An image tilts against the roll of the eye that sees it.
   const tiltOf = (each: Eye) => OUTWARD[each] * pose[each].intorsionDeg;
   const fused = Math.hypot(own.rightDeg - other.rightDeg, own.upDeg - other.upDeg) < 0.5;

@@ -2,12 +2,11 @@
 import * as v from 'valibot';
 
 import { NameSchema } from '@/i18n/plainText';
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES } from '@/optics/eye';
 
 import { FACE_IDS, type FaceId } from '../face/faces';
 import { readSetUp } from '../patient/setUp';
 import { CONDITION_IDS, type ConditionId, CONDITIONS, type Named } from '../physiology/conditions';
-import { EYES } from '../physiology/pose';
 import { type TestId, TESTS } from '../physiology/tellingTests';
 import { CARD_IDS, type CardId } from '../technique/cards';
 import { InstructionSchema, TextSchema, type Words } from './words';

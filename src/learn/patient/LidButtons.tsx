@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES } from '@/optics/eye';
 import { Button } from '@/ui/Button';
 import { themedStyles } from '@/ui/theme';
 
 import type { Lesion } from '../physiology/lesions';
-import { EYES } from '../physiology/pose';
 import type { Examiner } from './examiner';
 import { droopingLids, liftOf } from './lids';
 

@@ -1,9 +1,8 @@
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES } from '@/optics/eye';
 
 import type { Inputs } from '../physiology/inputs';
 import type { Lesion } from '../physiology/lesions';
 import { settledPose } from '../physiology/patient';
-import { EYES } from '../physiology/pose';
 
 /** A lid that is lower than this hides part of a small pupil. */
 const CLEAR_MM = 1;

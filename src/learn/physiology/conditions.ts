@@ -1,8 +1,7 @@
 // A named condition is only a list of lesions. Nothing in the model knows these names.
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES, OTHER_EYE } from '@/optics/eye';
 
 import { type Lesion, type Site, writeLesions } from './lesions';
-import { EYES, OTHER } from './pose';
 import { type TellingTest, testFor, type TestId } from './tellingTests';
 
 export const GRADES = ['mild', 'moderate', 'complete'] as const;
@@ -137,7 +136,7 @@ export function lesionsOf(id: ConditionId, side: Eye, grade: Grade): Lesion[] {
   const own = symmetric ? 'R' : side;
   return parts.flatMap((part) => {
     const { site, on, share = 1 } = typeof part === 'string' ? { site: part, on: undefined } : part;
-    const sides = on === 'both' ? EYES : [on === 'other' ? OTHER[own] : own];
+    const sides = on === 'both' ? EYES : [on === 'other' ? OTHER_EYE[own] : own];
     return sides.map((each) => ({ site, side: each, severity: Number((share * severity).toFixed(3)) }));
   });
 }

@@ -1,3 +1,4 @@
+import { OTHER_EYE } from '@/optics/eye';
 import {
   CONDITION_GROUPS,
   CONDITION_IDS,
@@ -9,7 +10,6 @@ import {
   tellingTest,
 } from './conditions';
 import { findingsOf } from './findings';
-import { OTHER } from './pose';
 import { TESTS } from './tellingTests';
 
 const named = (findings) => findings.map(({ sign, eye }) => `${sign} ${eye}`);
@@ -69,8 +69,8 @@ test.each(CONDITION_IDS.filter((id) => CONDITIONS[id].test !== 'amsler'))(
 test.each(Object.keys(CONDITION_GROUPS.common))('a complete %s on the left gives the mirror of the right', (id) => {
   const [right, left] = ['R', 'L'].map((side) => findingsOf(lesionsOf(id, side, 'complete'), tellingTest(id, side)));
   const mirror = ({ sign, eye, size }) => ({
-    sign: sign.replace(/[RL]$/, (way) => OTHER[way]),
-    eye: OTHER[eye] ?? eye,
+    sign: sign.replace(/[RL]$/, (way) => OTHER_EYE[way]),
+    eye: OTHER_EYE[eye] ?? eye,
     size,
   });
   expect(new Set(left.map(mirror))).toEqual(new Set(right));

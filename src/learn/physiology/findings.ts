@@ -1,6 +1,6 @@
 // What an examiner would note, read from poses alone. It knows no lesion and names no condition.
 import { DEGREE } from '@/optics/angles';
-import type { Eye } from '@/optics/eye';
+import { type Eye, OTHER_EYE } from '@/optics/eye';
 import { clamp } from '@/optics/geometry';
 
 import { saccadeDurationS } from './dynamics';
@@ -10,7 +10,7 @@ import type { Lesion } from './lesions';
 import { healthyLidMm } from './lids';
 import { RANGE_DEG } from './orbit';
 import { convergenceDeg } from './patient';
-import { degreesApart, directionOf, type Gaze, OTHER, OUTWARD, type Pose } from './pose';
+import { degreesApart, directionOf, type Gaze, OUTWARD, type Pose } from './pose';
 import { pupilFindings } from './pupilFindings';
 import type { TellingTest } from './tellingTests';
 import { targetOf } from './tracking';
@@ -54,10 +54,10 @@ function alignment(history: History): Finding[] {
   const exoDeg = poses.map(({ R, L, inputs }) => R.rightDeg - L.rightDeg + 2 * convergenceDeg(inputs.distanceCm));
   const converged = unchanged(since(history, 1), ({ inputs }) => inputs.distanceCm);
   const out = converged ? heldDioptres(exoDeg, 2) : 0;
-  const eye = fixing && OTHER[fixing];
+  const eye = fixing && OTHER_EYE[fixing];
   const higher = eye ?? 'R';
   const up = heldDioptres(
-    poses.map((pose) => pose[higher].upDeg - pose[OTHER[higher]].upDeg),
+    poses.map((pose) => pose[higher].upDeg - pose[OTHER_EYE[higher]].upDeg),
     1.5,
   );
   return [

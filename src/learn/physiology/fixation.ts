@@ -1,6 +1,6 @@
 // Hering's law. Both eyes get the command that the fixing eye needs, and fusion hides what little is left over.
 import { DEGREE } from '@/optics/angles';
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES, OTHER_EYE } from '@/optics/eye';
 import { clamp } from '@/optics/geometry';
 
 import { type Brainstem, pullsOf, type Setting } from './brainstem';
@@ -8,7 +8,7 @@ import { ease, FOREVER_S, SACCADE_LATENCY_S, saccadeDurationS, saccadeProgress }
 import type { Direction, Prism } from './inputs';
 import type { Harm } from './lesions';
 import { balance, type Orbit, RANGE_DEG } from './orbit';
-import { degreesApart, directionOf, EYES, type Gaze, OTHER, OUTWARD } from './pose';
+import { degreesApart, directionOf, type Gaze, OUTWARD } from './pose';
 
 /** Nobody strains by more than this many times what the eye lacks. */
 const MAX_STRAIN = 6;
@@ -142,7 +142,7 @@ function choose({ needs, fixing, dominant }: Fixation, { sight, forced }: View):
   if (sight.R === 0 || sight.L === 0) return sight.R > 0 ? 'R' : sight.L > 0 ? 'L' : forced;
   const cost = (eye: Eye) =>
     Math.hypot(needs[eye].rightDeg, needs[eye].upDeg) + 8 * needs[eye].missDeg - 60 * sight[eye];
-  const other = OTHER[dominant];
+  const other = OTHER_EYE[dominant];
   const leadDeg = cost(dominant) - cost(other);
   if (degreesApart(needs.R, needs.L) > HOPELESS_DEG && Math.abs(leadDeg) < 6) return null;
   return leadDeg > (fixing === other ? 1 : 4) ? other : dominant;
@@ -169,9 +169,9 @@ function canFuse({ needs }: Fixation, brainstem: Brainstem, harm: Harm, view: Vi
 function isRejoining({ fixing, needs, effort, vergence }: Fixation): boolean {
   'worklet';
   if (!fixing) return false;
-  const { rightDeg, upDeg } = vergence[OTHER[fixing]];
+  const { rightDeg, upDeg } = vergence[OTHER_EYE[fixing]];
   return (
-    degreesApart(needs[OTHER[fixing]], { rightDeg: effort.rightDeg + rightDeg, upDeg: effort.upDeg + upDeg }) > 0.05
+    degreesApart(needs[OTHER_EYE[fixing]], { rightDeg: effort.rightDeg + rightDeg, upDeg: effort.upDeg + upDeg }) > 0.05
   );
 }
 
@@ -225,7 +225,7 @@ export function fixate(
   fixation.prismDeg = prismDeg;
 
   for (const eye of EYES) {
-    const loose = fixing === OTHER[eye] ? OUTWARD[eye] * unfusedDeg : 0;
+    const loose = fixing === OTHER_EYE[eye] ? OUTWARD[eye] * unfusedDeg : 0;
     const own = vergence[eye];
     const timeS = fused ? FUSING_S : DRIFTING_S;
     own.rightDeg = ease(own.rightDeg, fused ? needs[eye].rightDeg - needed.rightDeg : loose, timeS, stepS);

@@ -1,8 +1,8 @@
 // What a finding is, and ways of looking back through the poses from which one is read.
 import type english from '@/i18n/locales/en.json';
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES } from '@/optics/eye';
 
-import { EYES, type Pose } from './pose';
+import type { Pose } from './pose';
 
 export type Sign = Exclude<keyof typeof english.finding, 'of' | 'bothEyes'>;
 

@@ -1,12 +1,12 @@
 // The upper lids share one drive, follow vertical gaze, and are pulled down by nothing but their own weight.
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES } from '@/optics/eye';
 import { clamp } from '@/optics/geometry';
 
 import { ease, mix } from './dynamics';
 import { actsOn, type Inputs } from './inputs';
 import type { Harm, SideHarm } from './lesions';
 import { RECOVERY_S, TIRING_S } from './orbit';
-import { EYES, type EyePose, LID_MM, LOWER_LID_MM } from './pose';
+import { type EyePose, LID_MM, LOWER_LID_MM } from './pose';
 
 const LIFTED_MM = 6.5;
 const MULLER_MM = 2;

@@ -1,6 +1,6 @@
 // The whole patient: plain data, stepped by worklets, so that a phone can run it on its UI thread.
 import { DEGREE } from '@/optics/angles';
-import type { Eye } from '@/optics/eye';
+import { type Eye, OTHER_EYE } from '@/optics/eye';
 import { clamp } from '@/optics/geometry';
 
 import { type Brainstem, createBrainstem, pullsOf, type Setting } from './brainstem';
@@ -13,7 +13,7 @@ import { blinkAt, createLids, driveLids, type Lids, placeLids, sightPastLid } fr
 import { createNystagmus, drift, type Nystagmus } from './nystagmus';
 import { balance, createOrbit, type Orbit, RANGE_DEG, retractionMm, tire } from './orbit';
 import { abductingBeatDeg, abductingDriftDeg, createOscillations, oscillate, type Oscillations } from './oscillations';
-import { AT_REST, type EyePose, type Gaze, type Movement, OTHER, OUTWARD, type Pose } from './pose';
+import { AT_REST, type EyePose, type Gaze, type Movement, OUTWARD, type Pose } from './pose';
 import { createPupils, movePupils, pupilMm, type Pupils } from './pupils';
 import { createTracking, targetOf, track, type Tracking } from './tracking';
 
@@ -78,7 +78,7 @@ function dominantOf(lesions: readonly Lesion[]): Eye {
   'worklet';
   const rightward = lesions.reduce((sum, { side, severity }) => sum + OUTWARD[side] * severity, 0);
   if (Math.abs(rightward) > 1e-9) return rightward > 0 ? 'L' : 'R';
-  return lesions.length > 0 ? OTHER[lesions[0].side] : 'R';
+  return lesions.length > 0 ? OTHER_EYE[lesions[0].side] : 'R';
 }
 
 /** How far each eye must turn in for a target at this distance. */
@@ -91,7 +91,7 @@ export function convergenceDeg(distanceCm: number): number {
 function sightPastPathway(harm: Harm, eye: Eye): number {
   'worklet';
   const own = harm[eye];
-  const other = harm[OTHER[eye]];
+  const other = harm[OTHER_EYE[eye]];
   const uncrossed = (1 - own.opticTract) * (1 - own.occipital);
   const crossed = (1 - own.chiasm) * (1 - other.opticTract) * (1 - other.occipital);
   return (1 - own.opticNerve) * (1 - 0.5 * own.macula) * Math.max(uncrossed, crossed);
@@ -122,7 +122,7 @@ function moveEye(patient: Patient, eye: Eye, command: Gaze, setting: Setting, st
 
   const seconds = patient.steps * STEP_S;
   const abducting = Math.min(globe.outDeg + setting.convergenceDeg, OUTWARD[eye] * patient.tracking.gaze.rightDeg);
-  const beatDeg = abductingBeatDeg(harm[OTHER[eye]].mlf, abducting);
+  const beatDeg = abductingBeatDeg(harm[OTHER_EYE[eye]].mlf, abducting);
   const inwardDeg = (stepS === FOREVER_S ? 0 : abductingDriftDeg(beatDeg, seconds)) + JERK.deg * oscillations.jerk;
   const { infantileDeg } = oscillations;
   const rhythm = beatDeg > 0.5 ? eye : Math.abs(infantileDeg) > 0.7 ? (infantileDeg > 0 ? 'R' : 'L') : null;
@@ -173,7 +173,7 @@ function step(patient: Patient, inputs: Inputs, stepS: number): void {
   setting.rollDeg = head.rollDeg + brainstem.rollDeg;
   const launchedS = stepS === FOREVER_S ? 0 : moveGaze(patient, inputs);
 
-  const uncovered = inputs.cover === 'R' || inputs.cover === 'L' ? OTHER[inputs.cover] : null;
+  const uncovered = inputs.cover === 'R' || inputs.cover === 'L' ? OTHER_EYE[inputs.cover] : null;
   const forced = uncovered && sightPastPathway(harm, uncovered) > 0 ? uncovered : null;
   const view = { goal: tracking.goal, setting, prism: inputs.prism, sight, forced, launchedS };
   fixate(fixation, brainstem, harm, patient.orbits, view, patient.steps * STEP_S, stepS);
@@ -257,7 +257,7 @@ function movementOf({ tracking, nystagmus, oscillations }: Patient): Movement {
 function imageOf({ harm, sight, fixation, head, inputs }: Patient, eye: Eye, pose: EyePose): Gaze | null {
   'worklet';
   const squints = harm.R.convergentTone + harm.R.divergentTone + harm.L.convergentTone + harm.L.divergentTone > 0;
-  if (sight[eye] === 0 || (squints && fixation.fixing === OTHER[eye])) return null;
+  if (sight[eye] === 0 || (squints && fixation.fixing === OTHER_EYE[eye])) return null;
   const { rightDeg, upDeg } = targetOf(inputs);
   const prism = fixation.prismDeg[eye];
   const ownRightDeg = rightDeg - head.turnDeg - OUTWARD[eye] * convergenceDeg(inputs.distanceCm);

@@ -2,10 +2,6 @@ import type { Eye } from '@/optics/eye';
 
 import { AT_EASE, type Direction, type Inputs } from './inputs';
 
-export { EYES } from '@/optics/eye';
-
-export const OTHER = { R: 'L', L: 'R' } as const;
-
 /** The sign of each eye's own side in `rightDeg`, and so of its abduction. */
 export const OUTWARD = { R: 1, L: -1 } as const;
 

@@ -1,5 +1,6 @@
+import { EYES, OTHER_EYE } from '@/optics/eye';
 import { type Finding, forEachEye, type History, lastOf, since, stretchesOf, unchanged } from './history';
-import { EYES, OTHER, type Pose } from './pose';
+import type { Pose } from './pose';
 
 const lengthS = (poses: History) => lastOf(poses).seconds - poses[0].seconds;
 const after = (poses: History, seconds: number) =>
@@ -29,7 +30,7 @@ function toLight(history: History): Finding[] {
   }
   // A swing compares the pupils at the same time after the light has reached each eye.
   const forS = Math.min(lengthS(poses), lengthS(before.poses));
-  if (lit === 'both' || before.value !== OTHER[lit] || forS < 1.8 || !torchAlone([...before.poses, ...poses]))
+  if (lit === 'both' || before.value !== OTHER_EYE[lit] || forS < 1.8 || !torchAlone([...before.poses, ...poses]))
     return [];
   const [then, now] = [after(before.poses, forS), after(poses, forS)];
   return EYES.some((eye) => now[eye].pupilMm - then[eye].pupilMm > 0.15) ? [{ sign: 'afferentDefect', eye: lit }] : [];

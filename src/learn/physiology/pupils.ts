@@ -1,11 +1,11 @@
 // Light on each retina → optic nerves and tracts → one drive for both → each eye's sphincter and dilator.
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES, OTHER_EYE } from '@/optics/eye';
 import { clamp } from '@/optics/geometry';
 
 import { createDelay, type Delay, delayed, ease, mix } from './dynamics';
 import { actsOn, DROPS, type Drops, type Inputs } from './inputs';
 import type { Harm, SideHarm } from './lesions';
-import { EYES, OTHER, type Reflex } from './pose';
+import type { Reflex } from './pose';
 
 const DARK_MM = 6;
 /** A full drive narrows a healthy pupil by this much. The drives below are shares of it. */
@@ -59,7 +59,7 @@ export interface Pupils extends Record<Eye, Iris> {
 function transmission(harm: Harm, eye: Eye): number {
   'worklet';
   const { opticNerve, upperDisc, lowerDisc, opticTract, chiasm } = harm[eye];
-  const crossed = CROSSED * (1 - chiasm) * (1 - harm[OTHER[eye]].opticTract);
+  const crossed = CROSSED * (1 - chiasm) * (1 - harm[OTHER_EYE[eye]].opticTract);
   const nerve = opticNerve < 1 ? Math.pow(10, -opticNerve / (1 - opticNerve)) : 0;
   return nerve * (1 - 0.6 * upperDisc - 0.3 * lowerDisc) * (crossed + (1 - CROSSED) * (1 - opticTract));
 }

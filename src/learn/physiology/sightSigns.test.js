@@ -1,9 +1,10 @@
 // Each named disorder of the pupils and the fields, on either side.
+import { OTHER_EYE } from '@/optics/eye';
 import { examiner, valuesOf } from '@test/patient';
 
 import { fieldLoss, seenAt } from './fields';
 import { harmOf } from './lesions';
-import { degreesApart, OTHER, OUTWARD } from './pose';
+import { degreesApart, OUTWARD } from './pose';
 
 const DIM = { room: 'dim' };
 const sizes = ({ R, L }) => [R.pupilMm, L.pupilMm];
@@ -151,7 +152,7 @@ describe.each(['R', 'L'])('with the lesion on the %s', (side) => {
     const lost = (id, eye, ...places) =>
       places.map(([right, upDeg]) => {
         const place = { rightDeg: OUTWARD[side] * right, upDeg };
-        return fieldLoss(harmOf(lesionsFor(id)), eye === 'R' ? side : OTHER[side], place) > 0.5;
+        return fieldLoss(harmOf(lesionsFor(id)), eye === 'R' ? side : OTHER_EYE[side], place) > 0.5;
       });
     const CORNERS = [
       [-8, 8],
@@ -198,7 +199,7 @@ describe.each(['R', 'L'])('with the lesion on the %s', (side) => {
             degreesApart(seenAt(harm, eye, { rightDeg, upDeg }), { rightDeg, upDeg }),
           ),
         );
-      expect([bend(side, 1) > 0.4, bend(side, -9), bend(OTHER[side], 1)]).toEqual([true, 0, 0]);
+      expect([bend(side, 1) > 0.4, bend(side, -9), bend(OTHER_EYE[side], 1)]).toEqual([true, 0, 0]);
       expect(lost('metamorphopsia', 'R', [2, 1])).toEqual([false]);
     });
   });

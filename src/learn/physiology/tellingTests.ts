@@ -1,8 +1,7 @@
 // The examinations that bring a sign out, as timed inputs. Each is written for a lesion on the right.
-import type { Eye } from '@/optics/eye';
+import { type Eye, OTHER_EYE } from '@/optics/eye';
 
 import type { Direction, Step } from './inputs';
-import { OTHER } from './pose';
 
 /** What a student must have done to have made the test. */
 export type Technique =
@@ -118,7 +117,7 @@ export function mirrored(step: Step): Step {
   for (const name of ['rightDeg', 'tiltDeg', 'turnDeg'] as const) if (step[name]) mirror[name] = -step[name];
   for (const name of ['cover', 'torch', 'lift'] as const) if (step[name]) mirror[name] = flip(step[name]);
   if (step.drum) mirror.drum = flip(step.drum);
-  if (step.prism) mirror.prism = { ...step.prism, eye: OTHER[step.prism.eye] };
+  if (step.prism) mirror.prism = { ...step.prism, eye: OTHER_EYE[step.prism.eye] };
   return mirror;
 }
 

@@ -1,9 +1,8 @@
-import type { Eye } from '@/optics/eye';
+import { type Eye, EYES } from '@/optics/eye';
 import { POSITIONS } from '@/tools/gaze/positions';
 
 import type { Direction } from '../physiology/inputs';
 import { actingMuscles, type Muscle } from '../physiology/muscles';
-import { EYES } from '../physiology/pose';
 
 /** Gives numbers from 0 up to 1. */
 type Random = () => number;

@@ -1,7 +1,6 @@
-import type { Eye } from '@/optics/eye';
+import { type Eye, OTHER_EYE } from '@/optics/eye';
 
 import type { LightChange } from '../demonstrations/light';
-import { OTHER } from '../physiology/pose';
 
 const DWELL_S = 3;
 const TOLERANCE_S = 0.5;
@@ -22,7 +21,7 @@ export interface Dwell {
   pace: 'short' | 'good' | 'long';
 }
 
-export const eyeAt = ({ first }: Attempt, dwell: number): Eye => (dwell % 2 === 0 ? first : OTHER[first]);
+export const eyeAt = ({ first }: Attempt, dwell: number): Eye => (dwell % 2 === 0 ? first : OTHER_EYE[first]);
 
 const landedS = ({ swingsS }: Attempt, dwell: number) => (dwell === 0 ? 0 : swingsS[dwell - 1] + CROSSING_S);
 

@@ -5,13 +5,14 @@ import Svg, { Circle, G, Text as Lettering, Path, type PathProps } from 'react-n
 
 import { SANS } from '@/device/controls/look';
 import { formatNumber } from '@/i18n/numbers';
+import { EYES } from '@/optics/eye';
 import { Direction } from '@/ui/Direction';
 import { Text } from '@/ui/Text';
 import { type Colours, useColours } from '@/ui/theme';
 
 import { nameOfPlace } from '../chooser/describe';
 import { harmOf, type Lesion } from '../physiology/lesions';
-import { EYES, OUTWARD } from '../physiology/pose';
+import { OUTWARD } from '../physiology/pose';
 import { type DiagramId, DIAGRAMS, diagramsOf, type StructureKind, PLACELESS } from './anatomy';
 
 /** The strokes of each kind of part, from the lowest up. */

@@ -1,11 +1,10 @@
 import { t } from 'i18next';
 
 import type english from '@/i18n/locales/en.json';
-import type { Eye } from '@/optics/eye';
+import { type Eye, OTHER_EYE } from '@/optics/eye';
 
 import { type ConditionId, lesionsOf } from '../physiology/conditions';
 import type { Lesion } from '../physiology/lesions';
-import { OTHER } from '../physiology/pose';
 import type { SOURCES } from './sources';
 
 type Words = typeof english.signs;
@@ -115,5 +114,5 @@ export function wordsOfSign(id: ConditionId): Record<'name' | 'look' | 'urgency'
 /** The look-alike of a condition that is on this side. */
 export function lookAlikeLesions(id: ConditionId, side: Eye): Lesion[] {
   const { like, crossed } = SIGNS[id];
-  return lesionsOf(like, crossed ? OTHER[side] : side, 'complete');
+  return lesionsOf(like, crossed ? OTHER_EYE[side] : side, 'complete');
 }

@@ -1,6 +1,5 @@
 import { shallow } from 'zustand/shallow';
 
-import type { Eye } from '@/optics/eye';
 import type { PresetRules } from '@/presets/presets';
 import { choiceSpec, type PresetOf, toggleSpec } from '@/presets/specs';
 import { createPresetStore } from '@/presets/usePreset';
@@ -39,4 +38,3 @@ export const presetStore = createPresetStore<AmslerPreset>('amsler', amslerRules
 
 export const lookOf = ({ pattern, inverted, vertical }: Look): Look => ({ pattern, inverted, vertical });
 export const isSameLook = (one: Look, other: Look): boolean => shallow(lookOf(one), lookOf(other));
-export const otherEye = (eye: Eye): Eye => (eye === 'L' ? 'R' : 'L');

@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { EYES } from '@/optics/eye';
 
 import { Choice } from '@/ui/Choice';
 import { Row } from '@/ui/Row';
@@ -13,7 +14,6 @@ import { describeLesions } from '../../chooser/describe';
 import { FACE_IDS } from '../../face/faces';
 import { conditionOf, CONDITIONS } from '../../physiology/conditions';
 import { type Lesion, readLesions, writeLesions } from '../../physiology/lesions';
-import { EYES } from '../../physiology/pose';
 import { testFor } from '../../physiology/tellingTests';
 import { TestPlayer } from '../../signs/TestPlayer';
 import { CARD_IDS, nameOfCard } from '../../technique/cards';
