@@ -81,7 +81,7 @@ export function StillFace({ pose, ...rest }: Omit<Props, 'pose' | 'held'> & { po
   return (
     <>
       <Face pose={useDerivedValue(() => pose)} {...rest} />
-      <SideLabels widthPx={rest.widthPx} />
+      <EyeLabels widthPx={rest.widthPx} />
     </>
   );
 }
@@ -95,7 +95,7 @@ interface LabelProps {
 }
 
 /** Names each eye, under a face of this width. */
-export function SideLabels({ widthPx, zoom = 1, children }: LabelProps): ReactNode {
+export function EyeLabels({ widthPx, zoom = 1, children }: LabelProps): ReactNode {
   const { t } = useTranslation();
   const [right, left] = (['right', 'left'] as const).map((side) => (
     <Text key={side} testID={`${side}-eye`} variant="caption" tone="muted" centred zoom={zoom} style={styles.label}>

@@ -12,7 +12,7 @@ import { Direction } from '@/ui/Direction';
 import { Text } from '@/ui/Text';
 import { useLayout, useMeasured } from '@/ui/useLayout';
 
-import { Face, FACE_ASPECT, SideLabels } from '../face/Face';
+import { Face, FACE_ASPECT, EyeLabels } from '../face/Face';
 import type { FaceId } from '../face/faces';
 import { Caption, SpokenCaption } from '../help/Caption';
 import { TheirView } from '../help/TheirView';
@@ -103,9 +103,9 @@ export function PatientView({ running, lesions, face, help, title, words, contro
         )}
       </View>
       {size && words && (
-        <SideLabels widthPx={size.widthPx} zoom={zoom}>
+        <EyeLabels widthPx={size.widthPx} zoom={zoom}>
           {!largeText && transport}
-        </SideLabels>
+        </EyeLabels>
       )}
       {largeText && <View style={styles.ownLine}>{transport}</View>}
       {words && title ? (

@@ -9,7 +9,7 @@ import { createClock } from '@/time/clock';
 import { useFrameSeconds } from '@/time/useFrameSeconds';
 import { IconButton } from '@/ui/Button';
 
-import { Face, SideLabels } from '../face/Face';
+import { Face, EyeLabels } from '../face/Face';
 import { scripted } from '../physiology/inputs';
 import { HEALTHY } from '../physiology/lesions';
 import { usePatient } from '../physiology/usePatient';
@@ -47,7 +47,7 @@ export function BeatExercise(): ReactNode {
       <View accessible role="img" aria-label={movement}>
         <View aria-hidden>
           <Face widthPx={widthPx} pose={pose} />
-          <SideLabels widthPx={widthPx} />
+          <EyeLabels widthPx={widthPx} />
         </View>
       </View>
       <IconButton

@@ -17,7 +17,7 @@ import { Text } from '@/ui/Text';
 
 import { SIDE_WORDS } from '../demonstrations/demo';
 import { lightAt, litBy } from '../demonstrations/light';
-import { Face, SideLabels } from '../face/Face';
+import { Face, EyeLabels } from '../face/Face';
 import type { Held } from '../face/paintFace';
 import { HEALTHY } from '../physiology/lesions';
 import { usePatient } from '../physiology/usePatient';
@@ -97,7 +97,7 @@ export function RhythmExercise(): ReactNode {
       picture={(widthPx) => (
         <>
           <Face {...{ widthPx, pose, held }} />
-          <SideLabels widthPx={widthPx} />
+          <EyeLabels widthPx={widthPx} />
         </>
       )}
       prompt={t('practice.rhythm.prompt')}

@@ -9,7 +9,7 @@ import { Text } from '@/ui/Text';
 import { RADIUS_PX } from '@/ui/theme';
 import { useMeasured } from '@/ui/useLayout';
 
-import { Face, SideLabels } from '../face/Face';
+import { Face, EyeLabels } from '../face/Face';
 import type { FaceId } from '../face/faces';
 import { Caption, SpokenCaption } from '../help/Caption';
 import { SeenChart } from '../help/SeenChart';
@@ -87,7 +87,7 @@ export function TestedPatient({
           </View>
         )}
       </View>
-      {room && (run.ofFields ? <ChartLabels {...{ widthPx, zoom }} /> : <SideLabels {...{ widthPx, zoom }} />)}
+      {room && (run.ofFields ? <ChartLabels {...{ widthPx, zoom }} /> : <EyeLabels {...{ widthPx, zoom }} />)}
       {findings &&
         !run.ofFields &&
         (findings === 'spoken' ? <SpokenCaption pose={pose} /> : <Caption {...{ pose, zoom }} />)}
