@@ -100,7 +100,8 @@ test('a backup goes from a browser through the phone code to another browser unc
   await other.goto('/recordings');
   await button(other, /^Case A, .*Nine Gaze/).click();
   await button(other, 'Play').click();
-  await expect(other.getByTestId('cue')).toHaveText('Look up');
+  // It shows for one second, which `expect` could miss between two looks.
+  await other.waitForFunction(() => document.querySelector('[data-testid=cue]').textContent === 'Look up');
   await expect(other.getByTestId('stimulus')).toBeVisible();
   expect(await other.locator('video').evaluate((video) => video.currentTime)).toBeGreaterThan(0);
   await other.close();
