@@ -11,7 +11,7 @@ export type Channel = {
 };
 
 /** Reflections on the cornea are white or sky blue, so taking blue from red removes most of them. */
-const BLUE_SHARE = 0.75;
+const BLUE_SHARE = 0.85;
 
 /** Red-eye is considered when the middle has this much more red than green: more than skin has. */
 const RED_EYE_RATIO = 1.5;
@@ -24,6 +24,7 @@ export type Channels = {
   darkPupil: Channel[];
   /** Green less red, in which a glowing pupil is dark; null when nothing suggests red-eye. */
   redEye: Channel | null;
+  red: Channel;
   green: Channel;
 };
 
@@ -34,6 +35,7 @@ export function splitChannels(patch: Patch): Channels {
   return {
     darkPupil: [red, green, subtract(red, blue, BLUE_SHARE)],
     redEye: glowsRed(red.tone, green.tone) ? subtract(green, red, 1) : null,
+    red,
     green,
   };
 }

@@ -59,6 +59,10 @@ describe('finds the pupil within 0.2 mm', () => {
       'with a bloom on its edge',
       { pupilMm: 2.5, irisColour: [30, 22, 18], glints: [{ x: 0, y: 2.5 / 11.7, r: 0.12, bloom: 0.8 }] },
     ],
+    [
+      'when a burnt-out glint could hide a smaller one',
+      { pupilMm: 3, irisColour: [30, 22, 18], glints: [{ ...TORCH[0], r: 0.12, bloom: 2 }] },
+    ],
     ['under a drooping lid and its lashes', { pupilMm: 6, lid: 0.35 }],
     ['in a nearly black iris', { irisColour: [30, 22, 18], glints: TORCH }],
     ['with red-eye in a brown iris', { pupilMm: 6, pupilColour: RED_EYE, glints: TORCH }],

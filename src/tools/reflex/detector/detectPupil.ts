@@ -14,10 +14,10 @@ export type { Circle, Picture } from './types';
 const MIN_RIM = 0.28;
 
 /** An outline that lies almost wholly under glare is the glint's own. */
-const MIN_VISIBLE = 0.1;
+const MIN_VISIBLE = 0.08;
 
 /** Below this score an outline is no better than what lashes, a lid's crease or noise produce by chance. */
-const MIN_SCORE = 0.15;
+const MIN_SCORE = 0.13;
 
 /** With a smaller lead, a circle of quite another size fits about as well, and either figure would be a guess. */
 const MIN_LEAD = 0.03;
@@ -40,8 +40,9 @@ export function detectPupil(picture: Picture, iris: Circle): Circle | null {
 
   const patch = samplePatch(picture, iris);
   const glare = removeGlints(patch);
-  const { darkPupil, redEye, green } = splitChannels(patch);
-  if (rimSupport(green.tone, patch.inPicture) < MIN_RIM) return null;
+  const { darkPupil, redEye, red, green } = splitChannels(patch);
+  // In red, skin and a shaded white of the eye are both light, so a narrowed eye still shows its rim.
+  if (rimSupport(red.tone, patch.inPicture) < MIN_RIM) return null;
   const irisCentre = findIrisCentre(green.tone);
 
   const hypotheses = redEye ? [darkPupil, [redEye]] : [darkPupil];

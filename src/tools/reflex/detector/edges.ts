@@ -9,10 +9,12 @@ export type Edges = {
   strength: Plane;
   /** From dark to bright, in rays from 0 up to RAYS. */
   direction: Plane;
+  /** From 0 at the iris's level to 1 at the pupil's. */
+  darkness: Plane;
 };
 
 /** A slope, in levels a cell, that rounding to 8 bits can make on its own. */
-const NOISE_SLOPE = 0.5;
+const NOISE_SLOPE = 0.3;
 
 /** The share of a subtracted bloom's slope that may be left behind as a false edge. */
 const GLARE_ERROR = 0.6;
@@ -21,7 +23,7 @@ const GLARE_ERROR = 0.6;
 const MIN_CONTRAST = 4;
 
 /** The share of an edge's strength that depends on its dark side being as dark as the pupil. */
-const DARKNESS_SHARE = 0.5;
+const DARKNESS_SHARE = 0.4;
 
 /** How far behind an edge, in cells, its dark side is read. */
 const DARK_SIDE = 3;
@@ -42,16 +44,16 @@ export function findEdges({ tone, light }: Channel, inPicture: Uint8Array, glare
   const texture = quantile(slope, INTERIOR, 0.5) + NOISE_SLOPE;
   const iris = irisLevel(tone);
   const contrast = Math.max(iris - quantile(tone, INTERIOR, 0.01), MIN_CONTRAST);
+  const darkness = tone.map((level) => (level > iris ? 0 : level < iris - contrast ? 1 : (iris - level) / contrast));
 
   const strength = new Float32Array(CELLS);
   const behind = RING_STEPS[DARK_SIDE];
   for (let i = 0; i < WHOLE_IRIS.length; i++) {
     const cell = WHOLE_IRIS[i];
     if (!inPicture[cell]) continue;
-    const depth = (iris - tone[cell - behind[Math.round(direction[cell]) % RAYS]]) / contrast;
-    const darkness = depth < 0 ? 0 : depth > 1 ? 1 : depth;
+    const darkSide = darkness[cell - behind[Math.round(direction[cell]) % RAYS]];
     const doubt = texture + GLARE_ERROR * glare[cell];
-    strength[cell] = (slope[cell] / (slope[cell] + doubt)) * (1 - DARKNESS_SHARE * (1 - darkness));
+    strength[cell] = (slope[cell] / (slope[cell] + doubt)) * (1 - DARKNESS_SHARE * (1 - darkSide));
   }
-  return { light, strength, direction };
+  return { light, strength, direction, darkness };
 }

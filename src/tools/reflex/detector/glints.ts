@@ -5,7 +5,7 @@ import { irisLevel, WHOLE_IRIS } from './regions';
 import type { Circle } from './types';
 
 /** A reflection is white: both its green and its blue are at least this share of the way from the iris's level to full. */
-const REFLECTION_LEVEL = 0.4;
+const REFLECTION_LEVEL = 0.55;
 
 /** The same for the core of a lamp's glint, which blooms. */
 const CORE_LEVEL = 0.75;

@@ -9,7 +9,9 @@ export type Candidate = Circle & {
   lead: number;
 };
 
+/** The pupils that the app accepts. A larger circle could only be the iris's rim, and must not count as a rival. */
 const MIN_RADIUS = 3;
+const MAX_RADIUS = 26;
 
 /** Circles stay this far inside the iris, whose own rim is also a round edge with a dark inside. */
 const MAX_EXTENT = IRIS_RADIUS - 4;
@@ -32,7 +34,7 @@ const VOTE_STEPS = RING_STEPS.map((steps) => steps.map((step, ray) => step * RAY
 
 /** Tries every circle near the iris's centre, so a lash or a glint cannot lead the search astray. */
 export function searchCircles(votes: Float32Array, irisCentre: { x: number; y: number }): Candidate {
-  const bestByRadius = Array.from({ length: MAX_EXTENT + 1 }, (_, r) => ({ cx: 0, cy: 0, r, score: -Infinity }));
+  const bestByRadius = Array.from({ length: MAX_RADIUS + 1 }, (_, r) => ({ cx: 0, cy: 0, r, score: -Infinity }));
   const sizeCosts = bestByRadius.map(({ r }) => SIZE_COST * Math.log(r / USUAL_RADIUS) ** 2);
 
   for (let dy = -MAX_OFFSET; dy <= MAX_OFFSET; dy++) {
@@ -43,7 +45,7 @@ export function searchCircles(votes: Float32Array, irisCentre: { x: number; y: n
       const cx = irisCentre.x + dx;
       const cy = irisCentre.y + dy;
       const origin = cellAt(cx, cy) * RAYS;
-      for (let r = MIN_RADIUS; r + offset <= MAX_EXTENT; r++) {
+      for (let r = MIN_RADIUS; r <= MAX_RADIUS && r + offset <= MAX_EXTENT; r++) {
         const steps = VOTE_STEPS[r];
         let score = -offsetCost - sizeCosts[r];
         for (let ray = 0, rays = RAYS; ray < rays; ray++) score += votes[origin + steps[ray]];

@@ -12,9 +12,13 @@ export const SELECTIVITY = 8;
 /** An edge votes for this many rays either side of its own direction; beyond, the vote is negligible. */
 const FAN = 3;
 
-/** Glare may hide an edge, so it votes for every circle, as a faint edge would. Half of this comes at HIDING_GLARE. */
-const HIDDEN_VOTE = 0.3;
+/** Glare may hide an edge, so it votes for circles through it, as a faint edge would. Half of this comes at HIDING_GLARE. */
+const HIDDEN_VOTE = 0.36;
 const HIDING_GLARE = 8;
+
+/** No edge hides where pupil can be seen further out. That is read this many cells on, and takes this share of the vote. */
+const BEYOND = 4;
+const PUPIL_BEYOND_SHARE = 0.7;
 
 const TURN_STEPS = 8;
 
@@ -42,14 +46,12 @@ export function visibleSupport(channels: Edges[], { cx, cy, r }: Circle): number
   return votes / channels.length;
 }
 
-/** `voteAt` averaged over the channels, at index `cell * RAYS + ray`, so that the search only has to add. */
+/**
+ * `voteAt` averaged over the channels, at index `cell * RAYS + ray`, so that the search only has to add. An edge that
+ * faces inwards votes against, so the iris's texture and noise, which face both ways, cancel.
+ */
 export function tallyVotes(channels: Edges[], glare: Plane): Float32Array {
-  const votes = new Float32Array(CELLS * RAYS);
-  for (const cell of WHOLE_IRIS) {
-    if (glare[cell] === 0) continue;
-    const vote = (HIDDEN_VOTE * glare[cell]) / (glare[cell] + HIDING_GLARE);
-    for (let ray = 0; ray < RAYS; ray++) votes[cell * RAYS + ray] = RAY_WEIGHT[ray] * vote;
-  }
+  const votes = hiddenVotes(channels, glare);
   for (const { strength, direction } of channels) {
     for (let i = 0; i < WHOLE_IRIS.length; i++) {
       const cell = WHOLE_IRIS[i];
@@ -59,8 +61,31 @@ export function tallyVotes(channels: Edges[], glare: Plane): Float32Array {
       // voteAt is written out here: without a JIT the calls would cost more than the sums.
       for (let fanned = nearest - FAN; fanned <= nearest + FAN; fanned++) {
         const ray = fanned % RAYS;
-        votes[cell * RAYS + ray] += RAY_WEIGHT[ray] * share * AGREEMENT[turn - ray * TURN_STEPS];
+        const opposite = (fanned + RAYS / 2) % RAYS;
+        const vote = share * AGREEMENT[turn - ray * TURN_STEPS];
+        votes[cell * RAYS + ray] += RAY_WEIGHT[ray] * vote;
+        votes[cell * RAYS + opposite] -= RAY_WEIGHT[opposite] * vote;
       }
+    }
+  }
+  return votes;
+}
+
+/** The votes of the edges that glare may hide, indexed as in `tallyVotes`. */
+function hiddenVotes(channels: Edges[], glare: Plane): Float32Array {
+  const hidden = glare.map((slope) => slope / (slope + HIDING_GLARE));
+  const seenPupil = new Float32Array(CELLS);
+  for (const { darkness } of channels) {
+    for (let cell = 0; cell < CELLS; cell++) seenPupil[cell] += (darkness[cell] * (1 - hidden[cell])) / channels.length;
+  }
+
+  const votes = new Float32Array(CELLS * RAYS);
+  const beyond = RING_STEPS[BEYOND];
+  for (const cell of WHOLE_IRIS) {
+    if (hidden[cell] === 0) continue;
+    for (let ray = 0; ray < RAYS; ray++) {
+      const chance = hidden[cell] * (1 - PUPIL_BEYOND_SHARE * seenPupil[cell + beyond[ray]]);
+      votes[cell * RAYS + ray] = RAY_WEIGHT[ray] * HIDDEN_VOTE * chance;
     }
   }
   return votes;
