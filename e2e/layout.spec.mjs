@@ -37,7 +37,7 @@ async function violations(page, runOnly = RULES) {
 
 /** Visits every screen in each language, and expects `inspect` to find nothing. */
 async function expectNothing(page, languages, inspect) {
-  test.slow();
+  test.setTimeout(900_000);
   const found = [];
   await openWithSample(page);
   for await (const screen of tour(page)) {

@@ -14,6 +14,8 @@ export interface Option<T> {
   label: string;
   /** Shown instead of the label, which stays its name. */
   glyph?: Glyph;
+  /** It takes a row to itself, whatever the `columns`. */
+  wholeRow?: boolean;
 }
 
 interface Props<T> {
@@ -50,7 +52,7 @@ export function Choice<T>({ label, hideLabel, ltr, columns, options, value, onCh
               {...pressOnSpace(choose)}
               style={({ pressed, hovered }) => [
                 styles.option,
-                columns ? { flexBasis: `${100 / columns - 1}%` } : null,
+                columns ? { flexBasis: `${100 / (option.wholeRow ? 1 : columns) - 1}%` } : null,
                 (pressed || hovered) && styles.pressed,
                 chosen && styles.chosen,
               ]}

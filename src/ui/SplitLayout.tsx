@@ -54,11 +54,14 @@ export function SplitLayout({
   const asNeeded = { maxHeight: largeText ? '50%' : '55%' } as const;
   const fixedPicture = !beside && pictureHeightPx !== undefined;
   const stacked = fixedPicture ? styles.fill : controlsHeightPx ? { height: controlsHeightPx } : asNeeded;
-  const side = header ? styles.before : styles.after;
+  const { largeText } = useLayout();
+  // A title in large text needs more than the controls' width.
+  const headed = beside && Boolean(header) && !largeText;
+  const side = headed ? styles.before : styles.after;
   return (
     <>
-      {!beside && header}
-      <View style={[styles.fill, beside && (header ? styles.controlsFirst : styles.pictureFirst)]}>
+      {!headed && header}
+      <View style={[styles.fill, beside && (headed ? styles.controlsFirst : styles.pictureFirst)]}>
         <View style={[styles.picture, fixedPicture ? { height: pictureHeightPx } : styles.fill]}>{picture}</View>
         <View
           style={
@@ -67,7 +70,7 @@ export function SplitLayout({
               : [stacked, !fixedPicture && styles.under]
           }
         >
-          {beside && header}
+          {headed && header}
           {children}
         </View>
       </View>

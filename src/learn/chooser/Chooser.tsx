@@ -41,8 +41,8 @@ const [COMMON, ...FOLDED] = Object.keys(CONDITION_GROUPS) as ConditionGroup[];
 
 const idsIn = (group: ConditionGroup) => Object.keys(CONDITION_GROUPS[group]) as ConditionId[];
 
-/** A longer word than this would break in half of a phone's width. */
-const LONGEST_WORD = 15;
+/** A longer word than this may break in half of a phone's width. */
+const LONGEST_WORD = 13;
 
 interface ConditionsProps {
   /** Null is healthy, and lesions that have no name give none. */
@@ -63,14 +63,16 @@ export function Conditions({ value, orHealthy, onChange, details }: ConditionsPr
     const options = [
       ...idsIn(group).map((id) => ({ value: id, label: t(`condition.${id}`) })),
       ...(orHealthy && group === COMMON ? [{ value: null, label: t('chooser.healthy') }] : []),
-    ];
-    const narrow = options.every(({ label }) => label.split(/[\s-]/).every((word) => word.length <= LONGEST_WORD));
+    ].map((option) => ({
+      ...option,
+      wholeRow: option.label.split(/[\s-]/).some((word) => word.length > LONGEST_WORD),
+    }));
     return (
       <>
         <Choice
           label={t(`chooser.conditions.${group}`)}
           hideLabel={group !== COMMON}
-          columns={narrow && !largeText ? 2 : 1}
+          columns={largeText ? 1 : 2}
           options={options}
           value={value}
           onChange={(id) => onChange(id ?? null)}
@@ -126,10 +128,10 @@ export function Chooser({ lesions, onChange, onClose, linkParams }: Props): Reac
   const [building, setBuilding] = useState(!named && lesions.length > 0);
   const [sharing, setSharing] = useState(false);
   // A side and a grade carry over from one condition to the next, also past one that has none.
-  const [wish, setWish] = useState<Omit<Named, 'id'>>(named ?? { side: 'R', grade: 'complete' });
+  const [kept, setKept] = useState<Omit<Named, 'id'>>(named ?? { side: 'R', grade: 'complete' });
 
   function choose({ id, side, grade }: Named) {
-    setWish({ side: CONDITIONS[id].symmetric ? wish.side : side, grade: hasGrades(id) ? grade : wish.grade });
+    setKept({ side: CONDITIONS[id].symmetric ? kept.side : side, grade: hasGrades(id) ? grade : kept.grade });
     onChange(lesionsOf(id, side, grade));
   }
 
