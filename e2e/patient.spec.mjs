@@ -116,12 +116,10 @@ test('the H button takes the eyes to their right first, then up and down that si
   }
 });
 
-test('a drag turns and lifts the head until it lets go, and leaves the skin as sharp as it was', async ({ page }) => {
+test('a drag turns and lifts the head until it lets go', async ({ page }) => {
   await open(page, '/patient');
   await radio(page, 'Head').click();
   const face = shown(page, 'face');
-  const canvasWidths = () => face.locator('canvas').evaluateAll((all) => all.map(({ width }) => width));
-  const [, sharp] = await canvasWidths();
   await page.mouse.move(...(await placeIn(face, 0.6, 0.6)));
   await page.mouse.down();
   await page.mouse.move(...(await placeIn(face, 0.2, 0.3)), { steps: 12 });
@@ -129,7 +127,24 @@ test('a drag turns and lifts the head until it lets go, and leaves the skin as s
   await expect(radio(page, 'Chin up')).toBeChecked();
   await page.mouse.up();
   await expect(radio(page, 'Face straight ahead')).toBeChecked();
-  await expect.poll(canvasWidths).toEqual([sharp, sharp]);
+});
+
+test('a large face that makes frames late is painted coarsely, and sharp again at rest', async ({ page }) => {
+  await page.setViewportSize({ width: 1920, height: 1080 });
+  await open(page, '/patient?lesions=vestibular.R.1');
+  await button(page, 'Present').click();
+  const eyes = shown(page, 'face').locator('canvas').last();
+  await expect(eyes).toHaveAttribute('width', '1920');
+  await page.evaluate(() =>
+    requestAnimationFrame(function holdUp(startMs) {
+      while (performance.now() < startMs + 35);
+      requestAnimationFrame(holdUp);
+    }),
+  );
+  await page.keyboard.press('ArrowLeft');
+  await expect(eyes).toHaveAttribute('width', '1280');
+  await page.keyboard.press('Space');
+  await expect(eyes).toHaveAttribute('width', '1920');
 });
 
 test('Present fills a projector, hides every word, and keeps the place both ways', async ({ page }) => {

@@ -5,8 +5,11 @@ import { follow } from './follow.web';
 import type { LivePaintingProps } from './LivePainting';
 import { useCanvas } from './useCanvas.web';
 
-/** A background that makes this many frames late in a row is painted coarsely, until it has come to rest. */
-const HURRY = { lateMs: 25, lateFrames: 3, coarser: 3, restMs: 120 };
+/** A canvas this large that falls this far behind, as it does without a GPU, is painted coarsely until it rests. */
+const HURRY = { pixels: 1e6, behindMs: 20, restMs: 120 };
+/** A frame is late beyond the first. One long stall counts for no more than the second. */
+const [FRAME_MS, STALL_MS] = [16.9, 23];
+const COARSER = { background: 3, picture: 1.5 };
 
 interface LayerProps<T> extends Omit<LivePaintingProps<T>, 'background'> {
   isBackground?: boolean;
@@ -21,13 +24,15 @@ function Layer<T>({ value, paint, keyOf, isBackground = false, ...size }: LayerP
     const canvas = element.current!;
     const context = canvas.getContext('2d', { alpha: !isBackground })!;
     let painted: string | undefined;
-    let [frameMs, lateFrames] = [performance.now(), 0];
+    let [frameMs, behindMs] = [performance.now(), 0];
     let finishing: ReturnType<typeof setTimeout> | undefined;
 
     function repaint(now: T, coarser: number) {
       const pixels = { width: Math.ceil(width / coarser), height: Math.ceil(height / coarser) };
       if (canvas.width !== pixels.width || canvas.height !== pixels.height) Object.assign(canvas, pixels);
-      if (!isBackground) context.clearRect(0, 0, width, height);
+      // Without a GPU there is time to enlarge only one of the two canvases smoothly.
+      if (isBackground) canvas.style.imageRendering = coarser > 1 ? 'pixelated' : '';
+      else context.clearRect(0, 0, width, height);
       const painter = canvasPainter(context);
       painter.save();
       painter.scale((scale * pixels.width) / width, (scale * pixels.height) / height);
@@ -35,7 +40,7 @@ function Layer<T>({ value, paint, keyOf, isBackground = false, ...size }: LayerP
       painter.restore();
     }
     function finish(now: T) {
-      lateFrames = 0;
+      behindMs = 0;
       repaint(now, 1);
     }
     const stop = follow(value, (now) => {
@@ -44,9 +49,9 @@ function Layer<T>({ value, paint, keyOf, isBackground = false, ...size }: LayerP
       const key = keyOf?.(now);
       if (key !== undefined && key === painted) return;
       painted = key;
-      if (isBackground && lateFrames < HURRY.lateFrames) lateFrames = gapMs > HURRY.lateMs ? lateFrames + 1 : 0;
-      const hurried = lateFrames === HURRY.lateFrames;
-      repaint(now, hurried ? HURRY.coarser : 1);
+      if (behindMs < HURRY.behindMs) behindMs = Math.max(0, behindMs + Math.min(gapMs, STALL_MS) - FRAME_MS);
+      const hurried = behindMs >= HURRY.behindMs && width * height > HURRY.pixels;
+      repaint(now, hurried ? COARSER[isBackground ? 'background' : 'picture'] : 1);
       clearTimeout(finishing);
       if (hurried) finishing = setTimeout(finish, HURRY.restMs, now);
     });
