@@ -54,7 +54,6 @@ export function SplitLayout({
   const asNeeded = { maxHeight: largeText ? '50%' : '55%' } as const;
   const fixedPicture = !beside && pictureHeightPx !== undefined;
   const stacked = fixedPicture ? styles.fill : controlsHeightPx ? { height: controlsHeightPx } : asNeeded;
-  const { largeText } = useLayout();
   // A title in large text needs more than the controls' width.
   const headed = beside && Boolean(header) && !largeText;
   const side = headed ? styles.before : styles.after;

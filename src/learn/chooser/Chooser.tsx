@@ -166,7 +166,7 @@ export function Chooser({ lesions, onChange, onClose, linkParams }: Props): Reac
             orHealthy
             details={!pinned && details}
             value={lesions.length === 0 ? null : named?.id}
-            onChange={(id) => (id ? choose({ ...wish, id }) : onChange([]))}
+            onChange={(id) => (id ? choose({ ...kept, id }) : onChange([]))}
           />
         )}
       </View>
