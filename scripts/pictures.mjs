@@ -9,10 +9,10 @@ import { launchOptions } from './chromium.mjs';
 import { serve } from './serve.mjs';
 
 const PICTURES = {
-  overview: ['home', 'optokinetic', 'modelGaze', 'amsler'],
+  overview: ['home', 'optokinetic', 'patient', 'amsler'],
   stimuli: ['calibration', 'saccade', 'stage', 'gauge'],
   observing: ['reflex', 'estimate', 'charts', 'compare'],
-  learning: ['learn', 'card', 'modelPupils', 'lesson'],
+  learning: ['learn', 'sign', 'case', 'lesson'],
 };
 const PHONE = { viewport: { width: 360, height: 780 }, deviceScaleFactor: 1.25 };
 

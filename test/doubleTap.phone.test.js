@@ -1,6 +1,6 @@
 import { fireEvent } from '@testing-library/react-native';
 
-import { CALIBRATED, launch, press, screen, wait } from './support/phone';
+import { CALIBRATED, launch, press, restart, screen, wait } from './support/phone';
 
 const PLACE = { pageX: 200, pageY: 800 };
 const button = (name) => screen.getByRole('button', { name });
@@ -30,13 +30,11 @@ describe.each([80, 250])('taps %i ms apart', (gapMs) => {
   test('"Try it" twice starts nothing, and + twice steps twice', async () => {
     await launch({ settings: CALIBRATED, link: 'guide?tool=optokinetic' });
     await doubleTap('Try it', 'Start', gapMs);
+    expect(screen.queryByRole('button', { name: /^Stimulus/ })).toBeNull();
     await press('Start');
-    await press('Exit');
-    await press('Back');
-    await press('Back');
-    await press('Back');
-    await press('Settings');
-    await press(/^Calibration/);
+    expect(button(/^Stimulus/)).toBeOnTheScreen();
+
+    await restart({ link: 'calibration' });
     await doubleTap('1 px longer', '1 px longer', gapMs);
     expect(screen.getByDisplayValue('430')).toBeOnTheScreen();
   });

@@ -124,9 +124,9 @@ function Editor({ item, log }: RecordingProps): ReactNode {
             ? t('edit.kept', { from: formatNumber(trim.fromS, 2, 2), to: formatNumber(trim.toS, 2, 2) })
             : t('edit.original')}
         </Text>
-          {video?.container?.hasSound !== false && (
-            <Toggle label={t('edit.mute')} value={muted} onChange={(on) => change({ muted: on })} />
-          )}
+        {video?.container?.hasSound !== false && (
+          <Toggle label={t('edit.mute')} value={muted} onChange={(on) => change({ muted: on })} />
+        )}
       </Panel>
     </SplitLayout>
   );

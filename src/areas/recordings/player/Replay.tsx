@@ -72,8 +72,16 @@ export function Replay({ feature, sceneInput, replayState, videoClock, bare }: P
   }
 
   return (
-    <View accessible role="img" aria-label={t('player.stimulus')} style={[styles.pane, !bare && styles.ground]} onLayout={onLayout}>
-      <View style={styles.centre}><View style={bare && styles.hairline}>{picture()}</View></View>
+    <View
+      accessible
+      role="img"
+      aria-label={t('player.stimulus')}
+      style={[styles.pane, !bare && styles.ground]}
+      onLayout={onLayout}
+    >
+      <View style={styles.centre}>
+        <View style={bare && styles.hairline}>{picture()}</View>
+      </View>
     </View>
   );
 }

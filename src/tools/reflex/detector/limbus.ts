@@ -38,7 +38,9 @@ export function findIrisCentre(tone: Plane): { x: number; y: number } {
 const SLACK = 4;
 
 /** Where even a narrowed eye shows its white: from just above the horizontal to 45° below. */
-const SIDES = [-1, 1].map((side) => RAY_Y.flatMap((y, ray) => (y > -0.2 && y < 0.75 && side * RAY_X[ray] > 0 ? [ray] : [])));
+const SIDES = [-1, 1].map((side) =>
+  RAY_Y.flatMap((y, ray) => (y > -0.2 && y < 0.75 && side * RAY_X[ray] > 0 ? [ray] : [])),
+);
 
 /** The contrast across the rim that earns half a vote. */
 const HALF_CONTRAST = 0.1;
