@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
 import { button, expect, open, radio, test } from './support/app.mjs';
+import { openWithSample } from './support/screens.mjs';
 
 const LATER_CODE = /\/(__shared|module|afterHome)-[^/]*\.js$/;
 const GERMAN = /\/de-\w+\.js$/;
@@ -67,4 +68,16 @@ test('a chosen language that hangs or fails says so, and can be chosen again', a
   await page.unrouteAll();
   await radio(page, 'Deutsch').click();
   await expect(page.getByRole('heading', { name: 'Einstellungen' })).toBeVisible();
+});
+
+test('Play counts while the code that reads a video is still arriving', async ({ page }) => {
+  const held = [];
+  await page.route(/\/codecs-\w+\.js$/, (route) => held.push(route));
+  await openWithSample(page);
+  await button(page, 'Recordings').click();
+  await button(page, /^Case B,/).click();
+  await button(page, 'Play').click();
+  await expect(page.locator('video')).toHaveCount(0);
+  await held[0].continue();
+  await expect.poll(() => page.locator('video').evaluate((video) => video.currentTime)).toBeGreaterThan(0);
 });

@@ -129,10 +129,22 @@ export function usePlayback(container: Container | null, options: PlaybackOption
     showFrame(0);
   }
 
-  const arrive = useEffectEvent(() => seek(startS));
+  function play() {
+    if (clock.now() > span.toS - 2 * frameS) seek(span.fromS);
+    moves.current++;
+    soughtS.current = null;
+    control.current?.play(rate);
+    setPlaying(true);
+  }
+
+  const arrive = useEffectEvent(() => {
+    if (startS > 0) seek(startS);
+    // Play was pressed while there was no video to hear it.
+    if (playing) play();
+  });
   const loaded = told !== undefined;
   // eslint-disable-next-line react-hooks/set-state-in-effect -- it drives the video, which has just loaded
-  useEffect(() => void (loaded && startS > 0 && arrive()), [loaded, startS]);
+  useEffect(() => void (loaded && arrive()), [loaded]);
 
   const finish = useEffectEvent(() => seek(span.toS));
   const endS = trim?.toS;
@@ -149,14 +161,6 @@ export function usePlayback(container: Container | null, options: PlaybackOption
       unsubscribe();
     };
   }, [clock, endS]);
-
-  function play() {
-    if (clock.now() > span.toS - 2 * frameS) seek(span.fromS);
-    moves.current++;
-    soughtS.current = null;
-    control.current?.play(rate);
-    setPlaying(true);
-  }
 
   return {
     ...{ clock, failed, playing, rate, span, arrived, frameS, seek },
