@@ -10,7 +10,7 @@ import {
   readExport,
   TRIM,
 } from '../test/support/clipCase.mjs';
-import { decodeSound, markedPixels, numberedFilm, numberIn, SECRET } from '../test/support/numberedFilm.mjs';
+import { FRAMES_S, decodeSound, markedPixels, numberedFilm, numberIn, SECRET } from '../test/support/numberedFilm.mjs';
 import { button, drag, EVERY_ENGINE, expect, line, open, pixels, radio, stored, test } from './support/app.mjs';
 import { withPage } from './support/engines/page.mjs';
 import { storedRows } from './support/storage.mjs';
@@ -21,6 +21,11 @@ test.use({ launchOptions: launchOptions('--use-fake-device-for-media-stream'), p
 const toggle = (page, name) => page.getByRole('switch', { name }).click();
 const crop = (page) => page.getByTestId('crop').filter({ visible: true }).last();
 const shows = (page, frame) => expect.poll(async () => numberIn(await pixels(crop(page)))).toBe(frame);
+/** WebKitGTK without a GPU decodes a paused video's frame, but often leaves the screen black. */
+const standsOn = (page, frame) =>
+  expect
+    .poll(async () => Math.floor(FRAMES_S * (await page.evaluate(() => document.querySelector('video')?.currentTime))))
+    .toBe(frame);
 
 async function openCase(page, changes, film = caseFilm({ turned: true })) {
   const item = await storeFilm(page, film, { ...CASE, ...changes });
@@ -60,7 +65,7 @@ test(
     await openCase(page, {}, caseFilm(browserName === 'firefox' ? { name: 'film.webm' } : {}));
     const replayed = [];
     for (let step = 0; step < 3; step++) {
-      await shows(page, FIRST_FRAME + 5 * step);
+      await (browserName === 'webkit' ? standsOn : shows)(page, FIRST_FRAME + 5 * step);
       replayed.push(await replayedTarget(page));
       for (let press = 0; press < 5; press++) await page.keyboard.press('ArrowRight');
     }
