@@ -2,6 +2,10 @@ import { type ReactNode, type SyntheticEvent, useImperativeHandle, useRef } from
 
 import type { VideoProps } from './Video';
 
+const SETTLE_MS = 200;
+/** Too little to reach another frame, and enough that the seek is not skipped. */
+const NUDGE_S = 0.0001;
+
 /** A plain video element. expo-video's own tells of no duration, and leaves a refused `play` unhandled. */
 export function Video({ uri, ref, muted, onSought, onReady, onProgress, onError }: VideoProps): ReactNode {
   const element = useRef<HTMLVideoElement>(null);
@@ -12,6 +16,17 @@ export function Video({ uri, ref, muted, onSought, onReady, onProgress, onError 
     const video = element.current!;
     video.currentTime = atS;
     if (!hasFrame.current) earlyS.current = atS;
+    clearTimeout(repaint.current);
+    repaint.current = setTimeout(seekAgain, SETTLE_MS);
+  }
+
+  const repaint = useRef<ReturnType<typeof setTimeout>>(undefined);
+  /** After seeks in quick succession a browser may go on showing the frame before the last, so that one is made again. */
+  function seekAgain() {
+    const video = element.current;
+    if (!video?.paused || video.ended) return;
+    if (video.seeking) repaint.current = setTimeout(seekAgain, SETTLE_MS);
+    else video.currentTime += NUDGE_S;
   }
   useImperativeHandle(ref, () => ({
     play(rate) {
