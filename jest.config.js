@@ -33,19 +33,27 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.js'],
 });
 
+const logic = (displayName, testMatch) => ({
+  ...shared,
+  displayName,
+  testMatch,
+  transform: transform('ios'),
+  transformIgnorePatterns: ['/node_modules/(?!@noble)'],
+});
+
+/** Logic tests that try every fault, seed or condition, or run Expo's prebuild. `npm run test:quick` leaves them out. */
+const SLOW = ['backup', 'samples', 'release', 'cases', 'signs', 'findings', 'properties'].map(
+  (name) => `**/${name}.test.js`,
+);
+
 module.exports = {
   maxWorkers: '100%',
   // Each phone test file leaves a CanvasKit behind.
   workerIdleMemoryLimit: '1500MB',
   testTimeout: 120_000,
   projects: [
-    {
-      ...shared,
-      displayName: 'logic',
-      transform: transform('ios'),
-      testMatch: ['**/*.test.js', '!**/*.phone.test.js'],
-      transformIgnorePatterns: ['/node_modules/(?!@noble)'],
-    },
+    logic('logic', ['**/*.test.js', '!**/*.phone.test.js', ...SLOW.map((pattern) => `!${pattern}`)]),
+    logic('slow', SLOW),
     phone('ios'),
     phone('android'),
   ],

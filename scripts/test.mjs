@@ -16,7 +16,7 @@ const QUICK = ['npm run -s lint', ...inHalves('logic'), 'npm run -s types'];
 const SLOW = [
   ...PHONES.map((os) => `npx expo export -p ${os} ${bytecode}--max-workers 1 --output-dir .cache/bundles/${os}`),
   'node scripts/build-web.mjs --max-workers 1',
-  ...PHONES.flatMap(inHalves),
+  ...[...PHONES, 'slow'].flatMap(inHalves),
 ];
 
 /** Each command keeps one core busy. The short ones come last, so that the cores finish together. */
