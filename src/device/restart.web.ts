@@ -5,6 +5,8 @@ let restarting = false;
 
 function restartTab() {
   restarting = true;
+  // A page that is just closing steps back in the history, which can cancel this.
+  addEventListener('popstate', restartTab);
   location.replace(page.linkPrefix);
 }
 tabs.on('restart', restartTab);

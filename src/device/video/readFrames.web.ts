@@ -7,6 +7,8 @@ import { type FrameOptions, type FrameReader, reduced, UnreadableVideoError } fr
 import { openVideo } from './openVideo';
 import { LOAD_TIMEOUT_MS } from './thumbnailTypes';
 
+const NEW_FRAME_MS = 150;
+
 /** Draws a whole frame, upright and pixel for pixel, with its top left corner at a point. */
 export type DrawFrame = (context: OffscreenCanvasRenderingContext2D, corner: Point) => void;
 
@@ -26,8 +28,11 @@ async function* seekEach(uri: string, timesS: readonly number[]): AsyncGenerator
     await reaches('onloadedmetadata');
     if (video.videoWidth === 0) throw new UnreadableVideoError();
     for (const timeS of timesS) {
+      // A seek can end before its frame can be drawn. One within the same frame may never be told as new.
+      const shown = new Promise((resolve) => video.requestVideoFrameCallback?.(resolve));
       video.currentTime = timeS;
       await reaches('onseeked');
+      await withDeadline(NEW_FRAME_MS, shown).catch(() => {});
       yield (context, { x, y }) => context.drawImage(video, x, y);
     }
   } finally {
