@@ -2,8 +2,6 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Eye from 'lucide-react-native/icons/eye';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import SkipBack from 'lucide-react-native/icons/skip-back';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +17,7 @@ import { hasAnswer, type Slide } from '../slide';
 import { CardSlide, SignSlide } from './referenceSlides';
 import { Sheet } from './Sheet';
 import { PatientSlideView, QuestionSlide, TextSlide } from './slides';
-import { type LessonPosition, Progress } from './StepButtons';
+import { ExitAndPrevious, type LessonPosition, Progress } from './StepButtons';
 import { useClicker } from './useClicker';
 import { usePause } from './useStepClock';
 import { useTextZoom } from './useTextZoom';
@@ -64,15 +62,7 @@ export function SlideView({ place, builtIn }: Props): ReactNode {
             {kitsWords ? t('lessons.about') : ''}
           </Text>
           <View style={styles.row}>
-            <IconButton kind="outlined" glyph={X} label={t('stage.exit')} onPress={place.exit} />
-            <IconButton
-              kind="outlined"
-              glyph={SkipBack}
-              mirrors
-              label={t('lessons.previous')}
-              disabled={place.index === 0}
-              onPress={() => move(-1)}
-            />
+            <ExitAndPrevious place={place} onPrevious={() => move(-1)} />
             {moves && (
               <IconButton
                 kind="outlined"

@@ -55,6 +55,24 @@ export function Progress({
   );
 }
 
+/** The first two buttons of every step, for a row. */
+export function ExitAndPrevious({ place, onPrevious }: { place: LessonPosition; onPrevious: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton kind="outlined" glyph={X} label={t('stage.exit')} onPress={place.exit} />
+      <IconButton
+        kind="outlined"
+        glyph={SkipBack}
+        mirrors
+        label={t('lessons.previous')}
+        disabled={place.index === 0}
+        onPress={onPrevious}
+      />
+    </>
+  );
+}
+
 interface Props {
   place: LessonPosition;
   paused: boolean;
@@ -69,15 +87,7 @@ export function StepButtons({ place, paused, onToggle }: Props): ReactNode {
   const room = use(PanelRoom);
   return (
     <View style={styles.transport}>
-      <IconButton kind="outlined" glyph={X} label={t('stage.exit')} onPress={place.exit} />
-      <IconButton
-        kind="outlined"
-        glyph={SkipBack}
-        mirrors
-        label={t('lessons.previous')}
-        disabled={place.index === 0}
-        onPress={() => place.move(-1, paused)}
-      />
+      <ExitAndPrevious place={place} onPrevious={() => place.move(-1, paused)} />
       <Button
         kind="primary"
         glyph={paused ? Play : Pause}
