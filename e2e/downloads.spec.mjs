@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
-import { button, expect, open, radio, test } from './support/app.mjs';
+import { button, expect, installClock, open, radio, test } from './support/app.mjs';
 import { openWithSample } from './support/screens.mjs';
 
 const LATER_CODE = /\/(__shared|module|afterHome)-[^/]*\.js$/;
@@ -56,7 +56,7 @@ test('a language that hangs leaves the app in English until it comes', async ({ 
 test('a chosen language that hangs or fails says so, and can be chosen again', async ({ page }) => {
   const held = [];
   await page.route(GERMAN, (route) => held.push(route));
-  await page.clock.install();
+  await installClock(page);
   await open(page, '/settings');
   await button(page, 'Language').click();
   await radio(page, 'Deutsch').click();

@@ -1,7 +1,7 @@
 import axe from 'axe-core';
 
 import { rowOf, stripeShift } from '../test/support/measure.mjs';
-import { button, expect, freezeTime, open, pixels, radio, test } from './support/app.mjs';
+import { button, expect, freezeTime, installClock, open, pixels, radio, test } from './support/app.mjs';
 import { catalogue, LANGUAGES } from './support/catalogues.mjs';
 import { findCrampedParts, findFaults } from './support/faults.mjs';
 import { openWithSample, settled, tour, WITH_CAMERA } from './support/screens.mjs';
@@ -144,7 +144,7 @@ test.describe('an Arabic browser', () => {
   });
 
   test('"left" is the left button, and moves the stripes to the left of the screen', async ({ page }) => {
-    await page.clock.install();
+    await installClock(page);
     await open(page, '/optokinetic?direction=R', { pxPerMm: 5 });
     const [left, right] = [radio(page, ar.direction.L), radio(page, ar.direction.R)];
     await left.click();

@@ -1,5 +1,5 @@
 import { launchOptions } from '../scripts/chromium.mjs';
-import { button, expect, field, freezeTime, listen, open, radio, test } from './support/app.mjs';
+import { button, expect, field, freezeTime, installClock, listen, open, radio, test } from './support/app.mjs';
 import { setRow, storage } from './support/storage.mjs';
 
 test.use({ launchOptions: launchOptions('--use-fake-device-for-media-stream'), permissions: ['camera'] });
@@ -32,7 +32,7 @@ async function passUntil(page, isSo) {
 
 async function openLesson(page, name) {
   const [torch, spoken] = [await fitTorch(page), await listen(page)];
-  await page.clock.install();
+  await installClock(page);
   await open(page, '/lessons', { pxPerMm: 5 });
   await button(page, name).click();
   await expect(button(page, 'Keep a copy')).toBeVisible();

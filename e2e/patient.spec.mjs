@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 
 import { findPupils, litSide, wayFrom } from '../test/support/modelEyes.mjs';
-import { button, drag, expect, line, open, pixels, radio, test } from './support/app.mjs';
+import { button, drag, expect, installClock, line, open, pixels, radio, test } from './support/app.mjs';
 import { catalogue } from './support/catalogues.mjs';
 
 // The patient is still until the first touch, so the first picture is of a known moment.
@@ -102,7 +102,7 @@ test('the H button takes the eyes to their right first, then up and down that si
   const bead = shown(page, 'target');
   const start = await bead.boundingBox();
   const expectWays = await watchPupils(shown(page, 'face'), 4);
-  await page.clock.install();
+  await installClock(page);
   await page.clock.pauseAt(Date.now() + 5000);
   await button(page, 'Trace an H').click();
   for (const [ms, way] of [

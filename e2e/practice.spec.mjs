@@ -1,6 +1,6 @@
 // Each question is answered from the screen's pixels alone, as a student would answer it.
 import { blobs } from '../test/support/measure.mjs';
-import { button, expect, freezeTime, open, pixels, radio, test } from './support/app.mjs';
+import { button, expect, freezeTime, installClock, open, pixels, radio, test } from './support/app.mjs';
 
 test.use({ viewport: { width: 700, height: 900 } });
 
@@ -9,7 +9,7 @@ async function openExercise(page, name) {
     let state = 20270106;
     Math.random = () => (state = (state * 48271) % 2147483647) / 2147483647;
   });
-  await page.clock.install();
+  await installClock(page);
   await open(page, '/cases', { pxPerMm: 8 });
   await button(page, name).click();
   await expect(page.getByText(/A drawing, not a person/)).toBeVisible();

@@ -5,7 +5,7 @@ import { readFileSync } from 'node:fs';
 import { FIRST } from '../test/support/amslerCells.mjs';
 import { blobs, findTarget, risingEdges, rowOf } from '../test/support/measure.mjs';
 import { cellsOf, dialog, draw, panes, save, startDrawing } from './support/amsler.mjs';
-import { button, expect, FIREFOX, freezeTime, open, pixels, test, WEBKIT } from './support/app.mjs';
+import { button, expect, FIREFOX, freezeTime, installClock, open, pixels, test, WEBKIT } from './support/app.mjs';
 import { catalogue } from './support/catalogues.mjs';
 
 const TOOLS = ['optokinetic', 'target', 'gaze', 'amsler', 'gauge'];
@@ -131,7 +131,7 @@ for (const [name, repaint] of Object.entries(REPAINTERS)) {
     await expect.poll(async () => findTarget(await pixels(page))).toBeDefined();
     await expect.poll(() => colourAt(5, 400)).toEqual([0x20, 0x30, 0x40]);
 
-    await page.clock.install();
+    await installClock(page);
     await visit('/reflex?type=lightDark&onMs=5000', 'Run');
     await page
       .getByText(/^The camera|^No camera/)

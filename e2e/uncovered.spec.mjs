@@ -1,6 +1,6 @@
 // Nothing of the app's ever covers a target: in pixels, from the first frame, both ways up.
 import { blobs } from '../test/support/measure.mjs';
-import { button, expect, freezeTime, open, pixels, test } from './support/app.mjs';
+import { button, expect, freezeTime, installClock, open, pixels, test } from './support/app.mjs';
 
 const PX_PER_MM = 6;
 const LOOK = 'color=FFFF00&bg=0000FF';
@@ -23,7 +23,7 @@ async function expectTargetClear(page, { sizeMm = 6, colour = '255,255,0', groun
 }
 
 async function start(page, link, names = ['Start']) {
-  await page.clock.install();
+  await installClock(page);
   await open(page, link, { pxPerMm: PX_PER_MM });
   for (const name of names.slice(0, -1)) await button(page, name).click();
   await button(page, names.at(-1)).waitFor();

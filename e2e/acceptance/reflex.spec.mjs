@@ -1,5 +1,17 @@
 import { launchOptions } from '../../scripts/chromium.mjs';
-import { button, EVERY_ENGINE, expect, field, freezeTime, listen, open, pixels, radio, test } from '../support/app.mjs';
+import {
+  button,
+  EVERY_ENGINE,
+  expect,
+  field,
+  freezeTime,
+  installClock,
+  listen,
+  open,
+  pixels,
+  radio,
+  test,
+} from '../support/app.mjs';
 import { filmEye, giveTorch } from '../support/drawnCamera.mjs';
 import { expectOutline, FOUND, freezeAndTap, PUPIL } from '../support/estimate.mjs';
 
@@ -11,7 +23,7 @@ test(
   'check 7, reflex without camera: it explains, offers the settings, and flashes the screen instead',
   EVERY_ENGINE,
   async ({ page }) => {
-    await page.clock.install();
+    await installClock(page);
     await open(page, BLINKS);
     await expect(page.getByText('The camera is not allowed')).toBeVisible();
     await button(page, /settings/).click();
@@ -44,7 +56,7 @@ test.describe('with the camera allowed', EVERY_ENGINE, () => {
     await giveTorch(page);
     const torch = () => page.evaluate(() => window.torch.map(({ on }) => on));
     const spoken = await listen(page);
-    await page.clock.install();
+    await installClock(page);
     await open(page, '/reflex');
     await expect.poll(() => page.locator('video').evaluate((video) => video.readyState)).toBeGreaterThan(1);
     await radio(page, 'Light/dark').click();

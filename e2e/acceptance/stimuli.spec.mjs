@@ -1,5 +1,17 @@
 import { blobs, findTarget, risingEdges, rowOf, stripeShift } from '../../test/support/measure.mjs';
-import { button, EVERY_ENGINE, expect, field, freezeTime, listen, open, pixels, radio, test } from '../support/app.mjs';
+import {
+  button,
+  EVERY_ENGINE,
+  expect,
+  field,
+  freezeTime,
+  installClock,
+  listen,
+  open,
+  pixels,
+  radio,
+  test,
+} from '../support/app.mjs';
 
 async function startFrozen(page) {
   await freezeTime(page);
@@ -81,7 +93,7 @@ test(
         return (window.wakeLock = await request.call(this, type));
       };
     });
-    await page.clock.install();
+    await installClock(page);
     await open(page, '/optokinetic', { pxPerMm: 5 });
     await radio(page, 'Bars').click();
     await radio(page, 'Left').click();
@@ -107,7 +119,7 @@ test(
 );
 
 test('check 5, saccades: the target changes sides once a second', EVERY_ENGINE, async ({ page }) => {
-  await page.clock.install();
+  await installClock(page);
   await open(page, '/target', { pxPerMm: 5 });
   await radio(page, 'Saccade').click();
   await radio(page, 'Horizontal').click();
@@ -128,7 +140,7 @@ test(
   EVERY_ENGINE,
   async ({ page }) => {
     const spoken = await listen(page);
-    await page.clock.install();
+    await installClock(page);
     await open(page, '/gaze', { pxPerMm: 5 });
     await radio(page, 'Automatic').click();
     await field(page, 'Dwell').fill('2');

@@ -4,6 +4,7 @@ import { PNG } from 'pngjs';
 import { uncovered } from './doubleTap.mjs';
 import { test as base, expect } from './engines/test.mjs';
 
+export { freezeTime, installClock } from './clock.mjs';
 export { EVERY_ENGINE, expect, FIREFOX, WEBKIT } from './engines/test.mjs';
 export { stored } from './storage.mjs';
 
@@ -49,11 +50,6 @@ export async function open(page, link = '/', { pxPerMm = null, ...settings } = {
 export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 export const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-
-/** Stops the page's time, which then moves only with `page.clock.runFor`. Needs `page.clock.install()` before `open`. */
-export async function freezeTime(page) {
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
-}
 
 export const pixels = async (target) => PNG.sync.read(await target.screenshot());
 

@@ -3,13 +3,9 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { expectStalls } from '@/device/drawing/stalls';
 import { Button, type ButtonProps } from '@/ui/Button';
 
 import type { Recorder } from './recorder';
-
-/** The longest that a finger usually rests on a button. */
-const PRESS_MS = 1000;
 
 const LABELS = {
   idle: 'capture.record',
@@ -35,7 +31,6 @@ export function RecordButton({
       label={t(LABELS[phase])}
       disabled={!recording && (disabled || askLabel || phase !== 'idle')}
       onPress={recording ? recorder.stop : () => void recorder.start()}
-      onPointerDown={() => setTimeout(expectStalls(), PRESS_MS)}
       {...look}
     />
   );

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import { expectStalls } from '@/device/drawing/stalls';
 import { useOnBackground } from '@/device/useOnBackground';
 import { useNavigator } from '@/ui/navigation';
 
@@ -17,18 +16,5 @@ export function useRecording(options: RecorderOptions): Recorder {
   useOnBackground(() => recorder.use.getState().phase !== 'asking' && recorder.stop());
   useEffect(() => navigator.addListener('blur', recorder.stop), [navigator, recorder]);
   useEffect(() => recorder.stop, [recorder]);
-  useEffect(() => {
-    let calm: (() => void) | undefined;
-    function follow() {
-      calm?.();
-      calm = recorder.use.getState().phase === 'idle' ? undefined : expectStalls();
-    }
-    follow();
-    const unsubscribe = recorder.use.subscribe(follow);
-    return () => {
-      unsubscribe();
-      calm?.();
-    };
-  }, [recorder]);
   return recorder;
 }

@@ -10,7 +10,6 @@ import { scaleToFit, SceneView } from '@/stimulus/SceneView';
 import { createClock } from '@/time/clock';
 import { playSequence } from '@/time/sequence';
 import { useAutoplay } from '@/time/useAutoplay';
-import { useFrameSeconds } from '@/time/useFrameSeconds';
 import { IconButton } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { RADIUS_PX, themedStyles } from '@/ui/theme';
@@ -22,7 +21,6 @@ export function Preview({ scene }: { scene: Scene }): ReactNode {
   const styles = useStyles();
   const [size, onLayout] = useMeasured();
   const [clock] = useState(createClock);
-  const seconds = useFrameSeconds(clock);
 
   const { playing, setPlaying } = useAutoplay(scene.photosensitiveRisk);
   const focused = useIsFocused();
@@ -42,7 +40,7 @@ export function Preview({ scene }: { scene: Scene }): ReactNode {
   return (
     <View style={styles.preview} onLayout={onLayout}>
       <View accessible role="img" aria-label={t('setUp.preview')} style={StyleSheet.absoluteFill}>
-        {size && <SceneView scene={scene} seconds={seconds} size={size} scale={scale} />}
+        {size && <SceneView scene={scene} clock={clock} size={size} scale={scale} />}
       </View>
       {scale < 0.995 && (
         <Text variant="caption" style={styles.tag}>

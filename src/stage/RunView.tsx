@@ -9,7 +9,6 @@ import type { Key } from '@/i18n/language';
 import { Figures } from '@/stimulus/Figures';
 import type { Scene } from '@/stimulus/scene';
 import { SceneView } from '@/stimulus/SceneView';
-import { useFrameSeconds } from '@/time/useFrameSeconds';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 import { useLayout } from '@/ui/useLayout';
@@ -49,7 +48,6 @@ interface Props {
 export function RunView({ run, onExit, caution = false, turnedAway, zoom = 1, buttons, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const seconds = useFrameSeconds(run.clock);
   const { scene, geometry, phase, paused, cue, steer } = run;
   useOnBackground(run.pause);
 
@@ -86,9 +84,8 @@ export function RunView({ run, onExit, caution = false, turnedAway, zoom = 1, bu
         style={[StyleSheet.absoluteFill, scene.target && styles.target, phase === 'leadIn' && styles.unseen]}
       >
         <SceneView
-          realTime={stopped ? undefined : run.clock.now}
           scene={scene.target ? { ...scene, background: 'transparent' } : scene}
-          seconds={seconds}
+          clock={run.clock}
           size={geometry}
         />
       </View>

@@ -1,28 +1,26 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
 
-import { MovingView } from '@/device/drawing/MovingView';
 import { Painting } from '@/device/drawing/Painting';
 import type { Size } from '@/optics/geometry';
+import type { Clock } from '@/time/clock';
+import { MovingView } from '@/time/MovingView';
 import { Direction } from '@/ui/Direction';
 
 import type { Scene } from './scene';
 
 interface Props {
   scene: Scene;
-  seconds: SharedValue<number>;
+  clock: Clock;
   size: Size;
   /** Below 1, a miniature. */
   scale?: number;
   /** Shows it as the examiner would see it through the back of the device. */
   mirrored?: boolean;
-  /** Reads its clock, while a person is following it at its true speed. */
-  realTime?: () => number;
 }
 
 /** Paints a scene once and moves it with a transform. Nothing renders or repaints while it moves. */
-export function SceneView({ scene, seconds, size, scale = 1, mirrored, realTime }: Props): ReactNode {
+export function SceneView({ scene, clock, size, scale = 1, mirrored }: Props): ReactNode {
   const drawing = scene.drawing({ widthPx: size.widthPx / scale, heightPx: size.heightPx / scale });
   const corner = {
     left: -drawing.widthPx / 2,
@@ -36,13 +34,7 @@ export function SceneView({ scene, seconds, size, scale = 1, mirrored, realTime 
       style={[styles.view, { width: size.widthPx, height: size.heightPx, backgroundColor: scene.background }]}
     >
       <View style={[styles.centre, { transform: [{ scaleX: mirrored ? -scale : scale }, { scaleY: scale }] }]}>
-        <MovingView
-          testID="stimulus"
-          seconds={seconds}
-          positionAt={scene.positionAt}
-          realTime={realTime}
-          style={[styles.picture, corner]}
-        >
+        <MovingView testID="stimulus" clock={clock} positionAt={scene.positionAt} style={[styles.picture, corner]}>
           <Painting drawing={drawing} />
         </MovingView>
       </View>

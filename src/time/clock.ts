@@ -2,6 +2,8 @@
 export interface Clock {
   /** Seconds on the clock. They are negative during a lead-in. */
   now(): number;
+  /** What it reads at a time of `performance.now`, unless it is set before then. */
+  at(ms: number): number;
   /** Clock seconds per real second: 0 while paused. */
   rate(): number;
   /** Runs at `rate` from `seconds`, or from where it stands. */
@@ -16,6 +18,7 @@ export function createClock(startS = 0): Clock {
   const at = (ms: number) => anchor.seconds + ((ms - anchor.ms) / 1000) * anchor.rate;
   return {
     now: () => at(performance.now()),
+    at,
     rate: () => anchor.rate,
     set(rate, seconds) {
       const ms = performance.now();

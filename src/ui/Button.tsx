@@ -9,8 +9,6 @@ import { RADIUS_PX, themedStyles, TOUCH_PX } from './theme';
 export interface ButtonProps {
   label: string;
   onPress: () => void;
-  /** A finger has landed on it, a moment before it is pressed. */
-  onPointerDown?: () => void;
   /** A screen has one primary button. */
   kind?: 'primary' | 'outlined' | 'quiet';
   glyph?: Glyph;
@@ -26,7 +24,6 @@ export interface ButtonProps {
 export function Button({
   label,
   onPress,
-  onPointerDown,
   kind = 'outlined',
   glyph,
   iconOnly,
@@ -44,7 +41,6 @@ export function Button({
       disabled={disabled}
       repeats={repeats}
       onPress={onPress}
-      onPointerDown={onPointerDown}
       style={({ pressed, hovered }) => [
         styles.button,
         styles[kind],

@@ -59,13 +59,7 @@ export function DemoView({ player, size }: { player: Shown; size: Size }): React
   const captions = { demo, moment, zoom };
   const field = scene && (
     <View accessible role="img" aria-label={t('model.field')} testID="field" style={styles.field}>
-      <SceneView
-        key={player.id}
-        mirrored
-        scene={scene}
-        seconds={seconds}
-        size={{ widthPx: fieldPx, heightPx: fieldPx }}
-      />
+      <SceneView key={player.id} mirrored scene={scene} clock={clock} size={{ widthPx: fieldPx, heightPx: fieldPx }} />
     </View>
   );
   const notes = {

@@ -10,7 +10,6 @@ import type { Preset } from '@/presets/specs';
 import type { SceneInput, Stimulus } from '@/stimulus/scene';
 import { SceneView } from '@/stimulus/SceneView';
 import { type Clock, createClock } from '@/time/clock';
-import { useFrameSeconds } from '@/time/useFrameSeconds';
 import { themedStyles } from '@/ui/theme';
 import { useMeasured } from '@/ui/useLayout';
 
@@ -38,16 +37,9 @@ function Motion({ stimulus, sceneInput, replayState, videoClock, size }: MotionP
     follow();
     return videoClock.subscribe(follow);
   }, [clock, replayState, videoClock]);
-  const seconds = useFrameSeconds(clock);
   const scene = useMemo(() => stimulus.scene(sceneInput), [stimulus, sceneInput]);
   return (
-    <SceneView
-      mirrored
-      scene={scene}
-      seconds={seconds}
-      size={size}
-      scale={size.widthPx / sceneInput.geometry.widthPx}
-    />
+    <SceneView mirrored scene={scene} clock={clock} size={size} scale={size.widthPx / sceneInput.geometry.widthPx} />
   );
 }
 
