@@ -1,5 +1,5 @@
 // Two tabs follow each other, and neither undoes what the other has stored.
-import { button, expect, field, radio, test } from './support/app.mjs';
+import { button, expect, field, open, radio, test, WEBKIT } from './support/app.mjs';
 import { openWithSample } from './support/screens.mjs';
 import { stored, storedRows } from './support/storage.mjs';
 
@@ -79,4 +79,28 @@ test('settings and set-ups follow, but not a calibration made on another screen'
   await expect.poll(async () => (await stored(page, 'settings')).calibratedScreen?.shortPx).toBe(800);
   await expect(other.getByText('Not calibrated')).toBeVisible();
   expect((await stored(page, 'settings')).pxPerMm).not.toBeNull();
+});
+
+test('a page that is left in mid-write holds up no other, and starts afresh on Back', WEBKIT, async ({ page }) => {
+  await open(page, '/settings');
+  await button(page, 'Language').click();
+  await page.evaluate(() => {
+    // The next write never ends, as long as this page lives.
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...given) {
+      const linger = () => sessionStorage.frozen || (this.get('nothing').onsuccess = linger);
+      window.writing = linger();
+      return put.apply(this, given);
+    };
+    addEventListener('pagehide', ({ persisted }) => (sessionStorage.frozen = persisted));
+  });
+  await radio(page, 'English').click();
+  await expect.poll(() => page.evaluate(() => 'writing' in window)).toBe(true);
+
+  await page.goto('/gauge');
+  await expect(page.getByTestId('gauge')).toBeVisible();
+  expect(await page.evaluate(() => sessionStorage.frozen)).toBe('true');
+  await page.evaluate(() => setTimeout(() => history.go(-2)));
+  await expect(button(page, 'Language')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => 'writing' in window).catch(() => true)).toBe(false);
 });

@@ -1,6 +1,7 @@
-import { type DBSchema, type IDBPDatabase, type IDBPTransaction, openDB, type StoreNames } from 'idb';
+import { type DBSchema, type IDBPDatabase, type IDBPTransaction, openDB, type StoreNames, unwrap } from 'idb';
 import { create } from 'zustand';
 
+import { abortWhenFrozen } from './backForwardCache.web';
 import { createQueue } from './queue';
 
 /** Bytes lie in the database itself, which is far quicker for small files. A Blob gets a file of its own. */
@@ -41,10 +42,12 @@ export function database(): Promise<IDBPDatabase<Schema>> {
       blocked,
       terminated: forget,
     });
-    void opening.catch(forget).then(() => {
-      clearTimeout(timer);
-      useUpgradeBlocked.setState(false, true);
-    });
+    void opening
+      .then((opened) => abortWhenFrozen(unwrap(opened as IDBPDatabase)), forget)
+      .then(() => {
+        clearTimeout(timer);
+        useUpgradeBlocked.setState(false, true);
+      });
   }
   return opening;
 }

@@ -1,0 +1,32 @@
+// A browser may freeze a page that is left, to show it again on Back. Here such a page ends, as if it had been closed.
+
+const unfinished = new Set<IDBTransaction>();
+let frozen = false;
+
+function abort(transaction: IDBTransaction): void {
+  try {
+    transaction.abort();
+  } catch {
+    // It is being committed, which needs nothing more of this page.
+  }
+}
+
+addEventListener('pagehide', ({ persisted }) => {
+  frozen = persisted;
+  if (frozen) unfinished.forEach(abort);
+});
+
+// It has heard nothing of what other pages stored meanwhile.
+addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
+
+/** Safari keeps a frozen page's transactions open, and every later page would wait for them for ever. */
+export function abortWhenFrozen(connection: IDBDatabase): void {
+  const begin = connection.transaction.bind(connection);
+  connection.transaction = (...given) => {
+    const transaction = begin(...given);
+    unfinished.add(transaction);
+    for (const end of ['complete', 'abort']) transaction.addEventListener(end, () => unfinished.delete(transaction));
+    if (frozen) abort(transaction);
+    return transaction;
+  };
+}
