@@ -12,6 +12,15 @@ const TOOLS = ['optokinetic', 'target', 'gaze', 'amsler', 'gauge'];
 const TRUE_SIZE = /A cell is 5 mm|True size, in mm/;
 const across = (page) => page.getByRole('group', { name: /^Across/ }).last();
 
+/** The angle that a paused Nine Gaze stage delivers. */
+async function startAndRead(page) {
+  await button(page, 'Start').click();
+  await expect(page.getByText('Look straight ahead')).toBeVisible();
+  await page.keyboard.press('Space');
+  await expect(button(page, 'Resume')).toBeVisible();
+  return across(page).textContent();
+}
+
 /** Every tool names the cause, none states a size or an angle, and no calibration can be made. */
 async function expectNoSizes(page, cause) {
   for (const tool of TOOLS) {
@@ -57,6 +66,17 @@ test.describe('on a phone', () => {
     await expectNoSizes(page, /Desktop site/);
   });
 
+  for (const zoom of [0.85, 1.15]) {
+    test(`an iPhone's page zoom of ${zoom} is named, where it shows as the page's scale`, async ({ page }) => {
+      await page.addInitScript((scale) => {
+        window.webkitConvertPointFromNodeToPage = null;
+        Object.defineProperty(visualViewport, 'scale', { value: scale });
+      }, zoom);
+      await open(page, '/gauge', { pxPerMm: 5 });
+      await expect(page.getByText(/^Page zoom/)).toBeVisible();
+    });
+  }
+
   test('a window that Safari has zoomed is told from one beside a sidebar', async ({ page }) => {
     await page.addInitScript(() => (window.webkitConvertPointFromNodeToPage = null));
     await open(page, '/gauge', { pxPerMm: 5 });
@@ -75,25 +95,100 @@ test.describe('on a phone', () => {
 test.describe('in a window smaller than its screen', () => {
   test.use({ viewport: { width: 900, height: 600 }, screen: { width: 1920, height: 1080 } });
 
-  for (const [how, answer] of [
-    ['is refused', "Promise.reject(new TypeError('Refused'))"],
-    ['is never answered', 'new Promise(() => {})'],
+  const answering = (answer) => `Element.prototype.requestFullscreen = () => ${answer}`;
+  for (const [how, script] of [
+    ['is refused', answering("Promise.reject(new TypeError('Refused'))")],
+    ['is never answered', answering('new Promise(() => {})')],
+    // This window keeps its size.
+    ['gives less than the screen', ''],
   ]) {
-    test(`once full screen ${how}, the set-up states the window's angles`, async ({ page }) => {
-      await page.addInitScript(`Element.prototype.requestFullscreen = () => ${answer}`);
+    test(`once full screen ${how}, the set-up states what is delivered, on the next visit too`, async ({ page }) => {
+      await page.addInitScript({ content: `${script};` });
       await open(page, '/gaze?auto=false', { pxPerMm: 3.61 });
       const ofScreen = await across(page).textContent();
-      await button(page, 'Start').click();
-      await expect(page.getByText('Look straight ahead')).toBeVisible();
-      await page.keyboard.press('Space');
-      await expect(button(page, 'Resume')).toBeVisible();
-      const delivered = await across(page).textContent();
+      const delivered = await startAndRead(page);
       expect(delivered).not.toBe(ofScreen);
       await page.keyboard.press('Escape');
       await expect(button(page, 'Start')).toBeVisible();
       await expect(across(page)).toHaveText(delivered);
+      await page.reload();
+      await expect(across(page)).toHaveText(delivered);
     });
   }
+
+  test('a browser that refused full screen is asked again', async ({ page }) => {
+    await page.addInitScript(`sessionStorage.allowed || (${answering("Promise.reject(new TypeError('Refused'))")})`);
+    await open(page, '/gaze?auto=false', { pxPerMm: 3.61 });
+    await startAndRead(page);
+    await page.evaluate(() => (sessionStorage.allowed = 'yes'));
+    await page.reload();
+    await button(page, 'Start').click();
+    await expect.poll(() => page.evaluate(() => document.fullscreenElement !== null)).toBe(true);
+  });
+
+  test("with no full screen, as on an iPhone, the set-up states the window's angles at once", async ({ page }) => {
+    await page.addInitScript(() => Object.defineProperty(document, 'fullscreenEnabled', { value: false }));
+    await open(page, '/gaze?auto=false', { pxPerMm: 3.61 });
+    const stated = await across(page).textContent();
+    expect(await startAndRead(page)).toBe(stated);
+  });
+
+  test("under Chrome's page zoom, the set-up states the angles of the zoomed screen", async ({ browser, baseURL }) => {
+    async function stated(options, outer) {
+      const page = await browser.newPage({
+        baseURL,
+        viewport: { width: 960, height: 570 },
+        hasTouch: false,
+        ...options,
+      });
+      await page.addInitScript((size) => Object.assign(window, size), outer);
+      await open(page, '/gaze?auto=false', { pxPerMm: 3.61 });
+      return across(page)
+        .textContent()
+        .finally(() => page.close());
+    }
+    // What Chrome gives for a window of 1200 × 800 at 125%.
+    const zoomed = await stated({ deviceScaleFactor: 1.25 }, { outerWidth: 1200, outerHeight: 800 });
+    const besideSidebar = await stated({}, { outerWidth: 1200, outerHeight: 660 });
+    expect(zoomed).toBe(await stated({ screen: { width: 1536, height: 864 } }, {}));
+    expect(besideSidebar).toBe(await stated({}, {}));
+    expect(zoomed).not.toBe(besideSidebar);
+  });
+});
+
+test.describe("Safari's fingerprint protection", () => {
+  /** It gives the page's size for the window's. A phone's screen is one of a few; any other is the page's size too. */
+  function protect(hidesScreen) {
+    window.webkitConvertPointFromNodeToPage = null;
+    for (const [side, inner] of Object.entries({ Width: () => innerWidth, Height: () => innerHeight })) {
+      Object.defineProperty(window, `outer${side}`, { get: inner });
+      const fixed = side === 'Width' ? 414 : 896;
+      Object.defineProperty(screen, side.toLowerCase(), { get: hidesScreen ? inner : () => fixed });
+    }
+  }
+
+  test('keeps the calibration of a tablet whose window is resized', async ({ page }) => {
+    await page.addInitScript(protect, true);
+    await open(page, '/gaze?auto=false', { pxPerMm: 5 });
+    const stated = await across(page).textContent();
+    expect(await startAndRead(page)).toBe(stated);
+    await page.setViewportSize({ width: 600, height: 700 });
+    await page.goto('/gauge');
+    await expect(page.getByText(TRUE_SIZE)).toBeVisible();
+  });
+
+  test("clears a phone's calibration when the page is zoomed, but not when it is turned", async ({ page }) => {
+    await page.addInitScript(protect, false);
+    await open(page, '/gauge', { pxPerMm: 5 });
+    await expect(page.getByText(TRUE_SIZE)).toBeVisible();
+    await page.setViewportSize({ width: 844, height: 390 });
+    await page.reload();
+    await expect(page.getByText(TRUE_SIZE)).toBeVisible();
+    await page.setViewportSize({ width: Math.round(844 / 1.15), height: Math.round(390 / 1.15) });
+    await expect(page.getByText(TRUE_SIZE)).toBeHidden();
+    await button(page, 'Back').click();
+    await expect(page.getByText(/its zoom or its display size changed/)).toBeVisible();
+  });
 });
 
 const REPAINTERS = {
@@ -157,11 +252,7 @@ test.describe("Firefox's fingerprint protection", FIREFOX, () => {
     await open(page, '/gaze?auto=false', { pxPerMm: 5 });
     const stated = await across(page).textContent();
     expect(stated).toContain('°');
-    await button(page, 'Start').click();
-    await expect(page.getByText('Look straight ahead')).toBeVisible();
-    await page.keyboard.press('Space');
-    await expect(button(page, 'Resume')).toBeVisible();
-    await expect(across(page)).toHaveText(stated);
+    expect(await startAndRead(page)).toBe(stated);
     await page.setViewportSize({ width: 600, height: 700 });
     await page.goto('/gauge');
     await expect(page.getByText(TRUE_SIZE)).toBeVisible();

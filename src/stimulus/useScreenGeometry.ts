@@ -23,10 +23,11 @@ export function useScreenGeometry(from: 'setUp' | 'stage'): ScreenGeometry {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { pxPerMm, calibrated } = useScale();
   const frameHz = useFrameRate();
-  const goesFullScreen = useSyncExternalStore(display.onChange, display.goesFullScreen);
 
   const window = { widthPx: frame.width, heightPx: frame.height };
-  const { widthPx, heightPx } = from === 'setUp' && goesFullScreen ? display.fullScreenSize(window) : window;
+  const size = () => (from === 'setUp' ? display.fullScreenSize(window) : window);
+  const widthPx = useSyncExternalStore(display.onChange, () => size().widthPx);
+  const heightPx = useSyncExternalStore(display.onChange, () => size().heightPx);
   const [insetXPx, insetYPx] = steadyInsets(window, Math.max(left, right), Math.max(top, bottom));
   return useMemo(
     () => ({ widthPx, heightPx, insetXPx, insetYPx, pxPerMm, calibrated, frameHz }),

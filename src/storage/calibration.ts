@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { display } from '@/device/screen/display';
-import type { ScreenId, Zoom } from '@/device/screen/displayTypes';
+import type { ScaleChange, ScreenId, Zoom } from '@/device/screen/displayTypes';
 
 import { type Settings, settings, useSettings } from './settings';
 
@@ -23,13 +23,13 @@ const isSameScreen = (a: ScreenId, b: ScreenId) =>
 
 /** A calibration belongs to one screen. Clears it, now and from now on, when the app is on another. */
 export function watchCalibration(): () => void {
-  const check = ({ otherMonitor }: { otherMonitor: boolean }) => {
+  const check = (unseen: ScaleChange | null) => {
     const { pxPerMm, calibratedScreen } = useSettings.getState();
     if (pxPerMm === null) return;
     if (!calibratedScreen || !isSameScreen(calibratedScreen, display.screen())) void clearCalibration('screenChanged');
-    else if (otherMonitor) void clearCalibration('otherMonitor');
+    else if (unseen) void clearCalibration(unseen);
   };
-  check({ otherMonitor: false });
+  check(null);
   const stopChecking = display.onChange(check);
   // A tab on another screen has calibrated. That holds there, so here it is only ignored.
   const stopFollowing = useSettings.subscribe(({ calibratedScreen }, before) => {

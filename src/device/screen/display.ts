@@ -13,12 +13,11 @@ export const display: Display = {
   },
 
   hidesScreen: () => false,
-  goesFullScreen: () => true,
   fullScreenSize: (window) => window,
   zoom: () => null,
 
   onChange(listener) {
-    const subscription = Dimensions.addEventListener('change', () => listener({ otherMonitor: false }));
+    const subscription = Dimensions.addEventListener('change', () => listener(null));
     return () => subscription.remove();
   },
 };

@@ -1,5 +1,6 @@
 import type { Display } from './displayTypes';
-import { currentZoom, desktop } from './zoom.web';
+import { fullScreenAnswers, sizeAfterAsking } from './fullScreenSize.web';
+import { currentZoom, desktop, layoutSize, safariHidesWindow, zoomChangedUnseen } from './zoom.web';
 
 /** Chromium's additions, which tell when the window moves to another monitor. */
 const monitor = screen as Screen & Partial<EventTarget> & { availLeft?: number; availTop?: number };
@@ -7,16 +8,15 @@ const monitor = screen as Screen & Partial<EventTarget> & { availLeft?: number; 
 /** A dock or task bar shifts the usable area a little; another monitor shifts it by about a screen. */
 const OTHER_MONITOR_PX = 400;
 
-const origin = () => ({ x: monitor.availLeft ?? 0, y: monitor.availTop ?? 0 });
+const place = () => ({ x: monitor.availLeft ?? 0, y: monitor.availTop ?? 0, ...layoutSize() });
 
-const fullScreenNews = new EventTarget();
-let fullScreenRefused = false;
-
-/** A page learns only by asking. From then on the set-ups state what the window gives. */
-export function setFullScreenRefused(refused: boolean): void {
-  fullScreenRefused = refused;
-  fullScreenNews.dispatchEvent(new Event('change'));
+function hidesScreen(): boolean {
+  const guarded = (window as { mozInnerScreenY?: number }).mozInnerScreenY === 0 || safariHidesWindow();
+  return guarded && screen.width === innerWidth && screen.height === innerHeight && !document.fullscreenElement;
 }
+
+/** Nothing true could be said beforehand of a screen whose size is hidden. */
+export const asksForFullScreen = (): boolean => Boolean(document.fullscreenEnabled) && !hidesScreen();
 
 export const display: Display = {
   desktop,
@@ -29,38 +29,22 @@ export const display: Display = {
     ratio: devicePixelRatio,
   }),
 
-  hidesScreen: () =>
-    (window as { mozInnerScreenY?: number }).mozInnerScreenY === 0 &&
-    screen.width === innerWidth &&
-    screen.height === innerHeight &&
-    !document.fullscreenElement,
-
-  // Nothing true could be said beforehand of a screen whose size is hidden.
-  goesFullScreen: () => Boolean(document.fullscreenEnabled) && !fullScreenRefused && !display.hidesScreen(),
-
-  fullScreenSize(window) {
-    // Safari on an iPad reports the upright size whichever way it is held.
-    const turned = screen.width < screen.height && window.widthPx > screen.width && window.widthPx > window.heightPx;
-    return turned
-      ? { widthPx: screen.height, heightPx: screen.width }
-      : { widthPx: screen.width, heightPx: screen.height };
-  },
-
+  hidesScreen,
+  fullScreenSize: (window) => (asksForFullScreen() ? sizeAfterAsking(window) : window),
   zoom: currentZoom,
 
   onChange(listener) {
-    let last = origin();
+    let last = place();
     const notify = () => {
-      const now = origin();
-      const otherMonitor = Math.hypot(now.x - last.x, now.y - last.y) > OTHER_MONITOR_PX;
-      last = now;
-      listener({ otherMonitor });
+      const [before, now] = [last, (last = place())];
+      if (Math.hypot(now.x - before.x, now.y - before.y) > OTHER_MONITOR_PX) listener('otherMonitor');
+      else listener(zoomChangedUnseen(before, now) ? 'screenChanged' : null);
     };
     const listening = new AbortController();
     addEventListener('resize', notify, listening);
     visualViewport?.addEventListener('resize', notify, listening);
     monitor.addEventListener?.('change', notify, listening);
-    fullScreenNews.addEventListener('change', notify, listening);
+    fullScreenAnswers.addEventListener('change', notify, listening);
     return () => listening.abort();
   },
 };

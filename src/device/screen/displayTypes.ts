@@ -10,6 +10,8 @@ export interface ScreenId {
 /** What makes a px another size than it was calibrated at: a pinch, Safari's page zoom, or a phone's "Desktop site". */
 export type Zoom = 'zoomed' | 'pageZoom' | 'desktopSite';
 
+export type ScaleChange = 'otherMonitor' | 'screenChanged';
+
 export interface Display {
   /** The scale assumed until the user calibrates. */
   nominalPxPerMm: number;
@@ -18,12 +20,11 @@ export interface Display {
   /** It is used with a mouse and a keyboard rather than by touch. */
   desktop: boolean;
   screen(): ScreenId;
-  /** The browser gives its window's sides for the screen's, as Firefox does to resist fingerprinting. */
+  /** The browser gives its window's sides for the screen's, as Firefox and Safari do to resist fingerprinting. */
   hidesScreen(): boolean;
-  /** False where a stimulus gets only the window. */
-  goesFullScreen(): boolean;
-  /** The size that a full-screen stimulus gets when it is started from a window of this size. */
+  /** The size that a stimulus gets when it is started from a window of this size. It may get only that window. */
   fullScreenSize(window: Size): Size;
   zoom(): Zoom | null;
-  onChange(listener: (change: { otherMonitor: boolean }) => void): () => void;
+  /** The listener is told of a change of scale that neither `screen` nor `zoom` will show. */
+  onChange(listener: (unseen: ScaleChange | null) => void): () => void;
 }
