@@ -1,5 +1,8 @@
 // The app's drawings, and one for each thing that a painter can do. Bundled once for a phone and once for a browser.
 import { paintSprite } from '@/device/drawing/sprite';
+import { FACES } from '@/learn/face/faces';
+import { paintFace } from '@/learn/face/paintFace';
+import { AT_REST } from '@/learn/physiology/pose';
 import { targetDrawing } from '@/stimulus/targetDrawing';
 import { markedDrawing } from '@/tools/amsler/chart/paint';
 import { drumDrawing } from '@/tools/optokinetic/drumDrawing';
@@ -72,6 +75,11 @@ const chart = (pattern) =>
     2,
   );
 
+const face = (id) => {
+  const size = { widthPx: 300, heightPx: 160 };
+  return { ...size, paint: (painter) => paintFace(painter, id, size, 2, AT_REST, { torchX: 1 }) };
+};
+
 const each = (names, make) => Object.fromEntries(names.map((name) => [name, make(name)]));
 
 const DRAWINGS = {
@@ -79,6 +87,7 @@ const DRAWINGS = {
   ...each(['bars', 'checker', 'sine'], (pattern) => drum(pattern, false)),
   'upright sine': drum('sine', true),
   ...each(['dot', 'face', 'star', 'flower', 'ladybird'], target),
+  ...Object.fromEntries(Object.keys(FACES).map((id) => [`the patient's face ${id}`, face(id)])),
   ...each(['grid', 'diagonals', 'dots', 'fine'], chart),
 };
 
