@@ -11,6 +11,8 @@ export interface SliderProps {
   step: number;
   colour: string;
   trackColour: string;
+  /** While it has the focus, the screen's own keys go on working in place of the slider's. */
+  passesKeys?: boolean;
   onChange: (value: number) => void;
 }
 

@@ -12,6 +12,7 @@ export function Slider({
   step,
   colour,
   trackColour,
+  passesKeys,
   onChange,
 }: SliderProps): ReactNode {
   // public/index.html draws the track and the thumb from these.
@@ -25,6 +26,7 @@ export function Slider({
       type="range"
       aria-label={label}
       aria-valuetext={valueText}
+      data-passes-keys={passesKeys}
       {...{ value, min, max, step }}
       style={look as CSSProperties}
       onChange={(event) => onChange(event.target.valueAsNumber)}

@@ -14,7 +14,7 @@ export function useKeys(handlers: KeyHandlers): void {
     const handler = handlers[event.key];
     if (!handler || event.repeat || event.altKey || event.ctrlKey || event.metaKey) return;
     // Fields and dialogs keep their keys, and Space presses a control that was reached by keyboard.
-    const owners = `input, textarea, [aria-modal]${event.key === ' ' && !focusByPointer ? `, ${PRESSED_BY_SPACE}` : ''}`;
+    const owners = `input:not([data-passes-keys]), textarea, [aria-modal]${event.key === ' ' && !focusByPointer ? `, ${PRESSED_BY_SPACE}` : ''}`;
     const owner = event.target instanceof Element ? event.target.closest(owners) : null;
     if (owner?.getClientRects().length) return;
     event.preventDefault();

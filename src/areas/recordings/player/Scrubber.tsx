@@ -65,6 +65,7 @@ export function Scrubber({ viewing: { playback, marks, lit }, kept }: Props): Re
           </View>
           <View>
             <Slider
+              passesKeys
               label={t('player.position')}
               valueText={place}
               value={atS}
