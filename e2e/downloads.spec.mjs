@@ -1,10 +1,13 @@
 import { gzipSync } from 'node:zlib';
 
 import { button, expect, installClock, open, radio, test } from './support/app.mjs';
+import { catalogue } from './support/catalogues.mjs';
 import { openWithSample } from './support/screens.mjs';
 
 const LATER_CODE = /\/(__shared|module|afterHome)-[^/]*\.js$/;
 const GERMAN = /\/de-\w+\.js$/;
+
+const progressBar = (page) => page.locator('[role=progressbar][aria-valuemax="100"]');
 
 for (const [link, ready] of [
   ['/optokinetic', 'Start'],
@@ -23,17 +26,16 @@ for (const [link, ready] of [
 }
 
 test('Home needs no later code; a failed download says to connect, and a slow one shows progress', async ({ page }) => {
-  await page.route(LATER_CODE, (route) => route.abort());
+  let held = null;
+  await page.route(LATER_CODE, (route) => (held ? held.push(route) : route.abort()));
   await open(page);
   await button(page, 'Nine Gaze').click();
   await expect(page.getByRole('alert')).toContainText('Connect and try again');
   await expect(page.getByText('stopped working')).toHaveCount(0);
 
-  const held = [];
-  await page.unrouteAll();
-  await page.route(LATER_CODE, (route) => held.push(route));
+  held = [];
   await button(page, 'Try again').click();
-  const bar = page.locator('[role=progressbar][aria-valuemax="100"]');
+  const bar = progressBar(page);
   await expect(bar).toHaveAttribute('aria-valuenow', '0');
   await expect.poll(() => held.length).toBeGreaterThan(2);
   const last = held.findLast((route) => route.request().url().includes('__shared'));
@@ -41,6 +43,35 @@ test('Home needs no later code; a failed download says to connect, and a slow on
   await expect(bar).not.toHaveAttribute('aria-valuenow', '0');
   await last.continue();
   await expect(button(page, 'Start')).toBeVisible();
+});
+
+test("a host's own page in place of the code counts as a failed download", async ({ page }) => {
+  await page.route(LATER_CODE, (route) => route.fulfill({ contentType: 'text/javascript', body: '' }));
+  await open(page, '/gaze');
+  await expect(page.getByRole('alert')).toContainText('Connect and try again');
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(button(page, 'Start')).toBeVisible();
+});
+
+test.describe('the very first download', () => {
+  test.use({ locale: 'de-AT' });
+
+  test("shows progress, and says in the browser's language when it fails", async ({ page }) => {
+    const { common, error, setUp } = catalogue('de');
+    const held = [];
+    await page.route(/\/index-\w+\.js$/, (route) => held.push(route));
+    const opened = open(page, '/optokinetic?direction=U');
+    await expect(page.getByRole('progressbar', { name: common.loading })).toBeVisible();
+    await held[0].abort();
+    await opened;
+    await expect(page.getByRole('alert')).toContainText(error.download);
+    await page.unrouteAll();
+    await button(page, common.retry).click();
+    await expect(button(page, setUp.start)).toBeEnabled();
+    await expect(radio(page, catalogue('de').direction.U)).toBeChecked();
+    await expect(page.locator('#first-download')).toHaveCount(0);
+  });
 });
 
 test('a language that hangs leaves the app in English until it comes', async ({ page }) => {
@@ -70,7 +101,7 @@ test('a chosen language that hangs or fails says so, and can be chosen again', a
   await expect(page.getByRole('heading', { name: 'Einstellungen' })).toBeVisible();
 });
 
-test('Play counts while the code that reads a video is still arriving', async ({ page }) => {
+test('the code that reads a video shows its progress, and Play counts meanwhile', async ({ page }) => {
   const held = [];
   await page.route(/\/codecs-\w+\.js$/, (route) => held.push(route));
   await openWithSample(page);
@@ -78,6 +109,7 @@ test('Play counts while the code that reads a video is still arriving', async ({
   await button(page, /^Case B,/).click();
   await button(page, 'Play').click();
   await expect(page.locator('video')).toHaveCount(0);
+  await expect(progressBar(page)).toBeVisible();
   await held[0].continue();
   await expect.poll(() => page.locator('video').evaluate((video) => video.currentTime)).toBeGreaterThan(0);
 });

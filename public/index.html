@@ -75,6 +75,40 @@
         border-radius: 50%;
         background: var(--colour);
       }
+      /* A return visit is over before it shows. */
+      #first-download {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        padding: 24px;
+        font:
+          1rem/1.5 system-ui,
+          sans-serif;
+        accent-color: #b23a1c;
+        animation: unseen 0.4s;
+      }
+      @keyframes unseen {
+        from,
+        to {
+          opacity: 0;
+        }
+      }
+      #first-download h1 {
+        margin: 0;
+        font:
+          1.75rem/1.2 Georgia,
+          serif;
+      }
+      #first-download button {
+        min-height: 48px;
+        border: 0;
+        border-radius: 6px;
+        font: inherit;
+        font-weight: 600;
+        color: #ffffff;
+        background: #b23a1c;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #161412;

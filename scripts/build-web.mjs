@@ -1,9 +1,11 @@
 // Writes the static site to dist/. It works at any path on any static host, and offline after one visit.
 import { createHash } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { basename } from 'node:path';
 
 import { generateSW } from 'workbox-build';
 
+import { firstDownload } from './firstDownload.mjs';
 import { ADDRESSES } from './links.mjs';
 import { expo } from './run.mjs';
 
@@ -19,20 +21,18 @@ function makeChunksRelative() {
   }
 }
 
-/** Runs in the page. It fixes the app's address before the router changes the page's, then loads the app from there. */
-function boot(route, scripts, links) {
-  const folder = route && new RegExp(`/${route}(/|/index\\.html|\\.html)?$`);
-  const path = folder ? location.pathname.replace(folder, '/') : location.pathname.replace(/[^/]*$/, '');
-  const add = (tag, props) => document.head.append(Object.assign(document.createElement(tag), props));
-  add('base', { href: location.origin + path });
-  // Some hosts serve a folder's page at "/kit" without sending the browser on to "/kit/".
-  const onerror = () =>
-    route ||
-    /(\/|\.html)$/.test(location.pathname) ||
-    location.replace(`${location.origin}${location.pathname}/${location.search}${location.hash}`);
-  for (const src of scripts) add('script', { src, async: false, onerror });
-  for (const [rel, href] of links) add('link', { rel, href });
-}
+const CATALOGUES = Object.fromEntries(
+  readdirSync('src/i18n/locales').map((file) => [
+    basename(file, '.json'),
+    JSON.parse(read(`src/i18n/locales/${file}`)),
+  ]),
+);
+const words = Object.fromEntries(
+  Object.entries(CATALOGUES).map(([language, { common, error }]) => [
+    language,
+    { loading: common.loading, title: error.downloadTitle, text: error.download, retry: common.retry },
+  ]),
+);
 
 function pageFor(route, exported) {
   const tags = /<script src="\/([^"]+)" defer><\/script>/g;
@@ -42,7 +42,7 @@ function pageFor(route, exported) {
     ['icon', 'favicon.png'],
     ['apple-touch-icon', 'icon-192.png'],
   ];
-  const code = `(${boot})(...${JSON.stringify([route, scripts, links])})`.replaceAll('\r', '');
+  const code = `(${firstDownload})(${JSON.stringify({ route, scripts, links, words })})`.replaceAll('\r', '');
   const policy = [
     "default-src 'self'",
     `script-src 'self' 'sha256-${createHash('sha256').update(code).digest('base64')}'`,
@@ -79,7 +79,7 @@ function writeManifest() {
     type: 'image/png',
     purpose: 'any maskable',
   }));
-  const { name } = JSON.parse(read('src/i18n/locales/en.json')).app;
+  const { name } = CATALOGUES.en.app;
   const look = { display: 'standalone', background_color: '#F7F3EA', theme_color: '#F7F3EA' };
   writeFileSync(
     'dist/manifest.webmanifest',

@@ -1,11 +1,12 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
 import { Linking } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FirstRunNotice } from '@/areas/notice/NoticeScreen';
 import { withDeadline } from '@/device/deadline';
 import { discardExports } from '@/device/files/sharer';
-import { watchDownloads } from '@/device/watchDownloads';
+import { rowTable } from '@/device/rows/rowTable';
+import { endFirstDownload, watchDownloads } from '@/device/watchDownloads';
 import { applyLanguage } from '@/i18n/language';
 import { checkLock } from '@/lock/lock';
 import { watchCalibration } from '@/storage/calibration';
@@ -43,6 +44,9 @@ export function App(): ReactNode {
     void start().finally(() => setReady(true));
   }, []);
 
+  const blocked = rowTable.useBlocked();
+  useLayoutEffect(() => void ((ready || erasure || blocked) && endFirstDownload()), [ready, erasure, blocked]);
+
   // Until the notice is accepted there is no navigator to hear a link.
   useEffect(() => {
     if (accepted) return;
@@ -63,7 +67,7 @@ export function App(): ReactNode {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {erasure && <ErasureScreen failed={erasure === 'failed'} />}
-      {!erasure && !ready && <OlderTabNotice />}
+      {!erasure && !ready && blocked && <OlderTabNotice />}
       {!erasure && ready && (accepted ? <Navigator link={link} /> : <FirstRunNotice />)}
     </SafeAreaProvider>
   );

@@ -2,18 +2,15 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { rowTable } from '@/device/rows/rowTable';
 import { applyLanguage } from '@/i18n/language';
 import { Column, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
-/** For start-up. Says why it waits, if a tab with an older version of the app keeps storage from being upgraded. */
+/** For start-up. Says why it waits while a tab with an older version of the app keeps storage from being upgraded. */
 export function OlderTabNotice(): ReactNode {
   const { t } = useTranslation();
-  const blocked = rowTable.useBlocked();
   // The chosen language cannot be read yet, so this is the device's.
-  useEffect(() => void (blocked && applyLanguage()), [blocked]);
-  if (!blocked) return null;
+  useEffect(() => void applyLanguage(), []);
   return (
     <Screen>
       <Column>

@@ -18,7 +18,8 @@ export function watchDownloads(): void {
     wantedBytes += Number(bytes);
     report();
     try {
-      await load(file);
+      // Only of a list does it check that each file was the code, and not a host's page for a missing one.
+      await load([file]);
     } catch (cause) {
       throw new DownloadError(`${file} did not arrive.`, { cause });
     } finally {
@@ -27,6 +28,11 @@ export function watchDownloads(): void {
     }
   }
   metro.__loadBundleAsync = async (files) => void (await Promise.all([files].flat().map(loadFile)));
+}
+
+/** Takes away what the page showed until the app had something to show. */
+export function endFirstDownload(): void {
+  document.getElementById('first-download')?.remove();
 }
 
 /** Fetches the rest of the app. An update waits until every tab has closed, so it never interrupts anything. */

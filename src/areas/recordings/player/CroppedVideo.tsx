@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { useDownloadProgress } from '@/device/downloads';
 import { Video } from '@/device/video/Video';
 import { type Crop, fitted, sizeOfCrop } from '@/optics/crop';
 import type { Size } from '@/optics/geometry';
+import { Loading } from '@/ui/Loading';
+import { FixedScheme } from '@/ui/theme';
 import { useMeasured } from '@/ui/useLayout';
 
 import type { Viewing } from './useViewing';
@@ -35,6 +38,7 @@ export function CroppedVideo({
   crop: Crop | null;
 }): ReactNode {
   const [room, onLayout] = useMeasured();
+  const downloaded = useDownloadProgress();
   const placed = crop && playback.size && room && place(crop, playback.size, room);
   const hidden = !playback.arrived || (crop && !placed);
   return (
@@ -44,6 +48,13 @@ export function CroppedVideo({
           {video && <Video uri={video.uri} {...playback.video} />}
         </View>
       </View>
+      {video === undefined && downloaded !== null && (
+        <FixedScheme value="dark">
+          <View style={StyleSheet.absoluteFill}>
+            <Loading progress={downloaded} />
+          </View>
+        </FixedScheme>
+      )}
     </View>
   );
 }
