@@ -1,6 +1,13 @@
 // React times every component by this clock, and the preset's stand-in would keep a record of each call.
 performance.now = Date.now;
 
+// React takes a stack trace of each element for its warnings, until this count is high. That is a fifth of a test's time.
+Object.defineProperty(
+  require('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+  'recentlyCreatedOwnerStacks',
+  { get: () => Infinity, set() {} },
+);
+
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   getUIRuntimeHolder: () => ({}),
