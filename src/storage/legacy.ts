@@ -65,7 +65,7 @@ const DIGEST_LENGTH = 24;
 export const contentOf = (digestOrId: string): string => digestOrId.slice(0, DIGEST_LENGTH);
 
 export function newLegacyPlace(digest: string, fileName: string): Pick<LegacyRecord, 'id' | 'fileUri'> {
-  const id = `${contentOf(digest)}-${newId().slice(0, 8)}`;
+  const id = `${contentOf(digest)}-${newId()}`;
   // `files` takes a name that ends in "part" for one that is half written.
   return { id, fileUri: `${LEGACY}/${id}.${extensionOf(fileName).replace(/^part$/, 'bin')}` };
 }

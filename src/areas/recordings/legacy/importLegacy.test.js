@@ -238,6 +238,13 @@ test('a text over 20 MB is refused without being read, and one of 20 MB is taken
   expect(disk.reads).toEqual([]);
 });
 
+test('entries with the same content are all kept, even if their random ids begin alike', async () => {
+  const random = jest.spyOn(require('expo-crypto'), 'randomUUID');
+  random.mockImplementation(() => `00000000-0000-4000${require('node:crypto').randomUUID().slice(18)}`);
+  await importing(index(entry({ id: 1 }), entry({ id: 2 }))).finally(() => random.mockRestore());
+  expect(records().map(({ id }) => id.slice(25, 33))).toEqual(['00000000', '00000000']);
+});
+
 test('an index of 10,001 records is refused whole, and one of 10,000 is taken', async () => {
   const entries = Array.from({ length: 10_001 }, (_, id) => entry({ id }));
   expect(await importing(index(...entries))).toMatchObject({ added: 0, remarks: [{ fault: 'tooMany' }] });
