@@ -21,9 +21,8 @@ addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
 
 /** Safari keeps a frozen page's transactions open, and every later page would wait for them for ever. */
 export function abortWhenFrozen(connection: IDBDatabase): void {
-  const begin = connection.transaction.bind(connection);
   connection.transaction = (...given) => {
-    const transaction = begin(...given);
+    const transaction = IDBDatabase.prototype.transaction.apply(connection, given);
     unfinished.add(transaction);
     for (const end of ['complete', 'abort']) transaction.addEventListener(end, () => unfinished.delete(transaction));
     if (frozen) abort(transaction);
