@@ -33,6 +33,8 @@ export interface VideoProps {
   onProgress: (atS: number, playing: boolean) => void;
   /** It will not play, or only as sound. */
   onError: () => void;
+  /** A browser has stopped reading it before it is ready, and gives no error. It may yet go on. */
+  onStalled: () => void;
 }
 
 /** A video with no controls of its own, fitted into its parent. It never leaves the app for another screen. */

@@ -7,7 +7,7 @@ const SETTLE_MS = 200;
 const NUDGE_S = 0.0001;
 
 /** A plain video element. expo-video's own tells of no duration, and leaves a refused `play` unhandled. */
-export function Video({ uri, ref, muted, onSought, onReady, onProgress, onError }: VideoProps): ReactNode {
+export function Video({ uri, ref, muted, onSought, onReady, onProgress, onError, onStalled }: VideoProps): ReactNode {
   const element = useRef<HTMLVideoElement>(null);
   /** WebKit loses a seek that comes before the first frame, so that one is made again. */
   const hasFrame = useRef(false);
@@ -73,6 +73,7 @@ export function Video({ uri, ref, muted, onSought, onReady, onProgress, onError 
       onPause={report}
       onTimeUpdate={(event) => event.currentTarget.paused || report(event)}
       onError={onError}
+      onStalled={({ currentTarget: video }) => video.readyState === video.HAVE_NOTHING && onStalled()}
       style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'contain', pointerEvents: 'none' }}
     />
   );

@@ -9,8 +9,6 @@ export { openContainer, withIndex } from './container';
 export { encodeVideo, videoFormat } from './encodeVideo.web';
 export { encodeGif } from './gif';
 
-export const canDecode = ({ track }: Container): Promise<boolean> => track.canDecode().catch(() => false);
-
 /** It decodes from the key frame before the first time, and holds only a few frames at once. */
 export async function* decodeEach(
   { track, firstFrameS }: Container,

@@ -27,6 +27,8 @@ export interface Container {
   firstFrameS: number;
   /** For a browser's decoders. */
   track: InputVideoTrack;
+  /** Whether a browser says that it has a decoder for the picture. Its player may have more. */
+  canDecode(): Promise<boolean>;
   durationS(): Promise<number>;
   /** When the frame that shows at this time began. Null before the first. */
   frameStartAt(atS: number): Promise<number | null>;
@@ -58,6 +60,7 @@ export async function openContainer(file: Blob | ByteSource): Promise<Container 
       hasSound: (await input.getAudioTracks()).length > 0,
       firstFrameS: await track.getFirstTimestamp(),
       track,
+      canDecode: () => track.canDecode().catch(() => false),
       durationS: () => input.computeDuration(),
       frameStartAt: async (atS) => (await packets.getPacket(atS, { metadataOnly: true }))?.timestamp ?? null,
       close: () => input.dispose(),

@@ -42,14 +42,14 @@ async function* seekEach(uri: string, timesS: readonly number[]): AsyncGenerator
 }
 
 export async function openFrames(name: string): Promise<FrameReader> {
-  const { canDecode, decodeEach } = await import('./codecs.web');
+  const { decodeEach } = await import('./codecs.web');
   const video = await openVideo(name);
   const container = video?.container;
   if (!video || !container) {
     video?.release();
     throw new UnreadableVideoError();
   }
-  const decodes = await canDecode(container);
+  const decodes = await container.canDecode();
 
   async function* frames(timesS: readonly number[], options: FrameOptions = {}): AsyncGenerator<Sprite> {
     const cut = inPixels(options.crop ?? UNCROPPED, container!.size);

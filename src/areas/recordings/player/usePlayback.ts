@@ -137,6 +137,11 @@ export function usePlayback(container: Container | null, options: PlaybackOption
     setPlaying(true);
   }
 
+  function fail() {
+    clock.set(0);
+    setFailed(true);
+  }
+
   const arrive = useEffectEvent(() => {
     if (startS > 0) seek(startS);
     // Play was pressed while there was no video to hear it.
@@ -193,10 +198,9 @@ export function usePlayback(container: Container | null, options: PlaybackOption
         if (!moving) clock.set(0, atS);
         else if (clock.rate() !== rate || Math.abs(clock.now() - atS) > DRIFT_S * rate) clock.set(rate, atS);
       },
-      onError() {
-        clock.set(0);
-        setFailed(true);
-      },
+      onError: fail,
+      // WebKit may wait without end for a decoder that it lacks, or for the rest of a damaged file.
+      onStalled: () => void (container?.canDecode() ?? Promise.resolve(false)).then((decodes) => decodes || fail()),
     },
   };
 }
