@@ -67,19 +67,13 @@ test('every screen fits a small phone in all ten languages, and axe finds nothin
   });
 });
 
-test('every screen fits a small phone in German and Arabic at 200% text', async ({ page, context }) => {
-  await (await context.newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-  await expectNothing(page, ['de', 'ar'], () => page.evaluate(findFaults));
-  await expect(page.getByText(en.lock.lockedText)).toHaveCSS('font-size', '32px');
-});
-
 const SHORT_SCREENS = [
   [360, 640],
   [375, 553],
   [640, 360],
 ];
 
-test('every screen, and its picture, fits a short phone both ways up in German at 200% text', async ({
+test('at 200% text every screen fits a small phone in German and Arabic, and a short one both ways up in German', async ({
   page,
   context,
 }) => {
@@ -95,9 +89,10 @@ test('every screen, and its picture, fits a short phone both ways up in German a
     await session.send('Emulation.setDeviceMetricsOverride', { width, height, ...screen });
     await settled(page);
   }
-  await expectNothing(page, ['de'], async () => {
-    const found = [];
-    for (const size of SHORT_SCREENS) {
+  await expectNothing(page, ['de', 'ar'], async (language) => {
+    await resize([PHONE.width, PHONE.height]);
+    const found = await page.evaluate(findFaults);
+    for (const size of language === 'de' ? SHORT_SCREENS : []) {
       await resize(size);
       const faults = [
         ...(await page.evaluate(findFaults)),
@@ -105,9 +100,9 @@ test('every screen, and its picture, fits a short phone both ways up in German a
       ];
       found.push(...faults.map((fault) => `${size.join(' × ')}: ${fault}`));
     }
-    await resize([whole.width, whole.height]);
     return found;
   });
+  await expect(page.getByText(en.lock.lockedText)).toHaveCSS('font-size', '32px');
 });
 
 test('the checks notice each kind of fault', async ({ page }) => {
