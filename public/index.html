@@ -75,8 +75,7 @@
         border-radius: 50%;
         background: var(--colour);
       }
-      /* A return visit is over before it shows. */
-      #first-download {
+      #first-download:not([hidden]) {
         position: fixed;
         inset: 0;
         display: grid;
@@ -86,13 +85,6 @@
           1rem/1.5 system-ui,
           sans-serif;
         accent-color: #b23a1c;
-        animation: unseen 0.4s;
-      }
-      @keyframes unseen {
-        from,
-        to {
-          opacity: 0;
-        }
       }
       #first-download h1 {
         margin: 0;

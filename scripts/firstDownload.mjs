@@ -12,15 +12,17 @@ export function firstDownload({ route, scripts, links, words }) {
 
   const lang = navigator.languages.map((tag) => tag.split('-')[0]).find((code) => code in words) ?? 'en';
   const { loading, title, text, retry } = words[lang];
-  const notice = make('div', { id: 'first-download', lang, dir: 'auto' });
+  const notice = make('div', { id: 'first-download', lang, dir: 'auto', hidden: true });
   notice.append(make('progress', { ariaLabel: loading }));
   document.body.append(notice);
+  // A return visit downloads nothing, and would only be slowed by drawing it.
+  if (!navigator.serviceWorker?.controller) setTimeout(() => (notice.hidden = false), 400);
 
   function onerror() {
     // Some hosts serve a folder's page at "/kit" without sending the browser on to "/kit/".
     if (!route && !/(\/|\.html)$/.test(location.pathname))
       return location.replace(`${location.origin}${location.pathname}/${location.search}${location.hash}`);
-    notice.role = 'alert';
+    Object.assign(notice, { role: 'alert', hidden: false });
     notice.replaceChildren(
       make('h1', { textContent: title }),
       make('p', { textContent: text }),

@@ -30,9 +30,9 @@ export function ErrorScreen({ error, resetErrorBoundary }: FallbackProps): React
         </View>
       </Column>
       <Footer>
-        <Button label={t('common.retry')} onPress={resetErrorBoundary} />
+        <Button kind={offline ? 'primary' : 'outlined'} label={t('common.retry')} onPress={resetErrorBoundary} />
         <Button
-          kind="primary"
+          kind={offline ? 'outlined' : 'primary'}
           label={t('error.home')}
           onPress={() => navigator.reset({ routes: [{ name: 'home' }] })}
         />
