@@ -3,13 +3,13 @@ import { DEGREE } from '@/optics/angles';
 import { type Eye, OTHER_EYE } from '@/optics/eye';
 import { clamp } from '@/optics/geometry';
 
+import { convergenceDeg } from './convergence';
 import { saccadeDurationS } from './dynamics';
 import { type Finding, forEachEye, type History, lastOf, since, stretchesOf, unchanged } from './history';
 import { actsOn, type Direction } from './inputs';
 import type { Lesion } from './lesions';
 import { healthyLidMm } from './lids';
 import { RANGE_DEG } from './orbit';
-import { convergenceDeg } from './patient';
 import { degreesApart, directionOf, type Gaze, OUTWARD, type Pose } from './pose';
 import { pupilFindings } from './pupilFindings';
 import type { TellingTest } from './tellingTests';

@@ -1,37 +1,28 @@
 // The whole patient: plain data, stepped by worklets, so that a phone can run it on its UI thread.
-import { DEGREE } from '@/optics/angles';
 import { type Eye, OTHER_EYE } from '@/optics/eye';
 import { clamp } from '@/optics/geometry';
 
-import { type Brainstem, createBrainstem, pullsOf, type Setting } from './brainstem';
-import { createDelay, type Delay, delayed, ease, FOREVER_S, mix, STEP_S } from './dynamics';
+import { type Brainstem, createBrainstem, type Setting } from './brainstem';
+import { convergenceDeg } from './convergence';
+import { createDelay, type Delay, delayed, ease, FOREVER_S, STEP_S } from './dynamics';
 import { createFixation, fixate, type Fixation } from './fixation';
+import { createGlobe, type Globe, moveEye } from './globe';
 import { createHead, type HeadState, moveHead } from './head';
 import { actsOn, AT_EASE, type Inputs, type InputsAt } from './inputs';
 import { type Harm, harmOf, type Lesion } from './lesions';
-import { blinkAt, createLids, driveLids, type Lids, placeLids, sightPastLid } from './lids';
+import { createLids, driveLids, type Lids, sightPastLid } from './lids';
 import { createNystagmus, drift, type Nystagmus } from './nystagmus';
-import { balance, createOrbit, type Orbit, RANGE_DEG, retractionMm, tire } from './orbit';
-import { abductingBeatDeg, abductingDriftDeg, createOscillations, oscillate, type Oscillations } from './oscillations';
-import { AT_REST, type EyePose, type Gaze, type Movement, OUTWARD, type Pose } from './pose';
-import { createPupils, movePupils, pupilMm, type Pupils } from './pupils';
-import { createTracking, targetOf, track, type Tracking } from './tracking';
+import { createOrbit, type Orbit } from './orbit';
+import { createOscillations, oscillate, type Oscillations } from './oscillations';
+import { poseOf } from './patientPose';
+import { AT_REST, type EyePose, OUTWARD, type Pose } from './pose';
+import { createPupils, movePupils, type Pupils } from './pupils';
+import { createTracking, track, type Tracking } from './tracking';
 
-const HALF_BETWEEN_EYES_CM = 3.15;
 const VERGENCE_LATENCY_S = 0.16;
 const VERGENCE_S = 0.18;
-/** A jerk of convergence and retraction. */
-const JERK = { deg: 4, mm: 1.5 };
 /** After a longer gap than this, the patient is settled afresh and shown only the last moments. */
 const MAX_GAP_S = 2;
-
-interface Globe {
-  /** Where its muscles have brought it, before any beat of its own. */
-  outDeg: number;
-  upDeg: number;
-  /** The fastest that it can move each way, in one step. */
-  fastestDeg: Record<'in' | 'out' | 'up' | 'down', number>;
-}
 
 export interface Patient {
   harm: Harm;
@@ -57,34 +48,12 @@ export interface Patient {
   shown: { seconds: number; running: boolean };
 }
 
-/** A weak muscle cannot give the burst that a saccade needs. A tethered one can. */
-function createGlobe({ fresh, harm }: Orbit): Globe {
-  'worklet';
-  const fastest = (strength: number) => (60 + 700 * strength ** 4) * STEP_S;
-  return {
-    outDeg: 0,
-    upDeg: 0,
-    fastestDeg: {
-      in: fastest(fresh.medialRectus * (1 - harm.mlf)),
-      out: fastest(fresh.lateralRectus * (1 - 0.5 * harm.miswiredLateralRectus)),
-      up: fastest(mix(fresh.superiorRectus, fresh.inferiorOblique, 0.3)),
-      down: fastest(mix(fresh.inferiorRectus, fresh.superiorOblique, 0.3)),
-    },
-  };
-}
-
 /** The side with less harm. Between equals it is the side not named first, so that mirrored lesions mirror all. */
 function dominantOf(lesions: readonly Lesion[]): Eye {
   'worklet';
   const rightward = lesions.reduce((sum, { side, severity }) => sum + OUTWARD[side] * severity, 0);
   if (Math.abs(rightward) > 1e-9) return rightward > 0 ? 'L' : 'R';
   return lesions.length > 0 ? OTHER_EYE[lesions[0].side] : 'R';
-}
-
-/** How far each eye must turn in for a target at this distance. */
-export function convergenceDeg(distanceCm: number): number {
-  'worklet';
-  return Math.atan(HALF_BETWEEN_EYES_CM / distanceCm) / DEGREE;
 }
 
 /** How much of an eye's sight reaches the brain. Either half of its field is enough to fix with. */
@@ -101,45 +70,6 @@ function sightOf({ harm, lids }: Patient, inputs: Inputs, eye: Eye): number {
   'worklet';
   if (actsOn(inputs.cover, eye)) return 0;
   return sightPastPathway(harm, eye) * sightPastLid(lids, harm[eye], actsOn(inputs.lift, eye));
-}
-
-function moveEye(patient: Patient, eye: Eye, command: Gaze, setting: Setting, stepS: number): EyePose {
-  'worklet';
-  const { brainstem, fixation, oscillations, pupils, harm } = patient;
-  const orbit = patient.orbits[eye];
-  const globe = patient.globes[eye];
-  const own = fixation.vergence[eye];
-  const pulls = pullsOf(brainstem, eye, command.rightDeg + own.rightDeg, command.upDeg + own.upDeg, setting);
-  const rest = balance(orbit, pulls);
-  if (harm[eye].neuromuscularJunction > 0 && stepS !== FOREVER_S) tire(orbit, pulls, stepS);
-
-  const steps = stepS / STEP_S;
-  const { fastestDeg } = globe;
-  const toOutDeg = clamp(rest.outDeg, -RANGE_DEG.in, RANGE_DEG.out);
-  const toUpDeg = clamp(rest.upDeg, -RANGE_DEG.down, RANGE_DEG.up);
-  globe.outDeg += clamp(toOutDeg - globe.outDeg, -steps * fastestDeg.in, steps * fastestDeg.out);
-  globe.upDeg += clamp(toUpDeg - globe.upDeg, -steps * fastestDeg.down, steps * fastestDeg.up);
-
-  const seconds = patient.steps * STEP_S;
-  const abducting = Math.min(globe.outDeg + setting.convergenceDeg, OUTWARD[eye] * patient.tracking.gaze.rightDeg);
-  const beatDeg = abductingBeatDeg(harm[OTHER_EYE[eye]].mlf, abducting);
-  const inwardDeg = (stepS === FOREVER_S ? 0 : abductingDriftDeg(beatDeg, seconds)) + JERK.deg * oscillations.jerk;
-  const { infantileDeg } = oscillations;
-  const rhythm = beatDeg > 0.5 ? eye : Math.abs(infantileDeg) > 0.7 ? (infantileDeg > 0 ? 'R' : 'L') : null;
-  const pose = {
-    rightDeg: OUTWARD[eye] * clamp(globe.outDeg - inwardDeg, -RANGE_DEG.in, RANGE_DEG.out),
-    upDeg: globe.upDeg,
-    intorsionDeg: rest.intorsionDeg,
-    lidMm: 0,
-    lowerLidMm: 0,
-    retractionMm: Math.min(4, retractionMm(orbit, pulls) + JERK.mm * oscillations.jerk),
-    pupilMm: pupilMm(pupils, harm[eye], eye, seconds),
-    sectorMm: pupils[eye].sectorMm,
-    beat: rhythm ?? patient.nystagmus.beat,
-    limited: fixation.needs[eye].limited,
-  };
-  placeLids(pose, patient.lids, harm[eye], eye, rest.heldDownDeg, pupils.drops.apraclonidine);
-  return pose;
 }
 
 /** The gaze, and all that carries the eyes off it. Returns the length of a saccade that has just set off, or 0. */
@@ -226,65 +156,6 @@ export function createPatient(lesions: readonly Lesion[], inputs?: Inputs, atS =
   step(patient, given, FOREVER_S);
   step(patient, given, FOREVER_S);
   return patient;
-}
-
-function between(from: EyePose, to: EyePose, part: number): EyePose {
-  'worklet';
-  return {
-    rightDeg: mix(from.rightDeg, to.rightDeg, part),
-    upDeg: mix(from.upDeg, to.upDeg, part),
-    intorsionDeg: mix(from.intorsionDeg, to.intorsionDeg, part),
-    lidMm: mix(from.lidMm, to.lidMm, part),
-    lowerLidMm: mix(from.lowerLidMm, to.lowerLidMm, part),
-    retractionMm: mix(from.retractionMm, to.retractionMm, part),
-    pupilMm: mix(from.pupilMm, to.pupilMm, part),
-    sectorMm: to.sectorMm,
-    beat: to.beat,
-    limited: to.limited,
-  };
-}
-
-function movementOf({ tracking, nystagmus, oscillations }: Patient): Movement {
-  'worklet';
-  if (tracking.movement !== 'fixation') return tracking.movement;
-  if (oscillations.squareWave) return 'squareWave';
-  if (nystagmus.beat) return nystagmus.sinceQuickS === 0 ? 'quick' : 'slow';
-  if (Math.abs(oscillations.infantileDeg) > 0.7) return oscillations.quick ? 'quick' : 'slow';
-  return 'fixation';
-}
-
-/** The brain ignores the turned eye of a childhood squint, so that eye has no image while the other fixes. */
-function imageOf({ harm, sight, fixation, head, inputs }: Patient, eye: Eye, pose: EyePose): Gaze | null {
-  'worklet';
-  const squints = harm.R.convergentTone + harm.R.divergentTone + harm.L.convergentTone + harm.L.divergentTone > 0;
-  if (sight[eye] === 0 || (squints && fixation.fixing === OTHER_EYE[eye])) return null;
-  const { rightDeg, upDeg } = targetOf(inputs);
-  const prism = fixation.prismDeg[eye];
-  const ownRightDeg = rightDeg - head.turnDeg - OUTWARD[eye] * convergenceDeg(inputs.distanceCm);
-  return {
-    rightDeg: ownRightDeg + prism.rightDeg - pose.rightDeg,
-    upDeg: upDeg - head.chinDeg + prism.upDeg - pose.upDeg,
-  };
-}
-
-function poseOf(patient: Patient, seconds: number): Pose {
-  'worklet';
-  const { before, now, head } = patient;
-  const part = clamp(seconds / STEP_S - patient.steps + 1, 0, 1);
-  const R = between(before.R, now.R, part);
-  const L = between(before.L, now.L, part);
-  return {
-    seconds,
-    R,
-    L,
-    blink: patient.shown.running ? blinkAt(seconds) : 0,
-    head: { tiltDeg: head.tiltDeg, turnDeg: head.turnDeg, chinDeg: head.chinDeg },
-    fixing: patient.fixation.fixing,
-    images: { R: imageOf(patient, 'R', R), L: imageOf(patient, 'L', L) },
-    movement: movementOf(patient),
-    reflex: patient.pupils.reflex,
-    inputs: patient.inputs,
-  };
 }
 
 /** Steps the patient on to a later second, and gives their pose then. */
