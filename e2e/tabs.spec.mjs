@@ -104,3 +104,19 @@ test('a page that is left in mid-write holds up no other, and starts afresh on B
   await expect(button(page, 'Language')).toBeVisible();
   await expect.poll(() => page.evaluate(() => 'writing' in window).catch(() => true)).toBe(false);
 });
+
+test('a page that was frozen can save if its reload is refused', async ({ page }) => {
+  await open(page, '/settings');
+  await radio(page, 'Inches').click();
+  await expect.poll(() => stored(page, 'settings')).toMatchObject({ distanceUnit: 'in' });
+  // Freezing would cut short what start-up still reads.
+  await page.waitForLoadState('networkidle');
+  const refused = page.waitForEvent('dialog').then((question) => question.dismiss());
+  await page.evaluate(() => {
+    addEventListener('beforeunload', (event) => event.preventDefault());
+    for (const type of ['pagehide', 'pageshow']) dispatchEvent(new PageTransitionEvent(type, { persisted: true }));
+  });
+  await refused;
+  await radio(page, 'Centimetres').click();
+  await expect.poll(() => stored(page, 'settings')).toMatchObject({ distanceUnit: 'cm' });
+});

@@ -16,8 +16,12 @@ addEventListener('pagehide', ({ persisted }) => {
   if (frozen) unfinished.forEach(abort);
 });
 
-// It has heard nothing of what other pages stored meanwhile.
-addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
+addEventListener('pageshow', ({ persisted }) => {
+  // The user may refuse the reload, to save their work first.
+  frozen = false;
+  // It has heard nothing of what other pages stored meanwhile.
+  if (persisted) location.reload();
+});
 
 /** Safari keeps a frozen page's transactions open, and every later page would wait for them for ever. */
 export function abortWhenFrozen(connection: IDBDatabase): void {
