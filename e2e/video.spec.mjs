@@ -53,6 +53,9 @@ test(
         await page.keyboard.press('ArrowLeft');
         await shows(frame);
       }
+      const held = { key: 'ArrowLeft', repeat: true };
+      await page.evaluate((key) => document.activeElement.dispatchEvent(new KeyboardEvent('keydown', key)), held);
+      await shows(4);
       await button(page, 'Back').click();
     }
   },

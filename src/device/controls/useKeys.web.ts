@@ -12,7 +12,7 @@ const PRESSED_BY_SPACE = 'button, [role=radio], [role=switch], [role=checkbox]';
 export function useKeys(handlers: KeyHandlers): void {
   const onKey = useEffectEvent((event: KeyboardEvent) => {
     const handler = handlers[event.key];
-    if (!handler || event.repeat || event.altKey || event.ctrlKey || event.metaKey) return;
+    if (!handler || event.altKey || event.ctrlKey || event.metaKey) return;
     // Fields and dialogs keep their keys, and Space presses a control that was reached by keyboard.
     const owners = `input:not([data-passes-keys]), textarea, [aria-modal]${event.key === ' ' && !focusByPointer ? `, ${PRESSED_BY_SPACE}` : ''}`;
     const owner = event.target instanceof Element ? event.target.closest(owners) : null;
@@ -20,7 +20,8 @@ export function useKeys(handlers: KeyHandlers): void {
     event.preventDefault();
     // The control that was last clicked would be pressed as well.
     if (event.key === ' ') event.stopPropagation();
-    handler();
+    // A held key repeats only in place of a slider's own.
+    if (!event.repeat || event.target instanceof HTMLInputElement) handler();
   });
   useEffect(() => {
     const listening = new AbortController();
