@@ -1,7 +1,7 @@
 // A stimulus in real time, moved by the browser's own animations. The tests that skip time step those instead.
 import { PNG } from 'pngjs';
 
-import { findTarget } from '../test/support/measure.mjs';
+import { findTarget, risingEdges, rowOf } from '../test/support/measure.mjs';
 import { button, EVERY_ENGINE, expect, open, pixels, test } from './support/app.mjs';
 
 const median = (values) => values.toSorted((a, b) => a - b)[values.length >> 1];
@@ -93,4 +93,37 @@ test('a moving target is painted where its animation has it', EVERY_ENGINE, asyn
     expect(after).not.toBe(before);
     expect(Math.abs(x - (before + after) / 2)).toBeLessThan(Math.abs(after - before) / 2 + 3);
   }).toPass({ timeout: 20_000 });
+});
+
+test('a pause stops the target without waiting for the controls, and a second press resumes', async ({ page }) => {
+  await start(page, '/target');
+  const target = page.getByTestId('stimulus').last();
+  const afterEach = await target.evaluate(async (view) => {
+    async function press() {
+      dispatchEvent(new KeyboardEvent('keydown', { key: ' ' }));
+      await Promise.resolve();
+      return { moving: view.getAnimations().length > 0, controls: document.body.innerText.includes('Resume') };
+    }
+    return [await press(), await press()];
+  });
+  expect(afterEach).toEqual([
+    { moving: false, controls: false },
+    { moving: true, controls: false },
+  ]);
+  await page.keyboard.press('Space');
+  await expect(button(page, 'Resume')).toBeVisible();
+});
+
+test('a fast drum is painted with even stripes from edge to edge, wrap after wrap', EVERY_ENGINE, async ({ page }) => {
+  await start(page, '/optokinetic?speedDegS=40&stripeWidthMm=8&distanceCm=40');
+  const firstEdges = new Set();
+  while (firstEdges.size < 6) {
+    const row = rowOf(await pixels(page), 300);
+    const edges = risingEdges(row);
+    const gaps = edges.slice(1).map((x, at) => x - edges[at]);
+    expect(gaps.length).toBeGreaterThan(2);
+    expect(Math.max(...gaps) - Math.min(...gaps)).toBeLessThan(1.5);
+    expect(Math.max(edges[0], row.length - edges.at(-1))).toBeLessThan(gaps[0] + 2);
+    firstEdges.add(Math.round(edges[0]));
+  }
 });

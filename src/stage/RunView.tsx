@@ -48,7 +48,7 @@ interface Props {
 export function RunView({ run, onExit, caution = false, turnedAway, zoom = 1, buttons, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { scene, geometry, phase, paused, cue, steer } = run;
+  const { scene, geometry, phase, paused, cue, steer, togglePause } = run;
   useOnBackground(run.pause);
 
   const textScale = zoom * useLayout().textScale;
@@ -61,7 +61,6 @@ export function RunView({ run, onExit, caution = false, turnedAway, zoom = 1, bu
   const makeRoom = useEffectEvent(() => places.panel || run.pause());
   useEffect(() => void (caution && makeRoom()), [caution]);
 
-  const togglePause = paused ? run.resume : run.pause;
   const tapSteps = scene.tapSteps && phase === 'showing' && !paused;
   const turnOrStep = (turn: 'L' | 'R' | 'U' | 'D', step: 'next' | 'previous') => () =>
     steer(scene.steering === 'turn' ? turn : step);

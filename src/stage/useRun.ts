@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import type { StageLog } from '@/capture/stageLog';
 import { speaker } from '@/device/speaker';
@@ -37,6 +37,8 @@ export interface Run {
   figures(): Figure[];
   pause(): void;
   resume(): void;
+  /** It goes by the clock, which stops before `paused` says so. */
+  togglePause(): void;
   steer(input: Input): void;
   /** The settings that a pause offers. Changing one begins afresh, still paused. */
   choices: { offered: NonNullable<Stimulus['changeOnPause']>; form: Pick<Form<Preset>, 'rules' | 'preset' | 'change'> };
@@ -125,10 +127,14 @@ export function useRun<P extends Preset>({
   function setRunning(running: boolean) {
     if (phase === 'ended' || running === clock.rate() > 0) return;
     clock.set(running ? 1 : 0);
-    setPaused(!running);
-    if (!running) setMarkS(Math.max(0, clock.now()));
     log.add({ type: running ? 'resume' : 'pause', atS: clock.now() });
-    if (!running) speak({ key: 'stage.paused' });
+    if (running) return setPaused(false);
+    speak({ key: 'stage.paused' });
+    // A compositor plays on until the next frame, so that frame must not wait for the controls.
+    startTransition(() => {
+      setPaused(true);
+      setMarkS(Math.max(0, clock.now()));
+    });
   }
 
   function steer(input: Input) {
@@ -167,6 +173,7 @@ export function useRun<P extends Preset>({
     figures,
     pause: () => setRunning(false),
     resume: () => setRunning(true),
+    togglePause: () => setRunning(clock.rate() === 0),
     steer,
     // The controls reach the preset only through its own specs, so its type can be forgotten.
     choices: {

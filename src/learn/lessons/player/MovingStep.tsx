@@ -47,7 +47,7 @@ export function MovingStep({ place, stimulus, preset, geometry }: Props): ReactN
   const stageZoom = forRoom ? zoom : 1;
 
   const instruction = textOf(place.step.instruction);
-  const buttons = <StepButtons place={place} paused={paused} onToggle={paused ? run.resume : run.pause} />;
+  const buttons = <StepButtons place={place} paused={paused} onToggle={run.togglePause} />;
   return (
     <RunView run={run} turnedAway={examination !== null} zoom={stageZoom} buttons={buttons} onExit={place.exit}>
       <Progress place={place} zoom={stageZoom} />
