@@ -1,4 +1,6 @@
 import { button, EVERY_ENGINE, expect, field, open, radio, test } from './support/app.mjs';
+import { catalogue } from './support/catalogues.mjs';
+import { importFiles } from './support/importFiles.mjs';
 import { openWithSample } from './support/screens.mjs';
 
 const heading = (page, name) => page.getByRole('heading', { name, level: 1 });
@@ -103,4 +105,35 @@ test('a link opens as mail delivers it', async ({ page }) => {
   await expect(radio(page, 'Vertical')).toBeChecked();
   await expect(field(page, 'Interval')).toHaveValue('800');
   await expect(page.getByText(/no such setting|bad value/)).toHaveCount(0);
+});
+
+test('Back shows a long list as it was left, from the first frame', EVERY_ENGINE, async ({ page, browserName }) => {
+  const texts = [...Array(60).keys()].map((n) => ({
+    name: `note${n}.txt`,
+    mimeType: 'text/plain',
+    buffer: Buffer.from(`${n}`),
+  }));
+  await importFiles(page, texts);
+  // This note comes late there, and moves the rows.
+  if (browserName === 'firefox') await expect(page.getByText(catalogue('en').recordings.notPersistent)).toBeVisible();
+  const { left, frames } = await page.evaluate(async () => {
+    const shown = (selector) => [...document.querySelectorAll(selector)].filter((found) => found.checkVisibility());
+    const rowAt = (y) => document.elementFromPoint(100, y).closest('[aria-label^=note]');
+    const inView = () => [300, 450, 600].map((y) => rowAt(y)?.ariaLabel);
+    async function until(holds) {
+      do await new Promise((resolve) => setTimeout(resolve, 200));
+      while (!holds());
+    }
+    await until(() => rowAt(600));
+    shown('main *').find((view) => view.scrollHeight > view.clientHeight + 2000).scrollTop = 2000;
+    let left;
+    await until(() => String(left) === String((left = inView())) && left.every(Boolean));
+    rowAt(450).click();
+    await until(() => shown('h1')[0]?.textContent.startsWith('note'));
+    shown('[aria-label=Back]')[0].click();
+    const frames = [];
+    while (frames.length < 4) frames.push(await new Promise(requestAnimationFrame).then(inView));
+    return { left, frames };
+  });
+  expect(frames).toEqual([left, left, left, left]);
 });

@@ -4,17 +4,10 @@ import { launchOptions } from '../scripts/chromium.mjs';
 import { BARS, COUNTING, film, withSound } from '../test/support/films.mjs';
 import { button, EVERY_ENGINE, expect, FIREFOX, open, pixels, radio, test, WEBKIT } from './support/app.mjs';
 import { uncovered } from './support/doubleTap.mjs';
+import { importFiles } from './support/importFiles.mjs';
 import { exported, ffprobe, recordDrum, videoLoaded, videoState } from './support/video.mjs';
 
 test.use({ launchOptions: launchOptions('--use-fake-device-for-media-stream'), permissions: ['camera', 'microphone'] });
-
-async function importFiles(page, chosen) {
-  await open(page, '/recordings?section=legacy');
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Import').click();
-  await (await chooser).setFiles(chosen);
-  await expect(page.getByText(`Imported: ${chosen.length}.`)).toBeVisible();
-}
 
 const rowOf = (page, { name }) => button(page, new RegExp(`^${name.replace(/\.\w+$/, '')}(\\.\\w+)?,`));
 

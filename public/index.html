@@ -32,6 +32,12 @@
       #root {
         display: flex;
       }
+      /* Behind another page, a list would measure its rows as nothing, and come back with them in a heap. */
+      [style*='display: none']:has([data-testid='recycling-list']) {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
       :focus-visible {
         outline: 2px solid #b23a1c;
         outline-offset: 2px;

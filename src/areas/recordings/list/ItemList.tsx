@@ -129,6 +129,8 @@ export function ItemList({ section, startPicking }: { section: ListSection; star
     <>
       <FlashList
         ref={list}
+        // public/index.html keeps it laid out behind another page.
+        testID="recycling-list"
         data={shown}
         onScroll={({ nativeEvent }) => void (scrolledPx.current = nativeEvent.contentOffset.y)}
         keyExtractor={({ id }) => id}
