@@ -6,6 +6,7 @@ export const LOCKED_ROUTES = [
   'recordingPlayer',
   'recordingEdit',
   'recordingExport',
+  'gazeSheet',
   'recordingStage',
   'legacyRecord',
   'amslerChart',
