@@ -26,6 +26,7 @@ const SAMPLE_CODE = readFileSync('test/samples/backup-1/code.txt', 'utf8').trim(
 const WAYS_OUT = [
   'notice.accept',
   'lessons.discard',
+  'checklist.discard',
   'capture.skip',
   'common.cancel',
   'common.close',
