@@ -26,7 +26,6 @@ const SAMPLE_CODE = readFileSync('test/samples/backup-1/code.txt', 'utf8').trim(
 const WAYS_OUT = [
   'notice.accept',
   'lessons.discard',
-  'checklist.discard',
   'capture.skip',
   'common.cancel',
   'common.close',
@@ -42,7 +41,9 @@ export async function goHome(walker) {
   const deadlineMs = Date.now() + PATIENCE_MS;
   for (let tries = 0; walker.view.route !== 'home' || walker.view.inDialog; tries++) {
     if (tries > 30 && Date.now() > deadlineMs) throw new Error('Stuck: Home cannot be reached');
-    const [way] = WAYS_OUT.flatMap((key) => matching(walker, key));
+    // In French, Amsler's Clear has the same name.
+    const ways = walker.view.route === 'checklist' ? ['checklist.discard', ...WAYS_OUT] : WAYS_OUT;
+    const [way] = ways.flatMap((key) => matching(walker, key));
     await (way ? tap(walker, way) : press(walker, 'Escape'));
     if (tries < 3) continue;
     await sleep(200);
