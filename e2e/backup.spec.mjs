@@ -5,6 +5,7 @@ import { runOnPhoneCode } from '../test/support/phoneBundle.mjs';
 import sample from '../test/support/sample.js';
 import standard from '../test/support/standardTools.js';
 import { button, EVERY_ENGINE, expect, field, open, radio, test } from './support/app.mjs';
+import { chooseFiles } from './support/importFiles.mjs';
 import { haltAt, startBrowser } from './support/profile.mjs';
 import { openWithSample } from './support/screens.mjs';
 import { storage, stored } from './support/storage.mjs';
@@ -13,14 +14,8 @@ const SAMPLE_FILE = resolve('test/samples/backup-1/backup.eyekit');
 const SAMPLE_CODE = readFileSync('test/samples/backup-1/code.txt', 'utf8');
 const PHONE_CODE = '0A1B2C3D4E5F60718293A4B5C6D7E8F9';
 
-async function choose(page, name, files) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, name).click();
-  await (await chooser).setFiles(files);
-}
-
 async function openFile(page, file, code) {
-  await choose(page, 'Choose a file', file);
+  await chooseFiles(page, 'Choose a file', file);
   await field(page, 'Code').fill(code);
   await button(page, 'Open').click();
 }
@@ -61,7 +56,7 @@ test('a backup goes from a browser through the phone code to another browser unc
   // Larger than a record, and than what a browser stores at once.
   const large = Buffer.alloc(9_500_000, 'not a pattern of any round length');
   await page.goto('/recordings?section=legacy');
-  await choose(page, 'Import', { name: 'large.mp4', mimeType: 'video/mp4', buffer: large });
+  await chooseFiles(page, 'Import', { name: 'large.mp4', mimeType: 'video/mp4', buffer: large });
   await expect(page.getByText(/^Imported: 1/)).toBeVisible();
   await button(page, 'Back up').click();
   const code = await confirmCode(page);
@@ -185,7 +180,7 @@ test('a browser that is killed during a backup loses nothing, keeps no copy and 
   // So large that the copy is stored in two writes.
   const buffer = Buffer.alloc(9_500_000, 'not a pattern of any round length');
   await browser.page.goto('/recordings?section=legacy');
-  await choose(browser.page, 'Import', { name: 'large.mp4', mimeType: 'video/mp4', buffer });
+  await chooseFiles(browser.page, 'Import', { name: 'large.mp4', mimeType: 'video/mp4', buffer });
   await expect(browser.page.getByText(/^Imported: 1/)).toBeVisible();
   const complete = await itemsIn(browser.page);
   const code = await confirmCode(browser.page);
@@ -304,7 +299,7 @@ test('a table keeps its columns, lines stay apart, and an odd label leaves its r
   };
   await open(page, '/recordings');
   await radio(page, 'Legacy records').click();
-  await choose(page, 'Import', [
+  await chooseFiles(page, 'Import', [
     text('table.tsv', 'time\tleft\tright\r0\t3.5\t3.6\r100000000\t\t3.0'),
     text('index.json', JSON.stringify(entry)),
   ]);

@@ -4,6 +4,7 @@ import { cpSync } from 'node:fs';
 import { FIRST } from '../test/support/amslerCells.mjs';
 import { draw, PX_PER_MM, save } from './support/amsler.mjs';
 import { button, expect, field, open, radio, test } from './support/app.mjs';
+import { chooseFiles } from './support/importFiles.mjs';
 import { haltAt, startBrowser } from './support/profile.mjs';
 import { openWithSample } from './support/screens.mjs';
 import { storage, stored, storedRows } from './support/storage.mjs';
@@ -60,9 +61,11 @@ const SAVES = [
     'an import',
     '/recordings?section=legacy',
     async (page) => {
-      const choosing = page.waitForEvent('filechooser');
-      await button(page, 'Import').click();
-      await (await choosing).setFiles({ name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.alloc(1e5, 'a\n') });
+      await chooseFiles(page, 'Import', {
+        name: 'notes.txt',
+        mimeType: 'text/plain',
+        buffer: Buffer.alloc(1e5, 'a\n'),
+      });
       await button(page, /^notes,/).waitFor();
     },
     async (page) => {

@@ -4,7 +4,7 @@ import { launchOptions } from '../scripts/chromium.mjs';
 import { BARS, COUNTING, film, withSound } from '../test/support/films.mjs';
 import { button, EVERY_ENGINE, expect, FIREFOX, open, pixels, radio, test, WEBKIT } from './support/app.mjs';
 import { uncovered } from './support/doubleTap.mjs';
-import { importFiles } from './support/importFiles.mjs';
+import { chooseFiles, importFiles } from './support/importFiles.mjs';
 import { exported, ffprobe, recordDrum, videoLoaded, videoState } from './support/video.mjs';
 
 test.use({ launchOptions: launchOptions('--use-fake-device-for-media-stream'), permissions: ['camera', 'microphone'] });
@@ -148,9 +148,7 @@ test('a legacy video with no duration in it is imported once, plays, zooms, and 
   await open(page, '/recordings');
   await radio(page, 'Legacy records').click();
   for (const report of ['Imported: 1. Already here: 0.', 'Imported: 0. Already here: 1.']) {
-    const chooser = page.waitForEvent('filechooser');
-    await button(page, 'Import').click();
-    await (await chooser).setFiles(chosen);
+    await chooseFiles(page, 'Import', chosen);
     await expect(page.getByText(report)).toBeVisible();
     await page.reload();
   }

@@ -1,9 +1,14 @@
 import { button, expect, open } from './app.mjs';
 
+/** Presses the button of this name, and answers the file chooser that it opens. */
+export async function chooseFiles(page, name, files) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, name).click();
+  await (await chooser).setFiles(files);
+}
+
 export async function importFiles(page, chosen) {
   await open(page, '/recordings?section=legacy');
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Import').click();
-  await (await chooser).setFiles(chosen);
+  await chooseFiles(page, 'Import', chosen);
   await expect(page.getByText(`Imported: ${chosen.length}.`)).toBeVisible();
 }

@@ -1,5 +1,6 @@
 // Steps that the tests of the lock share.
 import { button, expect, open } from './app.mjs';
+import { chooseFiles } from './importFiles.mjs';
 
 export const lockSwitch = (page) => page.getByRole('switch', { name: 'Lock recordings' });
 export const row = (page) => button(page, /^case-notes/);
@@ -16,9 +17,7 @@ export const leaveAndReturn = (page) =>
 /** Stores one item as a user would, and leaves its list open. */
 export async function importNotes(page) {
   await open(page, '/recordings?section=legacy');
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Import').click();
-  await (await choosing).setFiles({ name: 'case-notes.txt', mimeType: 'text/plain', buffer: Buffer.from('4.1') });
+  await chooseFiles(page, 'Import', { name: 'case-notes.txt', mimeType: 'text/plain', buffer: Buffer.from('4.1') });
   await expect(row(page)).toBeVisible();
 }
 
